@@ -1,0 +1,71 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import i18next from 'eslint-plugin-i18next';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'data', 'test-results']),
+  js.configs.recommended,
+  { languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ['apps/{mobile,console}/**/*.{ts,tsx}'],
+    extends: [expo],
+    // tsc and dependency-cruiser check imports, and much faster.
+    rules: Object.fromEntries(
+      [
+        'default',
+        'export',
+        'named',
+        'namespace',
+        'no-duplicates',
+        'no-named-as-default',
+        'no-named-as-default-member',
+        'no-unresolved',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [tseslint.configs.strict],
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
+      'max-lines': ['error', { max: 300, skipBlankLines: true }],
+    },
+  },
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              '.*[lL]abel',
+              '.*[hH]int',
+              '.*[tT]itle',
+              'message',
+              'placeholder',
+            ],
+          },
+        },
+      ],
+    },
+  },
+);
