@@ -1,0 +1,99 @@
+import * as z from 'zod';
+
+import { doneSchema, languageSchema, queuedWriteSchema, text } from './common';
+import type { Endpoint } from './endpoint';
+
+export const ROLES = ['maintainer', 'manager'] as const;
+export const roleSchema = z.enum(ROLES);
+export type Role = z.infer<typeof roleSchema>;
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).email();
+export const newPasswordSchema = z.string().min(10).max(200);
+
+/** Which alerts a user wants to be pushed. */
+export const notificationSettingsSchema = z.object({
+  critical: z.boolean(),
+  major: z.boolean(),
+  assigned: z.boolean(),
+});
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+  admin: z.boolean(),
+  language: z.string(),
+  areaIds: z.array(z.string()),
+  contractActive: z.boolean(),
+  pushTokens: z.array(z.string()),
+  notifications: notificationSettingsSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+/** What everyone in an organisation may know of a user. */
+export const colleagueSchema = userSchema
+  .pick({ id: true, displayName: true, role: true })
+  .extend({ active: z.boolean() });
+export type Colleague = z.infer<typeof colleagueSchema>;
+
+export const credentialsSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1).max(200),
+});
+
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+const refreshTokenSchema = z.object({ refreshToken: text(1, 500) });
+
+export const accountsApi = {
+  signIn: {
+    method: 'POST',
+    path: '/auth/sign-in',
+    summary: 'Sign in',
+    access: 'public',
+    body: credentialsSchema,
+    response: sessionSchema,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for new tokens',
+    access: 'public',
+    body: refreshTokenSchema,
+    response: sessionSchema,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End a session and drop its push token',
+    access: 'public',
+    body: refreshTokenSchema,
+    response: doneSchema,
+  },
+  me: {
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user',
+    access: 'user',
+    response: userSchema,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the language or the notification settings',
+    access: 'user',
+    body: queuedWriteSchema.extend({
+      language: languageSchema.optional(),
+      notifications: notificationSettingsSchema.optional(),
+    }),
+    response: userSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

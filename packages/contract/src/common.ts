@@ -1,0 +1,83 @@
+import * as z from 'zod';
+
+/** Text that PostgreSQL can store: no NUL and no half of a surrogate pair. */
+export const text = (min: number, max: number) =>
+  z
+    .string()
+    .trim()
+    .min(min)
+    .max(max)
+    .refine(
+      (value) => !/[\0\p{Surrogate}]/u.test(value),
+      'Contains a character that cannot be stored',
+    );
+
+/** Ids are compared as text, so every UUID is taken in lower case. */
+export const uuidSchema = z.uuid().toLowerCase();
+export const assetIdSchema = text(1, 100);
+export const faultCodeSchema = text(1, 64);
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine((value) => {
+    const year = new Date(value).getUTCFullYear();
+    return year >= 1970 && year <= 9999;
+  }, 'The year must be between 1970 and 9999');
+
+/** A BCP 47 tag such as `de` or `fr-CH`. */
+export const languageSchema = z
+  .string()
+  .max(35)
+  .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8})*$/, 'Not a language tag such as "en"');
+
+export const APP_LANGUAGES = ['en', 'de', 'fr'] as const;
+export type AppLanguage = (typeof APP_LANGUAGES)[number];
+
+/** The app's language for a tag; English where it has no such translation. */
+export function appLanguageOf(tag: string): AppLanguage {
+  const primary = tag.split('-')[0];
+  return APP_LANGUAGES.find((language) => language === primary) ?? 'en';
+}
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const positionSchema = z.object({
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+});
+export type Position = z.infer<typeof positionSchema>;
+
+export const lineStringSchema = z.object({
+  type: z.literal('LineString'),
+  coordinates: z.array(z.tuple([longitudeSchema, latitudeSchema])).min(2),
+});
+export type LineString = z.infer<typeof lineStringSchema>;
+
+export const MAX_PAGE_SIZE = 500;
+
+export const pageQuerySchema = z.object({
+  cursor: text(1, 500).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(100),
+});
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** When a queued write was made and when it was sent, by the phone's clock. */
+export const queuedWriteSchema = z.object({
+  occurredAt: timestampSchema.optional(),
+  sentAt: timestampSchema.optional(),
+});
+export type QueuedWriteTimes = z.infer<typeof queuedWriteSchema>;
+
+export const uuidParamsSchema = z.object({ id: uuidSchema });
+export const doneSchema = z.object({ ok: z.literal(true) });
+
+/** The lines of a guided fix, written out so that they outlive the guide. */
+export const guidedPathSchema = z.array(text(1, 1000)).max(200);

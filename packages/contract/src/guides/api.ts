@@ -1,0 +1,42 @@
+import * as z from 'zod';
+
+import {
+  doneSchema,
+  faultCodeSchema,
+  queuedWriteSchema,
+  text,
+  uuidSchema,
+} from '../common';
+import type { Endpoint } from '../endpoint';
+import { guideSchema } from './guide';
+
+const guideParamsSchema = z.object({ faultCode: faultCodeSchema });
+
+/** Whether a corrective action worked. One `id` counts once. */
+export const actionOutcomeSchema = z.object({
+  id: uuidSchema,
+  alarmId: uuidSchema,
+  actionId: text(1, 64),
+  fixed: z.boolean(),
+});
+export type ActionOutcome = z.infer<typeof actionOutcomeSchema>;
+
+export const guidesApi = {
+  get: {
+    method: 'GET',
+    path: '/knowledge/:faultCode',
+    summary: 'The guide for a fault code',
+    access: 'user',
+    params: guideParamsSchema,
+    response: guideSchema,
+  },
+  recordOutcome: {
+    method: 'POST',
+    path: '/knowledge/:faultCode/outcomes',
+    summary: 'Record whether a corrective action worked',
+    access: 'user',
+    params: guideParamsSchema,
+    body: queuedWriteSchema.extend(actionOutcomeSchema.shape),
+    response: doneSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,39 @@
+import * as z from 'zod';
+
+import type { Endpoint } from './endpoint';
+
+export const DEFAULT_RESOLUTION_CODES = [
+  'REPAIRED',
+  'REPLACED',
+  'ADJUSTED',
+  'CLEANED',
+  'RESET',
+  'TEMPORARY_REPAIR',
+  'EXTERNAL_CAUSE',
+  'NO_FAULT_FOUND',
+] as const;
+
+export const mmsTypeSchema = z.enum(['none', 'adapterA', 'adapterB']);
+export type MmsType = z.infer<typeof mmsTypeSchema>;
+
+export const orgConfigSchema = z.object({
+  orgId: z.string(),
+  name: z.string(),
+  /** Empty until an administrator sets it, as is `supportEmail`. */
+  supportPhone: z.string(),
+  supportEmail: z.string(),
+  mmsType: mmsTypeSchema,
+  languages: z.array(z.string()),
+  resolutionCodes: z.array(z.string()),
+});
+export type OrgConfig = z.infer<typeof orgConfigSchema>;
+
+export const organisationApi = {
+  config: {
+    method: 'GET',
+    path: '/org-config',
+    summary: "The organisation's settings",
+    access: 'user',
+    response: orgConfigSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,27 @@
+import * as z from 'zod';
+
+import { severitySchema } from './alarms/alarm';
+import { doneSchema, text } from './common';
+import type { Endpoint } from './endpoint';
+
+/** A message for a known alarm is news only when its `notice` is higher. */
+export const pushMessageSchema = z.object({
+  alarmId: z.string(),
+  severity: severitySchema,
+  notice: z.coerce.number().int().default(1),
+});
+export type PushMessage = z.infer<typeof pushMessageSchema>;
+
+export const pushApi = {
+  registerToken: {
+    method: 'POST',
+    path: '/me/push-token',
+    summary: "Store this phone's push token",
+    access: 'user',
+    body: z.object({
+      token: text(1, 1000),
+      platform: z.enum(['ios', 'android']),
+    }),
+    response: doneSchema,
+  },
+} as const satisfies Record<string, Endpoint>;
