@@ -24,4 +24,20 @@ export const pushApi = {
     }),
     response: doneSchema,
   },
+  status: {
+    method: 'GET',
+    path: '/push/status',
+    summary: 'Whether the server has a push gateway to reach closed apps',
+    access: 'user',
+    response: z.object({ gatewayConfigured: z.boolean() }),
+  },
+  sendTest: {
+    method: 'POST',
+    path: '/me/test-notification',
+    summary: "Send a test notification to the caller's phones",
+    access: 'user',
+    response: z.object({
+      outcome: z.enum(['sent', 'no_gateway', 'no_phone', 'gateway_failed']),
+    }),
+  },
 } as const satisfies Record<string, Endpoint>;

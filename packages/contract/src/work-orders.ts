@@ -4,6 +4,38 @@ import { alarmSchema } from './alarms/alarm';
 import { queuedWriteSchema, uuidParamsSchema } from './common';
 import type { Endpoint } from './endpoint';
 
+/** Why a work order was not sent. The app has words for each. */
+export const workOrderErrorCodeSchema = z.enum([
+  'unreachable',
+  'no_answer',
+  'system_error',
+  'sign_in_refused',
+  'refused',
+  'unexpected_answer',
+  'identifier_too_long',
+  'host_not_allowed',
+  'not_configured',
+]);
+export type WorkOrderErrorCode = z.infer<typeof workOrderErrorCodeSchema>;
+
+export interface WorkOrderError {
+  code: WorkOrderErrorCode;
+  /** Particulars, such as the other system's own message. Not translated. */
+  detail: string;
+}
+
+/** An alarm's `workOrderError` is `code` or `code: detail`. */
+export const formatWorkOrderError = ({ code, detail }: WorkOrderError) =>
+  detail ? `${code}: ${detail}` : code;
+
+export function parseWorkOrderError(stored: string): WorkOrderError {
+  const [head, ...rest] = stored.split(': ');
+  const code = workOrderErrorCodeSchema.safeParse(head);
+  return code.success
+    ? { code: code.data, detail: rest.join(': ') }
+    : { code: 'unexpected_answer', detail: stored };
+}
+
 export const workOrdersApi = {
   retry: {
     method: 'POST',
@@ -13,6 +45,13 @@ export const workOrdersApi = {
     params: uuidParamsSchema,
     body: queuedWriteSchema.nullish(),
     response: alarmSchema,
+  },
+  unsent: {
+    method: 'GET',
+    path: '/work-orders/unsent',
+    summary: 'How many work orders wait for a manual retry',
+    access: 'manager',
+    response: z.object({ count: z.number() }),
   },
   retryAll: {
     method: 'POST',

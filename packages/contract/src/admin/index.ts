@@ -1,1 +1,2 @@
 export * from './asset-import';
+export * from './mms';
