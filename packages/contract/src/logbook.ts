@@ -43,6 +43,8 @@ export const entryTextSchema = text(1, MAX_ENTRY_LENGTH);
 const entryContentSchema = queuedWriteSchema.extend({
   text: entryTextSchema,
   photoUrls: z.array(mediaUrlSchema).max(MAX_ENTRY_PHOTOS).optional(),
+  /** An edit without it keeps the entry's path. */
+  guidedPath: guidedPathSchema.optional(),
 });
 
 export const logbookApi = {
@@ -67,7 +69,6 @@ export const logbookApi = {
       id: uuidSchema.optional(),
       assetId: assetIdSchema,
       alarmId: uuidSchema.nullish(),
-      guidedPath: guidedPathSchema.optional(),
     }),
     response: logbookEntrySchema,
   },

@@ -1,2 +1,3 @@
 export * from './asset-import';
+export * from './guides';
 export * from './mms';

@@ -4,19 +4,18 @@ import {
   doneSchema,
   faultCodeSchema,
   queuedWriteSchema,
-  text,
   uuidSchema,
 } from '../common';
 import type { Endpoint } from '../endpoint';
-import { guideSchema } from './guide';
+import { guidePartIdSchema, guideSchema } from './guide';
 
-const guideParamsSchema = z.object({ faultCode: faultCodeSchema });
+export const guideParamsSchema = z.object({ faultCode: faultCodeSchema });
 
-/** Whether a corrective action worked. One `id` counts once. */
+/** Whether an action worked. An `id` counts once; sent again, it corrects. */
 export const actionOutcomeSchema = z.object({
   id: uuidSchema,
   alarmId: uuidSchema,
-  actionId: text(1, 64),
+  actionId: guidePartIdSchema,
   fixed: z.boolean(),
 });
 export type ActionOutcome = z.infer<typeof actionOutcomeSchema>;
