@@ -1,0 +1,72 @@
+import * as z from 'zod';
+
+import { assetSchema, assetTypeSchema, trackSideSchema } from '../assets';
+import {
+  assetIdSchema,
+  latitudeSchema,
+  longitudeSchema,
+  pageOf,
+  pageQuerySchema,
+  positionSchema,
+  text,
+} from '../common';
+import type { Endpoint } from '../endpoint';
+import { mediaUrlSchema } from '../media';
+import { areaSchema } from './users';
+
+export const MAX_LANDMARK_PHOTOS = 10;
+
+export const placedAssetSchema = assetSchema.extend({
+  /** The names of the nodes above it, from the region down. */
+  place: z.string(),
+});
+export type PlacedAsset = z.infer<typeof placedAssetSchema>;
+
+export const assetDetailsSchema = z.object({
+  name: text(1, 200),
+  type: assetTypeSchema,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  accessPoint: positionSchema.nullable(),
+  kmPost: z.number().min(-100_000).max(100_000).nullable(),
+  trackSide: trackSideSchema,
+  guidePhotos: z.array(mediaUrlSchema).max(MAX_LANDMARK_PHOTOS),
+});
+export type AssetDetails = z.infer<typeof assetDetailsSchema>;
+
+const searchSchema = text(0, 200).default('');
+
+export const assetAdminApi = {
+  search: {
+    method: 'GET',
+    path: '/admin/assets',
+    summary: 'Find assets by part of their name or id',
+    access: 'admin',
+    query: pageQuerySchema.extend({
+      search: searchSchema,
+      type: assetTypeSchema.optional(),
+      service: z.enum(['in_service', 'retired']).default('in_service'),
+    }),
+    response: pageOf(placedAssetSchema),
+  },
+  areas: {
+    method: 'GET',
+    path: '/admin/areas',
+    summary: 'The first nodes above the assets whose name has a text in it',
+    access: 'admin',
+    query: z.object({ search: searchSchema }),
+    response: pageOf(areaSchema),
+  },
+  update: {
+    method: 'PATCH',
+    path: '/admin/assets/:id',
+    summary: 'Change an asset, retire it or return it to service',
+    access: 'admin',
+    params: z.object({ id: assetIdSchema }),
+    body: assetDetailsSchema
+      .extend({ retired: z.boolean() })
+      .partial()
+      .strict(),
+    response: assetSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,73 @@
+import * as z from 'zod';
+
+import {
+  doneSchema,
+  pageOf,
+  pageQuerySchema,
+  text,
+  uuidParamsSchema,
+} from '../common';
+import type { Endpoint } from '../endpoint';
+import { feedHealthSchema } from '../feed';
+
+export const feedKeySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  createdAt: z.string(),
+  revokedAt: z.string().nullable(),
+});
+export type FeedKey = z.infer<typeof feedKeySchema>;
+
+export const newFeedKeySchema = z.object({ name: text(1, 100) });
+
+export const rejectedEventSchema = z.object({
+  id: z.string(),
+  at: z.string(),
+  code: z.string(),
+  detail: z.string(),
+  /** What the feed sent, as JSON text, possibly cut short. */
+  event: z.string(),
+});
+export type RejectedEvent = z.infer<typeof rejectedEventSchema>;
+
+export const feedAdminApi = {
+  health: {
+    method: 'GET',
+    path: '/admin/feed',
+    summary: "The feed's last contact",
+    access: 'admin',
+    response: feedHealthSchema,
+  },
+  rejected: {
+    method: 'GET',
+    path: '/admin/feed/rejected',
+    summary: 'Rejected events, newest first',
+    access: 'admin',
+    query: pageQuerySchema,
+    response: pageOf(rejectedEventSchema),
+  },
+  keys: {
+    method: 'GET',
+    path: '/admin/feed/keys',
+    summary: 'Feed keys, newest first, without their secrets',
+    access: 'admin',
+    query: pageQuerySchema,
+    response: pageOf(feedKeySchema),
+  },
+  createKey: {
+    method: 'POST',
+    path: '/admin/feed/keys',
+    summary: 'Make a feed key; its secret is in this answer only',
+    access: 'admin',
+    body: newFeedKeySchema,
+    response: feedKeySchema.extend({ secret: z.string() }),
+  },
+  revokeKey: {
+    method: 'DELETE',
+    path: '/admin/feed/keys/:id',
+    summary: 'Revoke a feed key',
+    access: 'admin',
+    params: uuidParamsSchema,
+    response: doneSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

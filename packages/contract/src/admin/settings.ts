@@ -1,0 +1,76 @@
+import * as z from 'zod';
+
+import { emailSchema } from '../accounts';
+import { languageSchema, text } from '../common';
+import type { Endpoint } from '../endpoint';
+
+const distinct = (values: string[]) => new Set(values).size === values.length;
+
+const phoneSchema = z
+  .string()
+  .trim()
+  .max(30)
+  .regex(
+    /^(\+?[ ()./-]*(\d[ ()./-]*){3,})?$/,
+    'Not a phone number such as +44 20 7946 0000',
+  );
+
+export const orgSettingsSchema = z.object({
+  supportPhone: phoneSchema,
+  supportEmail: z
+    .string()
+    .trim()
+    .refine(
+      (value) => value === '' || emailSchema.safeParse(value).success,
+      'Not an e-mail address',
+    ),
+  languages: z
+    .array(languageSchema)
+    .min(1, 'Keep at least one language')
+    .max(30)
+    .refine(distinct, 'A language is listed twice'),
+  resolutionCodes: z
+    .array(text(1, 64))
+    .min(1, 'Keep at least one resolution code')
+    .max(50)
+    .refine(distinct, 'A resolution code is listed twice'),
+  /** How long the feed may be quiet before the app says so. */
+  feedSilenceMinutes: z.number().int().min(1).max(1440),
+});
+export type OrgSettings = z.infer<typeof orgSettingsSchema>;
+
+/** Which steps from an empty organisation to its first alert are done. */
+export const setupSchema = z.object({
+  assets: z.boolean(),
+  maintainerWithArea: z.boolean(),
+  guide: z.boolean(),
+  supportContact: z.boolean(),
+  feedKey: z.boolean(),
+  firstAlarm: z.boolean(),
+});
+export type Setup = z.infer<typeof setupSchema>;
+
+export const settingsApi = {
+  get: {
+    method: 'GET',
+    path: '/admin/settings',
+    summary: 'The settings that an administrator may change',
+    access: 'admin',
+    response: orgSettingsSchema,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/admin/settings',
+    summary: 'Change some of the settings',
+    access: 'admin',
+    body: orgSettingsSchema.partial().strict(),
+    response: orgSettingsSchema,
+  },
+  setup: {
+    method: 'GET',
+    path: '/admin/setup',
+    summary: 'How far the organisation is set up',
+    access: 'admin',
+    response: setupSchema,
+  },
+} as const satisfies Record<string, Endpoint>;
