@@ -1,6 +1,16 @@
 import * as z from 'zod';
 
-export const throwDirectionSchema = z.enum(['normal', 'reverse']);
+import {
+  assetIdSchema,
+  pageOf,
+  pageQuerySchema,
+  timestampSchema,
+} from './common';
+import type { Endpoint } from './endpoint';
+import { kpisSchema } from './kpis';
+
+export const THROW_DIRECTIONS = ['normal', 'reverse'] as const;
+export const throwDirectionSchema = z.enum(THROW_DIRECTIONS);
 export type ThrowDirection = z.infer<typeof throwDirectionSchema>;
 
 export const pointsSampleSchema = z.object({
@@ -12,3 +22,79 @@ export const pointsSampleSchema = z.object({
   peakCurrentA: z.number(),
 });
 export type PointsSample = z.infer<typeof pointsSampleSchema>;
+
+export const PREDICTION_DRIVERS = [
+  'throw_time_normal',
+  'throw_time_reverse',
+  'current_normal',
+  'current_reverse',
+  'recent_faults',
+] as const;
+export type PredictionDriver = (typeof PREDICTION_DRIVERS)[number];
+
+export const pointsPredictionSchema = z.object({
+  assetId: z.string(),
+  computedAt: z.string(),
+  failureProb7d: z.number(),
+  /** Of {@link PREDICTION_DRIVERS}, strongest first; more may be added. */
+  drivers: z.array(z.string()),
+});
+export type PointsPrediction = z.infer<typeof pointsPredictionSchema>;
+
+export type RiskBand = 'high' | 'raised' | 'low';
+
+export function riskBandOf(failureProb7d: number): RiskBand {
+  if (failureProb7d >= 0.6) return 'high';
+  return failureProb7d >= 0.3 ? 'raised' : 'low';
+}
+
+export const pointsAnalysisSchema = z.object({
+  from: z.string(),
+  to: z.string(),
+  kpis: kpisSchema,
+  movements: z.object({ normal: z.number(), reverse: z.number() }),
+  /** Oldest first. */
+  series: z.array(pointsSampleSchema.omit({ id: true, assetId: true })),
+  /** Each point of `series` holds the highest values of several throws. */
+  thinned: z.boolean(),
+  prediction: pointsPredictionSchema.nullable(),
+});
+export type PointsAnalysis = z.infer<typeof pointsAnalysisSchema>;
+
+const params = z.object({ assetId: assetIdSchema });
+
+export const pointsApi = {
+  samples: {
+    method: 'GET',
+    path: '/points/:assetId/samples',
+    summary: "A points machine's throws, newest first",
+    access: 'user',
+    params,
+    query: pageQuerySchema.extend({
+      from: timestampSchema.optional(),
+      to: timestampSchema.optional(),
+    }),
+    response: pageOf(pointsSampleSchema),
+  },
+  prediction: {
+    method: 'GET',
+    path: '/points/:assetId/prediction',
+    summary: 'The latest failure prediction; 404 while there is none',
+    access: 'user',
+    params,
+    response: pointsPredictionSchema,
+  },
+  analysis: {
+    method: 'GET',
+    path: '/points/:assetId/analysis',
+    summary: 'KPIs, movements, chart series and prediction for a period',
+    access: 'user',
+    params,
+    query: z.object({
+      days: z.coerce.number().int().min(1).max(366).default(30),
+      /** The period's end; now, unless given. */
+      to: timestampSchema.optional(),
+    }),
+    response: pointsAnalysisSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

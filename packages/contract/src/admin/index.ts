@@ -6,4 +6,5 @@ export * from './feedback';
 export * from './guides';
 export * from './mms';
 export * from './settings';
+export * from './tracks';
 export * from './users';
