@@ -3,6 +3,8 @@ export * from './alarms/alarm';
 export * from './alarms/api';
 export * from './alarms/commands';
 export * from './alarms/conflicts';
+export * from './alerts/alert';
+export * from './alerts/wording';
 export * from './asset-row';
 export * from './assets';
 export * from './common';
