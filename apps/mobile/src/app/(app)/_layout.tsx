@@ -1,0 +1,3 @@
+export { SignedInLayout as default } from '@/shell/signed-in-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,32 @@
+import { makeStyles, radii, sizes, spacing } from '@/core/theme';
+
+import { type Glyph, Icon } from '../basics/icon';
+import { Press } from '../basics/press';
+import { Text } from '../basics/text';
+import type { Action } from './button';
+
+/** One of a few side actions; put them in a `<Row wrap align="stretch">`. */
+export function ActionTile({ icon, label, onPress }: Action & { icon: Glyph }) {
+  const styles = useStyles();
+  return (
+    <Press onPress={() => onPress()} style={styles.tile}>
+      <Icon icon={icon} tone="action" />
+      <Text variant="caption" centered>
+        {label}
+      </Text>
+    </Press>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: sizes.disc.lg,
+    alignItems: 'center',
+    gap: spacing.hair,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.button,
+    backgroundColor: colors.block,
+  },
+}));

@@ -1,0 +1,85 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { radii, sizes, spacing, useTheme } from '@/core/theme';
+
+import { type Glyph, Icon } from '../basics/icon';
+import { Press } from '../basics/press';
+import { Text } from '../basics/text';
+
+/** Something the user can do, as other components take it. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+  icon?: Glyph | undefined;
+}
+
+export interface ButtonProps extends Action {
+  /** `raised` is the secondary button on a card; `plain` has no fill. */
+  variant?: 'primary' | 'secondary' | 'raised' | 'danger' | 'plain';
+  /** 48 high instead of 56. */
+  compact?: boolean;
+  /** Shares a `Row` equally with its neighbours. */
+  fill?: boolean;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  compact,
+  fill,
+  busy,
+  disabled,
+}: ButtonProps) {
+  const { colors, tones } = useTheme();
+  const [backgroundColor, color] = (
+    {
+      primary: [colors.primary, colors.onFill],
+      secondary: [colors.block, colors.text],
+      raised: [colors.raised, colors.text],
+      danger: [colors.danger, colors.onFill],
+      plain: [undefined, tones.action.text],
+    } as const
+  )[variant];
+  const minHeight = compact ? sizes.touch : sizes.mainAction;
+  return (
+    <Press
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={() => busy || onPress()}
+      style={[
+        styles.button,
+        { backgroundColor, minHeight },
+        fill && styles.fill,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon icon={icon} color={color} />
+      )}
+      <Text strong centered style={[styles.label, { color }]}>
+        {label}
+      </Text>
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  fill: { flex: 1 },
+  label: { flexShrink: 1 },
+});

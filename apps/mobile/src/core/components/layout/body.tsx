@@ -1,0 +1,59 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/core/theme';
+
+export interface BodyProps {
+  /** False where the children hold a `List`, which scrolls by itself. */
+  scroll?: boolean | undefined;
+  onRefresh?: (() => void) | undefined;
+  refreshing?: boolean | undefined;
+  children?: ReactNode;
+}
+
+/** The content of a page or sheet, with the gutter around and between. */
+export function Body({
+  scroll = true,
+  onRefresh,
+  refreshing = false,
+  children,
+}: BodyProps) {
+  if (!scroll)
+    return <View style={[styles.content, styles.fixed]}>{children}</View>;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
+        )
+      }
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A virtualised list that fills the rest of a body with `scroll={false}`. */
+export function List<Item>(props: FlashListProps<Item>) {
+  return (
+    <View style={styles.list}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        // A row that arrives at the top must be seen, not scrolled past.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.rows}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.gutter, gap: spacing.gutter },
+  fixed: { flex: 1, paddingBottom: 0, gap: spacing.sm },
+  list: { flex: 1, marginHorizontal: -spacing.gutter },
+  rows: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+});

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+
+import { makeStyles, radii, sizes, spacing } from '@/core/theme';
+
+import { Column } from '../basics/stacks';
+import { Text } from '../basics/text';
+import { Button } from '../controls/button';
+import { Body } from '../layout/body';
+import type { Question } from './overlay-store';
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  destructive,
+  answer,
+}: Question & { answer: (confirmed: boolean) => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const cancel = () => answer(false);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={cancel}
+    >
+      <View style={styles.scrim}>
+        <View style={styles.dialog}>
+          <Body>
+            <Text headingLevel={2} variant="subheading">
+              {title}
+            </Text>
+            {!!message && <Text muted>{message}</Text>}
+            <Column gap="sm">
+              <Button
+                variant={destructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                onPress={() => answer(true)}
+              />
+              <Button
+                variant="secondary"
+                label={t('action.cancel')}
+                onPress={cancel}
+              />
+            </Column>
+          </Body>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.sidePanel,
+    maxHeight: '90%',
+    padding: spacing.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+}));
