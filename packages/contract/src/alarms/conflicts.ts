@@ -41,9 +41,15 @@ export function findConflict(
   }
 }
 
+/** The event that gave the alarm to a third person, unknown to the writer. */
 function handedToAnother(alarm: Alarm, unseen: AlarmEvent[], actorId: string) {
-  if (alarm.assigneeId === null || alarm.assigneeId === actorId) return;
-  return unseen.findLast(
-    (event) => 'assigneeId' in event && event.assigneeId === alarm.assigneeId,
-  );
+  if (alarm.assigneeId === actorId) return undefined;
+  const handovers = alarm.events.filter((event) => assigneeOf(event) !== null);
+  const known = handovers.findLast((event) => !unseen.includes(event));
+  return known && assigneeOf(known) === alarm.assigneeId
+    ? undefined
+    : handovers.at(-1);
 }
+
+const assigneeOf = (event: AlarmEvent) =>
+  'assigneeId' in event ? event.assigneeId : null;
