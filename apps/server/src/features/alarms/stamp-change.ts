@@ -1,0 +1,90 @@
+import type { AlarmEvent } from '@fault-tracker/contract';
+
+import { addedEvents, type AlarmNews, newsOf } from './news';
+import { compactSignals, type Spell } from './spells';
+import { type AlarmChange, iso, type StoredAlarm } from './stored-alarm';
+
+/** Kinds that can repeat without end. Conflicts need only the last of each. */
+const REPEATING_KINDS: ReadonlySet<AlarmEvent['kind']> = new Set([
+  'cleared',
+  'returned',
+  'notified',
+  'work_order_failed',
+  'work_order_retried',
+]);
+const KEPT_OF_EACH_KIND = 10;
+
+/** A change made ready for storing. */
+export interface StampedChange {
+  alarm: StoredAlarm;
+  isNew: boolean;
+  /** False when nothing changed that a client can see. */
+  isVisible: boolean;
+  news?: AlarmNews;
+  /** History that belongs in the events table, by its place in the whole. */
+  overflow: { position: number; event: AlarmEvent }[];
+  settledSpells: Spell[];
+}
+
+/** The next `updatedAt`: now, and later than the last even if clocks differ. */
+export const nextUpdatedAt = (last: string | undefined, now: number) =>
+  iso(last === undefined ? now : Math.max(now, Date.parse(last) + 1));
+
+/** Dates a change, counts it if it is news, and bounds the alarm's row. */
+export function stampChange(change: AlarmChange, now: number): StampedChange {
+  const { before, after } = change;
+  const isVisible = !before || differs(before, after);
+  const updatedAt = isVisible
+    ? nextUpdatedAt(before?.updatedAt, now)
+    : after.updatedAt;
+  const added = addedEvents(change).map((event) => ({
+    ...event,
+    recordedAt: updatedAt,
+  }));
+  const events = [...(before?.events ?? []), ...added];
+  const { signals, settled } = compactSignals(after.signals);
+  const news = newsOf(change);
+  const alarm = {
+    ...after,
+    updatedAt,
+    events: withoutOldRepeats(events),
+    eventCount: (before?.eventCount ?? 0) + added.length,
+    notice: after.notice + (before && news ? 1 : 0),
+    signals,
+  };
+
+  // The events table holds all of a history once the row no longer does.
+  const unstored = before && hasOverflowed(before) ? added : events;
+  const first = alarm.eventCount - unstored.length;
+  return {
+    alarm,
+    isNew: !before,
+    isVisible,
+    news: news && { ...news, alarm },
+    overflow: hasOverflowed(alarm)
+      ? unstored.map((event, index) => ({ position: first + index, event }))
+      : [],
+    settledSpells: settled,
+  };
+}
+
+export const hasOverflowed = (alarm: StoredAlarm) =>
+  alarm.eventCount > alarm.events.length;
+
+function differs(before: StoredAlarm, after: StoredAlarm): boolean {
+  const fields = Object.keys(after) as (keyof StoredAlarm)[];
+  return fields.some((key) => key !== 'signals' && before[key] !== after[key]);
+}
+
+function withoutOldRepeats(events: AlarmEvent[]): AlarmEvent[] {
+  if (events.length <= KEPT_OF_EACH_KIND) return events;
+  const newer = new Map<AlarmEvent['kind'], number>();
+  return events
+    .toReversed()
+    .filter(({ kind }) => {
+      const count = newer.get(kind) ?? 0;
+      newer.set(kind, count + 1);
+      return count < KEPT_OF_EACH_KIND || !REPEATING_KINDS.has(kind);
+    })
+    .reverse();
+}
