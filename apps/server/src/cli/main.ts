@@ -1,0 +1,20 @@
+import { program } from 'commander';
+
+import { version } from '../../package.json';
+import { OperatorError } from '../core/errors';
+import { ProblemError } from '../core/problem';
+import { serveCommand } from './serve';
+
+program
+  .name('fault-tracker')
+  .description('The server of the Railway Maintenance Fault Tracker')
+  .version(version)
+  .addCommand(serveCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError || error instanceof ProblemError))
+    throw error;
+  program.error(error.message);
+}

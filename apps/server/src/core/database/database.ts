@@ -1,0 +1,41 @@
+import type { SQL } from 'drizzle-orm';
+import {
+  PgDialect,
+  type PgDatabase,
+  type PgQueryResultHKT,
+} from 'drizzle-orm/pg-core';
+
+export const ORM_OPTIONS = { casing: 'snake_case' } as const;
+
+export type Orm = PgDatabase<PgQueryResultHKT>;
+
+/** The database, or one transaction on it; alike on both drivers. */
+export interface Connection {
+  orm: Orm;
+  /** Without `values`, the text may hold several statements. */
+  query<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+}
+
+export interface Database extends Connection {
+  /** Embedded means that no other process has it open. */
+  embedded: boolean;
+  /** Inside, use only the given connection: the outer one would wait forever. */
+  transaction<Result>(
+    work: (connection: Connection) => Promise<Result>,
+  ): Promise<Result>;
+  migrate(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export const toIsoTime = (value: string) => new Date(value).toISOString();
+
+/** By type id: bigint and numeric as numbers, timestamptz as ISO 8601. */
+export const VALUE_PARSERS: Record<number, (value: string) => unknown> = {
+  20: Number,
+  1700: Number,
+  1184: toIsoTime,
+};
+
+const dialect = new PgDialect(ORM_OPTIONS);
+
+export const compile = (query: SQL) => dialect.sqlToQuery(query);

@@ -1,0 +1,74 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import websocket from '@fastify/websocket';
+import { API_BASE } from '@fault-tracker/contract';
+import fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+
+import { version } from '../../../package.json';
+import type { Services } from '../services';
+import { useContractJson } from './json';
+import { sendProblem } from './send-problem';
+import { serveWebApps } from './web-apps';
+
+// The app may be pointed at another server, and manuals may live anywhere.
+const CONTENT_POLICY = {
+  upgradeInsecureRequests: null,
+  connectSrc: ['*', 'blob:', 'data:'],
+  imgSrc: ['*', 'blob:', 'data:'],
+  mediaSrc: ['*', 'blob:'],
+};
+
+/** The HTTP server with everything but the features' routes. */
+export async function createApp({
+  config,
+  log,
+}: Services): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    logController: new LogController({
+      disableRequestLogging: config.logLevel !== 'debug',
+    }),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    requestTimeout: 10 * 60_000,
+    routerOptions: { maxParamLength: 2000 },
+    frameworkErrors: sendProblem,
+  });
+  app.setErrorHandler(sendProblem);
+  useContractJson(app);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: CONTENT_POLICY },
+    // Whatever ends TLS decides this, for its own domain.
+    strictTransportSecurity: false,
+  });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+  });
+  await app.register(multipart);
+  await app.register(websocket, { options: { maxPayload: 4096 } });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Railway Maintenance Fault Tracker', version },
+      components: {
+        securitySchemes: {
+          accessToken: { type: 'http', scheme: 'bearer' },
+          feedKey: { type: 'http', scheme: 'bearer' },
+        },
+      },
+    },
+  });
+  await app.register(swaggerUi, { routePrefix: `${API_BASE}/docs` });
+  await serveWebApps(app);
+  return app;
+}

@@ -1,0 +1,43 @@
+import type { FastifyInstance } from 'fastify';
+import type * as z from 'zod';
+
+import { describeIssues, invalidField, ProblemError } from '../problem';
+
+const MAX_NESTING = 32;
+
+const isTooDeep = (value: unknown, depth = 0): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth >= MAX_NESTING ||
+    Object.values(value).some((inner) => isTooDeep(inner, depth + 1)));
+
+/** Reads JSON, and checks requests and answers against the contract. */
+export function useContractJson(app: FastifyInstance) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => {
+      if (text === '') return done(null, undefined);
+      void parseJson(request, text, (error, body: unknown) => {
+        if (error || !isTooDeep(body)) return done(error, body);
+        done(invalidField('body', `Nested more than ${MAX_NESTING} deep`));
+      });
+    },
+  );
+
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    if (!error) return { value: data };
+    const detail = describeIssues(error, httpPart ?? 'request');
+    return { error: new ProblemError('invalid_request', detail) };
+  });
+
+  // Parsing drops every field that the contract does not name.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer)),
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  API_BASE,
+  problemSchema,
+  type Access,
+  type Endpoint,
+} from '@fault-tracker/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { ProblemError } from '../problem';
+import type { Runtime } from '../runtime';
+import type { Authenticator, Caller, FeedCaller } from './caller';
+import { handleOnce } from './idempotency';
+import type { PublicContext, Route } from './route';
+import { readUpload } from './upload';
+
+function bearerOf(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  if (!token)
+    throw new ProblemError('unauthenticated', 'A bearer token is needed');
+  return token;
+}
+
+async function admit(
+  authenticator: Authenticator,
+  access: Access,
+  request: FastifyRequest,
+): Promise<Caller | FeedCaller> {
+  if (access === 'feed') return authenticator.feed(bearerOf(request));
+  const user = await authenticator.user(bearerOf(request));
+  if (access === 'manager' && user.role !== 'manager') {
+    throw new ProblemError('forbidden', 'Only a manager may do this');
+  }
+  if (access === 'admin' && !user.admin) {
+    throw new ProblemError('forbidden', 'Only an administrator may do this');
+  }
+  return user;
+}
+
+function schemaOf(endpoint: Endpoint) {
+  const { path, access, summary, params, query, body, response } = endpoint;
+  const scheme = access === 'feed' ? 'feedKey' : 'accessToken';
+  return {
+    summary,
+    description: `Access: ${access}`,
+    tags: path.split('/').slice(1, 2),
+    security: access === 'public' ? [] : [{ [scheme]: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && !endpoint.multipart && { body }),
+    ...(endpoint.multipart && { consumes: ['multipart/form-data'] }),
+    response: { 200: response, default: problemSchema },
+  };
+}
+
+export function registerRoute(
+  app: FastifyInstance,
+  { services, scopeOf }: Runtime,
+  authenticator: Authenticator,
+  { endpoint, maxBytes, handle }: Route,
+) {
+  const { access } = endpoint;
+  const callers = new WeakMap<FastifyRequest, Caller | FeedCaller>();
+
+  app.route({
+    method: endpoint.method,
+    url: API_BASE + endpoint.path,
+    schema: schemaOf(endpoint),
+    bodyLimit: maxBytes,
+    // Before the body is read, so that a stranger cannot make us read one.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (access === 'public') return;
+      callers.set(request, await admit(authenticator, access, request));
+    },
+    async handler(request, reply) {
+      const { params, query, body } = request;
+      const upload =
+        endpoint.multipart && (await readUpload(request, maxBytes));
+      const context = {
+        ...services,
+        request,
+        reply,
+        params,
+        query,
+        body,
+        upload,
+      };
+
+      const caller = callers.get(request);
+      if (!caller) {
+        const open: PublicContext = {
+          scopeOf,
+          authenticate: async () => authenticator.user(bearerOf(request)),
+        };
+        return handle({ ...context, ...open });
+      }
+      const scope = scopeOf(caller.orgId);
+      const who = access === 'feed' ? { feed: caller } : { user: caller };
+      return handleOnce({ ...context, scope, callerId: caller.id }, (commit) =>
+        handle({ ...context, ...who, scope, commit }),
+      );
+    },
+  });
+}

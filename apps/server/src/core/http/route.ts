@@ -1,0 +1,56 @@
+import type {
+  Endpoint,
+  ParsedRequestOf,
+  ResponseOf,
+} from '@fault-tracker/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import type { Scope } from '../scope/scope';
+import type { Writer } from '../scope/writer';
+import type { Services } from '../services';
+import type { Caller, FeedCaller } from './caller';
+import type { Upload } from './upload';
+
+export interface PublicContext {
+  /** For a route whose own token or signature names the organisation. */
+  scopeOf(orgId: string): Scope;
+  /** Checks the bearer token, for a route that takes it or something else. */
+  authenticate(): Promise<Caller>;
+}
+
+export interface ScopedContext<Answer> {
+  scope: Scope;
+  /**
+   * The request's transaction. What `work` returns is stored with it under the
+   * request's Idempotency-Key, and is the answer to every repeat.
+   */
+  commit(work: (tx: Writer) => Promise<Answer>): Promise<Answer>;
+}
+
+type AccessContext<Call extends Endpoint> = Call['access'] extends 'public'
+  ? PublicContext
+  : ScopedContext<ResponseOf<Call>> &
+      (Call['access'] extends 'feed' ? { feed: FeedCaller } : { user: Caller });
+
+export type RouteContext<Call extends Endpoint> = Services &
+  ParsedRequestOf<Call> &
+  AccessContext<Call> &
+  (Call extends { multipart: true } ? { upload: Upload } : unknown) & {
+    request: FastifyRequest;
+    reply: FastifyReply;
+  };
+
+export interface Route {
+  endpoint: Endpoint;
+  /** The largest body, or uploaded file, that it takes. */
+  maxBytes: number;
+  handle(context: object): unknown;
+}
+
+export const route = <Call extends Endpoint>(
+  endpoint: Call,
+  handle: (
+    context: RouteContext<Call>,
+  ) => ResponseOf<Call> | PromiseLike<ResponseOf<Call>>,
+  { maxBytes = 1024 * 1024 } = {},
+): Route => ({ endpoint, maxBytes, handle: handle as Route['handle'] });

@@ -1,0 +1,40 @@
+import type { Page } from '@fault-tracker/contract';
+import type * as z from 'zod';
+
+import { invalidField } from './problem';
+
+export const encodeCursor = (key: unknown) =>
+  Buffer.from(JSON.stringify(key)).toString('base64url');
+
+/** The key in a cursor; undefined when it is not one of this shape. */
+export function readCursor<Key>(cursor: string, schema: z.ZodType<Key>) {
+  try {
+    return schema.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+    );
+  } catch {
+    return undefined;
+  }
+}
+
+/** The sort key after which a page starts; undefined for the first page. */
+export function decodeCursor<Key>(
+  cursor: string | undefined,
+  schema: z.ZodType<Key>,
+): Key | undefined {
+  if (cursor === undefined) return undefined;
+  const key = readCursor(cursor, schema);
+  if (key === undefined) throw invalidField('cursor', 'Not from this list');
+  return key;
+}
+
+/** A page from a query that asked for `limit + 1` rows. */
+export function toPage<Row>(
+  rows: Row[],
+  limit: number,
+  keyOf: (row: Row) => unknown,
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const last = rows.length > limit ? items.at(-1) : undefined;
+  return { items, nextCursor: last ? encodeCursor(keyOf(last)) : null };
+}

@@ -1,0 +1,96 @@
+import { CHANGE_CHANNEL, type Change, type Changes } from '../changes';
+import type { Connection, Database } from '../database/database';
+import type { JobQueue } from '../jobs/job-queue';
+import { Reader } from './reader';
+import { Writer } from './writer';
+
+// The row lock puts an organisation's writes in one order. So a reader that
+// has seen a revision has seen every earlier one, however late it committed.
+const ADVANCE_CLOCK = `
+  insert into clocks (org_id, revision, written_at) values ($1, 1, $2)
+  on conflict (org_id) do update set
+    revision = clocks.revision + 1,
+    written_at = greatest(excluded.written_at, clocks.written_at + interval '1 ms')
+  returning revision, written_at as now`;
+
+const NOTE_TABLES = `
+  update clocks set table_revisions = table_revisions || $2::jsonb where org_id = $1`;
+
+export interface Storage {
+  database: Database;
+  queue: JobQueue;
+  changes: Changes;
+}
+
+/** All that a feature gets of the database: one organisation's part. */
+export class Scope extends Reader {
+  readonly #storage: Storage;
+
+  constructor(storage: Storage, orgId: string) {
+    super(storage.database, orgId);
+    this.#storage = storage;
+  }
+
+  /** Runs one transaction. Inside it, read through `tx`, never this scope. */
+  async write<Result>(work: (tx: Writer) => Promise<Result>): Promise<Result> {
+    const { database, changes } = this.#storage;
+    const [result, change] = await database.transaction(async (connection) => {
+      const tx = await this.#begin(connection);
+      return [await work(tx), await this.#finish(connection, tx)] as const;
+    });
+    if (change) changes.emit('change', change);
+    return result;
+  }
+
+  /** Reads until `done` holds or the time is up; resolves to the last read. */
+  async waitFor<Value>(
+    read: () => Promise<Value>,
+    done: (value: Value) => boolean,
+    timeoutMs: number,
+  ): Promise<Value> {
+    const stop = new AbortController();
+    const timer = setTimeout(() => stop.abort(), timeoutMs);
+    try {
+      for (;;) {
+        const changed = this.#storage.changes.next(this.orgId, stop.signal);
+        const value = await read();
+        if (done(value) || stop.signal.aborted) return value;
+        await changed;
+      }
+    } finally {
+      clearTimeout(timer);
+      stop.abort();
+    }
+  }
+
+  async #begin(connection: Connection): Promise<Writer> {
+    const [{ revision, now }] = (await connection.query(ADVANCE_CLOCK, [
+      this.orgId,
+      new Date().toISOString(),
+    ])) as [{ revision: number; now: string }];
+    return new Writer(connection, this.orgId, revision, now);
+  }
+
+  async #finish(connection: Connection, tx: Writer): Promise<Change | null> {
+    const { database, queue, changes } = this.#storage;
+    const tables = [...tx.changedTables];
+    if (tables.length === 0 && tx.jobs.length === 0) return null;
+
+    const jobs = await queue.add(connection, tx.jobs);
+    if (tables.length > 0) {
+      const revisions = tables.map((table) => [table, tx.revision]);
+      await connection.query(NOTE_TABLES, [
+        this.orgId,
+        JSON.stringify(Object.fromEntries(revisions)),
+      ]);
+    }
+    const change = { orgId: this.orgId, tables, jobs };
+    if (!database.embedded) {
+      await connection.query('select pg_notify($1, $2)', [
+        CHANGE_CHANNEL,
+        changes.payloadOf(change),
+      ]);
+    }
+    return change;
+  }
+}

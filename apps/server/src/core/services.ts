@@ -1,0 +1,10 @@
+import type { Config } from './config';
+import type { Logger } from './log';
+import type { Secrets } from './secrets';
+
+/** What every route and job may use. */
+export interface Services {
+  config: Config;
+  secrets: Secrets;
+  log: Logger;
+}

@@ -1,0 +1,68 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Authenticator } from '../../core/http/caller';
+import { ProblemError } from '../../core/problem';
+import type { Runtime } from '../../core/runtime';
+import { hashToken } from '../../core/secrets';
+import { feedKeys, organisations } from '../organisations/tables';
+import { sessionIdOf } from './access-token';
+import { sessions, users } from './tables';
+import { profileFields } from './users';
+
+export function assertActive(user: { active: boolean }) {
+  if (user.active) return;
+  throw new ProblemError(
+    'account_deactivated',
+    'This account has been deactivated',
+  );
+}
+
+export function assertLicensed(holder: { contractActive: boolean }) {
+  if (holder.contractActive) return;
+  throw new ProblemError(
+    'licence_inactive',
+    'Your organisation has no active licence',
+  );
+}
+
+/** Asks the database on every call, so that a refusal takes effect at once. */
+export function createAuthenticator({
+  database,
+  services,
+}: Runtime): Authenticator {
+  const callerOfSession = database.orm
+    .select({ ...profileFields, active: users.active, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .innerJoin(organisations, eq(organisations.orgId, users.orgId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('caller_of_session');
+
+  return {
+    async user(accessToken) {
+      const sessionId = await sessionIdOf(services.secrets, accessToken);
+      const [caller] = sessionId
+        ? await callerOfSession.execute({ sessionId })
+        : [];
+      if (!caller) {
+        throw new ProblemError(
+          'unauthenticated',
+          'The access token is not valid, or has expired',
+        );
+      }
+      assertActive(caller);
+      assertLicensed(caller);
+      return caller;
+    },
+
+    async feed(key) {
+      const [feed] = await database.orm
+        .select({ id: feedKeys.id, orgId: feedKeys.orgId })
+        .from(feedKeys)
+        .where(eq(feedKeys.keyHash, hashToken(key)));
+      if (!feed)
+        throw new ProblemError('unauthenticated', 'Not a valid feed key');
+      return feed;
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { accountsApi, pushApi } from '@fault-tracker/contract';
+import { eq } from 'drizzle-orm';
+
+import type { Feature } from '../../core/feature';
+import { route } from '../../core/http/route';
+import type { Runtime } from '../../core/runtime';
+import { endIdleSessions, endSession, refreshSession } from './sessions';
+import { signInRoute } from './sign-in';
+import { pushTokens, users } from './tables';
+import { readUser } from './users';
+
+export const accountsFeature = (runtime: Runtime): Feature => ({
+  routes: [
+    signInRoute(runtime),
+    route(accountsApi.refresh, ({ body }) =>
+      refreshSession(runtime, body.refreshToken),
+    ),
+    route(accountsApi.signOut, async ({ body }) => {
+      await endSession(runtime, body.refreshToken);
+      return { ok: true } as const;
+    }),
+    route(accountsApi.me, ({ scope, user }) => readUser(scope, user.id)),
+    route(accountsApi.updateMe, ({ commit, user, body }) =>
+      commit(async (tx) => {
+        const { language, notifications } = body;
+        await tx.update(users, eq(users.id, user.id), {
+          language,
+          notifications,
+        });
+        return readUser(tx, user.id);
+      }),
+    ),
+    // A token passes to whoever signed in last, even from another organisation.
+    route(pushApi.registerToken, async ({ user, body }) => {
+      const { id: userId, orgId, sessionId } = user;
+      const row = { ...body, orgId, userId, sessionId };
+      await runtime.database.orm
+        .insert(pushTokens)
+        .values(row)
+        .onConflictDoUpdate({ target: pushTokens.token, set: row });
+      return { ok: true } as const;
+    }),
+  ],
+  workers: [endIdleSessions],
+});

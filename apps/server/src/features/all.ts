@@ -1,0 +1,14 @@
+import type { Feature } from '../core/feature';
+import type { Runtime } from '../core/runtime';
+import { accountsFeature } from './accounts/feature';
+import { healthFeature } from './health/feature';
+import { organisationsFeature } from './organisations/feature';
+
+/** These see the database only through the scope of a request or job. */
+const SCOPED_FEATURES: Feature[] = [organisationsFeature];
+
+export const createFeatures = (runtime: Runtime): Feature[] => [
+  healthFeature(runtime),
+  accountsFeature(runtime),
+  ...SCOPED_FEATURES,
+];

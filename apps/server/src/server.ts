@@ -1,0 +1,36 @@
+import type { Config } from './core/config';
+import type { Feature } from './core/feature';
+import { openRuntime, type Runtime } from './core/runtime';
+import { serve } from './core/serve';
+import { createAuthenticator } from './features/accounts/authenticator';
+import { createFeatures } from './features/all';
+
+export interface ServerExtras {
+  /** Keeps nothing: the database is in memory, media in a temporary folder. */
+  memory?: boolean;
+  features?: Feature[];
+  /** Runs once the database is ready, before any request or job. */
+  prepare?: (runtime: Runtime) => Promise<void>;
+}
+
+export type Server = Awaited<ReturnType<typeof startServer>>;
+
+export async function startServer(config: Config, extras: ServerExtras = {}) {
+  const runtime = await openRuntime(config, extras);
+  try {
+    const authenticator = createAuthenticator(runtime);
+    const features = [...createFeatures(runtime), ...(extras.features ?? [])];
+    const { url, endpoints, stop } = await serve(
+      runtime,
+      authenticator,
+      features,
+      extras.prepare,
+    );
+    let closed: Promise<void> | undefined;
+    const close = () => (closed ??= stop().then(runtime.close));
+    return { url, endpoints, runtime, close };
+  } catch (error) {
+    await runtime.close();
+    throw error;
+  }
+}

@@ -1,0 +1,6 @@
+export * from './cli';
+export * from './client';
+export * from './organisation';
+export * from './postgres';
+export * from './server';
+export * from './settings';
