@@ -85,6 +85,16 @@ CREATE TABLE "organisations" (
 	"revision" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "tracks" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"revision" bigint NOT NULL,
+	"version" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"line_count" integer NOT NULL,
+	"point_count" integer NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_records_org_id_created_at_index" ON "idempotency_records" USING btree ("org_id","created_at");--> statement-breakpoint

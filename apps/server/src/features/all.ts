@@ -3,12 +3,15 @@ import type { Runtime } from '../core/runtime';
 import { accountsFeature } from './accounts/feature';
 import { healthFeature } from './health/feature';
 import { organisationsFeature } from './organisations/feature';
+import { routingFeature } from './routing/feature';
+import { tracksFeature } from './tracks/feature';
 
 /** These see the database only through the scope of a request or job. */
-const SCOPED_FEATURES: Feature[] = [organisationsFeature];
+const SCOPED_FEATURES: Feature[] = [organisationsFeature, tracksFeature];
 
 export const createFeatures = (runtime: Runtime): Feature[] => [
   healthFeature(runtime),
   accountsFeature(runtime),
+  routingFeature(runtime.services.config),
   ...SCOPED_FEATURES,
 ];
