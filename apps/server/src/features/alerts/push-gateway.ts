@@ -1,0 +1,188 @@
+import {
+  ALERT_CHANNEL_ID,
+  type NotificationText,
+  type PushMessage,
+} from '@fault-tracker/contract';
+import * as z from 'zod';
+
+import { outboundHttp } from '../../core/outbound-http';
+
+const TIMEOUT_MS = 10_000;
+const MAX_NOTIFICATIONS_PER_CALL = 100;
+const MAX_TOKENS_PER_NOTIFICATION = 500;
+/** Keeps an answer that lists every token as failed under the size limit. */
+const MAX_TOKENS_PER_CALL = 1000;
+
+/**
+ * What Apple and Google say of a token that will never work again. Apple's
+ * BadDeviceToken is left out: it is also what a gateway set to the wrong
+ * environment gets for every good token.
+ */
+const DEAD_TOKEN =
+  /unregistered|not.?registered|ExpiredToken|InvalidRegistration|entity was not found|not a valid FCM registration token/i;
+const BAD_TOKEN = /BadDeviceToken/;
+/** The token of a failure that concerns a whole notification. */
+const ALL_TOKENS = '';
+
+export type Platform = 'ios' | 'android';
+
+/** One notification, for any number of phones of one platform. */
+export interface Push extends NotificationText {
+  platform: Platform;
+  tokens: string[];
+  /** Null in a test notification, which opens nothing. */
+  message: PushMessage | null;
+}
+
+export interface Delivery<Sent extends Push> {
+  push: Sent;
+  token: string;
+  /** Only `failed` is worth another try. */
+  outcome: 'accepted' | 'failed' | 'refused' | 'dead';
+  error?: string;
+}
+
+const answerSchema = z.object({
+  logs: z
+    .array(
+      z.object({
+        notif_id: z.string().optional(),
+        type: z.string(),
+        token: z.string(),
+        error: z.string(),
+      }),
+    )
+    .nullable(),
+});
+
+/** A gateway that speaks gorush's format. `send` never rejects. */
+export function pushGateway(settings: { url: string; iosTopic: string }) {
+  const url = `${settings.url.replace(/\/*(api\/push)?\/*$/, '')}/api/push`;
+  const http = outboundHttp({
+    allowedHosts: [new URL(url).hostname],
+    timeoutMs: TIMEOUT_MS,
+  });
+
+  async function post(pushes: Push[]) {
+    const notifications = pushes.map((push, index) => ({
+      notif_id: String(index),
+      ...toNotification(push, settings.iosTopic),
+    }));
+    const answer = await http({ method: 'POST', url, json: { notifications } });
+    const parsed = answerSchema.safeParse(answer.body);
+    if (answer.status !== 200 || !parsed.success) {
+      throw new Error(`Unexpected answer, HTTP ${answer.status}`);
+    }
+    return parsed.data.logs?.filter(({ type }) => type === 'failed-push') ?? [];
+  }
+
+  async function call<Sent extends Push>(pushes: Sent[]) {
+    try {
+      const failures = await post(pushes);
+      return pushes.flatMap((push, index) =>
+        deliveriesOf(
+          push,
+          failures.filter(({ notif_id }) => notif_id === String(index)),
+        ),
+      );
+    } catch (cause) {
+      const error = `The gateway failed: ${String(cause)}`;
+      return pushes.flatMap((push) =>
+        push.tokens.map((token): Delivery<Sent> => ({
+          push,
+          token,
+          outcome: 'failed',
+          error,
+        })),
+      );
+    }
+  }
+
+  return {
+    async send<Sent extends Push>(pushes: Sent[]) {
+      return (await Promise.all(intoCalls(pushes).map(call))).flat();
+    },
+  };
+}
+
+export type PushGateway = ReturnType<typeof pushGateway>;
+
+function deliveriesOf<Sent extends Push>(
+  push: Sent,
+  failures: { token: string; error: string }[],
+): Delivery<Sent>[] {
+  const errors = new Map(failures.map(({ token, error }) => [token, error]));
+  const masks = errors.size > 0 ? push.tokens.map(masked) : [];
+  return push.tokens.map((token, index) => {
+    const mask = masks[index] ?? '';
+    // A mask that fits two tokens must not cost the good one its alerts.
+    const isTelling = masks.indexOf(mask) === masks.lastIndexOf(mask);
+    const error =
+      errors.get(token) ??
+      (isTelling ? errors.get(mask) : undefined) ??
+      errors.get(ALL_TOKENS);
+    return error === undefined
+      ? { push, token, outcome: 'accepted' }
+      : { push, token, outcome: outcomeOf(error), error };
+  });
+}
+
+function outcomeOf(error: string) {
+  if (DEAD_TOKEN.test(error)) return 'dead';
+  return BAD_TOKEN.test(error) ? 'refused' : 'failed';
+}
+
+/** A token as the gateway reports it by default: ten stars at either end. */
+function masked(token: string) {
+  if (token.length < 20) return '*'.repeat(token.length);
+  const stars = '*'.repeat(10);
+  return token
+    .replaceAll(token.slice(-10), stars)
+    .replaceAll(token.slice(0, 10), stars);
+}
+
+function intoCalls<Sent extends Push>(pushes: Sent[]): Sent[][] {
+  const calls: Sent[][] = [];
+  let call: Sent[] = [];
+  let tokenCount = Infinity;
+  for (const push of pushes) {
+    const step = MAX_TOKENS_PER_NOTIFICATION;
+    for (let start = 0; start < push.tokens.length; start += step) {
+      const tokens = push.tokens.slice(start, start + step);
+      if (
+        call.length === MAX_NOTIFICATIONS_PER_CALL ||
+        tokenCount + tokens.length > MAX_TOKENS_PER_CALL
+      ) {
+        calls.push((call = []));
+        tokenCount = 0;
+      }
+      call.push({ ...push, tokens });
+      tokenCount += tokens.length;
+    }
+  }
+  return calls;
+}
+
+function toNotification(push: Push, iosTopic: string) {
+  const { tokens, title, body, message } = push;
+  const common = { tokens, title, message: body, priority: 'high' };
+  // The phone replaces a notification that has the same tag or collapse id.
+  const tag = message?.alarmId;
+  return push.platform === 'ios'
+    ? {
+        ...common,
+        platform: 1,
+        topic: iosTopic,
+        collapse_id: tag,
+        interruption_level: 'time-sensitive',
+        sound: 'default',
+        // expo-notifications reads custom data on iOS only from `body`.
+        data: { body: message ?? {} },
+      }
+    : {
+        ...common,
+        platform: 2,
+        android: { notification: { channel_id: ALERT_CHANNEL_ID, tag } },
+        data: message ?? {},
+      };
+}

@@ -1,0 +1,29 @@
+import type { Alert } from '@fault-tracker/contract';
+import { index, integer, json, pgTable, primaryKey } from 'drizzle-orm/pg-core';
+
+import { timeColumn } from '../../core/database/columns';
+import { outboxColumns } from '../../core/jobs/outbox';
+
+export interface QueuedAlert extends Alert {
+  assetId: string;
+}
+
+/** The alerts of one write, kept until every phone has been sent them. */
+export const alertBatches = pgTable(
+  'alert_batches',
+  {
+    ...outboxColumns(),
+    queuedAt: timeColumn().notNull(),
+    alerts: json().$type<QueuedAlert[]>().notNull(),
+    failedRounds: integer().notNull().default(0),
+    /** By push token: the alarms that it has been sent, or all of them. */
+    sent: json()
+      .$type<Record<string, string[] | 'all'>>()
+      .notNull()
+      .default({}),
+  },
+  (table) => [
+    primaryKey({ columns: [table.orgId, table.id] }),
+    index().on(table.orgId, table.dueAt),
+  ],
+);

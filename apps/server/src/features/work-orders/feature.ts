@@ -1,0 +1,4 @@
+import type { Feature } from '../../core/feature';
+import { settingsRoutes } from './settings-routes';
+
+export const workOrdersFeature: Feature = { routes: settingsRoutes };
