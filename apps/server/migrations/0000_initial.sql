@@ -62,6 +62,18 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_batches" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"due_at" timestamp(3) with time zone,
+	"lease_id" uuid,
+	"queued_at" timestamp(3) with time zone NOT NULL,
+	"alerts" json NOT NULL,
+	"failed_rounds" integer DEFAULT 0 NOT NULL,
+	"sent" json DEFAULT '{}'::json NOT NULL,
+	CONSTRAINT "alert_batches_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "feed_keys" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -95,6 +107,22 @@ CREATE TABLE "tracks" (
 	"updated_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "maintenance_systems" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"settings" jsonb NOT NULL,
+	"encrypted_secret" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unsent_orders" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"due_at" timestamp(3) with time zone,
+	"lease_id" uuid,
+	"creating" boolean DEFAULT false NOT NULL,
+	"hold_until" timestamp(3) with time zone,
+	CONSTRAINT "unsent_orders_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_records_org_id_created_at_index" ON "idempotency_records" USING btree ("org_id","created_at");--> statement-breakpoint
@@ -102,4 +130,6 @@ CREATE INDEX "push_tokens_org_id_user_id_index" ON "push_tokens" USING btree ("o
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_org_id_index" ON "users" USING btree ("org_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "organisations_name" ON "organisations" USING btree (lower("name"));
+CREATE INDEX "alert_batches_org_id_due_at_index" ON "alert_batches" USING btree ("org_id","due_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "organisations_name" ON "organisations" USING btree (lower("name"));--> statement-breakpoint
+CREATE INDEX "unsent_orders_org_id_due_at_index" ON "unsent_orders" USING btree ("org_id","due_at");

@@ -5,9 +5,14 @@ import { healthFeature } from './health/feature';
 import { organisationsFeature } from './organisations/feature';
 import { routingFeature } from './routing/feature';
 import { tracksFeature } from './tracks/feature';
+import { workOrdersFeature } from './work-orders/feature';
 
 /** These see the database only through the scope of a request or job. */
-const SCOPED_FEATURES: Feature[] = [organisationsFeature, tracksFeature];
+const SCOPED_FEATURES: Feature[] = [
+  organisationsFeature,
+  tracksFeature,
+  workOrdersFeature,
+];
 
 export const createFeatures = (runtime: Runtime): Feature[] => [
   healthFeature(runtime),
