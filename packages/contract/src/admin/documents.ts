@@ -5,7 +5,7 @@ import { doneSchema, languageSchema, text, uuidParamsSchema } from '../common';
 import { documentKindSchema, equipmentDocumentSchema } from '../documents';
 import type { Endpoint } from '../endpoint';
 
-export const MAX_DOCUMENT_BYTES = 200 * 1024 * 1024;
+export const MAX_DOCUMENT_BYTES = 100 * 1024 * 1024;
 
 export const documentDetailsSchema = z.object({
   title: text(1, 200),
@@ -30,7 +30,7 @@ export const documentAdminApi = {
   upload: {
     method: 'POST',
     path: '/admin/documents/upload',
-    summary: 'Store a PDF, or an MP4, MOV or WebM video, as a document',
+    summary: 'Store a PDF, or an MP4 or MOV video, as a document',
     access: 'admin',
     query: documentDetailsSchema,
     multipart: true,

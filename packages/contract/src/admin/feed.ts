@@ -14,7 +14,6 @@ export const feedKeySchema = z.object({
   id: z.string(),
   name: z.string(),
   createdAt: z.string(),
-  revokedAt: z.string().nullable(),
 });
 export type FeedKey = z.infer<typeof feedKeySchema>;
 
@@ -49,9 +48,8 @@ export const feedAdminApi = {
   keys: {
     method: 'GET',
     path: '/admin/feed/keys',
-    summary: 'Feed keys, newest first, without their secrets',
+    summary: 'Feed keys, without their secrets',
     access: 'admin',
-    query: pageQuerySchema,
     response: pageOf(feedKeySchema),
   },
   createKey: {

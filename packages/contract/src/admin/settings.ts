@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { emailSchema } from '../accounts';
-import { languageSchema, text } from '../common';
+import { resolutionCodeSchema } from '../alarms/api';
+import { languageSchema } from '../common';
 import type { Endpoint } from '../endpoint';
 
 const distinct = (values: string[]) => new Set(values).size === values.length;
@@ -30,12 +31,10 @@ export const orgSettingsSchema = z.object({
     .max(30)
     .refine(distinct, 'A language is listed twice'),
   resolutionCodes: z
-    .array(text(1, 64))
+    .array(resolutionCodeSchema)
     .min(1, 'Keep at least one resolution code')
     .max(50)
     .refine(distinct, 'A resolution code is listed twice'),
-  /** How long the feed may be quiet before the app says so. */
-  feedSilenceMinutes: z.number().int().min(1).max(1440),
 });
 export type OrgSettings = z.infer<typeof orgSettingsSchema>;
 

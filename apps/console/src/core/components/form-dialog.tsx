@@ -1,0 +1,49 @@
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import type { ComponentProps, ReactNode } from 'react';
+
+import { Failure } from './loaded';
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  /** While true, only Cancel and the close button dismiss the dialog. */
+  dirty?: boolean;
+  destructive?: boolean;
+  write: { isPending: boolean; error: Error | null };
+  onSubmit: ComponentProps<'form'>['onSubmit'];
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormDialog(props: Props) {
+  const { dirty, write, onClose } = props;
+  return (
+    <Modal
+      opened
+      size={props.destructive ? 'md' : 'lg'}
+      title={props.title}
+      onClose={onClose}
+      closeOnClickOutside={!dirty}
+      closeOnEscape={!dirty}
+    >
+      <form noValidate onSubmit={props.onSubmit}>
+        <Stack>
+          {props.children}
+          <Failure error={write.error} />
+          <Group justify="end" gap="xs">
+            <Button variant="default" onClick={onClose}>
+              Cancel
+            </Button>
+            <Button
+              type="submit"
+              color={props.destructive ? 'red' : undefined}
+              loading={write.isPending}
+            >
+              {props.submitLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+    </Modal>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  assetImportApi,
+  type ImportResult,
+} from '@fault-tracker/contract/admin';
+import { Group, Paper, Progress, SimpleGrid, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+import { DataTable } from '../../core/components/data-table';
+import { Section } from '../../core/components/page';
+import { formatNumber } from '../../core/format';
+import { useCall } from '../../core/queries';
+import type { Tone } from '../../core/theme';
+
+interface Props {
+  title: string;
+  result: ImportResult;
+  /** The buttons that lead on. */
+  children: ReactNode;
+}
+
+export function ImportOutcome({ title, result, children }: Props) {
+  const { created, updated, unchanged, rejected } = result;
+  const figures: [string, number, Tone][] = [
+    ['New', created, 'green'],
+    ['Updated', updated, 'blue'],
+    ['Unchanged', unchanged, 'gray'],
+    ['Refused', rejected.length, rejected.length > 0 ? 'red' : 'gray'],
+  ];
+  return (
+    <>
+      <Section title={title}>
+        <SimpleGrid cols={{ base: 2, sm: 4 }}>
+          {figures.map(([label, count, tone]) => (
+            <Paper
+              key={label}
+              p="md"
+              radius="lg"
+              c={tone}
+              bg={`var(--mantine-color-${tone}-light)`}
+            >
+              <Text fz="h1" fw={700}>
+                {formatNumber(count)}
+              </Text>
+              {label}
+            </Paper>
+          ))}
+        </SimpleGrid>
+        <Group gap="xs">{children}</Group>
+      </Section>
+      {rejected.length > 0 && (
+        <Section
+          title="Refused rows"
+          description="These are left out. Correct them in the file and import it again."
+        >
+          <DataTable
+            label="Refused rows"
+            rows={rejected}
+            rowKey={(_, index) => index}
+            pageSize={50}
+            columns={{ Row: ({ row }) => row, Reason: ({ detail }) => detail }}
+          />
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function ImportProgress() {
+  const { data } = useCall(
+    assetImportApi.progress,
+    {},
+    { refetchInterval: 400 },
+  );
+  const progress = data?.progress;
+  return (
+    <Section
+      title="Importing"
+      description={
+        progress
+          ? `${formatNumber(progress.done)} of ${formatNumber(progress.total)} stored`
+          : 'Working on the file'
+      }
+    >
+      <Progress
+        size="lg"
+        aria-label="Import progress"
+        animated={!progress}
+        value={progress?.total ? (progress.done / progress.total) * 100 : 100}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ResponseOf } from '@fault-tracker/contract';
+import {
+  ASSET_COLUMNS,
+  type AssetColumn,
+  type assetImportApi,
+  type ColumnMap,
+  REQUIRED_ASSET_COLUMNS,
+} from '@fault-tracker/contract/admin';
+
+export type Inspection = ResponseOf<typeof assetImportApi.inspect>;
+
+/** Where one of our fields comes from. */
+export type Source = { header: string } | { constant: string };
+export type Mapping = Partial<Record<AssetColumn, Source>>;
+
+export const initialMapping = ({ columns }: Inspection): Mapping =>
+  Object.fromEntries(
+    Object.entries(columns).map(([column, header]) => [column, { header }]),
+  );
+
+export const isRequired = (column: AssetColumn) =>
+  REQUIRED_ASSET_COLUMNS.some((required) => required === column);
+
+export function mistakeIn(mapping: Mapping, column: AssetColumn) {
+  const source = mapping[column];
+  if (!source) return isRequired(column) ? 'Choose a column' : undefined;
+  const blank = 'constant' in source && source.constant.trim() === '';
+  return blank ? 'Enter the value' : undefined;
+}
+
+export const isComplete = (mapping: Mapping) =>
+  ASSET_COLUMNS.every((column) => !mistakeIn(mapping, column));
+
+/** The import's `columns` and `values` fields. */
+export function fieldsOf(mapping: Mapping) {
+  const columns: ColumnMap = {};
+  const values: ColumnMap = {};
+  for (const column of ASSET_COLUMNS) {
+    const source = mapping[column];
+    if (source && 'header' in source) columns[column] = source.header;
+    else if (source) values[column] = source.constant;
+  }
+  return { columns, values };
+}

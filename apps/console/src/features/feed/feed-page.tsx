@@ -1,0 +1,115 @@
+import type { FeedHealth } from '@fault-tracker/contract';
+import { feedAdminApi } from '@fault-tracker/contract/admin';
+import { Alert, Anchor, Button, Code } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+
+import { call } from '../../core/api';
+import { ConfirmButton } from '../../core/components/confirm-button';
+import { DataTable, NameCell } from '../../core/components/data-table';
+import { Loaded } from '../../core/components/loaded';
+import { Page, Section } from '../../core/components/page';
+import { countOf, formatTime } from '../../core/format';
+import { useCall, usePages } from '../../core/queries';
+import { NewKeyDialog } from './new-key-dialog';
+
+const LIVE = { refetchInterval: 5000 };
+
+export function FeedPage() {
+  const health = useCall(feedAdminApi.health, {}, LIVE);
+  const [adding, dialog] = useDisclosure();
+  return (
+    <Page
+      title="Monitoring feed"
+      description={
+        <>
+          Your monitoring system reports faults and statuses to{' '}
+          <Anchor href="/api/docs" target="_blank" underline="always">
+            the API
+          </Anchor>
+          .
+        </>
+      }
+      actions={<Button onClick={dialog.open}>New feed key</Button>}
+    >
+      <Loaded query={health}>{(data) => <LastContact {...data} />}</Loaded>
+      <Keys />
+      <RejectedEvents />
+      {adding && <NewKeyDialog onClose={dialog.close} />}
+    </Page>
+  );
+}
+
+function LastContact({ lastContactAt, silent, rejectedCount }: FeedHealth) {
+  if (lastContactAt === null) {
+    return (
+      <Alert color="gray" role="status" title="The feed has not called yet">
+        Until it does, the status of every asset is unknown.
+      </Alert>
+    );
+  }
+  return (
+    <Alert
+      role="status"
+      color={silent ? 'orange' : 'green'}
+      title={`${silent ? 'Silent since' : 'Last contact'} ${formatTime(lastContactAt)}`}
+    >
+      {countOf(rejectedCount, 'event')} rejected in the last 24 hours.
+    </Alert>
+  );
+}
+
+function Keys() {
+  const keys = useCall(feedAdminApi.keys, {});
+  return (
+    <Section title="Keys">
+      <Loaded query={keys}>
+        {({ items }) => (
+          <DataTable
+            label="Feed keys"
+            rows={items}
+            rowKey={(key) => key.id}
+            empty="No keys yet. Make one for each system that reports."
+            columns={{
+              Name: (key) => key.name,
+              Made: (key) => formatTime(key.createdAt),
+            }}
+            actions={({ id, name }) => (
+              <ConfirmButton
+                label="Revoke"
+                question={`Revoke the key for ${name}?`}
+                consequence="Events sent with it are refused at once. This cannot be undone."
+                action={() => call(feedAdminApi.revokeKey, { params: { id } })}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Section>
+  );
+}
+
+function RejectedEvents() {
+  const rejected = usePages(feedAdminApi.rejected, {}, LIVE);
+  return (
+    <Section
+      title="Rejected events"
+      description="None of these raised an alarm."
+    >
+      <Loaded query={rejected}>
+        {(rows) => (
+          <DataTable
+            label="Rejected events"
+            rows={rows}
+            rowKey={(row) => row.id}
+            empty="No event was rejected."
+            columns={{
+              Received: (row) => formatTime(row.at),
+              Reason: (row) => <NameCell name={row.detail} note={row.code} />,
+              Event: (row) => <Code>{row.event}</Code>,
+            }}
+          />
+        )}
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,141 @@
+import {
+  adminGuidesApi,
+  type StoredGuide,
+} from '@fault-tracker/contract/admin';
+import { Badge, Button, Group, Text, TextInput } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Link } from 'react-router';
+
+import { call } from '../../core/api';
+import { ConfirmButton } from '../../core/components/confirm-button';
+import { DataTable } from '../../core/components/data-table';
+import { Failure, Loaded } from '../../core/components/loaded';
+import { Page } from '../../core/components/page';
+import { PickFileButton } from '../../core/components/pick-file-button';
+import { languageName } from '../../core/format';
+import { useAll } from '../../core/queries';
+import { translatedLanguages } from './editing';
+import { exportGuides, readGuideFile } from './guide-file';
+import { ImportDialog } from './import-dialog';
+import { unsaved } from './unsaved';
+
+export function GuidesPage() {
+  const guides = useAll(adminGuidesApi.list);
+  const read = useMutation({ mutationFn: readGuideFile });
+  const all = guides.data ?? [];
+  return (
+    <Page
+      title="Knowledge base"
+      description="One guide for each fault code."
+      actions={
+        <>
+          <PickFileButton
+            variant="default"
+            accept=".json"
+            loading={read.isPending}
+            onPick={read.mutate}
+          >
+            Import JSON
+          </PickFileButton>
+          <Button
+            variant="default"
+            disabled={all.length === 0}
+            onClick={() =>
+              exportGuides(
+                'guides',
+                all.map(({ guide }) => guide),
+              )
+            }
+          >
+            Export all
+          </Button>
+          <Button component={Link} to="edit">
+            {unsaved.read('') ? 'Continue the new guide' : 'New guide'}
+          </Button>
+        </>
+      }
+    >
+      <Failure error={read.error} />
+      <Loaded query={guides}>{(rows) => <GuideTable guides={rows} />}</Loaded>
+      {read.data && (
+        <ImportDialog file={read.data} stored={all} onClose={read.reset} />
+      )}
+    </Page>
+  );
+}
+
+function GuideTable({ guides }: { guides: StoredGuide[] }) {
+  const [search, setSearch] = useState('');
+  const rows = guides
+    .map(({ guide }) => guide)
+    .filter(({ faultCode }) =>
+      faultCode.toLowerCase().includes(search.trim().toLowerCase()),
+    );
+  return (
+    <>
+      <TextInput
+        type="search"
+        aria-label="Search guides"
+        placeholder="Search by fault code"
+        value={search}
+        onChange={(event) => setSearch(event.target.value)}
+      />
+      <DataTable
+        label="Guides"
+        rows={rows}
+        rowKey={(guide) => guide.faultCode}
+        pageSize={50}
+        empty={
+          search
+            ? 'No guide matches.'
+            : 'No guides yet. Write one, or import some.'
+        }
+        columns={{
+          'Fault code': ({ faultCode, example }) => (
+            <Group gap="xs">
+              <Text fw={600}>{faultCode}</Text>
+              {example && <Badge color="gray">Example</Badge>}
+              {unsaved.read(faultCode) && (
+                <Badge color="orange">Unsaved changes</Badge>
+              )}
+            </Group>
+          ),
+          Steps: (guide) => guide.nodes.length,
+          'Corrective actions': (guide) => guide.actions.length,
+          Translations: (guide) =>
+            translatedLanguages(guide).map(languageName).join(', '),
+        }}
+        actions={(guide) => (
+          <>
+            <Button
+              component={Link}
+              to={`edit?${new URLSearchParams({ faultCode: guide.faultCode })}`}
+              variant="subtle"
+              size="xs"
+            >
+              Edit
+            </Button>
+            <Button
+              variant="subtle"
+              size="xs"
+              onClick={() => exportGuides(guide.faultCode, [guide])}
+            >
+              Export
+            </Button>
+            <ConfirmButton
+              label="Delete"
+              question={`Delete the guide for ${guide.faultCode}?`}
+              consequence="Alarms with this fault code then have no guided fix. Paths saved in the logbook stay."
+              action={async () => {
+                const { faultCode } = guide;
+                await call(adminGuidesApi.remove, { params: { faultCode } });
+                unsaved.drop(faultCode);
+              }}
+            />
+          </>
+        )}
+      />
+    </>
+  );
+}

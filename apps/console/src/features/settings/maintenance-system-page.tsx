@@ -1,0 +1,184 @@
+import type { MmsType } from '@fault-tracker/contract';
+import {
+  mmsApi,
+  mmsInputSchema,
+  type MmsSettings,
+} from '@fault-tracker/contract/admin';
+import {
+  Alert,
+  Button,
+  Group,
+  NativeSelect,
+  PasswordInput,
+  Stack,
+  TextInput,
+  type TextInputProps,
+} from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import * as z from 'zod';
+
+import { call } from '../../core/api';
+import { LeaveGuard } from '../../core/components/leave-guard';
+import { Failure, Loaded } from '../../core/components/loaded';
+import { Page } from '../../core/components/page';
+import { optionsOf } from '../../core/format';
+import { useSchemaForm } from '../../core/forms';
+import { useCall, useWrite } from '../../core/queries';
+
+const SYSTEMS: Record<MmsType, string> = {
+  none: 'None',
+  adapterA: 'IBM Maximo',
+  adapterB: 'SAP Plant Maintenance',
+};
+
+const valuesOf = (settings: MmsSettings): Record<string, string> => ({
+  baseUrl: '',
+  siteId: '',
+  apiKey: '',
+  username: '',
+  password: '',
+  client: '',
+  timeZone: 'UTC',
+  ...settings,
+});
+
+// An empty field is left out, which keeps a stored secret.
+const formSchema = z.preprocess(
+  (values: Record<string, string>) =>
+    Object.fromEntries(Object.entries(values).filter(([, value]) => value)),
+  mmsInputSchema,
+);
+
+export function MaintenanceSystemPage() {
+  const settings = useCall(mmsApi.get, {}, { gcTime: 0 });
+  return (
+    <Page
+      title="Maintenance system"
+      description="Each closed alarm becomes one work order there."
+    >
+      <Loaded query={settings}>
+        {(stored) => <ConnectionForm stored={stored} />}
+      </Loaded>
+    </Page>
+  );
+}
+
+function ConnectionForm({ stored }: { stored: MmsSettings }) {
+  const form = useSchemaForm(formSchema, valuesOf(stored));
+  const { type, baseUrl } = form.values;
+  const request = () => ({ body: formSchema.parse(form.values) });
+  const test = useMutation({
+    mutationFn: (_tested: object) => call(mmsApi.test, request()),
+  });
+  const save = useWrite(() => call(mmsApi.set, request()), {
+    done: 'The maintenance system is saved.',
+    inlineError: true,
+    onSuccess(saved) {
+      form.setValues(valuesOf(saved));
+      form.resetDirty(valuesOf(saved));
+    },
+  });
+  const keepsSecret =
+    stored.type !== 'none' &&
+    stored.type === type &&
+    stored.baseUrl === baseUrl;
+  const secret = {
+    autoComplete: 'new-password',
+    description: keepsSecret && 'Leave empty to keep the stored one.',
+  };
+
+  return (
+    <form noValidate onSubmit={form.onSubmit(() => save.mutate())}>
+      <LeaveGuard when={form.isDirty()} />
+      <Stack maw={640}>
+        <NativeSelect
+          label="System"
+          data={optionsOf(SYSTEMS)}
+          {...form.getInputProps('type')}
+        />
+        {type !== 'none' && (
+          <AddressField
+            placeholder={`https://host${type === 'adapterA' ? '/maximo' : ''}`}
+            {...form.getInputProps('baseUrl')}
+          />
+        )}
+        {type === 'adapterA' && (
+          <>
+            <TextInput label="Site id" {...form.getInputProps('siteId')} />
+            <PasswordInput
+              label="API key"
+              {...secret}
+              {...form.getInputProps('apiKey')}
+            />
+          </>
+        )}
+        {type === 'adapterB' && (
+          <>
+            <TextInput
+              label="User name"
+              autoComplete="off"
+              {...form.getInputProps('username')}
+            />
+            <PasswordInput
+              label="Password"
+              {...secret}
+              {...form.getInputProps('password')}
+            />
+            <TextInput
+              label="Client (optional)"
+              {...form.getInputProps('client')}
+            />
+            <TextInput
+              label="Time zone"
+              description="The zone in which SAP reads times of day, such as Europe/Berlin."
+              {...form.getInputProps('timeZone')}
+            />
+          </>
+        )}
+        {test.variables === form.values && (
+          <>
+            <Failure error={test.error} />
+            {test.data?.ok && (
+              <Alert color="green" title="The connection works" />
+            )}
+            {test.data?.ok === false && (
+              <Alert color="red" title="The connection failed">
+                {test.data.detail}
+              </Alert>
+            )}
+          </>
+        )}
+        <Failure error={save.error} />
+        <Group gap="xs">
+          <Button type="submit" loading={save.isPending}>
+            Save
+          </Button>
+          {type !== 'none' && (
+            <Button
+              variant="default"
+              loading={test.isPending}
+              onClick={() => form.onSubmit(() => test.mutate(form.values))()}
+            >
+              Test the connection
+            </Button>
+          )}
+        </Group>
+      </Stack>
+    </form>
+  );
+}
+
+function AddressField(props: TextInputProps) {
+  const hosts = useCall(mmsApi.allowedHosts, {}).data?.hosts;
+  return (
+    <TextInput
+      label="Address"
+      type="url"
+      description={
+        hosts &&
+        `Allowed hosts: ${hosts.join(', ') || 'none yet'}. Whoever runs the server lists them in MMS_ALLOWED_HOSTS.`
+      }
+      {...props}
+    />
+  );
+}

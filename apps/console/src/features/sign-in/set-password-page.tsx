@@ -1,0 +1,94 @@
+import { newPasswordSchema } from '@fault-tracker/contract';
+import { passwordLinkApi } from '@fault-tracker/contract/admin';
+import { Alert, Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { Link, useLocation } from 'react-router';
+import * as z from 'zod';
+
+import { call } from '../../core/api';
+import { Failure, Loaded } from '../../core/components/loaded';
+import { useSchemaForm } from '../../core/forms';
+import { useCall } from '../../core/queries';
+import { EntryPage } from './entry-page';
+
+const formSchema = z
+  .object({ password: newPasswordSchema, repeated: z.string() })
+  .refine(({ password, repeated }) => password === repeated, {
+    path: ['repeated'],
+    error: 'The two passwords differ',
+  });
+
+export function SetPasswordPage() {
+  // The token is in the fragment, which no server or proxy logs.
+  const token = useLocation().hash.slice(1) || 'missing';
+  const link = useCall(
+    passwordLinkApi.inspect,
+    { body: { token } },
+    { staleTime: Infinity },
+  );
+  return (
+    <EntryPage title="Set your password" description={link.data?.organisation}>
+      <Loaded query={link}>
+        {(account) => <PasswordForm key={token} token={token} {...account} />}
+      </Loaded>
+    </EntryPage>
+  );
+}
+
+function PasswordForm(props: { token: string; email: string; admin: boolean }) {
+  const { token, email, admin } = props;
+  const form = useSchemaForm(formSchema, { password: '', repeated: '' });
+  const redeem = useMutation({
+    mutationFn: (password: string) =>
+      call(passwordLinkApi.redeem, { body: { token, password } }),
+  });
+
+  if (redeem.isSuccess) {
+    return (
+      <Stack>
+        <Alert color="green" title="Your password is set">
+          Sign in as {email}. On a phone, the server address is{' '}
+          {location.origin}
+        </Alert>
+        <Button component="a" href="/" size="md">
+          Open the app
+        </Button>
+        {admin && (
+          <Button component={Link} to="/" size="md" variant="default">
+            Open the console
+          </Button>
+        )}
+      </Stack>
+    );
+  }
+  return (
+    <form
+      noValidate
+      onSubmit={form.onSubmit(({ password }) => redeem.mutate(password))}
+    >
+      <Stack>
+        <TextInput
+          label="E-mail"
+          autoComplete="username"
+          value={email}
+          readOnly
+        />
+        <PasswordInput
+          label="New password"
+          description={`At least ${newPasswordSchema.minLength} characters`}
+          autoComplete="new-password"
+          {...form.getInputProps('password')}
+        />
+        <PasswordInput
+          label="Repeat the password"
+          autoComplete="new-password"
+          {...form.getInputProps('repeated')}
+        />
+        <Failure error={redeem.error} />
+        <Button type="submit" size="md" loading={redeem.isPending}>
+          Set password
+        </Button>
+      </Stack>
+    </form>
+  );
+}

@@ -1,0 +1,46 @@
+import { type Area, assetAdminApi } from '@fault-tracker/contract/admin';
+import { MultiSelect } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
+import { type ReactNode, useState } from 'react';
+
+import { usePages } from '../../core/queries';
+
+interface Props {
+  initial: Area[];
+  value?: string[];
+  error?: ReactNode;
+  onChange: (areaIds: string[]) => void;
+}
+
+/** The server searches, since a national network has thousands of areas. */
+export function AreaPicker({ initial, value, error, onChange }: Props) {
+  const [chosen, setChosen] = useState(initial);
+  const [typed, setTyped] = useState('');
+  const [search] = useDebouncedValue(typed, 200);
+  const found = usePages(assetAdminApi.areas, { search });
+  const known = new Map(
+    [...(found.data ?? []), ...chosen].map((area) => [area.id, area]),
+  );
+  return (
+    <MultiSelect
+      label="Areas"
+      description="A maintainer is alerted for everything below these. Managers are alerted for all areas."
+      placeholder="Search for a region, line or section"
+      nothingFoundMessage={
+        search ? 'No area matches' : 'Areas appear once assets are imported'
+      }
+      searchable
+      hidePickedOptions
+      filter={({ options }) => options}
+      data={[...known.values()].map(({ id, label }) => ({ value: id, label }))}
+      searchValue={typed}
+      onSearchChange={setTyped}
+      value={value}
+      error={error ?? found.error?.message}
+      onChange={(ids) => {
+        setChosen(ids.flatMap((id) => known.get(id) ?? []));
+        onChange(ids);
+      }}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  type ManagedUser,
+  type PasswordLink,
+  userAdminApi,
+} from '@fault-tracker/contract/admin';
+import { Button } from '@mantine/core';
+
+import { call } from '../../core/api';
+import { ConfirmButton } from '../../core/components/confirm-button';
+import { useWrite } from '../../core/queries';
+
+interface Props {
+  user: ManagedUser;
+  onEdit: (user: ManagedUser) => void;
+  onLink: (link: PasswordLink) => void;
+}
+
+export function UserActions({ user, onEdit, onLink }: Props) {
+  const params = { id: user.id };
+  const setActive = (active: boolean) =>
+    call(userAdminApi.update, { params, body: { active } });
+  const reactivate = useWrite(() => setActive(true));
+
+  if (!user.active) {
+    return (
+      <Button
+        variant="subtle"
+        size="xs"
+        loading={reactivate.isPending}
+        onClick={() => reactivate.mutate()}
+      >
+        Reactivate
+      </Button>
+    );
+  }
+  return (
+    <>
+      <Button variant="subtle" size="xs" onClick={() => onEdit(user)}>
+        Edit
+      </Button>
+      <ConfirmButton
+        color="blue"
+        label={user.hasPassword ? 'Reset password' : 'New link'}
+        question={`Make a password link for ${user.displayName}?`}
+        consequence="Their password and any earlier link stop working, and they are signed out everywhere until they use the new link."
+        action={async () =>
+          onLink(await call(userAdminApi.resetPassword, { params }))
+        }
+      />
+      <ConfirmButton
+        label="Deactivate"
+        question={`Deactivate ${user.displayName}?`}
+        consequence="They are signed out at once and get no more alerts. Their logbook entries and history stay."
+        action={() => setActive(false)}
+      />
+    </>
+  );
+}
