@@ -5,7 +5,8 @@ import type { Endpoint } from './endpoint';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
-const MEDIA_URL = /^\/api\/media\/([0-9a-f-]{36})$/;
+const MEDIA_URL =
+  /^\/api\/media\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 
 /** A stored file's address, relative so that it outlives a server's move. */
 export const mediaUrlSchema = z

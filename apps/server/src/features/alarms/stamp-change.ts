@@ -27,7 +27,7 @@ export interface StampedChange {
 }
 
 /** The next `updatedAt`: now, and later than the last even if clocks differ. */
-export const nextUpdatedAt = (last: string | undefined, now: number) =>
+const nextUpdatedAt = (last: string | undefined, now: number) =>
   iso(last === undefined ? now : Math.max(now, Date.parse(last) + 1));
 
 /** Dates a change, counts it if it is news, and bounds the alarm's row. */

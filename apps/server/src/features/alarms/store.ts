@@ -1,0 +1,79 @@
+import type { Alarm } from '@fault-tracker/contract';
+import { eq } from 'drizzle-orm';
+
+import { anyOf } from '../../core/database/columns';
+import type { Reader } from '../../core/scope/reader';
+import type { Writer } from '../../core/scope/writer';
+import type { AlarmNews } from './news';
+import { stampChange } from './stamp-change';
+import {
+  type AlarmChange,
+  iso,
+  type StoredAlarm,
+  toAlarm,
+} from './stored-alarm';
+import { alarmEvents, alarms, settledSpells } from './tables';
+
+export const readStoredAlarm = (
+  scope: Reader,
+  id: string,
+): Promise<StoredAlarm> => scope.get(alarms, eq(alarms.id, id), 'Alarm');
+
+export const readAlarm = async (scope: Reader, id: string): Promise<Alarm> =>
+  toAlarm(await readStoredAlarm(scope, id));
+
+/**
+ * The one way in which alarms are written, at most one change for each. It
+ * sets `updatedAt`, `notice` and the new events' `recordedAt`; it alerts nobody
+ * and leaves assets' statuses alone.
+ */
+export async function saveAlarms(
+  tx: Writer,
+  changes: readonly AlarmChange[],
+): Promise<{ alarms: StoredAlarm[]; news: AlarmNews[] }> {
+  const now = Date.parse(tx.now);
+  const stamped = changes.map((change) => stampChange(change, now));
+
+  await tx.insertMany(
+    alarms,
+    stamped.filter(({ isNew }) => isNew).map(({ alarm }) => alarm),
+  );
+  await tx.updateMany(
+    alarms,
+    ['id'],
+    stamped.filter(({ isNew }) => !isNew).map(({ alarm }) => alarm),
+  );
+  await tx.insertMany(
+    alarmEvents,
+    stamped.flatMap(({ alarm, overflow }) =>
+      overflow.map((entry) => ({ alarmId: alarm.id, ...entry })),
+    ),
+  );
+  await tx.insertMany(
+    settledSpells,
+    stamped.flatMap((change) =>
+      change.settledSpells.map(({ start, end }) => ({
+        alarmId: change.alarm.id,
+        startedAt: iso(start),
+        clearedAt: iso(end ?? start),
+      })),
+    ),
+  );
+  return {
+    alarms: stamped.map(({ alarm }) => alarm),
+    news: stamped.flatMap(({ news }) => news ?? []),
+  };
+}
+
+/** Changes many alarms at once; one that `change` returns as is, is left. */
+export async function updateAlarms(
+  tx: Writer,
+  ids: Iterable<string>,
+  change: (alarm: StoredAlarm) => StoredAlarm,
+): Promise<StoredAlarm[]> {
+  const rows = await tx.select(alarms, anyOf(alarms.id, ids));
+  const changes = rows
+    .map((before) => ({ before, after: change(before) }))
+    .filter(({ before, after }) => before !== after);
+  return (await saveAlarms(tx, changes)).alarms;
+}

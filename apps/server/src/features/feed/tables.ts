@@ -1,0 +1,64 @@
+import type { ThrowDirection } from '@fault-tracker/contract';
+import {
+  doublePrecision,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { idColumn, orgIdColumn, timeColumn } from '../../core/database/columns';
+
+/** The ids of accepted events, by which repeats are known. */
+export const seenEvents = pgTable(
+  'seen_events',
+  {
+    orgId: orgIdColumn(),
+    eventId: text().notNull(),
+    receivedAt: timeColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.eventId] })],
+);
+
+export const rejectedEvents = pgTable(
+  'rejected_events',
+  {
+    id: idColumn(),
+    orgId: orgIdColumn(),
+    receivedAt: timeColumn().notNull(),
+    /** Null, like `assetId`, where the event had none that can be stored. */
+    eventId: text(),
+    assetId: text(),
+    code: text().notNull(),
+    detail: text().notNull(),
+  },
+  (table) => [index().on(table.orgId, table.receivedAt, table.id)],
+);
+
+/** When each feed key last called. A row outlives its key. */
+export const feedContacts = pgTable(
+  'feed_contacts',
+  {
+    orgId: orgIdColumn(),
+    keyId: uuid().notNull(),
+    lastContactAt: timeColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.keyId] })],
+);
+
+export const pointsSamples = pgTable(
+  'points_samples',
+  {
+    orgId: orgIdColumn(),
+    id: uuid().notNull().defaultRandom(),
+    assetId: text().notNull(),
+    at: timeColumn().notNull(),
+    direction: text().$type<ThrowDirection>().notNull(),
+    throwTimeMs: doublePrecision().notNull(),
+    peakCurrentA: doublePrecision().notNull(),
+  },
+  ({ orgId, assetId, at, id }) => [
+    primaryKey({ columns: [orgId, assetId, at, id] }),
+  ],
+);
