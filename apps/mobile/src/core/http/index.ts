@@ -1,0 +1,1 @@
+export type { Api, CallOptions } from './api';

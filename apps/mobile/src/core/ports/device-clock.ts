@@ -1,0 +1,6 @@
+import type { DeviceClock } from './types';
+
+export const deviceClock: DeviceClock = {
+  wallMs: () => Date.now(),
+  monotonicMs: () => performance.now(),
+};

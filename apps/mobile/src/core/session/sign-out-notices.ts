@@ -1,0 +1,54 @@
+import { accountsApi } from '@fault-tracker/contract';
+import * as z from 'zod';
+
+import { isTemporary } from '../failures';
+import type { Transport } from '../http/transport';
+import type { SecretStore } from '../ports/types';
+import { createInTurn } from '../storage/in-turn';
+import { decode, encode } from '../storage/versioned';
+
+const KEY = 'sign-outs';
+
+/** As many as fit in one keychain value. */
+const MAX_WAITING = 5;
+
+const noticeSchema = z.object({
+  serverUrl: z.string(),
+  refreshToken: z.string(),
+});
+type Notice = z.infer<typeof noticeSchema>;
+
+const format = { version: 1, schema: z.array(noticeSchema) };
+
+/**
+ * Tells the server of a sign-out, later if need be: until it hears, it keeps
+ * pushing that user's alerts to this phone.
+ */
+export function createSignOutNotices(
+  secrets: SecretStore,
+  transport: Transport,
+) {
+  const inTurn = createInTurn();
+  const read = async () => decode(format, await secrets.get(KEY)) ?? [];
+  const change = (edit: (waiting: Notice[]) => Notice[]) =>
+    inTurn(async () =>
+      secrets.set(KEY, encode(format, edit(await read()))),
+    ).catch(() => undefined);
+
+  return {
+    add: (notice: Notice) =>
+      change((waiting) => [...waiting, notice].slice(-MAX_WAITING)),
+
+    async deliver() {
+      for (const { serverUrl, refreshToken } of await read().catch(() => [])) {
+        const told = await transport(serverUrl, accountsApi.signOut, {
+          body: { refreshToken },
+        });
+        if (told.isErr() && isTemporary(told.error)) continue;
+        await change((waiting) =>
+          waiting.filter((notice) => notice.refreshToken !== refreshToken),
+        );
+      }
+    },
+  };
+}

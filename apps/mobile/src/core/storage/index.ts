@@ -1,0 +1,1 @@
+export type { Collection, UserStore } from './user-store';

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+
+import { useView, useViewList } from './use-view';
+
+export const useAsset = (id: string) => useView(({ assets }) => assets.get(id));
+
+/** By name, without the retired. Null gives the regions. */
+export const useAssetChildren = (parentId: string | null) =>
+  useView(({ assets }) => assets.children(parentId));
+
+/** From the region down to the asset's parent. */
+export const useAssetAncestors = (id: string) =>
+  useViewList(({ assets }) => assets.ancestors(id));
+
+export const useAssetCounts = () => useView(({ assets }) => assets.counts());
+
+/** Equipment in service. Any change to any asset makes a new array. */
+export const useAllAssets = () => useView(({ assets }) => assets.all());
+
+/** Changes only when an asset is added, moved, renamed or retired. */
+export const useAssetLayoutVersion = () =>
+  useView(({ assets }) => assets.layoutVersion);
+
+function useLayout() {
+  const assets = useView((view) => view.assets);
+  const version = useAssetLayoutVersion();
+  return useMemo(() => ({ assets, version }), [assets, version]);
+}
+
+/** For filtering a list. It is a new function whenever the layout changes. */
+export function useAssetLookup() {
+  const layout = useLayout();
+  return useMemo(() => (id: string) => layout.assets.get(id), [layout]);
+}
+
+export function useAssetSearch(text: string, limit = 50) {
+  const layout = useLayout();
+  const ids = useMemo(
+    () => layout.assets.search(text, limit),
+    [layout, text, limit],
+  );
+  return useViewList(({ assets }) => assets.getEach(ids));
+}

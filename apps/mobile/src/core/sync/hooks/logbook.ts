@@ -1,0 +1,19 @@
+import {
+  entriesOf,
+  type EntryFilter,
+  markOf,
+  matchesFilter,
+} from '../view/selectors';
+import { useView, useViewList } from './use-view';
+
+/** The entries on this phone, newest first. */
+export const useLogbookEntries = (filter: EntryFilter) =>
+  useViewList(({ logbook }) =>
+    entriesOf(logbook.all()).filter((entry) => matchesFilter(entry, filter)),
+  );
+
+export const useLogbookEntry = (id: string) =>
+  useView(({ logbook }) => logbook.get(id));
+
+export const useEntryMark = (id: string) =>
+  useView(({ logbook }) => markOf(logbook.writesOn(id)));

@@ -1,0 +1,24 @@
+import type { QueuedWrite } from '../queue/queued-write';
+import { remedyIn } from '../view/selectors';
+import { useView } from './use-view';
+
+/** Null until the first sync is complete. */
+export const useLastSyncAt = () => useView(({ lastSyncAt }) => lastSyncAt);
+
+export const useIsOnline = () =>
+  useView(({ connection }) => connection !== 'offline');
+
+export const useIsSyncing = () => useView(({ isSyncing }) => isSyncing);
+export const useSyncFailure = () => useView(({ syncFailure }) => syncFailure);
+export const useIsCacheBehind = () => useView((view) => view.isCacheBehind);
+
+/** Waiting and refused, in the order they were made. */
+export const useQueuedWrites = () => useView(({ writes }) => writes);
+
+/** Why a waiting write failed last. */
+export const useSetback = (writeId: string) =>
+  useView(({ setbacks }) => setbacks.get(writeId));
+
+/** What `sync.retry` would do for this write; null if nothing can be done. */
+export const useRemedy = (write: QueuedWrite) =>
+  useView((view) => remedyIn(view, write)?.kind ?? null);

@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useCore } from '../../core-context';
+import type { View } from '../view/view-store';
+
+export const useView = <Value>(select: (view: View) => Value) =>
+  useStore(useCore().sync.view, select);
+
+/** As `useView`, for a list: it stays the same array while its items do. */
+export const useViewList = <Item>(select: (view: View) => Item[]) =>
+  useView(useShallow(select));

@@ -1,0 +1,55 @@
+import { fail, isUnreachable } from '../failures';
+import type { Api } from '../http';
+import type { Connection } from './view/view-store';
+
+/** The server as one user reaches it, and what each call says of the way there. */
+export class Link implements Api {
+  connection: Connection = 'connecting';
+
+  private calls = new AbortController();
+  private closed = false;
+
+  constructor(
+    private readonly api: Api,
+    private readonly onChange: (connection: Connection) => void,
+  ) {}
+
+  readonly call: Api['call'] = async (endpoint, request, options) => {
+    if (this.closed) return fail('sessionEnded');
+    const { signal } = this.calls;
+    const result = await this.api.call(endpoint, request, {
+      ...options,
+      signal,
+    });
+    if (signal.aborted) return result;
+    if (result.isOk()) this.become('online');
+    else if (isUnreachable(result.error)) {
+      // A photo can fail on a signal that still carries everything else.
+      if (!endpoint.multipart) this.become('offline');
+    } else if (result.error.code) this.become('online');
+    return result;
+  };
+
+  /** The system says that the network went, or that there is a new one. */
+  hint(connected: boolean) {
+    if (connected) this.abandonCalls();
+    else this.become('offline');
+  }
+
+  close() {
+    this.closed = true;
+    this.calls.abort();
+  }
+
+  /** Calls made on the last network would hang until their time is up. */
+  private abandonCalls() {
+    this.calls.abort();
+    this.calls = new AbortController();
+  }
+
+  private become(connection: Connection) {
+    if (connection === this.connection) return;
+    this.connection = connection;
+    this.onChange(connection);
+  }
+}

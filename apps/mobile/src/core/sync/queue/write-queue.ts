@@ -1,0 +1,119 @@
+import type { LogbookEntry } from '@fault-tracker/contract';
+import { err, ok } from 'neverthrow';
+
+import type { Outcome } from '../../failures';
+import { isLocalPhoto, type PhotoStore } from '../../media/photo-store';
+import type { Clock } from '../../time/clock';
+import { type Command, type CommandOf, photosOf, withEdit } from './commands';
+import type { QueueStore } from './queue-store';
+import { entryIdOf, isWaiting, type QueuedWrite } from './queued-write';
+import type { Remedy } from './remedies';
+import { findInvalid } from './requests';
+
+type EntryChange = CommandOf<'edit_entry' | 'delete_entry'>;
+
+/** The user's side of the queue: adding, putting right and discarding. */
+export class WriteQueue {
+  constructor(
+    private readonly store: QueueStore,
+    private readonly clock: Clock,
+    private readonly photos: PhotoStore,
+    private readonly syncedEntry: (id: string) => LogbookEntry | undefined,
+  ) {}
+
+  async add(command: Command, id: string): Outcome<void> {
+    const write = this.newWrite(command, id);
+    const invalid = findInvalid(write);
+    if (invalid) return err(invalid);
+    return this.store.transact(async () => {
+      await this.store.reread(id);
+      if (this.store.has(id)) return ok();
+      const placed = { ...write, position: this.store.nextPosition() };
+      return 'entry' in command
+        ? this.changeEntry(placed, command)
+        : this.store.put(placed);
+    });
+  }
+
+  /**
+   * Puts a refused write back in the queue. The server does not remember a
+   * refusal, so the id can stay and the change is a single step on disk.
+   */
+  revive(id: string, { kind, command }: Remedy): Outcome<void> {
+    return this.store.transact(async () => {
+      const write = await this.store.reread(id);
+      if (!write || isWaiting(write)) return ok();
+      if (kind === 'retry') {
+        // A restored server may have lost the uploads.
+        for (const photo of photosOf(command).filter(isLocalPhoto)) {
+          await this.photos.forgetUpload(photo);
+        }
+      }
+      const position = this.store.nextPosition();
+      return this.store.put(
+        kind === 'applyAgain'
+          ? { ...this.newWrite(command, id), position }
+          : { ...write, command, attempted: false, refusal: null },
+      );
+    });
+  }
+
+  /** Drops a write, and with an unsent record the changes to it. */
+  discard(id: string): Outcome<void> {
+    return this.store.transact(() => {
+      const dependants = this.store.writes.filter(
+        ({ command }) => 'updatedAt' in command && command.alarmId === id,
+      );
+      return this.store.remove([...dependants.map((write) => write.id), id]);
+    });
+  }
+
+  private newWrite(command: Command, id: string): QueuedWrite {
+    return {
+      id,
+      position: 0,
+      command,
+      occurredAt: new Date(this.clock.steadyNow()).toISOString(),
+      madeAt: new Date(this.clock.now()).toISOString(),
+      attempted: false,
+      refusal: null,
+    };
+  }
+
+  /** Merges a change into the entry's last write, if the server cannot have it. */
+  private async changeEntry(write: QueuedWrite, change: EntryChange) {
+    const earlier = this.store.writes.filter(
+      (other) => entryIdOf(other) === change.entry.id,
+    );
+    const lastId = earlier.at(-1)?.id;
+    const last = lastId ? await this.store.reread(lastId) : undefined;
+    const isUnsent = last && !last.attempted;
+
+    if (isUnsent && last.command.kind === 'create_entry') {
+      if (change.kind === 'delete_entry') return this.store.remove([last.id]);
+      const command = withEdit(last.command, change);
+      return this.store.put({ ...last, command, refusal: null });
+    }
+    if (isUnsent && isWaiting(last) && last.command.kind === 'edit_entry') {
+      const command =
+        change.kind === 'edit_entry'
+          ? withEdit(last.command, change)
+          : { ...change, entry: last.command.entry };
+      return this.store.put({ ...last, command });
+    }
+    const entry = this.baseOf(change.entry);
+    return this.store.put({ ...write, command: { ...change, entry } });
+  }
+
+  /**
+   * An editor opened on an unsent entry holds no `updatedAt` that the server
+   * knows. If the server has since got just that content, it takes the server's.
+   */
+  private baseOf(seen: LogbookEntry): LogbookEntry {
+    const synced = this.syncedEntry(seen.id);
+    const isSame =
+      synced?.text === seen.text.trim() &&
+      synced.photoUrls.join() === seen.photoUrls.map(this.photos.urlOf).join();
+    return isSame ? synced : seen;
+  }
+}

@@ -1,0 +1,169 @@
+import {
+  type Asset,
+  type AssetRow,
+  type AssetStatus,
+  fromAssetRow,
+} from '@fault-tracker/contract';
+
+import { Table } from './table';
+
+export type AssetCounts = Readonly<Record<AssetStatus, number>>;
+
+const CHUNK_SIZE = 250;
+
+const idOf = (row: AssetRow) => row[0];
+const parentOf = (row: AssetRow) => row[1];
+const nameOf = (row: AssetRow) => row[3];
+const statusOf = (row: AssetRow) => row[5];
+const isRetired = (row: AssetRow) => row[13];
+const isEquipment = (row: AssetRow) => row[2] === 'asset' && !isRetired(row);
+
+/** Parent, level, name, type, position and whether it is retired. */
+const LAYOUT_FIELDS = [1, 2, 3, 4, 6, 7, 13] as const;
+
+let lastLayoutVersion = 0;
+
+const collator = new Intl.Collator(undefined, { numeric: true });
+const byName = (a: Asset, b: Asset) => collator.compare(a.name, b.name);
+
+const searchable = (text: string) =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+
+/**
+ * The asset tree. A change costs the same in any size of network: whatever
+ * takes a pass over all of it is worked out only when asked for, and kept.
+ */
+export class AssetIndex {
+  readonly table = new Table(idOf, CHUNK_SIZE);
+  /** Rises when an asset is added, moved, renamed or retired, across indexes. */
+  layoutVersion = ++lastLayoutVersion;
+
+  private readonly assets = new WeakMap<AssetRow, Asset>();
+  private readonly sortedChildren = new Map<string | null, Asset[]>();
+  private childIds?: Map<string | null, string[]>;
+  private searchTexts?: [id: string, text: string][];
+  private equipment?: Asset[];
+  private tally?: AssetCounts;
+
+  constructor(private readonly orgId: string) {}
+
+  get(id: string): Asset | undefined {
+    const row = this.table.get(id);
+    return row && this.assetOf(row);
+  }
+
+  put(row: AssetRow) {
+    const before = this.table.get(idOf(row));
+    this.table.put(row);
+    this.equipment = undefined;
+    this.sortedChildren.delete(parentOf(row));
+    if (before) this.sortedChildren.delete(parentOf(before));
+    if (!before || LAYOUT_FIELDS.some((at) => before[at] !== row[at])) {
+      this.layoutVersion = ++lastLayoutVersion;
+      this.childIds = undefined;
+      this.searchTexts = undefined;
+    }
+    this.recount(before, row);
+  }
+
+  /** Equipment in service, by status. */
+  counts(): AssetCounts {
+    if (this.tally) return this.tally;
+    const tally = { failed: 0, degraded: 0, unknown: 0, ok: 0 };
+    for (const row of this.table.all()) {
+      if (isEquipment(row)) tally[statusOf(row)] += 1;
+    }
+    return (this.tally = tally);
+  }
+
+  /** Every piece of equipment in service. */
+  all(): Asset[] {
+    return (this.equipment ??= this.table
+      .all()
+      .filter(isEquipment)
+      .map((row) => this.assetOf(row)));
+  }
+
+  children(parentId: string | null): Asset[] {
+    let children = this.sortedChildren.get(parentId);
+    if (!children) {
+      this.childIds ??= this.groupByParent();
+      children = this.getEach(this.childIds.get(parentId) ?? []).sort(byName);
+      this.sortedChildren.set(parentId, children);
+    }
+    return children;
+  }
+
+  /** From the region down to the asset's parent. */
+  ancestors(id: string): Asset[] {
+    const chain: Asset[] = [];
+    let parent = this.get(this.get(id)?.parentId ?? '');
+    while (parent && !chain.includes(parent)) {
+      chain.unshift(parent);
+      parent = this.get(parent.parentId ?? '');
+    }
+    return chain;
+  }
+
+  /** The ids of equipment whose name or id has every word, best first. */
+  search(text: string, limit: number): string[] {
+    const phrase = searchable(text).trim();
+    if (!phrase) return [];
+    const words = phrase.split(/\s+/);
+    this.searchTexts ??= this.table
+      .all()
+      .filter(isEquipment)
+      .map((row) => [idOf(row), searchable(` ${nameOf(row)} ${idOf(row)} `)]);
+
+    const wholeWords = ` ${phrase} `;
+    const exact: string[] = [];
+    const partial: string[] = [];
+    for (const [id, candidate] of this.searchTexts) {
+      if (!words.every((word) => candidate.includes(word))) continue;
+      const group = candidate.includes(wholeWords) ? exact : partial;
+      if (group.length < limit) group.push(id);
+      if (exact.length === limit) break;
+    }
+    return [exact, partial]
+      .flatMap((ids) => this.getEach(ids).sort(byName))
+      .slice(0, limit)
+      .map((asset) => asset.id);
+  }
+
+  getEach(ids: readonly string[]): Asset[] {
+    return ids.flatMap((id) => this.get(id) ?? []);
+  }
+
+  private assetOf(row: AssetRow): Asset {
+    let asset = this.assets.get(row);
+    if (!asset) {
+      asset = fromAssetRow(row, this.orgId);
+      this.assets.set(row, asset);
+    }
+    return asset;
+  }
+
+  private recount(before: AssetRow | undefined, after: AssetRow) {
+    const from = before && isEquipment(before) ? statusOf(before) : null;
+    const to = isEquipment(after) ? statusOf(after) : null;
+    if (!this.tally || from === to) return;
+    const tally = { ...this.tally };
+    if (from) tally[from] -= 1;
+    if (to) tally[to] += 1;
+    this.tally = tally;
+  }
+
+  private groupByParent() {
+    const groups = new Map<string | null, string[]>();
+    for (const row of this.table.all()) {
+      if (isRetired(row)) continue;
+      const siblings = groups.get(parentOf(row));
+      if (siblings) siblings.push(idOf(row));
+      else groups.set(parentOf(row), [idOf(row)]);
+    }
+    return groups;
+  }
+}

@@ -1,0 +1,132 @@
+import type {
+  Alarm,
+  Colleague,
+  EquipmentDocument,
+  FeedHealth,
+  Guide,
+  LogbookEntry,
+  OrgConfig,
+  SyncPage,
+  User,
+} from '@fault-tracker/contract';
+
+import type { Reply } from '../queue/requests';
+import { AssetIndex } from './asset-index';
+import { Table } from './table';
+
+const REMEMBERED_REMOVALS = 1000;
+
+/** What the server sends whole. */
+export interface Reference {
+  user: User;
+  orgConfig: OrgConfig | null;
+  colleagues: Colleague[];
+  documents: EquipmentDocument[];
+  tracksVersion: string | null;
+  /** So that the repeated answer to an old write cannot bring one back. */
+  removedEntryIds: string[];
+}
+
+/** How far the replica has got. */
+export interface Progress {
+  cursor: string | null;
+  /** No page was left to fetch at this cursor. */
+  isComplete: boolean;
+  /** The server's time at the end of the last complete sync. */
+  lastSyncAt: string | null;
+  feed: FeedHealth | null;
+}
+
+const byId = ({ id }: { id: string }) => id;
+const isSame = (a: unknown, b: unknown) =>
+  JSON.stringify(a) === JSON.stringify(b);
+
+function putIfNewer<Row extends { id: string; updatedAt: string }>(
+  table: Table<Row>,
+  row: Row,
+) {
+  const known = table.get(row.id);
+  if (!known || Date.parse(row.updatedAt) > Date.parse(known.updatedAt)) {
+    table.put(row);
+  }
+}
+
+/** The server's data as last heard, without the writes that are still queued. */
+export class Replica {
+  readonly assets: AssetIndex;
+  readonly alarms = new Table<Alarm>(byId, 50);
+  readonly logbook = new Table<LogbookEntry>(byId, 50);
+  readonly guides = new Table<Guide>((guide) => guide.faultCode, 10);
+  reference: Reference;
+  progress: Progress = {
+    cursor: null,
+    isComplete: false,
+    lastSyncAt: null,
+    feed: null,
+  };
+
+  constructor(user: User) {
+    this.assets = new AssetIndex(user.orgId);
+    this.reference = {
+      user,
+      orgConfig: null,
+      colleagues: [],
+      documents: [],
+      tracksVersion: null,
+      removedEntryIds: [],
+    };
+  }
+
+  applyPage(page: SyncPage) {
+    const { user, orgConfig, colleagues, documents, tracksVersion } = page;
+    this.refer({ user, orgConfig, colleagues, documents, tracksVersion });
+    for (const row of page.assets) this.assets.put(row);
+    for (const alarm of page.alarms) putIfNewer(this.alarms, alarm);
+    for (const faultCode of page.removed.guides) this.guides.remove(faultCode);
+    for (const guide of page.guides) this.guides.put(guide);
+    this.removeEntries(page.removed.logbook);
+    for (const entry of page.logbook) this.putEntry(entry);
+
+    const { feed, lastSyncAt } = this.progress;
+    this.progress = {
+      cursor: page.cursor,
+      isComplete: !page.hasMore,
+      lastSyncAt: page.hasMore ? lastSyncAt : page.serverTime,
+      feed: isSame(feed, page.feed) ? feed : page.feed,
+    };
+  }
+
+  applyReply({ alarm, entry, removedEntryId, user }: Reply) {
+    if (alarm) putIfNewer(this.alarms, alarm);
+    if (entry) this.putEntry(entry);
+    if (removedEntryId) this.removeEntries([removedEntryId]);
+    if (user) {
+      // A repeated answer is old, and must not undo a change of role.
+      const { language, notifications } = user;
+      this.refer({ user: { ...this.reference.user, language, notifications } });
+    }
+  }
+
+  private putEntry(entry: LogbookEntry) {
+    if (this.reference.removedEntryIds.includes(entry.id)) return;
+    putIfNewer(this.logbook, entry);
+  }
+
+  private removeEntries(ids: string[]) {
+    if (ids.length === 0) return;
+    for (const id of ids) this.logbook.remove(id);
+    const all = new Set([...this.reference.removedEntryIds, ...ids]);
+    this.refer({ removedEntryIds: [...all].slice(-REMEMBERED_REMOVALS) });
+  }
+
+  /** Takes the parts that are given and differ; the rest keep their identity. */
+  private refer(parts: Partial<Reference>) {
+    const changed = Object.entries(parts).filter(
+      ([name, value]) =>
+        value !== undefined &&
+        !isSame(value, this.reference[name as keyof Reference]),
+    );
+    if (changed.length === 0) return;
+    this.reference = { ...this.reference, ...Object.fromEntries(changed) };
+  }
+}

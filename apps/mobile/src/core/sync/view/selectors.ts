@@ -1,0 +1,83 @@
+import {
+  type Alarm,
+  compareSeverity,
+  isCurrent,
+  type LogbookEntry,
+} from '@fault-tracker/contract';
+
+import {
+  alarmIdOf,
+  entryIdOf,
+  isWaiting,
+  type QueuedWrite,
+} from '../queue/queued-write';
+import { type Remedy, remedyOf } from '../queue/remedies';
+import type { View } from './view-store';
+
+/** Works a list out once, however many screens read it. */
+function derived<Row>(derive: (rows: readonly Row[]) => Row[]) {
+  const results = new WeakMap<readonly Row[], Row[]>();
+  return (rows: readonly Row[]) => {
+    const result = results.get(rows) ?? derive(rows);
+    results.set(rows, result);
+    return result;
+  };
+}
+
+// Every time here is ISO 8601 in UTC, which sorts as text.
+const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+
+export const currentAlarmsOf = derived<Alarm>((alarms) =>
+  alarms
+    .filter(isCurrent)
+    .sort(
+      (a, b) =>
+        compareSeverity(a.severity, b.severity) ||
+        compareText(b.raisedAt, a.raisedAt) ||
+        compareText(a.id, b.id),
+    ),
+);
+
+export const closedAlarmsOf = derived<Alarm>((alarms) =>
+  alarms
+    .filter((alarm) => !isCurrent(alarm))
+    .sort(
+      (a, b) =>
+        compareText(b.closedAt ?? '', a.closedAt ?? '') ||
+        compareText(a.id, b.id),
+    ),
+);
+
+export const newestEntryFirst = (a: LogbookEntry, b: LogbookEntry) =>
+  compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id);
+
+export const entriesOf = derived<LogbookEntry>((entries) =>
+  [...entries].sort(newestEntryFirst),
+);
+
+export interface EntryFilter {
+  assetId?: string;
+  alarmId?: string;
+  authorId?: string;
+}
+
+export const matchesFilter = (entry: LogbookEntry, filter: EntryFilter) =>
+  (['assetId', 'alarmId', 'authorId'] as const).every(
+    (field) => filter[field] === undefined || filter[field] === entry[field],
+  );
+
+/** How a record with these writes is marked in a list. */
+export type QueueMark = 'queued' | 'refused' | null;
+
+export function markOf(writes: readonly QueuedWrite[]): QueueMark {
+  if (writes.length === 0) return null;
+  return writes.every(isWaiting) ? 'queued' : 'refused';
+}
+
+export const remedyIn = (view: View, write: QueuedWrite): Remedy | null =>
+  view.user &&
+  remedyOf(write, {
+    actor: view.user,
+    alarm: view.alarms.get(alarmIdOf(write) ?? ''),
+    entry: view.logbook.get(entryIdOf(write) ?? ''),
+  });

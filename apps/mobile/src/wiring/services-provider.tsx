@@ -1,0 +1,56 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { CoreContext, useCore } from '@/core/core-context';
+
+import { createDevicePorts } from './device-ports';
+import { createServices, type Services } from './services';
+
+// The sync, not the system, says whether the server can be reached.
+const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+      },
+    },
+  });
+
+interface Props {
+  /** Built from the device's own ports when left out. */
+  services?: Services;
+  children: ReactNode;
+}
+
+/** Runs the services for as long as it is mounted. */
+export function ServicesProvider({ services: given, children }: Props) {
+  const [services] = useState(
+    () => given ?? createServices(createDevicePorts()),
+  );
+  const [queries] = useState(createQueryClient);
+
+  useEffect(() => {
+    const running = services.start();
+    const stopWatching = services.sync.view.subscribe((view, before) => {
+      if (before.user && !view.user) queries.clear();
+      if (before.connection === 'offline' && view.connection === 'online') {
+        void queries.invalidateQueries({}, { cancelRefetch: false });
+      }
+    });
+    return () => {
+      stopWatching();
+      queries.clear();
+      void running.stop();
+    };
+  }, [services, queries]);
+
+  return (
+    <CoreContext value={services}>
+      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+    </CoreContext>
+  );
+}
+
+export const useServices = () => useCore() as Services;

@@ -1,0 +1,17 @@
+import { createCore } from '@/core/create-core';
+import type { CorePorts } from '@/core/ports/types';
+import type { Timing } from '@/core/timing';
+
+/** Everything that the app needs from the device. */
+export type AppPorts = CorePorts;
+
+export type Services = ReturnType<typeof createServices>;
+
+/** The composition root. It runs in plain Node, given other ports. */
+export function createServices(ports: AppPorts, timing?: Timing) {
+  const core = createCore(ports, timing);
+
+  return {
+    ...core,
+  };
+}
