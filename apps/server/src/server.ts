@@ -4,6 +4,7 @@ import { openRuntime, type Runtime } from './core/runtime';
 import { serve } from './core/serve';
 import { createAuthenticator } from './features/accounts/authenticator';
 import { createFeatures } from './features/all';
+import { openControlChannel } from './operations/control-channel';
 
 export interface ServerExtras {
   /** Keeps nothing: the database is in memory, media in a temporary folder. */
@@ -26,8 +27,13 @@ export async function startServer(config: Config, extras: ServerExtras = {}) {
       features,
       extras.prepare,
     );
+    const closeChannel =
+      config.databaseUrl || extras.memory
+        ? undefined
+        : await openControlChannel(runtime);
     let closed: Promise<void> | undefined;
-    const close = () => (closed ??= stop().then(runtime.close));
+    const close = () =>
+      (closed ??= Promise.all([stop(), closeChannel?.()]).then(runtime.close));
     return { url, endpoints, runtime, close };
   } catch (error) {
     await runtime.close();

@@ -1,15 +1,23 @@
+#!/usr/bin/env node
 import { program } from 'commander';
 
 import { version } from '../../package.json';
 import { OperatorError } from '../core/errors';
 import { ProblemError } from '../core/problem';
+import { backupCommand, restoreCommand } from './backup';
+import { initCommand } from './init';
+import { licenceCommand } from './licence';
 import { serveCommand } from './serve';
 
 program
   .name('fault-tracker')
   .description('The server of the Railway Maintenance Fault Tracker')
   .version(version)
-  .addCommand(serveCommand);
+  .addCommand(initCommand)
+  .addCommand(serveCommand)
+  .addCommand(licenceCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand);
 
 try {
   await program.parseAsync();

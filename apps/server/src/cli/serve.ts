@@ -1,21 +1,9 @@
 import { Command } from 'commander';
-import { eq } from 'drizzle-orm';
 
 import { loadConfig } from '../core/config';
-import { OperatorError } from '../core/errors';
-import type { Runtime } from '../core/runtime';
-import { organisations } from '../features/organisations/tables';
+import { refuseDemoData } from '../operations/refuse-demo-data';
 import { startServer } from '../server';
 import { closeOnSignal } from './close-on-signal';
-
-/** The demo's passwords are public, so real data never shares its database. */
-export async function refuseDemoData({ database }: Runtime) {
-  if (await database.orm.$count(organisations, eq(organisations.demo, true))) {
-    throw new OperatorError(
-      'This database holds the demo, whose passwords are public. Set DATA_DIR or DATABASE_URL to another.',
-    );
-  }
-}
 
 export const serveCommand = new Command('serve')
   .description('run the server')

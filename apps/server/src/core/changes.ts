@@ -7,6 +7,8 @@ import { connectionOptions } from './database/postgres';
 import type { Logger } from './log';
 
 export const CHANGE_CHANNEL = 'fault_tracker_changes';
+/** Marks the connection that a running server keeps open. */
+export const LISTENER_NAME = 'fault-tracker server';
 const RECONNECT_MS = 500;
 
 /** What one committed transaction did. */
@@ -46,7 +48,10 @@ export class Changes extends EventEmitter<{
 
   /** Hears other instances on PostgreSQL, until {@link close}. */
   async listen(databaseUrl: string, log: Logger): Promise<void> {
-    const client = new pg.Client(connectionOptions(databaseUrl));
+    const client = new pg.Client({
+      ...connectionOptions(databaseUrl),
+      application_name: LISTENER_NAME,
+    });
     this.#client = client;
     const retry = (err: unknown) => {
       if (this.#client !== client) return;

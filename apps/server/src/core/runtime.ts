@@ -6,6 +6,7 @@ import { Changes } from './changes';
 import { mediaDirOf, type Config } from './config';
 import type { Database } from './database/database';
 import { openEmbeddedDatabase, openMemoryDatabase } from './database/embedded';
+import { migrate } from './database/migrations';
 import { openPostgres } from './database/postgres';
 import { OperatorError } from './errors';
 import { JobQueue } from './jobs/job-queue';
@@ -86,7 +87,7 @@ export async function openRuntime(
   };
 
   try {
-    await database.migrate();
+    await database.transaction((tx) => migrate(tx));
     const secrets = new Secrets(loadSecretKey(config));
     const services = { config, secrets, log };
     return {

@@ -24,7 +24,7 @@ export function loadSecretKey(config: Config): string {
 }
 
 /** Of instances that start together, the first to link its key wins. */
-export function storeSecretKey(file: string, key: string) {
+function storeSecretKey(file: string, key: string) {
   const draft = `${file}.${randomToken()}`;
   writeFileSync(draft, `${key}\n`, { mode: 0o600, flush: true });
   try {

@@ -44,7 +44,7 @@ export async function serve(
     ...features.flatMap((feature) => feature.workers ?? []),
   ];
 
-  await runtime.queue.open(workers.map(({ job }) => job));
+  await runtime.queue.open(workers.map(({ job }) => job.name));
   for (const { job, schedule } of workers) {
     if (schedule) await runtime.queue.schedule(job, schedule);
   }

@@ -23,7 +23,7 @@ export interface Database extends Connection {
   transaction<Result>(
     work: (connection: Connection) => Promise<Result>,
   ): Promise<Result>;
-  migrate(): Promise<void>;
+
   close(): Promise<void>;
 }
 

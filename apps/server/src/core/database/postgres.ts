@@ -1,18 +1,14 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 import { codeOf, OperatorError } from '../errors';
 import type { Logger } from '../log';
-import { MIGRATIONS_DIR } from '../shipped-files';
 import {
   ORM_OPTIONS,
   VALUE_PARSERS,
   type Connection,
   type Database,
 } from './database';
-
-const MIGRATION_LOCK = 7_301_001;
 
 export const connectionOptions = (url: string): pg.ClientConfig => ({
   connectionString: url,
@@ -74,16 +70,6 @@ export async function openPostgres(
         throw error;
       } finally {
         client.release(broken);
-      }
-    },
-    async migrate() {
-      const client = await pool.connect();
-      try {
-        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-        await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-      } finally {
-        // Ending the connection also ends its lock.
-        client.release(true);
       }
     },
     close: () => pool.end(),

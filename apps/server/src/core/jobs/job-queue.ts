@@ -39,9 +39,9 @@ export class JobQueue {
     this.#boss.on('error', (err) => log.error({ err }, 'Job queue failed'));
   }
 
-  async open(jobs: Job[]): Promise<void> {
+  async open(names: Iterable<string>): Promise<void> {
     await this.#boss.start();
-    for (const { name } of jobs) {
+    for (const name of names) {
       await this.#boss.createQueue(name);
       this.#names.add(name);
     }

@@ -1,0 +1,84 @@
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+import { create } from 'tar';
+
+import { mediaDirOf } from '../config';
+import type { Connection } from '../database/database';
+import { appliedMigrations, MIGRATIONS_TABLE } from '../database/migrations';
+import { syncToDisk } from '../disk';
+import { OperatorError } from '../errors';
+import { exportJobs } from '../jobs/job-transfer';
+import type { Runtime } from '../runtime';
+import { loadSecretKey } from '../secret-key';
+import { BACKUP_FORMAT, ENTRIES, type Manifest } from './manifest';
+import { dumpTable, listTables } from './table-files';
+
+async function dumpDatabase(tx: Connection, folder: string): Promise<Manifest> {
+  await tx.query('set transaction isolation level repeatable read, read only');
+  await fs.mkdir(folder);
+  const tables: Manifest['tables'] = {};
+  for (const table of await listTables(tx)) {
+    if (table !== MIGRATIONS_TABLE)
+      tables[table] = await dumpTable(tx, table, folder);
+  }
+  return {
+    format: BACKUP_FORMAT,
+    createdAt: new Date().toISOString(),
+    migrations: await appliedMigrations(tx),
+    tables,
+    jobs: await exportJobs(tx),
+  };
+}
+
+/** Writes the database, as of one moment, with the media and the secret key. */
+export async function writeBackup(
+  runtime: Runtime,
+  file: string,
+): Promise<Manifest> {
+  const { config } = runtime.services;
+  // Either would let a mistyped `restore` cost someone their backup.
+  if (existsSync(file))
+    throw new OperatorError(`${file} exists already. Choose another name.`);
+  if ((await runtime.organisationIds()).length === 0) {
+    throw new OperatorError(
+      'There is no organisation to back up. Check DATA_DIR and DATABASE_URL.',
+    );
+  }
+
+  const staging = await fs.mkdtemp(`${file}.partial-`).catch((error: Error) => {
+    throw new OperatorError(`Cannot write ${file}: ${error.message}`);
+  });
+  const staged = (name: string) => path.join(staging, name);
+  try {
+    const manifest = await runtime.database.transaction((tx) =>
+      dumpDatabase(tx, staged(ENTRIES.tables)),
+    );
+    await fs.writeFile(staged(ENTRIES.manifest), JSON.stringify(manifest));
+    await fs.writeFile(staged(ENTRIES.secretKey), loadSecretKey(config), {
+      mode: 0o600,
+    });
+    await fs.symlink(mediaDirOf(config), staged(ENTRIES.media));
+
+    const archive = staged('archive');
+    await create(
+      {
+        file: archive,
+        cwd: staging,
+        follow: true,
+        portable: true,
+        strict: true,
+        gzip: { level: 1 },
+        mode: 0o600,
+      },
+      Object.values(ENTRIES),
+    );
+    syncToDisk(archive);
+    await fs.rename(archive, file);
+    syncToDisk(path.dirname(file));
+    return manifest;
+  } finally {
+    await fs.rm(staging, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,46 @@
+import pg from 'pg';
+
+import type { Connection } from '../database/database';
+import { migrate, migrationsOf } from '../database/migrations';
+import { OperatorError } from '../errors';
+import { importJobs } from '../jobs/job-transfer';
+import type { Manifest } from './manifest';
+import { listTables, loadTable } from './table-files';
+
+const FOREIGN_KEYS = `
+  select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+         format('alter table %s add constraint %I %s', conrelid::regclass, conname,
+                pg_get_constraintdef(oid)) as add
+  from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
+
+/** Rebuilds the backup's schema, fills it, and brings it up to date. */
+export async function loadDatabase(
+  tx: Connection,
+  manifest: Manifest,
+  folder: string,
+) {
+  const migrations = migrationsOf(manifest.migrations, 'This backup');
+  for (const table of await listTables(tx)) {
+    await tx.query(`drop table ${pg.escapeIdentifier(table)} cascade`);
+  }
+  await migrate(tx, migrations);
+
+  // Without them, tables can be filled in any order.
+  const foreignKeys = await tx.query<{ drop: string; add: string }>(
+    FOREIGN_KEYS,
+  );
+  for (const key of foreignKeys) await tx.query(key.drop);
+  for (const [table, rows] of Object.entries(manifest.tables)) {
+    if ((await loadTable(tx, table, folder)) !== rows) {
+      throw new OperatorError(
+        `The backup is damaged: rows of ${table} are missing.`,
+      );
+    }
+  }
+  for (const key of foreignKeys) await tx.query(key.add);
+
+  await importJobs(tx, manifest.jobs);
+  await migrate(tx);
+  await tx.query('update installation set epoch = default');
+  await tx.query('analyze');
+}
