@@ -1,21 +1,34 @@
-import '@/core/translations';
-
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 
+import { useSession } from '@/core/session';
+import { ServicesProvider } from '@/wiring';
+
 import { AppFrame } from './app-frame';
+import { useAppLanguage } from './use-app-language';
 
 export function RootLayout() {
+  return (
+    <ServicesProvider>
+      <Screens />
+    </ServicesProvider>
+  );
+}
+
+/** The splash screen stays until the navigator is rendered. */
+function Screens() {
+  useAppLanguage();
+  const { status } = useSession();
   const [hasFonts, fontError] = useFonts({
     Inter_400Regular,
     Inter_600SemiBold,
   });
-  if (!hasFonts && !fontError) return null;
+  if (status === 'starting' || !(hasFonts || fontError)) return null;
   return (
     <AppFrame>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
     </AppFrame>
   );
 }

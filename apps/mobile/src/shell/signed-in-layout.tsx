@@ -1,5 +1,11 @@
 import { Stack } from 'expo-router';
 
+import { SignedInGuard } from './signed-in-guard';
+
 export function SignedInLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <SignedInGuard>
+      <Stack screenOptions={{ headerShown: false }} />
+    </SignedInGuard>
+  );
 }

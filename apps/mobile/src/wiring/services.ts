@@ -1,6 +1,7 @@
 import { createCore } from '@/core/create-core';
 import type { CorePorts } from '@/core/ports/types';
 import type { Timing } from '@/core/timing';
+import { createAlarmHistory } from '@/features/alarms/data/alarm-history';
 
 /** Everything that the app needs from the device. */
 export type AppPorts = CorePorts;
@@ -13,5 +14,6 @@ export function createServices(ports: AppPorts, timing?: Timing) {
 
   return {
     ...core,
+    alarmHistory: createAlarmHistory(core.api),
   };
 }

@@ -18,6 +18,7 @@ export * from './controls/switch-row';
 export * from './forms/field-frame';
 export * from './forms/form-text-field';
 export * from './forms/search-field';
+export * from './forms/select-field';
 export * from './forms/text-field';
 export * from './forms/use-discard-guard';
 export * from './layout/body';

@@ -24,6 +24,8 @@ export const sizes = {
   search: 54,
   mainAction: 56,
   border: 2,
+  /** Four fit side by side on a 360-wide phone. */
+  tile: 76,
   icon: { sm: 16, md: 22, lg: 32 },
   disc: { sm: 34, md: 46, lg: 72 },
   pageWidth: 720,

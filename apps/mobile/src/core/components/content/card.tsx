@@ -37,6 +37,7 @@ interface BannerProps {
   onPress?: (() => void) | undefined;
   /** Screen readers announce it when it appears. */
   alert?: boolean;
+  maxLines?: number;
 }
 
 /** Something the user should know before going on. */
@@ -48,6 +49,7 @@ export function Banner({
   action,
   onPress,
   alert,
+  maxLines,
 }: BannerProps) {
   const card = (
     <Card tone={tone}>
@@ -58,7 +60,7 @@ export function Banner({
       >
         <Icon icon={icon} tone={tone} />
         <Column fill>
-          <Text variant="detail">
+          <Text variant="detail" numberOfLines={maxLines}>
             <Strong>{title}</Strong>
             {!!message && ` ${message}`}
           </Text>

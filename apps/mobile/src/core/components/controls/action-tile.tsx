@@ -21,7 +21,7 @@ export function ActionTile({ icon, label, onPress }: Action & { icon: Glyph }) {
 const useStyles = makeStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: sizes.disc.lg,
+    minWidth: sizes.tile,
     alignItems: 'center',
     gap: spacing.hair,
     paddingVertical: spacing.md,

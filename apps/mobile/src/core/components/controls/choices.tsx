@@ -7,7 +7,7 @@ import { type Glyph, Icon } from '../basics/icon';
 import { Press, type PressProps } from '../basics/press';
 import { Row } from '../basics/stacks';
 import { Text } from '../basics/text';
-import { FieldFrame } from '../forms/field-frame';
+import { FieldFrame, type FieldFrameProps } from '../forms/field-frame';
 
 export interface Choice<Value> {
   value: Value;
@@ -58,10 +58,10 @@ export function ChoiceChips<Value>({
   options,
   value,
   onChange,
-  error,
-}: ChoicesProps<Value> & { error?: string | undefined }) {
+  ...frame
+}: ChoicesProps<Value> & FieldFrameProps) {
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={label} {...frame}>
       <Row wrap role="radiogroup" aria-label={label}>
         {options.map((option) => {
           const isChosen = option.value === value;

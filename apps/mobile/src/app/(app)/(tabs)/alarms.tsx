@@ -1,0 +1,1 @@
+export { AlarmsPage as default } from '@/features/alarms/presentation/alarms-page/alarms-page';

@@ -1,0 +1,1 @@
+export { OverviewPage as default } from '@/features/overview/presentation/overview-page/overview-page';

@@ -1,0 +1,1 @@
+export { ReportFaultPage as default } from '@/features/alarms/presentation/report-fault-page';

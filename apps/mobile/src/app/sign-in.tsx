@@ -1,0 +1,1 @@
+export { SignInPage as default } from '@/features/auth/presentation/sign-in-page';

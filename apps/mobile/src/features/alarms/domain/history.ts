@@ -1,0 +1,47 @@
+import type { Alarm, AlarmFilter, Page } from '@fault-tracker/contract';
+
+import type { Outcome } from '@/core/failures';
+
+/** The server's alarms, which go back further than the replica's. */
+export interface AlarmHistory {
+  page(filter: AlarmFilter, cursor?: string): Outcome<Page<Alarm>>;
+}
+
+export const REPEAT_WINDOW_DAYS = 30;
+const REPEAT_WINDOW = REPEAT_WINDOW_DAYS * 24 * 60 * 60_000;
+
+const raised = (alarm: Alarm) => Date.parse(alarm.raisedAt);
+
+export const newestFirst = (a: Alarm, b: Alarm) => raised(b) - raised(a);
+
+/**
+ * One list of the replica's alarms, which are the fresher, and the server's
+ * pages. While more pages follow it ends where they end, so that it has no gap.
+ */
+export function mergeHistory(
+  local: readonly Alarm[],
+  fetched: readonly Alarm[],
+  morePagesFollow: boolean,
+): Alarm[] {
+  const last = fetched.at(-1);
+  const oldest = morePagesFollow && last ? raised(last) : -Infinity;
+  const byId = new Map(
+    [...fetched, ...local].map((alarm) => [alarm.id, alarm]),
+  );
+  return [...byId.values()]
+    .filter((alarm) => raised(alarm) >= oldest)
+    .sort(newestFirst);
+}
+
+/** The last time that the same fault was closed, and how often it has come. */
+export function recurrenceOf(alarm: Alarm, earlier: readonly Alarm[]) {
+  const same = earlier
+    .filter(({ faultCode }) => faultCode === alarm.faultCode)
+    .sort(newestFirst);
+  const [last] = same;
+  if (!last) return null;
+  const recent = same.filter(
+    (each) => raised(alarm) - raised(each) <= REPEAT_WINDOW,
+  );
+  return { last, timesInWindow: recent.length + 1 };
+}

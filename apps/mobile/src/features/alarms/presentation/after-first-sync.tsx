@@ -1,0 +1,26 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ErrorState } from '@/core/components';
+import { useFailureText } from '@/core/failures/use-failure-text';
+import { useLastSyncAt, useSyncFailure } from '@/core/sync';
+import { useServices } from '@/wiring';
+
+/** Holds back content that would look like health while the replica is empty. */
+export function AfterFirstSync({ children }: { children: ReactNode }) {
+  const { t } = useTranslation(['alarms', 'common']);
+  const { sync } = useServices();
+  const failureText = useFailureText();
+  const failure = useSyncFailure();
+  if (useLastSyncAt()) return children;
+  return failure ? (
+    <ErrorState
+      title={t('notLoaded')}
+      message={failureText(failure)}
+      onRetry={sync.syncNow}
+    />
+  ) : (
+    <EmptyState icon={RefreshCw} tone="action" title={t('common:loading')} />
+  );
+}

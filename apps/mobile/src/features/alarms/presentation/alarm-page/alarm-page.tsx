@@ -1,0 +1,84 @@
+import { type Alarm, isCurrent } from '@fault-tracker/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState, IconButton, Page } from '@/core/components';
+import { useFailureText } from '@/core/failures/use-failure-text';
+import { useAlarmLookup, useAsset } from '@/core/sync';
+
+import { CloseSheet } from '../close-sheet';
+import { usePlace } from '../use-place';
+import { AlarmFacts } from './alarm-facts';
+import { AlarmSummary } from './alarm-summary';
+import { AlarmTimeline } from './alarm-timeline';
+import {
+  EarlierFaults,
+  RepeatBanner,
+  useEarlierFaults,
+} from './earlier-faults';
+import { MainActions } from './main-actions';
+import { SideActions } from './side-actions';
+
+export function AlarmPage() {
+  const { t } = useTranslation('alarms');
+  const failureText = useFailureText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { alarm, failure, refetch } = useAlarmLookup(id);
+  if (alarm) return <AlarmDetail key={id} alarm={alarm} />;
+  return (
+    <Page title={t('detail.title')} loading={!failure}>
+      {failure && (
+        <ErrorState
+          title={t('detail.missing')}
+          message={failureText(failure)}
+          onRetry={refetch}
+        />
+      )}
+    </Page>
+  );
+}
+
+function AlarmDetail({ alarm }: { alarm: Alarm }) {
+  const { t } = useTranslation();
+  const asset = useAsset(alarm.assetId);
+  const place = usePlace(asset);
+  const earlier = useEarlierFaults(alarm);
+  const [isClosing, setClosing] = useState(false);
+  const startClosing = () => setClosing(true);
+  const stopClosing = () => setClosing(false);
+  return (
+    <Page
+      title={asset?.name ?? alarm.assetId}
+      subtitle={place}
+      action={
+        <IconButton
+          icon={Phone}
+          tone="action"
+          label={t('action.contactSupport')}
+          onPress={() =>
+            router.push({ pathname: '/support', params: { alarmId: alarm.id } })
+          }
+        />
+      }
+      footer={
+        isCurrent(alarm) && <MainActions alarm={alarm} onClose={startClosing} />
+      }
+    >
+      <AlarmSummary alarm={alarm} />
+      {isCurrent(alarm) && <RepeatBanner alarm={alarm} earlier={earlier} />}
+      <SideActions alarm={alarm} asset={asset} onClose={startClosing} />
+      <AlarmTimeline alarm={alarm} />
+      <EarlierFaults alarm={alarm} earlier={earlier} />
+      <AlarmFacts alarm={alarm} asset={asset} />
+      {isClosing && (
+        <CloseSheet
+          alarm={alarm}
+          onCancel={stopClosing}
+          onClosed={stopClosing}
+        />
+      )}
+    </Page>
+  );
+}

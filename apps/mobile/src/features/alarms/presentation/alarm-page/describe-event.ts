@@ -1,0 +1,102 @@
+import type { AlarmEvent } from '@fault-tracker/contract';
+import type { TFunction } from 'i18next';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import Mail from 'lucide-react-native/icons/mail';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Phone from 'lucide-react-native/icons/phone';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Send from 'lucide-react-native/icons/send';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import User from 'lucide-react-native/icons/user';
+
+import { ALARM_STATE_LOOKS, type Glyph, type Look } from '@/core/components';
+import type { Tone } from '@/core/theme';
+
+const NAMES_SHOWN = 5;
+
+type Description = Look & { title: string; note?: string | undefined };
+
+const stop = (
+  icon: Glyph,
+  tone: Tone,
+  title: string,
+  note?: string,
+): Description => ({ icon, tone, title, note });
+
+export function describeEvent(
+  event: AlarmEvent,
+  t: TFunction<['alarms', 'common']>,
+  nameOf: (id: string) => string,
+): Description {
+  switch (event.kind) {
+    case 'raised':
+    case 'acknowledged':
+    case 'closed':
+      return {
+        ...ALARM_STATE_LOOKS[event.kind],
+        title: t(`common:alarmState.${event.kind}`),
+      };
+    case 'cleared':
+      return { ...ALARM_STATE_LOOKS.cleared, title: t('event.cleared') };
+    case 'started':
+      return { ...ALARM_STATE_LOOKS.in_progress, title: t('event.started') };
+    case 'worsened':
+      return stop(
+        TrendingUp,
+        'critical',
+        t('event.worsened'),
+        t(`common:severity.${event.severity}`),
+      );
+    case 'returned':
+      return stop(
+        Repeat,
+        'major',
+        t('event.returned'),
+        event.chatter ? t('event.chatter') : undefined,
+      );
+    case 'notified': {
+      if (event.userCount === 0)
+        return stop(BellOff, 'major', t('event.nobodyNotified'));
+      const names = event.userIds.slice(0, NAMES_SHOWN).map(nameOf);
+      const count = event.userCount - names.length;
+      if (count > 0) names.push(t('event.others', { count }));
+      return stop(Send, 'neutral', t('event.notified'), names.join(', '));
+    }
+    case 'assigned':
+      return stop(
+        User,
+        'action',
+        t('event.assigned'),
+        t('event.assignee', { name: nameOf(event.assigneeId) }),
+      );
+    case 'logged':
+      return event.guidedSteps > 0
+        ? stop(
+            NotebookPen,
+            'action',
+            t('event.guidedFix'),
+            t('event.steps', { count: event.guidedSteps }),
+          )
+        : stop(NotebookPen, 'action', t('event.logged'));
+    case 'support_contacted':
+      return stop(
+        event.channel === 'call' ? Phone : Mail,
+        'action',
+        t(`event.${event.channel}`),
+      );
+    case 'work_order_sent':
+      return stop(ClipboardCheck, 'success', t('event.workOrderSent'));
+    case 'work_order_failed':
+      return stop(
+        ClipboardX,
+        'critical',
+        t('event.workOrderFailed'),
+        t('event.attempts', { count: event.attempts }),
+      );
+    case 'work_order_retried':
+      return stop(RefreshCw, 'action', t('event.workOrderRetried'));
+  }
+}

@@ -1,0 +1,108 @@
+import type { Alarm } from '@fault-tracker/contract';
+import { router } from 'expo-router';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Button,
+  ListRow,
+  Section,
+  SEVERITY_LOOKS,
+  Strong,
+} from '@/core/components';
+import { dotted, useFormat, useNow } from '@/core/translations';
+import { useServices } from '@/wiring';
+
+import {
+  newestFirst,
+  recurrenceOf,
+  REPEAT_WINDOW_DAYS,
+} from '../../domain/history';
+import { openAlarm } from '../alarm-row';
+import { useHistory } from '../use-history';
+
+const SHOWN = 3;
+
+interface EarlierProps {
+  alarm: Alarm;
+  earlier: Alarm[];
+}
+
+/** The closed alarms on the same asset that were raised before this one. */
+export function useEarlierFaults(alarm: Alarm) {
+  const { assetId } = alarm;
+  const { alarms } = useHistory(useMemo(() => ({ assetId }), [assetId]));
+  return alarms.filter(
+    (each) => each.id !== alarm.id && newestFirst(each, alarm) > 0,
+  );
+}
+
+export function RepeatBanner({ alarm, earlier }: EarlierProps) {
+  const { t } = useTranslation('alarms');
+  const format = useFormat();
+  const now = useNow(useServices().clock);
+  const recurrence = recurrenceOf(alarm, earlier);
+  if (!recurrence) return null;
+  const { last, timesInWindow: count } = recurrence;
+  return (
+    <Banner
+      tone={count > 1 ? 'major' : 'neutral'}
+      icon={Repeat}
+      title={
+        count > 1
+          ? t('earlier.repeat', {
+              count,
+              ordinal: true,
+              days: REPEAT_WINDOW_DAYS,
+            })
+          : t('earlier.seenBefore')
+      }
+      message={t('earlier.lastFix', {
+        age: format.age(now - Date.parse(last.closedAt ?? last.raisedAt)),
+        how:
+          last.resolutionNote ?? format.resolution(last.resolutionCode ?? ''),
+      })}
+      maxLines={4}
+      onPress={() => openAlarm(last.id)}
+    />
+  );
+}
+
+export function EarlierFaults({ alarm: { assetId }, earlier }: EarlierProps) {
+  const { t } = useTranslation('alarms');
+  const format = useFormat();
+  if (earlier.length === 0) return null;
+  return (
+    <Section title={t('earlier.title')}>
+      {earlier.slice(0, SHOWN).map((alarm) => (
+        <ListRow
+          key={alarm.id}
+          {...SEVERITY_LOOKS[alarm.severity]}
+          title={alarm.description}
+          subtitle={
+            <>
+              <Strong>{format.resolution(alarm.resolutionCode ?? '')}</Strong>
+              {` · ${dotted(format.date(alarm.raisedAt), alarm.resolutionNote)}`}
+            </>
+          }
+          onPress={() => openAlarm(alarm.id)}
+        />
+      ))}
+      {earlier.length > SHOWN && (
+        <Button
+          compact
+          variant="plain"
+          label={t('earlier.all')}
+          onPress={() =>
+            router.push({
+              pathname: '/alarms',
+              params: { view: 'historic', assetId },
+            })
+          }
+        />
+      )}
+    </Section>
+  );
+}

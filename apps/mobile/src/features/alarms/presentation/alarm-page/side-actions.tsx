@@ -1,0 +1,72 @@
+import { type Alarm, type Asset, refusalOf } from '@fault-tracker/contract';
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+
+import { ActionTile, Row } from '@/core/components';
+import { useGuide, useUser } from '@/core/sync';
+
+import { nextStepOf } from '../../domain/next-step';
+import { openFix } from './main-actions';
+
+interface SideActionsProps {
+  alarm: Alarm;
+  asset: Asset | undefined;
+  onClose: () => void;
+}
+
+export function SideActions({ alarm, asset, onClose }: SideActionsProps) {
+  const { t } = useTranslation(['alarms', 'common']);
+  const user = useUser();
+  const hasGuide = !!useGuide(alarm.faultCode);
+  const closeIsNext = nextStepOf(alarm, hasGuide) === 'close';
+  const { id: alarmId, assetId } = alarm;
+  return (
+    <Row wrap align="stretch">
+      <ActionTile
+        icon={Navigation}
+        label={t('common:action.navigate')}
+        onPress={() =>
+          router.push({
+            pathname: '/asset/[id]/navigate',
+            params: { id: assetId },
+          })
+        }
+      />
+      <ActionTile
+        icon={BookOpen}
+        label={t('common:action.documents')}
+        onPress={() =>
+          router.push({
+            pathname: '/documents',
+            params: { assetType: asset?.type },
+          })
+        }
+      />
+      <ActionTile
+        icon={NotebookPen}
+        label={t('common:action.logbook')}
+        onPress={() =>
+          router.push({
+            pathname: '/logbook/edit',
+            params: { assetId, alarmId },
+          })
+        }
+      />
+      {closeIsNext && hasGuide && (
+        <ActionTile
+          icon={Wrench}
+          label={t('action.fix')}
+          onPress={() => openFix(alarmId)}
+        />
+      )}
+      {!closeIsNext && !refusalOf(alarm, 'close', user) && (
+        <ActionTile icon={Check} label={t('action.close')} onPress={onClose} />
+      )}
+    </Row>
+  );
+}

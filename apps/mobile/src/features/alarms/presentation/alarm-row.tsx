@@ -1,0 +1,68 @@
+import { type Alarm, isCurrent, isStillFailing } from '@fault-tracker/contract';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AlarmStateBadge,
+  ASSET_TYPE_ICONS,
+  Column,
+  ListRow,
+  SEVERITY_LOOKS,
+  Strong,
+  Text,
+} from '@/core/components';
+import { useAsset } from '@/core/sync';
+import { dotted, useFormat, useNow } from '@/core/translations';
+import { useServices } from '@/wiring';
+
+import { WriteMark } from './write-mark';
+
+export const openAlarm = (id: string) =>
+  router.push({ pathname: '/alarm/[id]', params: { id } });
+
+interface AlarmRowProps {
+  alarm: Alarm;
+  /** Names the fault instead of the asset, where the page is the asset's. */
+  ofAsset?: boolean;
+}
+
+export const AlarmRow = memo(function AlarmRow({
+  alarm,
+  ofAsset,
+}: AlarmRowProps) {
+  const { t } = useTranslation(['alarms', 'common']);
+  const format = useFormat();
+  const now = useNow(useServices().clock);
+  const asset = useAsset(alarm.assetId);
+  const { tone } = SEVERITY_LOOKS[alarm.severity];
+  const raised = isCurrent(alarm)
+    ? format.age(now - Date.parse(alarm.raisedAt))
+    : format.when(alarm.raisedAt, now);
+  return (
+    <ListRow
+      icon={ASSET_TYPE_ICONS[asset?.type ?? 'other']}
+      tone={tone}
+      title={ofAsset ? alarm.description : (asset?.name ?? alarm.assetId)}
+      subtitle={
+        <>
+          <Strong tone={tone}>{t(`common:severity.${alarm.severity}`)}</Strong>
+          {` · ${dotted(alarm.faultCode, raised)}`}
+        </>
+      }
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <AlarmStateBadge state={alarm.state} />
+          <WriteMark alarmId={alarm.id} />
+        </Column>
+      }
+      onPress={() => openAlarm(alarm.id)}
+    >
+      {!isCurrent(alarm) && isStillFailing(alarm) && (
+        <Text variant="caption" strong tone="major">
+          {t('stillFailing')}
+        </Text>
+      )}
+    </ListRow>
+  );
+});

@@ -1,0 +1,88 @@
+import type { Alarm } from '@fault-tracker/contract';
+import Archive from 'lucide-react-native/icons/archive';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner, EmptyState, List, Shimmer } from '@/core/components';
+import { useAssetLookup, useCurrentAlarms } from '@/core/sync';
+import { spacing } from '@/core/theme';
+
+import { filterAlarms, isNarrowed, NO_FILTER } from '../../domain/list-filter';
+import { AlarmRow } from '../alarm-row';
+import { NoActiveAlarms } from '../no-active-alarms';
+import { useHistory } from '../use-history';
+import { useRefresh } from '../use-refresh';
+import type { FilterProps } from './use-list-filter';
+
+const rows = {
+  keyExtractor: (alarm: Alarm) => alarm.id,
+  renderItem: ({ item }: { item: Alarm }) => <AlarmRow alarm={item} />,
+};
+
+export function CurrentList({ filter, onChange }: FilterProps) {
+  const current = useCurrentAlarms();
+  const findAsset = useAssetLookup();
+  const alarms = useMemo(
+    () => filterAlarms(current, filter, findAsset),
+    [current, filter, findAsset],
+  );
+  return (
+    <List
+      {...rows}
+      {...useRefresh()}
+      key={JSON.stringify(filter)}
+      data={alarms}
+      ListEmptyComponent={
+        isNarrowed(filter) ? (
+          <NoMatch onChange={onChange} />
+        ) : (
+          <NoActiveAlarms />
+        )
+      }
+    />
+  );
+}
+
+export function HistoricList({ filter, onChange }: FilterProps) {
+  const { t } = useTranslation('alarms');
+  const { alarms, isFetching, isPartial, loadMore, refetch } =
+    useHistory(filter);
+  const empty = isNarrowed(filter) ? (
+    <NoMatch onChange={onChange} />
+  ) : (
+    <EmptyState icon={Archive} title={t('empty.historic')} />
+  );
+  return (
+    <>
+      <View style={{ marginBottom: -spacing.sm }}>
+        {isFetching && <Shimmer />}
+      </View>
+      {isPartial && (
+        <Banner tone="neutral" icon={CloudOff} title={t('olderMissing')} />
+      )}
+      <List
+        {...rows}
+        key={JSON.stringify(filter)}
+        data={alarms}
+        refreshing={false}
+        onRefresh={refetch}
+        onEndReached={isPartial ? undefined : loadMore}
+        ListEmptyComponent={isFetching ? null : empty}
+      />
+    </>
+  );
+}
+
+function NoMatch({ onChange }: Pick<FilterProps, 'onChange'>) {
+  const { t } = useTranslation('alarms');
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('empty.filtered')}
+      action={{ label: t('filter.clear'), onPress: () => onChange(NO_FILTER) }}
+    />
+  );
+}

@@ -1,0 +1,124 @@
+import { credentialsSchema } from '@fault-tracker/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import {
+  Button,
+  Column,
+  FormTextField,
+  IconButton,
+  Row,
+  Text,
+} from '@/core/components';
+import type { Failure } from '@/core/failures';
+import { useServerUrl } from '@/core/session';
+import { useServices } from '@/wiring';
+
+import { SignInFailure } from './sign-in-failure';
+import { SignInFrame } from './sign-in-frame';
+
+const formSchema = credentialsSchema.extend({
+  serverUrl: z.string().trim().min(1),
+});
+
+/** `reason` says why the server ended the last session, if it did. */
+export function SignInForm({ reason }: { reason: Failure | null }) {
+  const { t } = useTranslation('auth');
+  const { session } = useServices();
+  const serverUrl = useServerUrl();
+  const [failure, setFailure] = useState(reason);
+  const [showsPassword, setShowsPassword] = useState(false);
+  const [editsServer, setEditsServer] = useState(!serverUrl);
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { serverUrl, email: '', password: '' },
+  });
+
+  const submit = handleSubmit(async (values) => {
+    setFailure(null);
+    const result = await session.signIn(values);
+    if (result.isOk()) return;
+    if (result.error.kind !== 'invalidAddress') return setFailure(result.error);
+    setEditsServer(true);
+    setError('serverUrl', { type: 'validate' });
+  });
+
+  return (
+    <SignInFrame>
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('email')}
+        invalidMessage={t('emailInvalid')}
+        inputMode="email"
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('password')}
+        invalidMessage={t('passwordInvalid')}
+        secureTextEntry={!showsPassword}
+        autoComplete="current-password"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => void submit()}
+        trailing={
+          <IconButton
+            plain
+            tone="neutral"
+            icon={showsPassword ? EyeOff : Eye}
+            label={t(showsPassword ? 'hidePassword' : 'showPassword')}
+            onPress={() => setShowsPassword(!showsPassword)}
+          />
+        }
+      />
+      {editsServer ? (
+        <FormTextField
+          control={control}
+          name="serverUrl"
+          label={t('server')}
+          hint={t('serverHint')}
+          invalidMessage={t('serverInvalid')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={() => void submit()}
+        />
+      ) : (
+        <Row>
+          <Column fill>
+            <Text variant="detail" strong muted>
+              {t('server')}
+            </Text>
+            <Text variant="detail">{serverUrl}</Text>
+          </Column>
+          <Button
+            compact
+            variant="plain"
+            label={t('changeServer')}
+            onPress={() => setEditsServer(true)}
+          />
+        </Row>
+      )}
+      {failure && <SignInFailure failure={failure} />}
+      <Button
+        label={t('signIn')}
+        busy={formState.isSubmitting}
+        onPress={submit}
+      />
+    </SignInFrame>
+  );
+}

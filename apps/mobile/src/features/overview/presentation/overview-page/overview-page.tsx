@@ -1,0 +1,60 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, Page } from '@/core/components';
+import { useAssetChildren, useLastSyncAt } from '@/core/sync';
+import { useFormat } from '@/core/translations';
+import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
+import { useRefresh } from '@/features/alarms/presentation/use-refresh';
+
+import { NoAssets } from '../no-assets';
+import { SilentFeedBanner } from '../silent-feed-banner';
+import { RejectedEventsBanner, StillFailingBanner } from './banners';
+import { EquipmentBar } from './equipment-bar';
+import { NewestAlarms } from './newest-alarms';
+import { SeverityCounts } from './severity-counts';
+
+export function OverviewPage() {
+  const { t } = useTranslation(['overview', 'common']);
+  const format = useFormat();
+  const lastSyncAt = useLastSyncAt();
+  const refresh = useRefresh();
+  const hasAssets = useAssetChildren(null).length > 0;
+  return (
+    <Page
+      tab
+      title={t('common:tabs.overview')}
+      subtitle={
+        lastSyncAt
+          ? t('synced', { time: format.when(lastSyncAt) })
+          : t('firstSync')
+      }
+      action={
+        <IconButton
+          plain
+          icon={RefreshCw}
+          tone="neutral"
+          label={t('common:action.refresh')}
+          onPress={refresh.onRefresh}
+        />
+      }
+      loading={!lastSyncAt || refresh.refreshing}
+      {...refresh}
+    >
+      <AfterFirstSync>
+        <SilentFeedBanner />
+        <RejectedEventsBanner />
+        {hasAssets ? (
+          <>
+            <SeverityCounts />
+            <EquipmentBar />
+            <StillFailingBanner />
+            <NewestAlarms />
+          </>
+        ) : (
+          <NoAssets />
+        )}
+      </AfterFirstSync>
+    </Page>
+  );
+}
