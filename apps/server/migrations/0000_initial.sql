@@ -123,6 +123,13 @@ CREATE TABLE "alert_batches" (
 	CONSTRAINT "alert_batches_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "asset_imports" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"done" integer NOT NULL,
+	"total" integer NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "asset_monitoring" (
 	"org_id" uuid NOT NULL,
 	"asset_id" text NOT NULL,

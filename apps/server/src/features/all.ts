@@ -1,6 +1,7 @@
 import type { Feature } from '../core/feature';
 import type { Runtime } from '../core/runtime';
 import { accountsFeature } from './accounts/feature';
+import { assetImportFeature } from './asset-import/feature';
 import { healthFeature } from './health/feature';
 import { organisationsFeature } from './organisations/feature';
 import { routingFeature } from './routing/feature';
@@ -9,6 +10,7 @@ import { workOrdersFeature } from './work-orders/feature';
 
 /** These see the database only through the scope of a request or job. */
 const SCOPED_FEATURES: Feature[] = [
+  assetImportFeature,
   organisationsFeature,
   tracksFeature,
   workOrdersFeature,

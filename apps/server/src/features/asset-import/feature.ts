@@ -1,0 +1,87 @@
+import {
+  assetImportApi,
+  columnMapSchema,
+  IMPORT_LIMITS,
+} from '@fault-tracker/contract/admin';
+import { sql } from 'drizzle-orm';
+import * as z from 'zod';
+
+import type { Feature } from '../../core/feature';
+import { route } from '../../core/http/route';
+import { scheduled } from '../../core/jobs/worker';
+import { parseInput } from '../../core/problem';
+import { recogniseColumns } from './columns';
+import { readDrafts } from './draft';
+import { finishImport, importAssets, previewImport } from './import-assets';
+import { readTable } from './read-table';
+import { assetImports } from './tables';
+
+const SAMPLE_ROWS = 5;
+const limits = { maxBytes: IMPORT_LIMITS.bytes };
+
+const columnMapField = z
+  .string()
+  .transform((json, context): unknown => {
+    try {
+      return JSON.parse(json);
+    } catch {
+      context.addIssue('Not valid JSON');
+      return z.NEVER;
+    }
+  })
+  .pipe(columnMapSchema)
+  .default({});
+
+// Strict, so that a misspelt dryRun does not import for real.
+const fieldsSchema = z.strictObject({
+  columns: columnMapField,
+  values: columnMapField,
+  dryRun: z.stringbool().default(false),
+});
+
+export const assetImportFeature: Feature = {
+  routes: [
+    route(
+      assetImportApi.inspect,
+      async ({ upload }) => {
+        const { headers, rows } = await readTable(upload.file);
+        return {
+          headers,
+          sampleRows: rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells),
+          rowCount: rows.length,
+          columns: recogniseColumns(headers),
+        };
+      },
+      limits,
+    ),
+    route(
+      assetImportApi.run,
+      async ({ upload, scope }) => {
+        const fields = parseInput(fieldsSchema, upload.fields, 'form');
+        const table = await readTable(upload.file);
+        const { drafts, rejected } = await readDrafts(table, fields);
+        const run = fields.dryRun ? previewImport : importAssets;
+        const result = await run(scope, drafts);
+        return {
+          ...result,
+          rejected: rejected
+            .concat(result.rejected)
+            .sort((a, b) => a.row - b.row),
+        };
+      },
+      limits,
+    ),
+    route(assetImportApi.progress, async ({ scope }) => ({
+      progress: (await scope.find(assetImports, undefined)) ?? null,
+    })),
+  ],
+  workers: [
+    // A server that stopped in mid-import left the rollups unfinished.
+    scheduled('finish-cut-off-import', '*/2 * * * *', async ({ scope }) => {
+      const stalled = sql`${assetImports.updatedAt} < now() - interval '1 minute'`;
+      if (await scope.find(assetImports, stalled)) {
+        await scope.write(finishImport);
+      }
+    }),
+  ],
+};

@@ -1,0 +1,71 @@
+import { setImmediate } from 'node:timers/promises';
+
+import type { ImportResult } from '@fault-tracker/contract/admin';
+
+import type { Scope } from '../../core/scope/scope';
+import type { Writer } from '../../core/scope/writer';
+import { refreshAssetTree } from '../assets/rollup';
+import { assets } from '../assets/tables';
+import type { DraftRow } from './draft';
+import { emptyResult, IMPORTED_FIELDS, planImport } from './plan';
+import { assetImports } from './tables';
+
+/** Alarms are written between the batches, so a batch is kept short. */
+const BATCH_ROWS = 1000;
+
+async function inBatches(
+  rows: DraftRow[],
+  work: (batch: DraftRow[], done: number) => Promise<{ result: ImportResult }>,
+) {
+  const total = emptyResult();
+  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
+    const batch = rows.slice(start, start + BATCH_ROWS);
+    const { result } = await work(batch, start + batch.length);
+    total.created += result.created;
+    total.updated += result.updated;
+    total.unchanged += result.unchanged;
+    total.rejected.push(...result.rejected);
+    await setImmediate();
+  }
+  return total;
+}
+
+export const previewImport = (scope: Scope, rows: DraftRow[]) =>
+  inBatches(rows, (batch) => planImport(scope, batch));
+
+/** An import that was cut off is completed by running it again. */
+export async function importAssets(scope: Scope, rows: DraftRow[]) {
+  const result = await inBatches(rows, (batch, done) =>
+    scope.write(async (tx) => {
+      await tx.insertMany(
+        assetImports,
+        [{ done, total: rows.length, updatedAt: tx.now }],
+        { onConflict: { key: ['orgId'] } },
+      );
+      return storeBatch(tx, batch);
+    }),
+  );
+  await scope.write(finishImport);
+  return result;
+}
+
+/** Adds and updates assets; {@link finishImport} must follow. */
+export async function storeBatch(tx: Writer, batch: DraftRow[]) {
+  const plan = await planImport(tx, batch);
+  if (plan.leaves.length === 0) return plan;
+  const stamped = (nodes: typeof plan.leaves) =>
+    nodes.map((node) => ({ ...node, statusUpdatedAt: tx.now }));
+  await tx.insertMany(assets, stamped(plan.parents), { onConflict: 'skip' });
+  await tx.insertMany(assets, stamped(plan.leaves), {
+    onConflict: {
+      key: ['orgId', 'id'],
+      update: [...IMPORTED_FIELDS, 'ancestorIds'],
+    },
+  });
+  return plan;
+}
+
+export async function finishImport(tx: Writer) {
+  await refreshAssetTree(tx);
+  await tx.delete(assetImports, undefined);
+}

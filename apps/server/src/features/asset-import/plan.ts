@@ -1,0 +1,135 @@
+import type { ImportResult } from '@fault-tracker/contract/admin';
+import { sql } from 'drizzle-orm';
+
+import { anyOf } from '../../core/database/columns';
+import type { Reader } from '../../core/scope/reader';
+import type { NewRow } from '../../core/scope/writer';
+import { assets } from '../assets/tables';
+import { type AssetDraft, derivedId, type DraftRow } from './draft';
+
+/** The levels above an asset, and the node used where a row names none. */
+const LEVELS = [
+  ['region', 'Network'],
+  ['line', 'Unassigned line'],
+  ['section', 'Unassigned section'],
+  ['group', 'Equipment'],
+] as const;
+
+/** All that an import may change of an asset; never its status. */
+export const IMPORTED_FIELDS = [
+  'parentId',
+  'name',
+  'type',
+  'lat',
+  'lng',
+  'accessLat',
+  'accessLng',
+  'kmPost',
+  'trackSide',
+] as const;
+
+type Node = Omit<NewRow<typeof assets>, 'statusUpdatedAt'>;
+type Known = Node & { path: string[] };
+
+export interface ImportPlan {
+  result: ImportResult;
+  /** The parents of `leaves`; some may exist. */
+  parents: Node[];
+  leaves: Node[];
+}
+
+/** What importing some rows would change. */
+export async function planImport(
+  scope: Reader,
+  rows: DraftRow[],
+): Promise<ImportPlan> {
+  const known = await readKnown(scope, rows);
+  const result = emptyResult();
+  const parents = new Map<string, Node>();
+  const leaves: Node[] = [];
+
+  for (const { row, draft } of rows) {
+    const before = known.get(draft.id);
+    if (before && before.level !== 'asset') {
+      const detail = `id: "${draft.id}" is the id of a ${before.level}`;
+      result.rejected.push({ row, detail });
+      continue;
+    }
+    const leaf = leafOf(draft, before, placeInTree(draft, before, parents));
+    if (before && IMPORTED_FIELDS.every((key) => before[key] === leaf[key])) {
+      result.unchanged++;
+    } else {
+      result[before ? 'updated' : 'created']++;
+      leaves.push(leaf);
+    }
+  }
+  return { result, parents: [...parents.values()], leaves };
+}
+
+export const emptyResult = (): ImportResult => ({
+  created: 0,
+  updated: 0,
+  unchanged: 0,
+  rejected: [],
+});
+
+async function readKnown(scope: Reader, rows: DraftRow[]) {
+  const ids = rows.map(({ draft }) => draft.id);
+  const found = await scope.rows<Known>(sql`
+    select id, level, parent_id as "parentId", name, type, lat, lng,
+      access_lat as "accessLat", access_lng as "accessLng",
+      km_post as "kmPost", track_side as "trackSide",
+      array(
+        select (select name from ${assets} as node
+          where node.org_id = ${assets.orgId} and node.id = ancestor)
+        from unnest(ancestor_ids) with ordinality as ancestors (ancestor, depth)
+        order by depth
+      ) as path
+    from ${assets} where ${scope.owns(assets, anyOf(assets.id, ids))}`);
+  return new Map(found.map((asset) => [asset.id, asset]));
+}
+
+/** Adds a row's parents to `parents`, by path, and gives their ids. */
+function placeInTree(
+  draft: AssetDraft,
+  before: Known | undefined,
+  parents: Map<string, Node>,
+): string[] {
+  const ids: string[] = [];
+  let path = '';
+  for (const [depth, [level, fallback]] of LEVELS.entries()) {
+    const name = draft[level] ?? before?.path[depth] ?? fallback;
+    path += `\n${name.toLowerCase()}`;
+    const node = parents.get(path) ?? {
+      id: derivedId(level, [path]),
+      parentId: ids.at(-1) ?? null,
+      ancestorIds: [...ids],
+      level,
+      name,
+      lat: draft.lat,
+      lng: draft.lng,
+    };
+    parents.set(path, node);
+    ids.push(node.id);
+  }
+  return ids;
+}
+
+const leafOf = (
+  draft: AssetDraft,
+  before: Known | undefined,
+  ancestorIds: string[],
+): Node => ({
+  id: draft.id,
+  parentId: ancestorIds.at(-1),
+  ancestorIds,
+  level: 'asset',
+  name: draft.name,
+  type: draft.type ?? before?.type ?? 'other',
+  lat: draft.lat,
+  lng: draft.lng,
+  accessLat: draft.accessLat ?? before?.accessLat ?? null,
+  accessLng: draft.accessLng ?? before?.accessLng ?? null,
+  kmPost: draft.kmPost ?? before?.kmPost ?? null,
+  trackSide: draft.trackSide ?? before?.trackSide ?? 'none',
+});
