@@ -258,6 +258,15 @@ CREATE TABLE "organisations" (
 	"revision" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "points_predictions" (
+	"org_id" uuid NOT NULL,
+	"asset_id" text NOT NULL,
+	"computed_at" timestamp(3) with time zone NOT NULL,
+	"failure_prob7d" double precision NOT NULL,
+	"drivers" jsonb NOT NULL,
+	CONSTRAINT "points_predictions_org_id_asset_id_pk" PRIMARY KEY("org_id","asset_id")
+);
+--> statement-breakpoint
 CREATE TABLE "tracks" (
 	"org_id" uuid PRIMARY KEY NOT NULL,
 	"revision" bigint NOT NULL,

@@ -4,6 +4,7 @@ import { accountsFeature } from './accounts/feature';
 import { assetImportFeature } from './asset-import/feature';
 import { healthFeature } from './health/feature';
 import { organisationsFeature } from './organisations/feature';
+import { pointsFeature } from './points/feature';
 import { routingFeature } from './routing/feature';
 import { tracksFeature } from './tracks/feature';
 import { workOrdersFeature } from './work-orders/feature';
@@ -12,6 +13,7 @@ import { workOrdersFeature } from './work-orders/feature';
 const SCOPED_FEATURES: Feature[] = [
   assetImportFeature,
   organisationsFeature,
+  pointsFeature,
   tracksFeature,
   workOrdersFeature,
 ];

@@ -1,0 +1,95 @@
+import {
+  type PageQuery,
+  type PointsAnalysis,
+  THROW_DIRECTIONS,
+  timestampSchema,
+  uuidSchema,
+} from '@fault-tracker/contract';
+import { and, count, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { decodeCursor, toPage } from '../../core/paging';
+import type { Reader } from '../../core/scope/reader';
+import { pointsSamples } from '../feed/tables';
+
+/** For each direction; a phone's chart is about twice as many points wide. */
+export const MAX_SERIES_POINTS = 150;
+
+interface Span {
+  from?: string | undefined;
+  to?: string | undefined;
+}
+
+const { id, at, direction, throwTimeMs, peakCurrentA } = pointsSamples;
+const cursorSchema = z.tuple([timestampSchema, uuidSchema]);
+
+const throwsOf = (assetId: string, { from, to }: Span) =>
+  and(
+    eq(pointsSamples.assetId, assetId),
+    from ? gte(at, from) : undefined,
+    to ? lte(at, to) : undefined,
+  );
+
+export async function listThrows(
+  scope: Reader,
+  assetId: string,
+  query: Span & PageQuery,
+) {
+  const after = decodeCursor(query.cursor, cursorSchema);
+  const rows = await scope
+    .select(
+      pointsSamples,
+      and(
+        throwsOf(assetId, query),
+        after &&
+          sql`(${at}, ${id}) < (${sql.param(after[0], at)}, ${after[1]})`,
+      ),
+    )
+    .orderBy(desc(at), desc(id))
+    .limit(query.limit + 1);
+  return toPage(rows, query.limit, (row) => [row.at, row.id]);
+}
+
+/** Counts the throws, and thins them to the highest values of equal intervals. */
+export async function summariseThrows(
+  scope: Reader,
+  assetId: string,
+  span: Span,
+): Promise<Pick<PointsAnalysis, 'movements' | 'series' | 'thinned'>> {
+  const where = throwsOf(assetId, span);
+  const limit = MAX_SERIES_POINTS * THROW_DIRECTIONS.length;
+  const oldest = await scope
+    .select(pointsSamples, where)
+    .orderBy(at)
+    .limit(limit + 1);
+  const movements = { normal: 0, reverse: 0 };
+  const [first] = oldest;
+  if (!first || oldest.length <= limit) {
+    for (const sample of oldest) movements[sample.direction] += 1;
+    return { movements, series: oldest, thinned: false };
+  }
+
+  const [last = first] = await scope
+    .select(pointsSamples, where)
+    .orderBy(desc(at))
+    .limit(1);
+  const spanMs = Date.parse(last.at) - Date.parse(first.at);
+  const interval = `${Math.floor(spanMs / MAX_SERIES_POINTS) + 1} ms`;
+  const start = sql`min(${at})`.mapWith(at);
+  const series = await scope
+    .selectFields(
+      {
+        at: start,
+        direction,
+        throwTimeMs: sql<number>`max(${throwTimeMs})`,
+        peakCurrentA: sql<number>`max(${peakCurrentA})`,
+        throws: count(),
+      },
+      pointsSamples,
+      where,
+    )
+    .groupBy(direction, sql`date_bin(${interval}, ${at}, ${first.at})`)
+    .orderBy(start);
+  for (const point of series) movements[point.direction] += point.throws;
+  return { movements, series, thinned: true };
+}
