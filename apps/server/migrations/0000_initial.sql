@@ -212,6 +212,28 @@ CREATE TABLE "feedback" (
 	CONSTRAINT "feedback_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "action_outcomes" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"fault_code" text NOT NULL,
+	"action_id" text NOT NULL,
+	"alarm_id" uuid NOT NULL,
+	"fixed" boolean NOT NULL,
+	"counted" boolean NOT NULL,
+	"occurred_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "action_outcomes_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "guides" (
+	"org_id" uuid NOT NULL,
+	"fault_code" text NOT NULL,
+	"draft" jsonb,
+	"version" integer NOT NULL,
+	"tallies" jsonb NOT NULL,
+	"revision" bigint NOT NULL,
+	CONSTRAINT "guides_org_id_fault_code_pk" PRIMARY KEY("org_id","fault_code")
+);
+--> statement-breakpoint
 CREATE TABLE "logbook_entries" (
 	"org_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -314,6 +336,7 @@ CREATE INDEX "assets_org_id_parent_id_index" ON "assets" USING btree ("org_id","
 CREATE INDEX "assets_org_id_revision_id_index" ON "assets" USING btree ("org_id","revision","id");--> statement-breakpoint
 CREATE INDEX "rejected_events_org_id_received_at_id_index" ON "rejected_events" USING btree ("org_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "feedback_org_id_created_at_id_index" ON "feedback" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "action_outcomes_action" ON "action_outcomes" USING btree ("org_id","fault_code","action_id","alarm_id");--> statement-breakpoint
 CREATE INDEX "logbook_entries_org_id_revision_id_index" ON "logbook_entries" USING btree ("org_id","revision","id");--> statement-breakpoint
 CREATE INDEX "logbook_entries_org_id_created_at_id_index" ON "logbook_entries" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "logbook_entries_org_id_asset_id_created_at_id_index" ON "logbook_entries" USING btree ("org_id","asset_id","created_at","id");--> statement-breakpoint

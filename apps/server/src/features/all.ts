@@ -2,6 +2,7 @@ import type { Feature } from '../core/feature';
 import type { Runtime } from '../core/runtime';
 import { accountsFeature } from './accounts/feature';
 import { assetImportFeature } from './asset-import/feature';
+import { guidesFeature } from './guides/feature';
 import { healthFeature } from './health/feature';
 import { organisationsFeature } from './organisations/feature';
 import { pointsFeature } from './points/feature';
@@ -12,6 +13,7 @@ import { workOrdersFeature } from './work-orders/feature';
 /** These see the database only through the scope of a request or job. */
 const SCOPED_FEATURES: Feature[] = [
   assetImportFeature,
+  guidesFeature,
   organisationsFeature,
   pointsFeature,
   tracksFeature,

@@ -11,7 +11,7 @@ import { guidePartIdSchema, guideSchema } from './guide';
 
 export const guideParamsSchema = z.object({ faultCode: faultCodeSchema });
 
-/** Whether an action worked. An `id` counts once; sent again, it corrects. */
+/** Whether an action worked. Only the last for an alarm and action counts. */
 export const actionOutcomeSchema = z.object({
   id: uuidSchema,
   alarmId: uuidSchema,

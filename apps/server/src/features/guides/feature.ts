@@ -1,0 +1,47 @@
+import { guidesApi } from '@fault-tracker/contract';
+import {
+  adminGuidesApi,
+  GUIDE_FILE_LIMITS,
+} from '@fault-tracker/contract/admin';
+
+import type { Feature } from '../../core/feature';
+import { route } from '../../core/http/route';
+import { recordOutcome } from './outcomes';
+import {
+  getGuide,
+  listGuides,
+  published,
+  readGuideChanges,
+} from './read-guides';
+import { guides } from './tables';
+import { deleteGuide, saveGuide, storeGuides } from './write-guides';
+
+export const guidesFeature: Feature = {
+  routes: [
+    route(guidesApi.get, async ({ scope, params }) =>
+      published(await getGuide(scope, params.faultCode)),
+    ),
+    route(guidesApi.recordOutcome, ({ commit, params, body }) =>
+      commit(async (tx) => {
+        await recordOutcome(tx, params.faultCode, body);
+        return { ok: true };
+      }),
+    ),
+    route(adminGuidesApi.list, ({ scope, query }) => listGuides(scope, query)),
+    route(adminGuidesApi.save, ({ commit, body }) =>
+      commit((tx) => saveGuide(tx, body.guide, body.version)),
+    ),
+    route(adminGuidesApi.remove, ({ commit, params }) =>
+      commit(async (tx) => {
+        await deleteGuide(tx, params.faultCode);
+        return { ok: true };
+      }),
+    ),
+    route(
+      adminGuidesApi.import,
+      ({ commit, body }) => commit((tx) => storeGuides(tx, body.guides)),
+      { maxBytes: GUIDE_FILE_LIMITS.bytes },
+    ),
+  ],
+  syncSources: [{ tables: [guides], read: readGuideChanges }],
+};

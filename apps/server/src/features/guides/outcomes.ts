@@ -1,0 +1,83 @@
+import type {
+  ActionOutcome,
+  GuideDraft,
+  OutcomeTally,
+  QueuedWriteTimes,
+} from '@fault-tracker/contract';
+import { and, eq } from 'drizzle-orm';
+
+import { correctedTime } from '../../core/corrected-time';
+import { anyOf } from '../../core/database/columns';
+import type { Writer } from '../../core/scope/writer';
+import { alarms } from '../alarms/tables';
+import { findGuide } from './read-guides';
+import { actionOutcomes, guides } from './tables';
+
+const countedFor = (faultCode: string, actionIds: string[]) =>
+  and(
+    eq(actionOutcomes.faultCode, faultCode),
+    anyOf(actionOutcomes.actionId, actionIds),
+    eq(actionOutcomes.counted, true),
+  );
+
+/**
+ * An action counts once for an alarm, with the result that came last. An
+ * outcome may have waited in a phone while its action was removed, so that is
+ * no reason to refuse it.
+ */
+export async function recordOutcome(
+  tx: Writer,
+  faultCode: string,
+  outcome: ActionOutcome & QueuedWriteTimes,
+) {
+  const { id, alarmId, actionId, fixed } = outcome;
+  await tx.get(alarms, eq(alarms.id, alarmId), 'Alarm');
+  if (await tx.find(actionOutcomes, eq(actionOutcomes.id, id))) return;
+
+  const stored = await findGuide(tx, faultCode);
+  const counted = !!stored?.guide.actions.some(
+    (action) => action.id === actionId,
+  );
+  const [replaced] = await tx.update(
+    actionOutcomes,
+    and(countedFor(faultCode, [actionId]), eq(actionOutcomes.alarmId, alarmId)),
+    { counted: false },
+  );
+  await tx.insert(actionOutcomes, {
+    id,
+    faultCode,
+    actionId,
+    alarmId,
+    fixed,
+    counted,
+    occurredAt: correctedTime(outcome, tx.now),
+  });
+  if (!stored || !counted) return;
+
+  const before = stored.tallies.find((tally) => tally.actionId === actionId);
+  const after = {
+    actionId,
+    count: (before?.count ?? 0) + (replaced ? 0 : 1),
+    fixed: (before?.fixed ?? 0) + Number(fixed) - Number(replaced?.fixed ?? 0),
+  };
+  await tx.update(guides, eq(guides.faultCode, faultCode), {
+    tallies: [...stored.tallies.filter((tally) => tally !== before), after],
+  });
+}
+
+/** The tallies that remain. A later action with a freed id starts afresh. */
+export async function dropOutcomesOfRemovedActions(
+  tx: Writer,
+  { faultCode, actions }: Pick<GuideDraft, 'faultCode' | 'actions'>,
+  tallies: OutcomeTally[],
+) {
+  const removed = tallies
+    .map(({ actionId }) => actionId)
+    .filter((actionId) => !actions.some(({ id }) => id === actionId));
+  if (removed.length > 0) {
+    await tx.update(actionOutcomes, countedFor(faultCode, removed), {
+      counted: false,
+    });
+  }
+  return tallies.filter(({ actionId }) => !removed.includes(actionId));
+}

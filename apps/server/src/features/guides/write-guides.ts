@@ -1,0 +1,87 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { type GuideDraft, mediaIdOf } from '@fault-tracker/contract';
+import { eq } from 'drizzle-orm';
+
+import { anyOf } from '../../core/database/columns';
+import { ProblemError } from '../../core/problem';
+import type { Writer } from '../../core/scope/writer';
+import { requireOwnMedia } from '../media/store';
+import { dropOutcomesOfRemovedActions } from './outcomes';
+import { findGuide, getGuide } from './read-guides';
+import { guides } from './tables';
+
+/** Creates or replaces valid guides. One that is unchanged keeps its version. */
+export async function storeGuides(tx: Writer, drafts: GuideDraft[]) {
+  const storedMedia = drafts
+    .flatMap(({ nodes }) => nodes.flatMap(({ mediaUrl }) => mediaUrl ?? []))
+    .filter(mediaIdOf);
+  await requireOwnMedia(tx, 'mediaUrl', storedMedia);
+
+  const faultCodes = drafts.map(({ faultCode }) => faultCode);
+  const rows = await tx.select(guides, anyOf(guides.faultCode, faultCodes));
+  const byFaultCode = new Map(rows.map((row) => [row.faultCode, row]));
+  const counts = { created: 0, updated: 0, unchanged: 0 };
+  const changed = [];
+
+  for (const draft of drafts) {
+    const { faultCode } = draft;
+    const before = byFaultCode.get(faultCode);
+    if (isDeepStrictEqual(before?.draft, draft)) {
+      counts.unchanged += 1;
+      continue;
+    }
+    counts[before?.draft ? 'updated' : 'created'] += 1;
+    changed.push({
+      faultCode,
+      draft,
+      version: (before?.version ?? 0) + 1,
+      tallies: await dropOutcomesOfRemovedActions(
+        tx,
+        draft,
+        before?.tallies ?? [],
+      ),
+    });
+  }
+
+  await tx.insertMany(guides, changed, {
+    onConflict: { key: ['orgId', 'faultCode'] },
+  });
+  return counts;
+}
+
+/** Stores a guide, unless another version than `editedVersion` is there. */
+export async function saveGuide(
+  tx: Writer,
+  draft: GuideDraft,
+  editedVersion?: number,
+) {
+  const current = await findGuide(tx, draft.faultCode);
+  if (
+    current &&
+    editedVersion !== undefined &&
+    editedVersion !== current.version
+  ) {
+    const reason =
+      editedVersion === 0 ? 'exists already' : 'was changed meanwhile';
+    throw new ProblemError(
+      'conflict',
+      `The guide for ${draft.faultCode} ${reason}`,
+      { current },
+    );
+  }
+  await storeGuides(tx, [draft]);
+  return getGuide(tx, draft.faultCode);
+}
+
+export async function deleteGuide(tx: Writer, faultCode: string) {
+  const { tallies } = await getGuide(tx, faultCode);
+  await tx.update(guides, eq(guides.faultCode, faultCode), {
+    draft: null,
+    tallies: await dropOutcomesOfRemovedActions(
+      tx,
+      { faultCode, actions: [] },
+      tallies,
+    ),
+  });
+}
