@@ -12,6 +12,14 @@ export const pushMessageSchema = z.object({
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
+export const testOutcomeSchema = z.enum([
+  'sent',
+  'no_gateway',
+  'no_phone',
+  'gateway_failed',
+]);
+export type TestOutcome = z.infer<typeof testOutcomeSchema>;
+
 export const pushApi = {
   registerToken: {
     method: 'POST',
@@ -37,7 +45,7 @@ export const pushApi = {
     summary: "Send a test notification to the caller's phones",
     access: 'user',
     response: z.object({
-      outcome: z.enum(['sent', 'no_gateway', 'no_phone', 'gateway_failed']),
+      outcome: testOutcomeSchema,
     }),
   },
 } as const satisfies Record<string, Endpoint>;

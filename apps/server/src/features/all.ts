@@ -1,6 +1,7 @@
 import type { Feature } from '../core/feature';
 import type { Runtime } from '../core/runtime';
 import { accountsFeature } from './accounts/feature';
+import { alertsFeature } from './alerts/feature';
 import { assetImportFeature } from './asset-import/feature';
 import { guidesFeature } from './guides/feature';
 import { healthFeature } from './health/feature';
@@ -17,6 +18,7 @@ const SCOPED_FEATURES: Feature[] = [
   organisationsFeature,
   pointsFeature,
   tracksFeature,
+  alertsFeature,
   workOrdersFeature,
 ];
 

@@ -76,6 +76,8 @@ export const alarmSchema = z.object({
   source: z.enum(['feed', 'manual']),
   state: alarmStateSchema,
   occurrences: z.number(),
+  /** Rises each time the alarm is news again; 1 where it is missing. */
+  notice: z.number().optional(),
   raisedAt: z.string(),
   acknowledgedAt: z.string().nullable(),
   clearedAt: z.string().nullable(),

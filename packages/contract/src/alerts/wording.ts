@@ -42,7 +42,7 @@ const WORDING: Record<AppLanguage, Wording> = {
     severity: {
       critical: 'Kritisch',
       major: 'Schwer',
-      minor: 'Gering',
+      minor: 'Leicht',
       info: 'Info',
     },
     reason: {

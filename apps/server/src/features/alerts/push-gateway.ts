@@ -5,6 +5,7 @@ import {
 } from '@fault-tracker/contract';
 import * as z from 'zod';
 
+import type { Config } from '../../core/config';
 import { outboundHttp } from '../../core/outbound-http';
 
 const TIMEOUT_MS = 10_000;
@@ -55,9 +56,10 @@ const answerSchema = z.object({
     .nullable(),
 });
 
-/** A gateway that speaks gorush's format. `send` never rejects. */
-export function pushGateway(settings: { url: string; iosTopic: string }) {
-  const url = `${settings.url.replace(/\/*(api\/push)?\/*$/, '')}/api/push`;
+/** The gateway, if one is set; it speaks gorush's format. `send` never rejects. */
+export function pushGatewayOf({ pushGatewayUrl, pushIosTopic }: Config) {
+  if (!pushGatewayUrl) return undefined;
+  const url = `${pushGatewayUrl.replace(/\/*(api\/push)?\/*$/, '')}/api/push`;
   const http = outboundHttp({
     allowedHosts: [new URL(url).hostname],
     timeoutMs: TIMEOUT_MS,
@@ -66,7 +68,7 @@ export function pushGateway(settings: { url: string; iosTopic: string }) {
   async function post(pushes: Push[]) {
     const notifications = pushes.map((push, index) => ({
       notif_id: String(index),
-      ...toNotification(push, settings.iosTopic),
+      ...toNotification(push, pushIosTopic),
     }));
     const answer = await http({ method: 'POST', url, json: { notifications } });
     const parsed = answerSchema.safeParse(answer.body);
@@ -104,8 +106,6 @@ export function pushGateway(settings: { url: string; iosTopic: string }) {
     },
   };
 }
-
-export type PushGateway = ReturnType<typeof pushGateway>;
 
 function deliveriesOf<Sent extends Push>(
   push: Sent,

@@ -27,3 +27,5 @@ export const alertBatches = pgTable(
     index().on(table.orgId, table.dueAt),
   ],
 );
+
+export type AlertBatch = typeof alertBatches.$inferSelect;

@@ -1,4 +1,40 @@
+import { workOrdersApi } from '@fault-tracker/contract';
+
 import type { Feature } from '../../core/feature';
+import { route } from '../../core/http/route';
+import { attemptWorkOrder } from './attempt';
+import { afterFirstAttempt } from './first-attempt';
+import { workOrderOutbox } from './outbox';
+import { countUnsent, retryAllWorkOrders, retryWorkOrder } from './retry';
 import { settingsRoutes } from './settings-routes';
 
-export const workOrdersFeature: Feature = { routes: settingsRoutes };
+export const workOrdersFeature: Feature = {
+  routes: [
+    route(
+      workOrdersApi.retry,
+      async ({ commit, scope, user, params, body }) => {
+        const retry = { actorId: user.id, times: body ?? {} };
+        const alarm = await commit((tx) =>
+          retryWorkOrder(tx, params.id, retry),
+        );
+        return afterFirstAttempt(scope, alarm);
+      },
+    ),
+
+    route(workOrdersApi.unsent, async ({ scope }) => ({
+      count: await countUnsent(scope),
+    })),
+
+    route(workOrdersApi.retryAll, ({ commit, user, body }) =>
+      commit(async (tx) => {
+        const retry = { actorId: user.id, times: body ?? {} };
+        return { retried: await retryAllWorkOrders(tx, retry) };
+      }),
+    ),
+
+    ...settingsRoutes,
+  ],
+  workers: workOrderOutbox.workers(async (context, [row], lease) => {
+    if (row) await attemptWorkOrder(context, row, lease);
+  }),
+};

@@ -1,0 +1,73 @@
+import { MAX_SEPARATE_ALERTS } from '@fault-tracker/contract';
+
+import { groupBy } from '../../core/group-by';
+import { defineJob } from '../../core/jobs/job';
+import { worker } from '../../core/jobs/worker';
+import type { Writer } from '../../core/scope/writer';
+import { updateAlarms } from '../alarms/store';
+import { withEvent } from '../alarms/stored-alarm';
+
+/** How many of those notified an event names; the rest are only counted. */
+const NAMED_USERS = { usually: 20, inStorm: 3 };
+const ALARMS_PER_WRITE = 250;
+const MAX_DELAY_MS = 5000;
+const DELAY_PER_ALARM_MS = 10;
+
+/** Who was reached about some alarms; it may be nobody. */
+export interface Receipt {
+  alarmIds: string[];
+  userIds: string[];
+  /** An alarm with a `notified` event from this time on is left as it is. */
+  unlessSince: string;
+}
+
+const historyJob = defineJob<{
+  at: string;
+  entries: (Receipt & { userCount: number })[];
+}>('alert-history', { timeoutSeconds: 10 });
+
+/**
+ * Rewriting a storm's alarms would hold up the rest of the storm, so the more
+ * there are, the later their history is written.
+ */
+export function queueHistory(tx: Writer, receipts: Receipt[]) {
+  const pairs = receipts.flatMap((receipt) =>
+    receipt.alarmIds.map((alarmId) => ({ alarmId, receipt })),
+  );
+  const isStorm = pairs.length > MAX_SEPARATE_ALERTS;
+  const named = isStorm ? NAMED_USERS.inStorm : NAMED_USERS.usually;
+  const delayMs = Math.min(pairs.length * DELAY_PER_ALARM_MS, MAX_DELAY_MS);
+
+  for (let start = 0; start < pairs.length; start += ALARMS_PER_WRITE) {
+    const entries = groupBy(
+      pairs.slice(start, start + ALARMS_PER_WRITE),
+      ({ receipt }) => receipt,
+    ).map((group) => {
+      const { userIds, unlessSince } = group[0].receipt;
+      return {
+        alarmIds: group.map(({ alarmId }) => alarmId),
+        userIds: userIds.slice(0, named),
+        userCount: userIds.length,
+        unlessSince,
+      };
+    });
+    tx.enqueue(historyJob, { at: tx.now, entries }, { delayMs });
+  }
+}
+
+export const historyWorker = worker(historyJob, async ({ scope }, jobs) => {
+  for (const { at, entries } of jobs) {
+    const entryOf = new Map(
+      entries.flatMap((entry) => entry.alarmIds.map((id) => [id, entry])),
+    );
+    await scope.write((tx) =>
+      updateAlarms(tx, entryOf.keys(), (alarm) => {
+        const entry = entryOf.get(alarm.id);
+        const last = alarm.events.findLast(({ kind }) => kind === 'notified');
+        if (!entry || (last && last.at >= entry.unlessSince)) return alarm;
+        const { userIds, userCount } = entry;
+        return withEvent(alarm, { kind: 'notified', userIds, userCount }, at);
+      }),
+    );
+  }
+});
