@@ -79,5 +79,7 @@ export type QueuedWriteTimes = z.infer<typeof queuedWriteSchema>;
 export const uuidParamsSchema = z.object({ id: uuidSchema });
 export const doneSchema = z.object({ ok: z.literal(true) });
 
+export const MAX_PATH_LINES = 200;
+
 /** The lines of a guided fix, written out so that they outlive the guide. */
-export const guidedPathSchema = z.array(text(1, 1000)).max(200);
+export const guidedPathSchema = z.array(text(1, 1000)).max(MAX_PATH_LINES);

@@ -63,6 +63,10 @@ export const relatedAlarmIdOf = (write: QueuedWrite) =>
 const laneOf = (write: QueuedWrite) =>
   alarmIdOf(write) ??
   entryIdOf(write) ??
+  // The server counts an action's last outcome, so a correction must come last.
+  (write.command.kind === 'guide_outcome'
+    ? `outcomes ${write.command.alarmId}`
+    : null) ??
   (write.command.kind === 'update_settings' ? 'settings' : write.id);
 
 /**

@@ -1,12 +1,14 @@
 import { type Alarm, isCurrent } from '@fault-tracker/contract';
-import { router, useLocalSearchParams } from 'expo-router';
-import Phone from 'lucide-react-native/icons/phone';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, IconButton, Page } from '@/core/components';
+import { ErrorState, Page } from '@/core/components';
 import { useFailureText } from '@/core/failures/use-failure-text';
 import { useAlarmLookup, useAsset } from '@/core/sync';
+import { CorrectiveActions } from '@/features/guides/presentation/corrective-actions';
+import { useFixResolution } from '@/features/guides/presentation/use-fix';
+import { SupportButton } from '@/features/support/presentation/support-button';
 
 import { CloseSheet } from '../close-sheet';
 import { usePlace } from '../use-place';
@@ -41,10 +43,10 @@ export function AlarmPage() {
 }
 
 function AlarmDetail({ alarm }: { alarm: Alarm }) {
-  const { t } = useTranslation();
   const asset = useAsset(alarm.assetId);
   const place = usePlace(asset);
   const earlier = useEarlierFaults(alarm);
+  const resolution = useFixResolution(alarm.id);
   const [isClosing, setClosing] = useState(false);
   const startClosing = () => setClosing(true);
   const stopClosing = () => setClosing(false);
@@ -52,16 +54,7 @@ function AlarmDetail({ alarm }: { alarm: Alarm }) {
     <Page
       title={asset?.name ?? alarm.assetId}
       subtitle={place}
-      action={
-        <IconButton
-          icon={Phone}
-          tone="action"
-          label={t('action.contactSupport')}
-          onPress={() =>
-            router.push({ pathname: '/support', params: { alarmId: alarm.id } })
-          }
-        />
-      }
+      action={<SupportButton alarmId={alarm.id} />}
       footer={
         isCurrent(alarm) && <MainActions alarm={alarm} onClose={startClosing} />
       }
@@ -70,11 +63,13 @@ function AlarmDetail({ alarm }: { alarm: Alarm }) {
       {isCurrent(alarm) && <RepeatBanner alarm={alarm} earlier={earlier} />}
       <SideActions alarm={alarm} asset={asset} onClose={startClosing} />
       <AlarmTimeline alarm={alarm} />
+      <CorrectiveActions alarm={alarm} />
       <EarlierFaults alarm={alarm} earlier={earlier} />
       <AlarmFacts alarm={alarm} asset={asset} />
       {isClosing && (
         <CloseSheet
           alarm={alarm}
+          {...resolution}
           onCancel={stopClosing}
           onClosed={stopClosing}
         />

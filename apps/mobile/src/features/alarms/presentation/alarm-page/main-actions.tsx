@@ -1,5 +1,4 @@
-import type { Alarm } from '@fault-tracker/contract';
-import { router } from 'expo-router';
+import { type Alarm, isCurrent } from '@fault-tracker/contract';
 import Check from 'lucide-react-native/icons/check';
 import Hand from 'lucide-react-native/icons/hand';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -7,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type Action, Button } from '@/core/components';
 import { useGuide } from '@/core/sync';
+import { openFix } from '@/features/guides/presentation/routes';
+import { useFix } from '@/features/guides/presentation/use-fix';
 
 import {
   awaitsAcknowledgement,
@@ -15,8 +16,13 @@ import {
 } from '../../domain/next-step';
 import { useAlarmCommand } from '../use-alarm-command';
 
-export const openFix = (id: string) =>
-  router.push({ pathname: '/alarm/[id]/fix', params: { id } });
+/** A fix under way comes first, even if its alarm cleared or its guide went. */
+export function useNextStep(alarm: Alarm) {
+  const hasGuide = !!useGuide(alarm.faultCode);
+  const isResuming = !!useFix(alarm.id)?.moves.length && isCurrent(alarm);
+  const step = isResuming ? 'fix' : nextStepOf(alarm, hasGuide);
+  return { step, hasGuide, isResuming } as const;
+}
 
 export function MainActions({
   alarm,
@@ -25,14 +31,14 @@ export function MainActions({
   alarm: Alarm;
   onClose: () => void;
 }) {
-  const { t } = useTranslation('alarms');
+  const { t } = useTranslation(['alarms', 'guides']);
   const send = useAlarmCommand();
-  const step = nextStepOf(alarm, !!useGuide(alarm.faultCode));
+  const { step, isResuming } = useNextStep(alarm);
   const { id: alarmId, updatedAt } = alarm;
   const actions: Record<NextStep, Action> = {
     fix: {
       icon: Wrench,
-      label: t('action.startFix'),
+      label: t(isResuming ? 'guides:resume' : 'action.startFix'),
       onPress: () => openFix(alarmId),
     },
     acknowledge: {

@@ -8,10 +8,10 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
 import { ActionTile, Row } from '@/core/components';
-import { useGuide, useUser } from '@/core/sync';
+import { useUser } from '@/core/sync';
+import { openFix } from '@/features/guides/presentation/routes';
 
-import { nextStepOf } from '../../domain/next-step';
-import { openFix } from './main-actions';
+import { useNextStep } from './main-actions';
 
 interface SideActionsProps {
   alarm: Alarm;
@@ -22,8 +22,8 @@ interface SideActionsProps {
 export function SideActions({ alarm, asset, onClose }: SideActionsProps) {
   const { t } = useTranslation(['alarms', 'common']);
   const user = useUser();
-  const hasGuide = !!useGuide(alarm.faultCode);
-  const closeIsNext = nextStepOf(alarm, hasGuide) === 'close';
+  const { step, hasGuide } = useNextStep(alarm);
+  const closeIsNext = step === 'close';
   const { id: alarmId, assetId } = alarm;
   return (
     <Row wrap align="stretch">

@@ -6,6 +6,7 @@ import { useAssetChildren, useLastSyncAt } from '@/core/sync';
 import { useFormat } from '@/core/translations';
 import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
 import { useRefresh } from '@/features/alarms/presentation/use-refresh';
+import { OpenFixes } from '@/features/guides/presentation/open-fixes';
 
 import { NoAssets } from '../no-assets';
 import { SilentFeedBanner } from '../silent-feed-banner';
@@ -42,6 +43,7 @@ export function OverviewPage() {
       {...refresh}
     >
       <AfterFirstSync>
+        <OpenFixes />
         <SilentFeedBanner />
         <RejectedEventsBanner />
         {hasAssets ? (

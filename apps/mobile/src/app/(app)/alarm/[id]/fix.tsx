@@ -1,0 +1,1 @@
+export { FixPage as default } from '@/features/guides/presentation/fix-page/fix-page';

@@ -1,0 +1,204 @@
+import {
+  advanceFix,
+  type Alarm,
+  type FixMove,
+  type Guide,
+  positionOf,
+  stepBack,
+} from '@fault-tracker/contract';
+import { err, ok } from 'neverthrow';
+import { createStore } from 'zustand/vanilla';
+
+import type { Outcome } from '@/core/failures';
+import { createInTurn } from '@/core/storage/in-turn';
+
+import { type Fix, type FixRepository, resumed } from './fix';
+import { reportOutcomes, reportPath, type ReportServices } from './fix-reports';
+
+interface FixServices extends ReportServices {
+  repository: FixRepository;
+}
+
+type FixesState =
+  { status: 'loading' } | { status: 'ready'; fixes: ReadonlyMap<string, Fix> };
+
+/**
+ * The user's fixes in progress. A change shows at once and is then stored and
+ * reported, so a full disk is told but does not stop a repair; whatever failed
+ * is tried again with the next change.
+ */
+export class GuidedFixes {
+  readonly store = createStore<FixesState>(() => ({ status: 'loading' }));
+  readonly #services: FixServices;
+  readonly #onScreen = new Set<string>();
+  readonly #inTurn = createInTurn();
+
+  constructor(services: FixServices) {
+    this.#services = services;
+  }
+
+  /** Loads the signed-in user's fixes, and ends each when its alarm closes. */
+  run(): () => void {
+    let isRunning = true;
+    void this.#inTurn(() => this.#services.repository.readAll()).then((all) => {
+      if (!isRunning) return;
+      const fixes = new Map(all.map((fix) => [fix.alarmId, fix]));
+      this.store.setState({ status: 'ready', fixes }, true);
+      this.#endClosed();
+    });
+    const unsubscribe = this.#services.sync.view.subscribe(() =>
+      this.#endClosed(),
+    );
+    return () => {
+      isRunning = false;
+      unsubscribe();
+      this.store.setState({ status: 'loading' }, true);
+    };
+  }
+
+  /** Begins a fix, which moves its alarm to in progress, or takes one up. */
+  async begin(alarm: Alarm, guide: Guide | undefined): Outcome<void> {
+    const { id: alarmId, assetId, updatedAt } = alarm;
+    const { enqueue, newId, clock } = this.#services;
+    const earlier = this.#find(alarmId);
+    if (earlier) {
+      const isUntouched = guide && earlier.moves.length === 0;
+      return this.#change(
+        isUntouched ? { ...earlier, guide } : resumed(earlier, clock.now()),
+      );
+    }
+    if (!guide || alarm.state === 'closed') return ok();
+
+    const started = enqueue({ kind: 'start', alarmId, updatedAt });
+    const stored = await this.#change({
+      alarmId,
+      assetId,
+      guide,
+      moves: [],
+      typed: [],
+      lastActiveAt: clock.now(),
+      entryId: newId(),
+      logged: null,
+      reported: [],
+    });
+    return (await started).andThen(() => stored);
+  }
+
+  advance(alarmId: string, move: FixMove) {
+    return this.#move(alarmId, (fix) => advanceFix(fix.guide, fix.moves, move));
+  }
+
+  back(alarmId: string) {
+    return this.#move(alarmId, (fix) => stepBack(fix.moves));
+  }
+
+  async type(alarmId: string, nodeId: string, text: string): Outcome<void> {
+    const fix = this.#find(alarmId);
+    if (!fix) return ok();
+    return this.#change({
+      ...fix,
+      typed: [...new Map(fix.typed).set(nodeId, text)],
+    });
+  }
+
+  /**
+   * Marks a fix as being on screen until the result is called. It stays there
+   * even if a colleague closes the alarm: the equipment may be in pieces.
+   */
+  show(alarmId: string): () => Outcome<void> {
+    this.#onScreen.add(alarmId);
+    return () => {
+      this.#onScreen.delete(alarmId);
+      return this.#isClosed(alarmId)
+        ? this.end(alarmId)
+        : this.#inTurn(() => this.#settle(alarmId, { withPath: true }));
+    };
+  }
+
+  /** Logs the path and forgets the fix. */
+  end(alarmId: string): Outcome<void> {
+    return this.#inTurn(async () => {
+      if (!this.#find(alarmId)) return ok();
+      const settled = await this.#settle(alarmId, { withPath: true });
+      if (settled.isErr()) return settled;
+      await this.#services.repository.remove(alarmId);
+      this.#edit((fixes) => fixes.delete(alarmId));
+      return ok();
+    });
+  }
+
+  async #move(
+    alarmId: string,
+    movesOf: (fix: Fix) => Fix['moves'],
+  ): Outcome<void> {
+    const fix = this.#find(alarmId);
+    if (!fix) return ok();
+    return this.#change({
+      ...fix,
+      moves: movesOf(fix),
+      lastActiveAt: this.#services.clock.now(),
+    });
+  }
+
+  #change(fix: Fix): Outcome<void> {
+    this.#edit((fixes) => fixes.set(fix.alarmId, fix));
+    const { kind } = positionOf(fix.guide, fix.moves);
+    const withPath = kind !== 'step' && kind !== 'confirm';
+    return this.#inTurn(() => this.#settle(fix.alarmId, { withPath }));
+  }
+
+  /** Stores the fix, queues what the server lacks, and stores that it did. */
+  async #settle(
+    alarmId: string,
+    { withPath }: { withPath: boolean },
+  ): Outcome<void> {
+    const { repository } = this.#services;
+    const fix = this.#find(alarmId);
+    if (!fix) return ok();
+    const saved = await repository.save(fix);
+    if (saved.isErr()) return saved;
+
+    for (const report of withPath
+      ? [reportOutcomes, reportPath]
+      : [reportOutcomes]) {
+      // Gone means signed out: nothing may be queued for the next user.
+      if (!this.#find(alarmId)) return ok();
+      const marks = await report(this.#services, fix);
+      if (marks.isErr()) return err(marks.error);
+      const latest = this.#find(alarmId);
+      if (!latest || !marks.value) continue;
+      const marked = { ...latest, ...marks.value };
+      this.#edit((fixes) => fixes.set(alarmId, marked));
+      const savedAgain = await repository.save(marked);
+      if (savedAgain.isErr()) return savedAgain;
+    }
+    return ok();
+  }
+
+  #endClosed() {
+    const state = this.store.getState();
+    if (state.status !== 'ready') return;
+    for (const alarmId of state.fixes.keys()) {
+      const isOver = this.#isClosed(alarmId) && !this.#onScreen.has(alarmId);
+      if (isOver) void this.end(alarmId);
+    }
+  }
+
+  #isClosed(alarmId: string) {
+    const { alarms } = this.#services.sync.view.getState();
+    return alarms.get(alarmId)?.state === 'closed';
+  }
+
+  #find(alarmId: string) {
+    const state = this.store.getState();
+    return state.status === 'ready' ? state.fixes.get(alarmId) : undefined;
+  }
+
+  #edit(change: (fixes: Map<string, Fix>) => unknown) {
+    const state = this.store.getState();
+    if (state.status !== 'ready') return;
+    const fixes = new Map(state.fixes);
+    change(fixes);
+    this.store.setState({ status: 'ready', fixes }, true);
+  }
+}

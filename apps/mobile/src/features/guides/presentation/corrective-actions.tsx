@@ -1,0 +1,84 @@
+import {
+  type Alarm,
+  bestFirst,
+  positionOf,
+  translateGuide,
+} from '@fault-tracker/contract';
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import BookX from 'lucide-react-native/icons/book-x';
+import Headset from 'lucide-react-native/icons/headset';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Section } from '@/core/components';
+import { useAsset, useGuide } from '@/core/sync';
+import { openSupport } from '@/features/support/presentation/support-button';
+import { useServices } from '@/wiring';
+
+import { ActionRow } from './action-row';
+import { ExampleMark } from './example-mark';
+import { openFix } from './routes';
+import { useFixes, useSaveCheck } from './use-fix';
+
+/** A fault's actions, best first, for those who need no guide. */
+export function CorrectiveActions({ alarm }: { alarm: Alarm }) {
+  const { t, i18n } = useTranslation('guides');
+  const { fixes } = useServices();
+  const check = useSaveCheck();
+  const inProgress = useFixes();
+  const latest = useGuide(alarm.faultCode);
+  const fix = inProgress?.get(alarm.id);
+  const guide = fix?.moves.length ? fix.guide : (latest ?? fix?.guide);
+
+  if (!inProgress || alarm.state === 'closed') return null;
+  if (!guide) return <NoGuide alarm={alarm} />;
+  const { kind } = positionOf(guide, fix?.moves ?? []);
+  if (kind === 'escalation' || kind === 'fixed' || !guide.actions.length)
+    return null;
+
+  const open = (actionId: string) => {
+    void check(fixes.begin(alarm, latest));
+    void check(fixes.advance(alarm.id, { kind: 'open', actionId }));
+    openFix(alarm.id);
+  };
+  return (
+    <Section title={t('actions')}>
+      {guide.example && <ExampleMark />}
+      {bestFirst(translateGuide(guide, i18n.language).actions).map((action) => (
+        <ActionRow
+          key={action.id}
+          action={action}
+          onPress={() => open(action.id)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function NoGuide({ alarm }: { alarm: Alarm }) {
+  const { t } = useTranslation(['guides', 'common']);
+  const assetType = useAsset(alarm.assetId)?.type;
+  return (
+    <Section title={t('actions')}>
+      <ListRow
+        icon={BookX}
+        title={t('noGuide.title', { faultCode: alarm.faultCode })}
+        subtitle={t('noGuide.message')}
+      />
+      <ListRow
+        icon={Headset}
+        tone="action"
+        title={t('noGuide.support')}
+        onPress={() => openSupport(alarm.id)}
+      />
+      <ListRow
+        icon={BookOpen}
+        tone="action"
+        title={t('noGuide.documents')}
+        onPress={() =>
+          router.push({ pathname: '/documents', params: { assetType } })
+        }
+      />
+    </Section>
+  );
+}

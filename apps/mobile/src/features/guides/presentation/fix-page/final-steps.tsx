@@ -1,0 +1,86 @@
+import type { CorrectiveAction } from '@fault-tracker/contract';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Button, confirm, Row } from '@/core/components';
+import { CloseSheet } from '@/features/alarms/presentation/close-sheet';
+import { SupportContact } from '@/features/support/presentation/support-contact';
+
+import { useFixResolution } from '../use-fix';
+import { StepFrame, type Walk } from './step-frame';
+
+const backToAlarm = (id: string) =>
+  router.dismissTo({ pathname: '/alarm/[id]', params: { id } });
+
+export function FixedStep({
+  walk,
+  action,
+}: {
+  walk: Walk;
+  action: CorrectiveAction;
+}) {
+  const { t } = useTranslation(['guides', 'common']);
+  const { alarm } = walk;
+  const resolution = useFixResolution(alarm.id);
+  const isOpen = alarm.state !== 'closed';
+  const [isClosing, setClosing] = useState(isOpen);
+  return (
+    <>
+      <StepFrame
+        walk={walk}
+        pathBelow
+        badge={
+          <Row>
+            <Badge tone="success" icon={Check} label={t('fixed')} />
+          </Row>
+        }
+        heading={action.title}
+        detail={t('inLogbook')}
+        buttons={
+          <Button
+            label={t(isOpen ? 'closeAlarm' : 'common:action.done')}
+            onPress={() => (isOpen ? setClosing(true) : backToAlarm(alarm.id))}
+          />
+        }
+        wayOut={null}
+      />
+      {isClosing && (
+        <CloseSheet
+          alarm={alarm}
+          {...resolution}
+          onCancel={() => setClosing(false)}
+          onClosed={() => {
+            setClosing(false);
+            backToAlarm(alarm.id);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function EscalationStep({ walk }: { walk: Walk }) {
+  const { t } = useTranslation('guides');
+  const end = async () => {
+    const question = {
+      title: t('end.title'),
+      message: t('end.message'),
+      confirmLabel: t('end.confirm'),
+    };
+    if ((await confirm(question)) && (await walk.end()))
+      backToAlarm(walk.alarm.id);
+  };
+  return (
+    <StepFrame
+      walk={walk}
+      pathBelow
+      heading={t('escalation.title')}
+      detail={t('escalation.message')}
+      wayOut={{ label: t('end.button'), onPress: () => void end() }}
+    >
+      <SupportContact alarm={walk.alarm} />
+    </StepFrame>
+  );
+}

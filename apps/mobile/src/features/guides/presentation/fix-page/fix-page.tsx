@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useKeepAwake } from 'expo-keep-awake';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ErrorState, goBack, Page } from '@/core/components';
+import { useFailureText } from '@/core/failures/use-failure-text';
+import { useAlarmLookup, useGuide } from '@/core/sync';
+
+import { NoGuide } from '../corrective-actions';
+import { FixFlow } from './fix-flow';
+import { useFixOnScreen } from './use-fix-on-screen';
+
+export function FixPage() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useTranslation(['guides', 'common']);
+  const failureText = useFailureText();
+  const { alarm, failure, refetch } = useAlarmLookup(id);
+  const guide = useGuide(alarm?.faultCode ?? '');
+  const { fix, isReady } = useFixOnScreen(id, alarm, guide);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  if (alarm && fix && isReady) return <FixFlow alarm={alarm} fix={fix} />;
+  return (
+    <Page title={t('title')} loading={!isReady && !failure}>
+      {!alarm && failure && (
+        <ErrorState
+          title={t('noAlarm')}
+          message={failureText(failure)}
+          onRetry={refetch}
+        />
+      )}
+      {isReady && alarm?.state === 'closed' && (
+        <EmptyState
+          icon={Check}
+          tone="success"
+          title={t('closed.title')}
+          action={{ label: t('common:action.done'), onPress: goBack }}
+        />
+      )}
+      {isReady && alarm && alarm.state !== 'closed' && !guide && (
+        <NoGuide alarm={alarm} />
+      )}
+    </Page>
+  );
+}

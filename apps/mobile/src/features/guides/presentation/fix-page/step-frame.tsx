@@ -1,0 +1,137 @@
+import {
+  type Alarm,
+  canStepBack,
+  type FixMove,
+  type Guide,
+} from '@fault-tracker/contract';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import {
+  type Action,
+  Banner,
+  Button,
+  Column,
+  Page,
+  Row,
+  Text,
+} from '@/core/components';
+import { useAsset } from '@/core/sync';
+import { dotted } from '@/core/translations';
+import { SupportButton } from '@/features/support/presentation/support-button';
+
+import type { Fix } from '../../domain/fix';
+import { stopsOf } from '../../domain/fix-path';
+import { ExampleMark } from '../example-mark';
+import { PathTimeline } from './path-timeline';
+
+/** A fix on screen, and what can be done with it. */
+export interface Walk {
+  alarm: Alarm;
+  fix: Fix;
+  /** In the user's language. */
+  guide: Guide;
+  advance(move: FixMove): void;
+  back(): void;
+  type(nodeId: string, text: string): void;
+  end(): Promise<boolean>;
+}
+
+interface StepFrameProps {
+  walk: Walk;
+  badge?: ReactNode;
+  heading: string;
+  detail?: ReactNode;
+  /** The path goes below a step that needs the room for itself. */
+  pathBelow?: boolean;
+  /** The answers, within reach of the thumb. */
+  buttons?: ReactNode;
+  /** Beside Back, in place of Escalate; null for nothing. */
+  wayOut?: Action | null;
+  children?: ReactNode;
+}
+
+/** A bounce of a gloved thumb must not answer the next step too. */
+const DOUBLE_TAP_MS = 400;
+
+export function StepFrame({
+  walk,
+  badge,
+  heading,
+  detail,
+  pathBelow,
+  buttons,
+  wayOut,
+  children,
+}: StepFrameProps) {
+  const { alarm, fix, guide } = walk;
+  const { t, i18n } = useTranslation(['guides', 'common']);
+  const asset = useAsset(alarm.assetId);
+  const stops = stopsOf(guide, fix.moves, i18n.language);
+  const number = stops.filter(({ kind }) => kind !== 'break').length + 1;
+  const [isSettled, setSettled] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(heading);
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [heading]);
+
+  const escalate = {
+    label: t('escalate'),
+    onPress: () => walk.advance({ kind: 'escalate' }),
+  };
+  const exit = wayOut === undefined ? escalate : wayOut;
+  return (
+    <View style={[styles.frame, !isSettled && styles.inert]}>
+      <Page
+        title={t('title')}
+        subtitle={dotted(asset?.name, t('step', { number }))}
+        action={<SupportButton alarmId={alarm.id} />}
+        footer={
+          <>
+            {buttons}
+            <Row align="stretch">
+              <Button
+                fill
+                variant="secondary"
+                label={t('previous')}
+                disabled={!canStepBack(fix.moves)}
+                onPress={walk.back}
+              />
+              {exit && <Button fill variant="secondary" {...exit} />}
+            </Row>
+          </>
+        }
+      >
+        {alarm.state === 'closed' && (
+          <Banner
+            alert
+            tone="major"
+            icon={Info}
+            title={t('closed.meanwhile')}
+            message={t('closed.message')}
+          />
+        )}
+        {!pathBelow && <PathTimeline stops={stops} folded />}
+        <Column gap="sm">
+          {badge}
+          <Text headingLevel={2} variant="heading">
+            {heading}
+          </Text>
+          {!!detail && <Text muted>{detail}</Text>}
+        </Column>
+        {children}
+        {guide.example && <ExampleMark />}
+        {pathBelow && <PathTimeline stops={stops} />}
+      </Page>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+});

@@ -1,0 +1,123 @@
+import {
+  answerIndexFor,
+  expectedRangeOf,
+  parseReading,
+  placeInRange,
+  type ReadingRange,
+} from '@fault-tracker/contract';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
+import Diff from 'lucide-react-native/icons/diff';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  Button,
+  IconButton,
+  Row,
+  Text,
+  TextField,
+} from '@/core/components';
+
+import { figureText } from '../../domain/fix-path';
+import type { QuestionProps } from './question-steps';
+import { StepFrame } from './step-frame';
+import { StepMedia } from './step-media';
+
+const LOOKS = {
+  below: { icon: ArrowDown, tone: 'major' },
+  within: { icon: Check, tone: 'success' },
+  above: { icon: ArrowUp, tone: 'major' },
+} as const;
+
+const MAX_READING_LENGTH = 17;
+
+export function ValueStep({ walk, node }: QuestionProps) {
+  const { t } = useTranslation('guides');
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const [hasKeyboard, setHasKeyboard] = useState(false);
+  const expected = expectedRangeOf(node);
+  const expectation = useExpectation(expected, node.unit ?? '');
+  const typed = new Map(walk.fix.typed).get(node.id) ?? '';
+  const reading = parseReading(typed);
+  const place = expected && reading !== null && placeInRange(reading, expected);
+
+  const submit = () => {
+    if (reading === null) return setSubmitted(true);
+    const answerIndex = answerIndexFor(node, reading);
+    walk.advance({ kind: 'answer', nodeId: node.id, answerIndex, reading });
+  };
+  // The number pads of both platforms lack a minus key.
+  const changeSign = () =>
+    walk.type(node.id, typed.startsWith('-') ? typed.slice(1) : `-${typed}`);
+
+  return (
+    <StepFrame
+      walk={walk}
+      heading={node.question}
+      detail={[expectation, node.detail].filter(Boolean).join(' ')}
+      pathBelow={hasKeyboard || !!node.mediaUrl}
+      buttons={<Button label={t('value.next')} onPress={submit} />}
+    >
+      <TextField
+        large
+        hideLabel
+        label={t('value.label', { unit: node.unit })}
+        inputMode="decimal"
+        maxLength={MAX_READING_LENGTH}
+        value={typed}
+        onChangeText={(text) => walk.type(node.id, text)}
+        onFocus={() => setHasKeyboard(true)}
+        onSubmitEditing={submit}
+        error={
+          wasSubmitted && reading === null ? t('value.invalid') : undefined
+        }
+        leading={
+          <IconButton
+            plain
+            icon={Diff}
+            label={t('value.changeSign')}
+            onPress={changeSign}
+          />
+        }
+        trailing={
+          <Text variant="subheading" muted>
+            {node.unit}
+          </Text>
+        }
+      />
+      {place && (
+        <Row aria-live="polite">
+          <Badge label={t(`value.${place}`)} {...LOOKS[place]} />
+        </Row>
+      )}
+      <StepMedia node={node} />
+    </StepFrame>
+  );
+}
+
+/** "Expected 45 to 55 V.", or each end in words where one is open or excluded. */
+function useExpectation(range: ReadingRange | null, unit: string) {
+  const { t, i18n } = useTranslation('guides');
+  if (!range) return null;
+  const { min, max, minIncluded, maxIncluded } = range;
+  const figure = (value: number) => figureText(value, i18n.language);
+  if (min !== null && max !== null && minIncluded && maxIncluded) {
+    return t('expected.between', { min: figure(min), max: figure(max), unit });
+  }
+  const ends = [
+    min !== null &&
+      t(minIncluded ? 'expected.atLeast' : 'expected.above', {
+        value: figure(min),
+        unit,
+      }),
+    max !== null &&
+      t(maxIncluded ? 'expected.atMost' : 'expected.below', {
+        value: figure(max),
+        unit,
+      }),
+  ].filter(Boolean);
+  return ends.length > 0 ? t('expected.ends', { ends: ends.join(', ') }) : null;
+}

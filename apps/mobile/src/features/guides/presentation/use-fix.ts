@@ -1,0 +1,47 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { showNotice } from '@/core/components';
+import type { Outcome } from '@/core/failures';
+import { useFailureText } from '@/core/failures/use-failure-text';
+import { useServices } from '@/wiring';
+
+import { resolutionOf } from '../domain/fix-path';
+
+/** The fixes in progress by alarm id; null while they are being loaded. */
+export function useFixes() {
+  return useStore(useServices().fixes.store, (state) =>
+    state.status === 'ready' ? state.fixes : null,
+  );
+}
+
+export const useFix = (alarmId: string | undefined) =>
+  useFixes()?.get(alarmId ?? '');
+
+/** The close sheet's props for an alarm on which a fix is in progress. */
+export function useFixResolution(alarmId: string) {
+  const { language } = useTranslation().i18n;
+  const fix = useFix(alarmId);
+  return fix && resolutionOf(fix, language);
+}
+
+/** Tells the user when a change of a fix was not stored; true when it was. */
+export function useSaveCheck() {
+  const { t } = useTranslation('guides');
+  const failureText = useFailureText();
+  return useCallback(
+    async (saving: Outcome<void>) => {
+      const saved = await saving;
+      if (saved.isErr()) {
+        showNotice({
+          tone: 'critical',
+          title: t('notSaved'),
+          message: failureText(saved.error),
+        });
+      }
+      return saved.isOk();
+    },
+    [t, failureText],
+  );
+}

@@ -1,0 +1,158 @@
+import type { Alarm, SupportChannel } from '@fault-tracker/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import Copy from 'lucide-react-native/icons/copy';
+import Info from 'lucide-react-native/icons/info';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Section,
+  showNotice,
+  Text,
+} from '@/core/components';
+import { useFailureText } from '@/core/failures/use-failure-text';
+import { useOrgConfig } from '@/core/sync';
+import { useServices } from '@/wiring';
+
+import { mailLinkOf, summaryText } from '../domain/mail-link';
+import { phoneLinkOf } from '../domain/phone-link';
+import { useSupportSummary } from './use-support-summary';
+
+/** How to reach support, and what to tell them. */
+export function SupportContact({ alarm }: { alarm: Alarm | undefined }) {
+  const { t } = useTranslation('support');
+  const config = useOrgConfig();
+  const summary = useSupportSummary(alarm);
+  const copy = useCopy();
+  const { supportPhone = '', supportEmail = '' } = config ?? {};
+  const omissionNote = (count: number) => t('summary.omitted', { count });
+
+  return (
+    <>
+      {!!supportPhone && (
+        <Channel
+          channel="call"
+          alarm={alarm}
+          value={supportPhone}
+          linkOf={() => phoneLinkOf(supportPhone)}
+        />
+      )}
+      {!!supportEmail && (
+        <Channel
+          channel="email"
+          alarm={alarm}
+          value={supportEmail}
+          linkOf={() => mailLinkOf(supportEmail, summary, omissionNote)}
+        />
+      )}
+      {!(supportPhone || supportEmail) && (
+        <Banner
+          tone="major"
+          icon={Info}
+          title={t(config ? 'notSet.title' : 'notLoaded.title')}
+          message={t(config ? 'notSet.message' : 'notLoaded.message')}
+        />
+      )}
+      <Section title={t('summary.title')}>
+        <Card>
+          <Text selectable>{summaryText(summary)}</Text>
+          <Button
+            compact
+            variant="raised"
+            icon={Copy}
+            label={t('summary.copy')}
+            onPress={() => void copy(summaryText(summary))}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+interface ChannelProps {
+  channel: SupportChannel;
+  alarm: Alarm | undefined;
+  value: string;
+  linkOf: () => string | null;
+}
+
+/** The value is always in sight: a browser cannot tell that it has no dialler. */
+function Channel({ channel, alarm, value, linkOf }: ChannelProps) {
+  const { t } = useTranslation('support');
+  const { enqueue } = useServices();
+  const failureText = useFailureText();
+  const copy = useCopy();
+
+  const start = async () => {
+    const link = linkOf();
+    const opened =
+      link &&
+      (await openURL(link).then(
+        () => true,
+        () => false,
+      ));
+    if (!opened) {
+      const action = { label: t('copy'), onPress: () => void copy(value) };
+      return showNotice({
+        tone: 'major',
+        title: t(`${channel}.failed`),
+        message: value,
+        action,
+      });
+    }
+    if (!alarm) return;
+    const noted = await enqueue({
+      kind: 'contact_support',
+      alarmId: alarm.id,
+      channel,
+    });
+    if (noted.isErr()) {
+      showNotice({
+        tone: 'critical',
+        title: t('notNoted'),
+        message: failureText(noted.error),
+      });
+    }
+  };
+
+  return (
+    <Card>
+      <Row>
+        <Column fill>
+          <Text selectable strong>
+            {value}
+          </Text>
+        </Column>
+        <IconButton
+          icon={Copy}
+          label={t(`${channel}.copy`)}
+          onPress={() => void copy(value)}
+        />
+      </Row>
+      <Button
+        icon={channel === 'call' ? Phone : Mail}
+        variant={channel === 'call' ? 'primary' : 'raised'}
+        label={t(`${channel}.start`)}
+        onPress={() => void start()}
+      />
+    </Card>
+  );
+}
+
+function useCopy() {
+  const { t } = useTranslation('support');
+  return async (text: string) =>
+    showNotice(
+      (await setStringAsync(text))
+        ? { tone: 'success', title: t('copied') }
+        : { tone: 'major', title: t('notCopied') },
+    );
+}

@@ -1,0 +1,68 @@
+import type { Alarm } from '@fault-tracker/contract';
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useAsset,
+  useAssetAncestors,
+  useLogbookEntries,
+  useOrgConfig,
+  useUser,
+} from '@/core/sync';
+import { dotted, useFormat } from '@/core/translations';
+import { describeFix } from '@/features/guides/domain/fix-path';
+import { useFix } from '@/features/guides/presentation/use-fix';
+
+import type { SupportSummary } from '../domain/mail-link';
+
+export function useSupportSummary(alarm: Alarm | undefined): SupportSummary {
+  const { t } = useTranslation(['support', 'common']);
+  const format = useFormat();
+  const user = useUser();
+  const organisation = useOrgConfig()?.name;
+  const asset = useAsset(alarm?.assetId ?? '');
+  const ancestors = useAssetAncestors(alarm?.assetId ?? '');
+  const steps = useStepsTried(alarm);
+
+  const place = dotted(
+    ...ancestors
+      .filter(({ level }) => level !== 'group')
+      .map(({ name }) => name),
+    asset?.kmPost != null && format.kmPost(asset.kmPost),
+    asset &&
+      asset.trackSide !== 'none' &&
+      t(`common:trackSide.${asset.trackSide}`),
+  );
+  const facts = [
+    // A fault reported offline has no reference until it is sent.
+    ['reference', alarm && (alarm.reference || t('summary.notSent'))],
+    ['asset', alarm && dotted(asset?.name, alarm.assetId)],
+    ['place', place],
+    ['fault', alarm && dotted(alarm.faultCode, alarm.description)],
+    ['from', dotted(user.displayName, organisation)],
+    ['version', Constants.expoConfig?.version],
+  ] as const;
+
+  return {
+    subject: alarm
+      ? dotted(alarm.reference, alarm.faultCode, asset?.name)
+      : dotted(t('common:appName'), organisation),
+    facts: facts.flatMap(([name, value]) =>
+      value ? t(`summary.${name}`, { value }) : [],
+    ),
+    stepsHeading: t('summary.steps'),
+    steps: steps.map((line, index) => `${index + 1}. ${line}`),
+  };
+}
+
+/** The fix in progress, or else the last that anyone logged on the alarm. */
+function useStepsTried(alarm: Alarm | undefined): string[] {
+  const { language } = useTranslation().i18n;
+  const fix = useFix(alarm?.id);
+  const entries = useLogbookEntries({ alarmId: alarm?.id ?? '' });
+  if (!alarm) return [];
+  if (fix?.moves.length) return describeFix(fix, language).guidedPath;
+  return (
+    entries.find(({ guidedPath }) => guidedPath.length > 0)?.guidedPath ?? []
+  );
+}
