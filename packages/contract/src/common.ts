@@ -56,7 +56,7 @@ export type LineString = z.infer<typeof lineStringSchema>;
 export const MAX_PAGE_SIZE = 500;
 
 export const pageQuerySchema = z.object({
-  cursor: text(1, 500).optional(),
+  cursor: text(1, 2000).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(100),
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;

@@ -59,7 +59,7 @@ export const syncApi = {
     path: '/sync',
     summary: "Changes for a phone's replica since a cursor",
     access: 'user',
-    query: z.object({ cursor: text(0, 500).optional() }),
+    query: z.object({ cursor: text(0, 2000).optional() }),
     response: syncPageSchema,
   },
 } as const satisfies Record<string, Endpoint>;

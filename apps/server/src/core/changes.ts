@@ -33,6 +33,7 @@ export class Changes extends EventEmitter<{
 
   constructor() {
     super();
+    this.setMaxListeners(0);
     this.on('change', ({ orgId }) => this.#byOrganisation.emit(orgId));
   }
 

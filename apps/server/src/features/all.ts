@@ -8,6 +8,7 @@ import { healthFeature } from './health/feature';
 import { organisationsFeature } from './organisations/feature';
 import { pointsFeature } from './points/feature';
 import { routingFeature } from './routing/feature';
+import { syncFeature } from './sync/feature';
 import { tracksFeature } from './tracks/feature';
 import { workOrdersFeature } from './work-orders/feature';
 
@@ -26,5 +27,6 @@ export const createFeatures = (runtime: Runtime): Feature[] => [
   healthFeature(runtime),
   accountsFeature(runtime),
   routingFeature(runtime.services.config),
+  syncFeature(runtime, SCOPED_FEATURES),
   ...SCOPED_FEATURES,
 ];

@@ -52,6 +52,8 @@ export async function createApp({
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
+    // Below this, as in most answers of sync, packing costs more than it saves.
+    threshold: 4096,
   });
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 4096 } });

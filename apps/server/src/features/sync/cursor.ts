@@ -1,0 +1,63 @@
+import { createHash } from 'node:crypto';
+
+import { RECENTLY_CLOSED, text, uuidSchema } from '@fault-tracker/contract';
+import * as z from 'zod';
+
+import { encodeCursor, readCursor } from '../../core/paging';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const today = () => Math.floor(Date.now() / DAY_MS);
+
+const revisionSchema = z.int().min(0);
+const bookmark = (id: z.ZodType<string>) =>
+  z.tuple([revisionSchema, id]).optional();
+
+const cursorSchema = z.object({
+  owner: z.string(),
+  day: z.number(),
+  /** The phone has everything up to this revision. */
+  since: revisionSchema,
+  /** Present while the changes since then are being fetched in pages. */
+  round: z
+    .object({
+      /** The revision when the round began, and `since` once it is over. */
+      upTo: revisionSchema,
+      /** The last row sent of each stream that has more. */
+      after: z.object({
+        alarms: bookmark(uuidSchema),
+        pastAlarms: bookmark(uuidSchema),
+        logbook: bookmark(uuidSchema),
+        assets: bookmark(text(1, 1000)),
+      }),
+    })
+    .optional(),
+});
+
+export type Position = Pick<z.infer<typeof cursorSchema>, 'since' | 'round'>;
+export type Bookmarks = NonNullable<Position['round']>['after'];
+export type Bookmark = [revision: number, id: string];
+
+/** A cursor holds for one user, until the database is restored. */
+export const ownerOf = (epoch: string, userId: string) =>
+  createHash('sha256')
+    .update(epoch + userId)
+    .digest('base64url')
+    .slice(0, 12);
+
+export const cursorOf = (owner: string, position: Position) =>
+  encodeCursor({ owner, day: today(), ...position });
+
+/** Undefined when the phone has to start anew. */
+export function positionOf(
+  cursor: string,
+  owner: string,
+  revision: number,
+): Position | undefined {
+  const read = readCursor(cursor, cursorSchema);
+  const usable =
+    read?.owner === owner &&
+    Math.max(read.since, read.round?.upTo ?? 0) <= revision &&
+    // Most of what changed in a longer time is history that it would not keep.
+    today() - read.day <= RECENTLY_CLOSED.days;
+  return usable ? read : undefined;
+}

@@ -1,0 +1,159 @@
+import type { FeedHealth, SyncPage } from '@fault-tracker/contract';
+import { getTableName } from 'drizzle-orm';
+
+import type { SyncSource } from '../../core/feature';
+import type { Runtime } from '../../core/runtime';
+import type { OrgTable, Reader, RowOf } from '../../core/scope/reader';
+import { clocks } from '../../core/tables';
+import { users } from '../accounts/tables';
+import { readUser } from '../accounts/users';
+import { alarms } from '../alarms/tables';
+import { assets } from '../assets/tables';
+import { readFeedHealth } from '../feed/health';
+import { logbookEntries } from '../logbook/tables';
+import {
+  cursorOf,
+  ownerOf,
+  positionOf,
+  type Bookmarks,
+  type Position,
+} from './cursor';
+import { freshResults, sharedResults } from './shared-reads';
+import {
+  readAlarms,
+  readAssets,
+  readAssetsById,
+  readLogbook,
+  readPastAlarms,
+  type Chunk,
+  type Start,
+} from './streams';
+
+type Clock = RowOf<typeof clocks>;
+
+/** One phone's request, and the organisation's clock when it came. */
+interface Pull extends Position {
+  scope: Reader;
+  userId: string;
+  clock: Clock;
+}
+
+const lastChangeOf = (clock: Clock, table: OrgTable) =>
+  clock.tableRevisions[getTableName(table)] ?? 0;
+
+const hasChanged = ({ since, clock }: Pull, table: OrgTable) =>
+  since === 0 || lastChangeOf(clock, table) > since;
+
+/** Builds the answers of GET /sync, reading only the tables that changed. */
+export class PageReader {
+  readonly #shared = sharedResults();
+  readonly #fresh = freshResults<[Clock, FeedHealth]>();
+
+  constructor(
+    private readonly runtime: Pick<Runtime, 'epoch' | 'services'>,
+    private readonly sources: SyncSource[],
+  ) {}
+
+  async read(
+    scope: Reader,
+    userId: string,
+    cursor?: string,
+  ): Promise<SyncPage> {
+    const { epoch, services } = this.runtime;
+    const [clock, feed] = await this.#fresh(scope.orgId, () =>
+      Promise.all([
+        scope.get(clocks, undefined, 'Organisation'),
+        readFeedHealth(scope, services.config.feedSilenceMs),
+      ]),
+    );
+    const owner = ownerOf(epoch, userId);
+    const position = cursor
+      ? positionOf(cursor, owner, clock.revision)
+      : undefined;
+    const pull: Pull = { since: 0, ...position, scope, userId, clock };
+
+    const {
+      removedGuides = [],
+      guides = [],
+      ...wholeParts
+    } = pull.round ? {} : await this.#readSmallParts(pull);
+    const { after, entries, ...records } = await this.#readStreams(pull);
+
+    const upTo = pull.round?.upTo ?? clock.revision;
+    const isOver = Object.values(after).every((bookmark) => !bookmark);
+    return {
+      cursor: cursorOf(
+        owner,
+        isOver
+          ? { since: upTo }
+          : { since: pull.since, round: { upTo, after } },
+      ),
+      hasMore: !isOver || upTo < clock.revision,
+      reset: Boolean(cursor) && !position,
+      serverTime: new Date().toISOString(),
+      feed,
+      ...wholeParts,
+      ...records,
+      guides,
+      logbook: entries.filter((entry) => !entry.deleted),
+      removed: {
+        guides: removedGuides,
+        logbook: entries.filter((entry) => entry.deleted).map(({ id }) => id),
+      },
+    };
+  }
+
+  async #readSmallParts(pull: Pull) {
+    const { scope, since, clock, userId } = pull;
+    const parts: Awaited<ReturnType<SyncSource['read']>> &
+      Pick<SyncPage, 'user'> = {};
+    if (hasChanged(pull, users)) parts.user = await readUser(scope, userId);
+    for (const [index, source] of this.sources.entries()) {
+      if (!source.tables.some((table) => hasChanged(pull, table))) continue;
+      const key = [scope.orgId, index, since, clock.revision];
+      Object.assign(
+        parts,
+        await this.#shared(key, () => source.read(scope, since)),
+      );
+    }
+    return parts;
+  }
+
+  async #readStreams(pull: Pull) {
+    const { scope, since, round, clock, userId } = pull;
+    const after: Bookmarks = {};
+    const next = async <Row>(
+      name: keyof Bookmarks,
+      table: OrgTable,
+      read: (
+        scope: Reader,
+        start: Start,
+        userId: string,
+      ) => Promise<Chunk<Row>>,
+    ) => {
+      const start = { since, after: round?.after[name] };
+      if (round ? !start.after : !hasChanged(pull, table)) return [];
+      const reader = name === 'logbook' ? userId : scope.orgId;
+      const chunk = await this.#shared(
+        [reader, name, start, lastChangeOf(clock, table)],
+        () => read(scope, start, userId),
+      );
+      after[name] = chunk.last;
+      return chunk.rows;
+    };
+
+    const live = await next('alarms', alarms, readAlarms);
+    const past =
+      since === 0 ? await next('pastAlarms', alarms, readPastAlarms) : [];
+    const entries = await next('logbook', logbookEntries, readLogbook);
+    let assetRows = await next('assets', assets, readAssets);
+
+    // So that a large network's first page can already say what and where.
+    if (since === 0 && !round && after.assets) {
+      const missing = new Set(live.map(({ assetId }) => assetId));
+      for (const [id] of assetRows) missing.delete(id);
+      assetRows = [...assetRows, ...(await readAssetsById(scope, missing))];
+    }
+    return { after, entries, alarms: [...live, ...past], assets: assetRows };
+  }
+}

@@ -1,0 +1,65 @@
+import { and, eq } from 'drizzle-orm';
+import type { WebSocket } from 'ws';
+
+import { anyOf } from '../../core/database/columns';
+import type { Reader } from '../../core/scope/reader';
+import { sessions, users } from '../accounts/tables';
+import { organisations } from '../organisations/tables';
+
+export const CHANGED = 'changed';
+/** WebSocket's close code for a policy violation. */
+export const REFUSED = 1008;
+
+// Each signal costs a sync per phone, so more phones get them less often.
+const MIN_GAP_MS = 20;
+const GAP_PER_PHONE_MS = 0.5;
+
+/** The phones of one organisation that are connected to this instance. */
+export class Room {
+  /** With the id of each one's session. */
+  readonly sockets = new Map<WebSocket, string>();
+  #resting = false;
+  #isDue = false;
+
+  constructor(private readonly scope: Reader) {}
+
+  /** The first change goes out at once; those just after it, as one. */
+  signal() {
+    this.#isDue = this.#resting;
+    if (this.#resting) return;
+    for (const socket of this.sockets.keys()) socket.send(CHANGED);
+    this.#resting = true;
+    setTimeout(
+      () => {
+        this.#resting = false;
+        if (this.#isDue) this.signal();
+      },
+      Math.max(MIN_GAP_MS, this.sockets.size * GAP_PER_PHONE_MS),
+    ).unref();
+  }
+
+  /** Closes the sockets of those who are signed out, deactivated or unlicensed. */
+  async closeRefused() {
+    const present = [...this.sockets];
+    if (present.length === 0) return;
+    const admitted = await this.scope
+      .selectFields(
+        { id: sessions.id },
+        sessions,
+        anyOf(sessions.id, this.sockets.values()),
+      )
+      .innerJoin(
+        users,
+        and(
+          eq(users.id, sessions.userId),
+          eq(users.active, true),
+          eq(users.contractActive, true),
+        ),
+      )
+      .innerJoin(organisations, eq(organisations.contractActive, true));
+    const admittedIds = new Set(admitted.map(({ id }) => id));
+    for (const [socket, sessionId] of present) {
+      if (!admittedIds.has(sessionId)) socket.close(REFUSED);
+    }
+  }
+}

@@ -1,0 +1,44 @@
+// Every change makes all of an organisation's phones ask the same questions.
+
+const KEPT_MS = 1000;
+
+/** Shares the result of a read whose key says all that the result depends on. */
+export function sharedResults() {
+  const results = new Map<string, Promise<unknown>>();
+  return <Value>(
+    keyParts: unknown[],
+    read: () => Promise<Value>,
+  ): Promise<Value> => {
+    const key = JSON.stringify(keyParts);
+    const known = results.get(key);
+    if (known) return known as Promise<Value>;
+    const result = read();
+    results.set(key, result);
+    const forget = () => results.delete(key);
+    result.then(() => setTimeout(forget, KEPT_MS).unref(), forget);
+    return result;
+  };
+}
+
+/** Shares a read among callers, each of whom gets one begun after they asked. */
+export function freshResults<Value>() {
+  const running = new Map<string, Promise<unknown>>();
+  const waiting = new Map<string, Promise<Value>>();
+  return (key: string, read: () => Promise<Value>): Promise<Value> => {
+    const joined = waiting.get(key);
+    if (joined) return joined;
+    const result = Promise.resolve(running.get(key)).then(() => {
+      waiting.delete(key);
+      return read();
+    });
+    waiting.set(key, result);
+    running.set(
+      key,
+      result.then(
+        () => undefined,
+        () => undefined,
+      ),
+    );
+    return result;
+  };
+}
