@@ -62,6 +62,14 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "password_links" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "password_links_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "alarm_events" (
 	"org_id" uuid NOT NULL,
 	"alarm_id" uuid NOT NULL,
@@ -161,6 +169,17 @@ CREATE TABLE "assets" (
 	"ok_below" integer DEFAULT 0 NOT NULL,
 	"revision" bigint NOT NULL,
 	CONSTRAINT "assets_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"asset_type" text NOT NULL,
+	"title" text NOT NULL,
+	"kind" text NOT NULL,
+	"url" text NOT NULL,
+	"language" text NOT NULL,
+	"revision" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "feed_contacts" (
@@ -334,6 +353,7 @@ CREATE INDEX "alarms_work_order_failed" ON "alarms" USING btree ("org_id") WHERE
 CREATE INDEX "alert_batches_org_id_due_at_index" ON "alert_batches" USING btree ("org_id","due_at");--> statement-breakpoint
 CREATE INDEX "assets_org_id_parent_id_index" ON "assets" USING btree ("org_id","parent_id");--> statement-breakpoint
 CREATE INDEX "assets_org_id_revision_id_index" ON "assets" USING btree ("org_id","revision","id");--> statement-breakpoint
+CREATE INDEX "documents_org_id_index" ON "documents" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "rejected_events_org_id_received_at_id_index" ON "rejected_events" USING btree ("org_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "feedback_org_id_created_at_id_index" ON "feedback" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "action_outcomes_action" ON "action_outcomes" USING btree ("org_id","fault_code","action_id","alarm_id");--> statement-breakpoint

@@ -1,8 +1,10 @@
 import type { Feature } from '../core/feature';
 import type { Runtime } from '../core/runtime';
 import { accountsFeature } from './accounts/feature';
+import { adminFeature } from './admin/feature';
 import { alertsFeature } from './alerts/feature';
 import { assetImportFeature } from './asset-import/feature';
+import { documentsFeature } from './documents/feature';
 import { guidesFeature } from './guides/feature';
 import { healthFeature } from './health/feature';
 import { organisationsFeature } from './organisations/feature';
@@ -14,7 +16,9 @@ import { workOrdersFeature } from './work-orders/feature';
 
 /** These see the database only through the scope of a request or job. */
 const SCOPED_FEATURES: Feature[] = [
+  adminFeature,
   assetImportFeature,
+  documentsFeature,
   guidesFeature,
   organisationsFeature,
   pointsFeature,

@@ -52,9 +52,9 @@ export const assetAdminApi = {
   areas: {
     method: 'GET',
     path: '/admin/areas',
-    summary: 'The first nodes above the assets whose name has a text in it',
+    summary: 'Find nodes above the assets by part of their name, widest first',
     access: 'admin',
-    query: z.object({ search: searchSchema }),
+    query: pageQuerySchema.extend({ search: searchSchema }),
     response: pageOf(areaSchema),
   },
   update: {

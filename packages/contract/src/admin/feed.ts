@@ -21,11 +21,11 @@ export const newFeedKeySchema = z.object({ name: text(1, 100) });
 
 export const rejectedEventSchema = z.object({
   id: z.string(),
-  at: z.string(),
+  receivedAt: z.string(),
   code: z.string(),
   detail: z.string(),
-  /** What the feed sent, as JSON text, possibly cut short. */
-  event: z.string(),
+  eventId: z.string().nullable(),
+  assetId: z.string().nullable(),
 });
 export type RejectedEvent = z.infer<typeof rejectedEventSchema>;
 
@@ -50,7 +50,9 @@ export const feedAdminApi = {
     path: '/admin/feed/keys',
     summary: 'Feed keys, without their secrets',
     access: 'admin',
-    response: pageOf(feedKeySchema),
+    response: pageOf(
+      feedKeySchema.extend({ lastContactAt: z.string().nullable() }),
+    ),
   },
   createKey: {
     method: 'POST',

@@ -1,6 +1,6 @@
 import type { FeedHealth } from '@fault-tracker/contract';
 import { feedAdminApi } from '@fault-tracker/contract/admin';
-import { Alert, Anchor, Button, Code } from '@mantine/core';
+import { Alert, Anchor, Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 
 import { call } from '../../core/api';
@@ -59,7 +59,7 @@ function LastContact({ lastContactAt, silent, rejectedCount }: FeedHealth) {
 }
 
 function Keys() {
-  const keys = useCall(feedAdminApi.keys, {});
+  const keys = useCall(feedAdminApi.keys, {}, LIVE);
   return (
     <Section title="Keys">
       <Loaded query={keys}>
@@ -72,6 +72,8 @@ function Keys() {
             columns={{
               Name: (key) => key.name,
               Made: (key) => formatTime(key.createdAt),
+              'Last used': ({ lastContactAt }) =>
+                lastContactAt ? formatTime(lastContactAt) : 'Never',
             }}
             actions={({ id, name }) => (
               <ConfirmButton
@@ -103,9 +105,10 @@ function RejectedEvents() {
             rowKey={(row) => row.id}
             empty="No event was rejected."
             columns={{
-              Received: (row) => formatTime(row.at),
+              Received: (row) => formatTime(row.receivedAt),
               Reason: (row) => <NameCell name={row.detail} note={row.code} />,
-              Event: (row) => <Code>{row.event}</Code>,
+              'Event id': (row) => row.eventId,
+              'Asset id': (row) => row.assetId,
             }}
           />
         )}

@@ -8,6 +8,7 @@ import { Button } from '@mantine/core';
 import { call } from '../../core/api';
 import { ConfirmButton } from '../../core/components/confirm-button';
 import { useWrite } from '../../core/queries';
+import { useSignedInUser } from '../../core/session';
 
 interface Props {
   user: ManagedUser;
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function UserActions({ user, onEdit, onLink }: Props) {
+  const isSelf = useSignedInUser()?.id === user.id;
   const params = { id: user.id };
   const setActive = (active: boolean) =>
     call(userAdminApi.update, { params, body: { active } });
@@ -42,7 +44,11 @@ export function UserActions({ user, onEdit, onLink }: Props) {
         color="blue"
         label={user.hasPassword ? 'Reset password' : 'New link'}
         question={`Make a password link for ${user.displayName}?`}
-        consequence="Their password and any earlier link stop working, and they are signed out everywhere until they use the new link."
+        consequence={
+          isSelf
+            ? 'Your password works until you use the link. You are then signed out everywhere.'
+            : 'Their password and any earlier link stop working, and they are signed out everywhere until they use the new link.'
+        }
         action={async () =>
           onLink(await call(userAdminApi.resetPassword, { params }))
         }

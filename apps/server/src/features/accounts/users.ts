@@ -16,17 +16,27 @@ export const hashPassword = (password: string) => hash(password.normalize());
 
 export type NewUser = Omit<NewRow<typeof users>, 'createdAt'>;
 
-export async function createUser(tx: Writer, values: NewUser) {
+/** Awaits a write of this address; one that has an account is a 409. */
+export async function refusingTakenEmail<Result>(
+  email: string,
+  write: Promise<Result>,
+) {
   try {
-    return await tx.insert(users, { ...values, createdAt: tx.now });
+    return await write;
   } catch (error) {
     if (!hasCode(error, UNIQUE_VIOLATION)) throw error;
     throw new ProblemError(
       'conflict',
-      `email: ${values.email} already has an account`,
+      `email: ${email} already has an account`,
     );
   }
 }
+
+export const createUser = (tx: Writer, values: NewUser) =>
+  refusingTakenEmail(
+    values.email,
+    tx.insert(users, { ...values, createdAt: tx.now }),
+  );
 
 /** Signs a user out on every device, which also drops their push tokens. */
 export const endSessions = (tx: Writer, userId: string) =>

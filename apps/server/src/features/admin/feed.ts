@@ -1,0 +1,55 @@
+import { feedAdminApi } from '@fault-tracker/contract/admin';
+import { desc, eq } from 'drizzle-orm';
+
+import { route } from '../../core/http/route';
+import { toPage } from '../../core/paging';
+import { notFound } from '../../core/problem';
+import { readFeedHealth } from '../feed/health';
+import { feedContacts, rejectedEvents } from '../feed/tables';
+import { createFeedKey } from '../organisations/organisations';
+import { feedKeys } from '../organisations/tables';
+import { newestFirst } from './newest-first';
+
+export const feedRoutes = [
+  route(feedAdminApi.health, ({ scope, config }) =>
+    readFeedHealth(scope, config.feedSilenceMs),
+  ),
+
+  route(feedAdminApi.rejected, async ({ scope, query: { cursor, limit } }) => {
+    const { where, order } = newestFirst(
+      rejectedEvents.receivedAt,
+      rejectedEvents.id,
+      cursor,
+    );
+    const rows = await scope
+      .select(rejectedEvents, where)
+      .orderBy(...order)
+      .limit(limit + 1);
+    return toPage(rows, limit, (row) => [row.receivedAt, row.id]);
+  }),
+
+  route(feedAdminApi.keys, async ({ scope }) => {
+    const { id, name, createdAt } = feedKeys;
+    const { lastContactAt } = feedContacts;
+    const items = await scope
+      .selectFields({ id, name, createdAt, lastContactAt }, feedKeys)
+      .leftJoin(feedContacts, eq(feedContacts.keyId, id))
+      .orderBy(desc(createdAt));
+    return { items, nextCursor: null };
+  }),
+
+  route(feedAdminApi.createKey, ({ commit, body }) =>
+    commit(async (tx) => {
+      const { key, ...stored } = await createFeedKey(tx, body.name);
+      return { ...stored, secret: key };
+    }),
+  ),
+
+  route(feedAdminApi.revokeKey, ({ commit, params }) =>
+    commit(async (tx) => {
+      const deleted = await tx.delete(feedKeys, eq(feedKeys.id, params.id));
+      if (deleted === 0) throw notFound('Feed key');
+      return { ok: true };
+    }),
+  ),
+];

@@ -1,0 +1,84 @@
+import { uuidSchema } from '@fault-tracker/contract';
+import { passwordLinkApi } from '@fault-tracker/contract/admin';
+import { addHours } from 'date-fns/addHours';
+import { and, eq, gt } from 'drizzle-orm';
+
+import { type PublicContext, route } from '../../core/http/route';
+import { ProblemError } from '../../core/problem';
+import type { Reader } from '../../core/scope/reader';
+import type { Writer } from '../../core/scope/writer';
+import { hashToken, randomToken } from '../../core/secrets';
+import { users } from '../accounts/tables';
+import { endSessions, hashPassword } from '../accounts/users';
+import { readOrgConfig } from '../organisations/organisations';
+import { passwordLinks } from './tables';
+
+export const dropPasswordLink = (tx: Writer, userId: string) =>
+  tx.delete(passwordLinks, eq(passwordLinks.userId, userId));
+
+/** Replaces the user's link. The token names the organisation it is for. */
+export async function issuePasswordLink(
+  tx: Writer,
+  userId: string,
+  hours: number,
+) {
+  const token = `${tx.orgId}.${randomToken()}`;
+  const expiresAt = addHours(tx.now, hours).toISOString();
+  await dropPasswordLink(tx, userId);
+  await tx.insert(passwordLinks, {
+    userId,
+    tokenHash: hashToken(token),
+    expiresAt,
+  });
+  return { token, expiresAt };
+}
+
+const deadLink = () =>
+  new ProblemError(
+    'not_found',
+    'This link has expired, was used already or is incomplete. Ask your administrator for a new one.',
+  );
+
+function scopeOfLink(scopeOf: PublicContext['scopeOf'], token: string) {
+  const orgId = uuidSchema.safeParse(token.split('.')[0]).data;
+  if (!orgId) throw deadLink();
+  return scopeOf(orgId);
+}
+
+async function readLinkedUser(scope: Reader, token: string) {
+  const { id, email, admin } = users;
+  const valid = and(
+    eq(passwordLinks.tokenHash, hashToken(token)),
+    gt(passwordLinks.expiresAt, new Date().toISOString()),
+  );
+  const [user] = await scope
+    .selectFields({ id, email, admin }, passwordLinks, valid)
+    .innerJoin(users, eq(users.id, passwordLinks.userId));
+  if (!user) throw deadLink();
+  return user;
+}
+
+export const passwordLinkRoutes = [
+  route(passwordLinkApi.inspect, async ({ scopeOf, body: { token } }) => {
+    const scope = scopeOfLink(scopeOf, token);
+    const user = await readLinkedUser(scope, token);
+    return { ...user, organisation: (await readOrgConfig(scope)).name };
+  }),
+
+  route(
+    passwordLinkApi.redeem,
+    async ({ scopeOf, body: { token, password } }) => {
+      const scope = scopeOfLink(scopeOf, token);
+      // Checked before hashing too, so that a stranger cannot make us hash.
+      await readLinkedUser(scope, token);
+      const passwordHash = await hashPassword(password);
+      return scope.write(async (tx) => {
+        const { id } = await readLinkedUser(tx, token);
+        await tx.update(users, eq(users.id, id), { passwordHash });
+        await dropPasswordLink(tx, id);
+        await endSessions(tx, id);
+        return { ok: true } as const;
+      });
+    },
+  ),
+];

@@ -1,0 +1,43 @@
+import type { Area } from '@fault-tracker/contract/admin';
+
+import { anyOf } from '../../core/database/columns';
+import type { Reader } from '../../core/scope/reader';
+import { assets } from '../assets/tables';
+
+interface TreeNode {
+  id: string;
+  ancestorIds: string[];
+}
+
+/** Resolves to a function that names a path through these nodes' branches. */
+export async function readPathNames(scope: Reader, nodes: TreeNode[]) {
+  const ids = new Set(
+    nodes.flatMap(({ id, ancestorIds }) => [id, ...ancestorIds]),
+  );
+  const { id, name } = assets;
+  const rows = await scope.selectFields({ id, name }, assets, anyOf(id, ids));
+  const names = new Map(rows.map((row) => [row.id, row.name]));
+  return (path: string[]) => path.map((step) => names.get(step)).join(' › ');
+}
+
+export async function toAreas(
+  scope: Reader,
+  nodes: TreeNode[],
+): Promise<Area[]> {
+  const nameOf = await readPathNames(scope, nodes);
+  return nodes.map(({ id, ancestorIds }) => ({
+    id,
+    label: nameOf([...ancestorIds, id]),
+  }));
+}
+
+/** Those of some nodes that exist, by id. */
+export async function readAreas(scope: Reader, ids: string[]) {
+  const { id, ancestorIds } = assets;
+  const nodes = await scope.selectFields(
+    { id, ancestorIds },
+    assets,
+    anyOf(id, new Set(ids)),
+  );
+  return new Map((await toAreas(scope, nodes)).map((area) => [area.id, area]));
+}
