@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
+const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+
 export default {
   name: 'Fault Tracker',
   slug: 'fault-tracker',
@@ -9,5 +11,18 @@ export default {
   version,
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
-  plugins: ['expo-router'],
+  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location is used to guide you to railway equipment.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    'expo-router',
+  ],
 } satisfies ExpoConfig;

@@ -10,6 +10,7 @@ import { photoPicker } from '@/core/ports/photo-picker';
 import { secretStore } from '@/core/ports/secret-store';
 import { tabs } from '@/core/ports/tabs';
 import { formattersFor, i18n } from '@/core/translations';
+import { deviceLocation } from '@/features/navigation/data/device-location';
 
 import type { AppPorts } from './services';
 
@@ -23,6 +24,7 @@ export const createDevicePorts = (): AppPorts => ({
   foreground,
   liveSocket,
   tabs,
+  location: deviceLocation,
   newId,
   defaultServerUrl,
   describeLostClose: (code) =>

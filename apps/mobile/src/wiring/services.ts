@@ -4,9 +4,13 @@ import type { Timing } from '@/core/timing';
 import { createAlarmHistory } from '@/features/alarms/data/alarm-history';
 import { createFixRepository } from '@/features/guides/data/fix-repository';
 import { GuidedFixes } from '@/features/guides/domain/guided-fixes';
+import { createTrackRepository } from '@/features/map/data/track-repository';
+import { createRouteRepository } from '@/features/navigation/data/route-repository';
+import type { LocationPort } from '@/features/navigation/domain/location';
+import { createPointsRepository } from '@/features/points/data/points-repository';
 
 /** Everything that the app needs from the device. */
-export type AppPorts = CorePorts;
+export type AppPorts = CorePorts & { location: LocationPort };
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -20,8 +24,15 @@ export function createServices(ports: AppPorts, timing?: Timing) {
   });
   core.session.whileSignedIn(() => fixes.run());
 
+  const tracks = createTrackRepository({ ...core, storage: ports.storage });
+  core.session.whileSignedIn(tracks.keepCurrent);
+
   return {
     ...core,
+    tracks,
+    location: ports.location,
+    routes: createRouteRepository(core.api),
+    points: createPointsRepository(core.api),
     fixes,
     alarmHistory: createAlarmHistory(core.api),
   };

@@ -1,6 +1,8 @@
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
+import { fakeLocation } from './fake-location';
+
 const ANDROID_VALUE_LIMIT = 2 * 1024 * 1024;
 
 /** A one-pixel PNG, which the server takes as an image. */
@@ -103,6 +105,7 @@ export function memoryPorts(disk = emptyDisk()) {
       announce: () => undefined,
       onNews: () => () => undefined,
     },
+    location: fakeLocation(),
     newId: () => randomUUID(),
     defaultServerUrl: 'http://127.0.0.1:8080',
     describeLostClose: (code) => `Close not recorded: ${code}`,

@@ -5,6 +5,7 @@ export const KEYS = {
   session: 'session',
   clock: 'clock',
   reserve: 'reserve',
+  tracks: 'tracks',
   cache: 'cache/',
   queue: 'queue/',
   user: 'user/',

@@ -19,6 +19,8 @@ const light = {
     raised: '#E0E0E0',
     /** Sheets, dialogs and the chosen segment. */
     surface: '#FFFFFF',
+    /** A map without tiles. */
+    land: '#F5F4EE',
     frost: '#FFFFFFD9',
     scrim: '#00000066',
     shadow: '#00000026',
@@ -48,6 +50,7 @@ const dark: typeof light = {
     block: '#28292B',
     raised: '#3B3C3F',
     surface: '#191A1C',
+    land: '#15171A',
     frost: '#191A1CD9',
     scrim: '#000000A6',
     shadow: '#00000080',

@@ -28,6 +28,10 @@ export const sizes = {
   tile: 76,
   icon: { sm: 16, md: 22, lg: 32 },
   disc: { sm: 34, md: 46, lg: 72 },
+  pin: { dot: 16, failure: 28, cluster: 32 },
+  line: { track: 2, route: 5 },
+  insetMap: 280,
+  chart: 180,
   pageWidth: 720,
   /** From this window width, map panels dock to the side. */
   wide: 900,

@@ -1,0 +1,1 @@
+export { MapPage as default } from '@/features/map/presentation/map-page/map-page';

@@ -1,0 +1,1 @@
+export { NavigatePage as default } from '@/features/navigation/presentation/navigate-page/navigate-page';

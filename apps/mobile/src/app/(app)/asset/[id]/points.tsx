@@ -1,0 +1,1 @@
+export { PointsPage as default } from '@/features/points/presentation/points-page/points-page';

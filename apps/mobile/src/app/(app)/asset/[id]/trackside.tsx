@@ -1,0 +1,1 @@
+export { TracksidePage as default } from '@/features/navigation/presentation/trackside-page/trackside-page';

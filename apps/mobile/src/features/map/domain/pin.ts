@@ -1,0 +1,49 @@
+import {
+  type Asset,
+  ASSET_STATUSES,
+  type AssetStatus,
+  type Position,
+} from '@fault-tracker/contract';
+
+export type AssetLookup = (id: string) => Asset | undefined;
+
+/** One asset, or several that are too close together to draw apart. */
+export interface Cluster extends Position {
+  assetIds: readonly string[];
+}
+
+export interface Pin extends Cluster {
+  counts: Record<AssetStatus, number>;
+  /** The worst among its assets, so that a cluster never hides a failure. */
+  status: AssetStatus;
+}
+
+/** Tells apart the clusters of one view, and stays the same while it is moved. */
+export const keyOf = ({ assetIds }: Cluster) =>
+  `${assetIds.length}:${assetIds[0]}`;
+
+export function pinOf(cluster: Cluster, lookUp: AssetLookup): Pin {
+  const counts = { failed: 0, degraded: 0, unknown: 0, ok: 0 };
+  for (const id of cluster.assetIds) counts[lookUp(id)?.status ?? 'unknown']++;
+  const status = ASSET_STATUSES.find((each) => counts[each] > 0) ?? 'unknown';
+  return { ...cluster, counts, status };
+}
+
+/** The first few assets of some pins, worst first. */
+export function worstAssetsOf(
+  pins: readonly Pin[],
+  lookUp: AssetLookup,
+  limit: number,
+): Asset[] {
+  const found: Asset[] = [];
+  for (const status of ASSET_STATUSES) {
+    for (const pin of pins.filter(({ counts }) => counts[status] > 0)) {
+      for (const id of pin.assetIds) {
+        const asset = lookUp(id);
+        if (asset?.status === status) found.push(asset);
+        if (found.length === limit) return found;
+      }
+    }
+  }
+  return found;
+}

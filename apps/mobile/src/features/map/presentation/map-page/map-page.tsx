@@ -1,0 +1,29 @@
+import { lazy, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Page } from '@/core/components';
+import { useAssetChildren, useLastSyncAt } from '@/core/sync';
+import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
+import { NoAssets } from '@/features/overview/presentation/no-assets';
+
+const NetworkMap = lazy(() => import('./network-map'));
+
+export function MapPage() {
+  const { t } = useTranslation();
+  const isSynced = useLastSyncAt() !== null;
+  const hasAssets = useAssetChildren(null).length > 0;
+  if (!isSynced || !hasAssets) {
+    return (
+      <Page tab title={t('tabs.map')}>
+        <AfterFirstSync>
+          <NoAssets />
+        </AfterFirstSync>
+      </Page>
+    );
+  }
+  return (
+    <Suspense fallback={<Page tab loading title={t('tabs.map')} />}>
+      <NetworkMap />
+    </Suspense>
+  );
+}

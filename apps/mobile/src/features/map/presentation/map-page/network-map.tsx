@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useAssetLookup } from '@/core/sync';
+import { SilentFeedBanner } from '@/features/overview/presentation/silent-feed-banner';
+
+import type { Viewport } from '../../domain/bounds';
+import { keyOf, pinOf } from '../../domain/pin';
+import { MapCanvas } from '../canvas/map-canvas';
+import { UserMarker } from '../canvas/symbols';
+import { TrackLayer } from '../canvas/track-layer';
+import { AssetCard, FurtherAlarms } from './asset-card';
+import { Controls } from './controls';
+import { layOutPanels, Panels } from './panels';
+import { PinsList, PinsTitle } from './pin-contents';
+import { Pins } from './pins';
+import { Search } from './search';
+import { useCamera } from './use-camera';
+import { usePins } from './use-pins';
+import { useUserPosition } from './use-user-position';
+
+export default function NetworkMap() {
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const [height, setHeight] = useState(window.height);
+  const [headHeight, setHeadHeight] = useState(0);
+  const layout = layOutPanels({ width: window.width, height }, headHeight);
+
+  const [viewport, setViewport] = useState<Viewport>();
+  const { user, locate } = useUserPosition();
+  const camera = useCamera(user);
+  const { asset, stack } = camera;
+  const pins = usePins(viewport);
+  const lookUp = useAssetLookup();
+  const listed = stack ? [pinOf(stack, lookUp)] : pins;
+
+  return (
+    <View
+      style={styles.page}
+      onLayout={({ nativeEvent }) =>
+        setHeight(nativeEvent.layout.height || height)
+      }
+    >
+      <MapCanvas
+        label={t('tabs.map')}
+        focus={camera.focus}
+        inset={layout.inset}
+        onViewportChange={setViewport}
+      >
+        {viewport && <TrackLayer viewport={viewport} />}
+        <Pins pins={pins} chosen={asset} onOpen={camera.openPin} />
+        {user && <UserMarker {...user} />}
+      </MapCanvas>
+      <Panels
+        layout={layout}
+        subject={asset?.id ?? (stack ? keyOf(stack) : '')}
+        search={
+          <>
+            <Search onChoose={camera.showAsset} />
+            <SilentFeedBanner />
+          </>
+        }
+        controls={
+          <Controls
+            onShowNetwork={camera.showNetwork}
+            onShowUser={() => {
+              locate();
+              camera.showUser();
+            }}
+          />
+        }
+      >
+        <View
+          onLayout={({ nativeEvent }) =>
+            setHeadHeight(nativeEvent.layout.height || headHeight)
+          }
+        >
+          {asset ? (
+            <AssetCard asset={asset} user={user} onClose={camera.close} />
+          ) : (
+            <PinsTitle pins={listed} onClose={stack && camera.close} />
+          )}
+        </View>
+        {asset ? (
+          <FurtherAlarms asset={asset} />
+        ) : (
+          <PinsList pins={listed} onChoose={camera.showAsset} />
+        )}
+      </Panels>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, overflow: 'hidden' } });

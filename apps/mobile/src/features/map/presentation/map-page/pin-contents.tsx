@@ -1,0 +1,62 @@
+import { type Asset, ASSET_STATUSES } from '@fault-tracker/contract';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, Text, TitleBlock } from '@/core/components';
+import { useAssetLookup } from '@/core/sync';
+
+import { type Pin, worstAssetsOf } from '../../domain/pin';
+import { AssetRow } from './asset-row';
+import { useStatusSummary } from './use-status-summary';
+
+const MAX_ROWS = 20;
+
+const sizeOf = (pins: Pin[]) =>
+  pins.reduce((sum, pin) => sum + pin.assetIds.length, 0);
+
+interface PinsTitleProps {
+  pins: Pin[];
+  /** Given for the assets of one place, as opposed to all in view. */
+  onClose: (() => void) | undefined;
+}
+
+export function PinsTitle({ pins, onClose }: PinsTitleProps) {
+  const { t } = useTranslation('map');
+  const summarise = useStatusSummary();
+  const counts = { failed: 0, degraded: 0, unknown: 0, ok: 0 };
+  for (const pin of pins) {
+    for (const status of ASSET_STATUSES) counts[status] += pin.counts[status];
+  }
+  return (
+    <TitleBlock
+      title={t(onClose ? 'atOnePlace' : 'inView', { count: sizeOf(pins) })}
+      subtitle={summarise(counts) || t('noneInView')}
+      action={
+        onClose && <IconButton icon={X} label={t('close')} onPress={onClose} />
+      }
+    />
+  );
+}
+
+interface PinsListProps {
+  pins: Pin[];
+  onChoose: (asset: Asset) => void;
+}
+
+/** What the pins show, for a screen reader and for a glove. */
+export function PinsList({ pins, onChoose }: PinsListProps) {
+  const { t } = useTranslation('map');
+  const assets = worstAssetsOf(pins, useAssetLookup(), MAX_ROWS);
+  return (
+    <>
+      {assets.map((asset) => (
+        <AssetRow key={asset.id} asset={asset} onPress={onChoose} />
+      ))}
+      {sizeOf(pins) > assets.length && (
+        <Text variant="caption" muted centered>
+          {t('more')}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import * as Location from 'expo-location';
+
+import type { LocationPort, LocationState } from '../domain/location';
+
+async function start(report: (state: LocationState) => void, ask: boolean) {
+  const { granted } = await (ask
+    ? Location.requestForegroundPermissionsAsync()
+    : Location.getForegroundPermissionsAsync());
+  if (!granted) {
+    report({ status: 'denied' });
+    return undefined;
+  }
+
+  // The watch starts either way: location can be switched on while it runs.
+  const isOn = await Location.hasServicesEnabledAsync();
+  report({ status: isOn ? 'searching' : 'unavailable' });
+  return Location.watchPositionAsync(
+    {
+      accuracy: Location.Accuracy.Highest,
+      timeInterval: 1000,
+      distanceInterval: 1,
+      mayShowUserSettingsDialog: ask,
+    },
+    ({ coords }) =>
+      report({
+        status: 'found',
+        fix: {
+          lat: coords.latitude,
+          lng: coords.longitude,
+          accuracyM: coords.accuracy,
+        },
+      }),
+    () => report({ status: 'unavailable' }),
+  );
+}
+
+export const deviceLocation: LocationPort = {
+  watch(onChange, { ask }) {
+    let isStopped = false;
+    const report = (state: LocationState) => {
+      if (!isStopped) onChange(state);
+    };
+    const subscription = start(report, ask).catch(() =>
+      report({ status: 'unavailable' }),
+    );
+    return () => {
+      isStopped = true;
+      void subscription.then((running) => running?.remove());
+    };
+  },
+};

@@ -1,0 +1,3 @@
+import { openSettings } from 'expo-linking';
+
+export const openLocationSettings = () => void openSettings();

@@ -1,0 +1,80 @@
+import type { Position } from '@fault-tracker/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Column, Text } from '@/core/components';
+import { makeStyles, radii, sizes, spacing, useTheme } from '@/core/theme';
+import { useFormat } from '@/core/translations';
+
+import type { Fix } from '../../domain/location';
+import { sight } from '../../domain/sighting';
+import { useBearingText } from '../use-bearing-text';
+
+/** No receiver is trusted to be better than this. */
+const BEST_ACCURACY_M = 3;
+
+export function BearingCard({ fix, target }: { fix: Fix; target: Position }) {
+  const { t } = useTranslation('navigation');
+  const format = useFormat();
+  const bearingText = useBearingText();
+  const styles = useStyles();
+  const color = useTheme().tones.action.text;
+  const sighting = sight(fix, target);
+  // Inside the circle of uncertainty, the arrow could point anywhere.
+  const isTooClose =
+    sighting.distanceM <= Math.max(fix.accuracyM ?? 0, BEST_ACCURACY_M);
+
+  return (
+    <Card>
+      <Column align="center" gap="xs">
+        <View aria-hidden style={styles.dial}>
+          <Text
+            strong
+            variant="caption"
+            allowFontScaling={false}
+            style={styles.north}
+          >
+            {t('trackside.north')}
+          </Text>
+          {isTooClose ? (
+            <MapPin size={sizes.disc.lg} color={color} />
+          ) : (
+            <View style={{ transform: [{ rotate: `${sighting.bearing}deg` }] }}>
+              <Navigation2 size={sizes.disc.lg} color={color} fill={color} />
+            </View>
+          )}
+        </View>
+        <Text variant="display">{format.distance(sighting.distanceM)}</Text>
+        <Text strong centered>
+          {isTooClose ? t('trackside.tooClose') : bearingText(sighting)}
+        </Text>
+        <Text variant="detail" muted centered>
+          {fix.accuracyM === null
+            ? t('trackside.noAccuracy')
+            : t('trackside.accuracy', {
+                distance: format.distance(fix.accuracyM),
+              })}
+        </Text>
+        {!isTooClose && (
+          <Text variant="detail" muted centered>
+            {t('trackside.northUp')}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  dial: {
+    width: 2 * sizes.disc.lg,
+    height: 2 * sizes.disc.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.ground,
+  },
+  north: { position: 'absolute', top: spacing.xs },
+}));

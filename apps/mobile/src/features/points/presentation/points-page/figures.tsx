@@ -1,0 +1,50 @@
+import type { Kpis } from '@fault-tracker/contract';
+import { useTranslation } from 'react-i18next';
+
+import { Column, ListRow, Text } from '@/core/components';
+import { useFormat } from '@/core/translations';
+
+const NO_VALUE = '–';
+
+export function Figures({ kpis }: { kpis: Kpis }) {
+  const { t } = useTranslation(['points', 'common']);
+  const format = useFormat();
+  const hours = (value: number | null) =>
+    value === null
+      ? NO_VALUE
+      : t('common:unit.hours', { value: format.number(value, 1) });
+
+  const figures = [
+    {
+      title: t('kpi.mttr'),
+      basis: t('kpi.repairs', { count: kpis.repairs }),
+      value: hours(kpis.mttrHours),
+    },
+    {
+      title: t('kpi.mtbf'),
+      basis: t('kpi.failures', { count: kpis.failures }),
+      value: hours(kpis.mtbfHours),
+    },
+    {
+      title: t('kpi.availability'),
+      basis: t('kpi.downtime', { hours: hours(kpis.downtimeHours) }),
+      value: t('percent', {
+        value: format.number(kpis.availabilityPercent, 1),
+      }),
+    },
+  ];
+  return (
+    <Column role="list">
+      {figures.map(({ title, basis, value }) => (
+        <ListRow
+          key={title}
+          role="listitem"
+          accessible
+          title={title}
+          subtitle={basis}
+          trailing={<Text variant="heading">{value}</Text>}
+        />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Asset } from '@fault-tracker/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState, Page, SegmentedControl } from '@/core/components';
+import { isUnreachable } from '@/core/failures';
+import { useFailureText } from '@/core/failures/use-failure-text';
+import { useServerQuery } from '@/core/sync';
+import { AssetRoute } from '@/features/assets/presentation/asset-route';
+import { useServices } from '@/wiring';
+
+import { Figures } from './figures';
+import { Prediction } from './prediction';
+import { Throws } from './throws';
+
+const PERIOD_DAYS = [7, 30, 90, 365];
+
+function PointsAnalysis({ asset }: { asset: Asset }) {
+  const { t } = useTranslation(['points', 'common']);
+  const failureText = useFailureText();
+  const { points } = useServices();
+  const [days, setDays] = useState(30);
+  const { data, failure, isFetching, refetch } = useServerQuery(
+    ['points', asset.id, days],
+    () => points.analyse(asset.id, days),
+    { keepPrevious: true },
+  );
+
+  return (
+    <Page
+      title={t('title')}
+      subtitle={asset.name}
+      loading={isFetching}
+      onRefresh={refetch}
+    >
+      {data && <Prediction prediction={data.prediction} />}
+      <SegmentedControl
+        label={t('period')}
+        value={days}
+        onChange={setDays}
+        options={PERIOD_DAYS.map((value) => ({
+          value,
+          label: t('common:unit.days', { count: value }),
+        }))}
+      />
+      {data && <Figures kpis={data.kpis} />}
+      {data && <Throws {...data} />}
+      {failure && !data && (
+        <ErrorState
+          title={t(isUnreachable(failure) ? 'common:onlineOnly' : 'failed')}
+          message={failureText(failure)}
+          onRetry={refetch}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function PointsPage() {
+  const { t } = useTranslation('points');
+  return <AssetRoute title={t('title')} page={PointsAnalysis} />;
+}
