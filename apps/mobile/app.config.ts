@@ -13,6 +13,7 @@ export default {
   web: { output: 'single' },
   extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
+    './plugins/with-storage-size',
     ['react-native-maps', { androidGoogleMapsApiKey }],
     [
       'expo-location',

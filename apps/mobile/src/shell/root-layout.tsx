@@ -8,6 +8,7 @@ import { ServicesProvider } from '@/wiring';
 
 import { AppFrame } from './app-frame';
 import { useAppLanguage } from './use-app-language';
+import { useOfflineStart } from './use-offline-start';
 
 export function RootLayout() {
   return (
@@ -20,6 +21,7 @@ export function RootLayout() {
 /** The splash screen stays until the navigator is rendered. */
 function Screens() {
   useAppLanguage();
+  useOfflineStart();
   const { status } = useSession();
   const [hasFonts, fontError] = useFonts({
     Inter_400Regular,

@@ -8,6 +8,7 @@ import { createTrackRepository } from '@/features/map/data/track-repository';
 import { createRouteRepository } from '@/features/navigation/data/route-repository';
 import type { LocationPort } from '@/features/navigation/domain/location';
 import { createPointsRepository } from '@/features/points/data/points-repository';
+import { createLogbookRepository } from '@/features/logbook/data/logbook-repository';
 
 /** Everything that the app needs from the device. */
 export type AppPorts = CorePorts & { location: LocationPort };
@@ -34,6 +35,7 @@ export function createServices(ports: AppPorts, timing?: Timing) {
     routes: createRouteRepository(core.api),
     points: createPointsRepository(core.api),
     fixes,
+    logbook: createLogbookRepository(core),
     alarmHistory: createAlarmHistory(core.api),
   };
 }

@@ -17,3 +17,12 @@ export const useLogbookEntry = (id: string) =>
 
 export const useEntryMark = (id: string) =>
   useView(({ logbook }) => markOf(logbook.writesOn(id)));
+
+/** Deleted on the server or in the queue; a page fetched earlier may hold them. */
+export const useDeletedEntryIds = () =>
+  useViewList(({ removedEntryIds, writes }) => [
+    ...removedEntryIds,
+    ...writes.flatMap(({ command, refusal }) =>
+      command.kind === 'delete_entry' && !refusal ? command.entry.id : [],
+    ),
+  ]);

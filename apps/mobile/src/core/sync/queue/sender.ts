@@ -98,7 +98,11 @@ export class Sender {
     const { api, photos, settlement, store } = this.parts;
     const file = await photos.file(photo);
     const uploaded = file.isOk()
-      ? await api.call(mediaApi.upload, {}, { file: file.value })
+      ? await api.call(
+          mediaApi.upload,
+          {},
+          { file: file.value, idempotencyKey: photo },
+        )
       : err(file.error);
     if (uploaded.isOk()) {
       return ok(await photos.rememberUpload(photo, uploaded.value.url));

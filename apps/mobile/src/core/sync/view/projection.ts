@@ -50,6 +50,7 @@ export class Projection {
       colleagues: reference.colleagues,
       documents: reference.documents,
       tracksVersion: reference.tracksVersion,
+      removedEntryIds: reference.removedEntryIds,
       feed: progress.feed,
       lastSyncAt: progress.lastSyncAt,
       writes,

@@ -8,7 +8,9 @@ import { useFailureText } from '@/core/failures/use-failure-text';
 import { useAlarmLookup, useAsset } from '@/core/sync';
 import { CorrectiveActions } from '@/features/guides/presentation/corrective-actions';
 import { useFixResolution } from '@/features/guides/presentation/use-fix';
+import { LogbookSection } from '@/features/logbook/presentation/logbook-section';
 import { SupportButton } from '@/features/support/presentation/support-button';
+import { RefusedWrites } from '@/features/unsent/presentation/refused-writes';
 
 import { CloseSheet } from '../close-sheet';
 import { usePlace } from '../use-place';
@@ -60,10 +62,12 @@ function AlarmDetail({ alarm }: { alarm: Alarm }) {
       }
     >
       <AlarmSummary alarm={alarm} />
+      <RefusedWrites alarmId={alarm.id} />
       {isCurrent(alarm) && <RepeatBanner alarm={alarm} earlier={earlier} />}
       <SideActions alarm={alarm} asset={asset} onClose={startClosing} />
       <AlarmTimeline alarm={alarm} />
       <CorrectiveActions alarm={alarm} />
+      <LogbookSection assetId={alarm.assetId} alarmId={alarm.id} />
       <EarlierFaults alarm={alarm} earlier={earlier} />
       <AlarmFacts alarm={alarm} asset={asset} />
       {isClosing && (

@@ -1,0 +1,1 @@
+export { EditorPage as default } from '@/features/logbook/presentation/editor-page/editor-page';

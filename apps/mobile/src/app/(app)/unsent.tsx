@@ -1,0 +1,1 @@
+export { UnsentPage as default } from '@/features/unsent/presentation/unsent-page';

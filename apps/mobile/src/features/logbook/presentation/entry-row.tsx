@@ -1,0 +1,121 @@
+import type { LogbookEntry } from '@fault-tracker/contract';
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Badge,
+  Column,
+  IconButton,
+  QueuedBadge,
+  RoundIcon,
+  Row,
+  Text,
+  Timeline,
+} from '@/core/components';
+import { useAsset, useColleague, useEntryMark, useUser } from '@/core/sync';
+import { makeStyles, spacing } from '@/core/theme';
+import { dotted, useFormat } from '@/core/translations';
+import { useServices } from '@/wiring';
+
+import { mayChange, splitStep } from '../domain/entry-rules';
+import { openEditor } from './open-editor';
+import { PhotoStrip } from './photo-strip';
+
+interface EntryRowProps {
+  entry: LogbookEntry;
+  /** For a list that covers more than one asset. */
+  namesAsset?: boolean;
+}
+
+export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
+  const styles = useStyles();
+  const { text, guidedPath, photoUrls } = props.entry;
+  return (
+    <View style={styles.row}>
+      <Heading {...props} />
+      <Text selectable>{text}</Text>
+      {guidedPath.length > 0 && <GuidedPath lines={guidedPath} />}
+      <PhotoStrip photos={photoUrls} />
+    </View>
+  );
+});
+
+function Heading({ entry, namesAsset }: EntryRowProps) {
+  const { t } = useTranslation('logbook');
+  const format = useFormat();
+  const { clock } = useServices();
+  const user = useUser();
+  const asset = useAsset(entry.assetId);
+  const colleague = useColleague(entry.authorId);
+  const mark = useEntryMark(entry.id);
+  const author =
+    entry.authorId === user.id
+      ? t('entry.you')
+      : (colleague?.displayName ?? t('entry.colleague'));
+  const time = format.when(entry.createdAt);
+
+  return (
+    <Row gap="md">
+      <RoundIcon
+        icon={entry.guidedPath.length > 0 ? Wrench : NotebookPen}
+        tone="action"
+      />
+      <Column fill>
+        <Text strong>
+          {namesAsset ? (asset?.name ?? entry.assetId) : author}
+        </Text>
+        <Row wrap>
+          <Text variant="detail" muted>
+            {dotted(namesAsset && author, time)}
+          </Text>
+          {mark === 'queued' && <QueuedBadge />}
+          {mark === 'refused' && (
+            <Badge
+              tone="critical"
+              icon={TriangleAlert}
+              label={t('entry.refused')}
+            />
+          )}
+        </Row>
+      </Column>
+      {mayChange(entry, user, clock.now()) && (
+        <IconButton
+          plain
+          icon={Pencil}
+          tone="action"
+          label={t('entry.edit', { time })}
+          onPress={() => openEditor({ entryId: entry.id })}
+        />
+      )}
+    </Row>
+  );
+}
+
+function GuidedPath({ lines }: { lines: string[] }) {
+  const stops = lines.map((line, index) => {
+    const isLast = index === lines.length - 1;
+    return {
+      key: String(index),
+      icon: isLast ? Flag : Check,
+      tone: isLast ? ('action' as const) : ('neutral' as const),
+      ...splitStep(line),
+    };
+  });
+  return <Timeline stops={stops} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    gap: spacing.md,
+    paddingVertical: spacing.gutter,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,79 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FieldFrame, Row } from '@/core/components';
+import type { Failure } from '@/core/failures';
+import { useFailureText } from '@/core/failures/use-failure-text';
+import type { PhotoSource } from '@/core/ports/types';
+import { useServices } from '@/wiring';
+
+import { PhotoStrip } from './photo-strip';
+
+const SOURCES = [
+  { source: 'camera', icon: Camera },
+  { source: 'library', icon: Images },
+] as const;
+
+interface PhotoFieldProps {
+  label: string;
+  photos: readonly string[];
+  onChange: (photos: string[]) => void;
+  max: number;
+  /** Told while picked photos are being prepared, so that a save can wait. */
+  onBusyChange?: (isBusy: boolean) => void;
+}
+
+export function PhotoField({
+  label,
+  photos,
+  onChange,
+  max,
+  onBusyChange,
+}: PhotoFieldProps) {
+  const { t } = useTranslation('logbook');
+  const services = useServices();
+  const failureText = useFailureText();
+  const [picking, setPicking] = useState<PhotoSource | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
+
+  async function add(source: PhotoSource) {
+    if (picking) return;
+    setPicking(source);
+    onBusyChange?.(true);
+    const picked = await services.photos.pick(source, max - photos.length);
+    setPicking(null);
+    setFailure(picked.isErr() ? picked.error : null);
+    if (picked.isOk()) onChange([...photos, ...picked.value]);
+    onBusyChange?.(false);
+  }
+
+  return (
+    <FieldFrame
+      label={label}
+      hint={max > 1 ? t('photo.used', { used: photos.length, max }) : undefined}
+      error={failure ? failureText(failure) : undefined}
+    >
+      <PhotoStrip
+        photos={photos}
+        onRemove={(photo) => onChange(photos.filter((one) => one !== photo))}
+      />
+      {photos.length < max && (
+        <Row align="stretch">
+          {SOURCES.map(({ source, icon }) => (
+            <Button
+              key={source}
+              fill
+              variant="secondary"
+              icon={icon}
+              label={t(`photo.${source}`)}
+              busy={picking === source}
+              onPress={() => add(source)}
+            />
+          ))}
+        </Row>
+      )}
+    </FieldFrame>
+  );
+}

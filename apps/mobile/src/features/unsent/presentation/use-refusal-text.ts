@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFailureText } from '@/core/failures/use-failure-text';
+import type { QueuedWrite } from '@/core/sync';
+import { useFormat } from '@/core/translations';
+
+const OVERTAKING_EVENTS = [
+  'acknowledged',
+  'assigned',
+  'closed',
+  'returned',
+] as const;
+
+/** Why the server refused a write: for a conflict, who did what and when. */
+export function useRefusalText({ command, refusal }: QueuedWrite) {
+  const { t } = useTranslation('sync');
+  const format = useFormat();
+  const failureText = useFailureText();
+  if (!refusal) return null;
+
+  const { changedBy } = refusal;
+  const event = OVERTAKING_EVENTS.find((kind) => kind === changedBy?.kind);
+  let reason = failureText(refusal);
+  if ('entry' in command && refusal.kind === 'conflict') {
+    reason = t('refusal.changedElsewhere');
+  } else if ('entry' in command && refusal.kind === 'notFound') {
+    reason = t('refusal.deletedElsewhere');
+  } else if (changedBy && event) {
+    reason = t(`refusal.${event}`, {
+      name: changedBy.displayName ?? t('refusal.someone'),
+      time: format.when(changedBy.at),
+    });
+  }
+  return refusal.keptAsEntry ? `${reason} ${t('refusal.keptAsEntry')}` : reason;
+}
