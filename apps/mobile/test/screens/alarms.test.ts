@@ -1,0 +1,68 @@
+import { alarmsApi } from '@fault-tracker/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  aClosedAlarm,
+  anAlarm,
+  fakeServer,
+  openApp,
+  tap,
+  type,
+} from './support';
+
+test('the list is narrowed by area and by search', async () => {
+  const alarms = [anAlarm(), anAlarm({ assetId: 'N41' })];
+  await openApp('/alarms', { server: fakeServer({ alarms }) });
+  await tap('Filters');
+  for (const area of ['North', 'Coast line', 'West Halt'])
+    await tap(area, 'radio');
+  await tap('Done');
+  await screen.findByText('Signal N41');
+  expect(screen.queryByText('Points 214A')).toBeNull();
+
+  await type('Asset, code or reference', '214');
+  await screen.findByText('No alarms match');
+  await tap('Clear filters');
+  await screen.findByText('Points 214A');
+  expect(screen.getByLabelText('Asset, code or reference')).toHaveDisplayValue(
+    '',
+  );
+});
+
+test('older history comes from the server, and its absence is said', async () => {
+  const server = fakeServer({ alarms: [aClosedAlarm(1)] });
+  server.on(alarmsApi.list, () => ({
+    items: [aClosedAlarm(80, { assetId: 'N41' })],
+    nextCursor: null,
+  }));
+  const { sync } = await openApp('/alarms?view=historic', { server });
+  await screen.findByText('Signal N41');
+
+  server.isReachable = false;
+  await sync();
+  await screen.findByText(/Only recent history is shown/);
+  expect(screen.getByText('Points 214A')).toBeVisible();
+});
+
+test('a fault reported by hand is checked, guarded and queued', async () => {
+  await openApp('/alarms');
+  await screen.findByText('No active alarms');
+  fireEvent.press(screen.getByText('Report a fault'));
+  await tap('Send report');
+  await screen.findByText('Choose an asset.');
+  await screen.findByText('Choose a severity.');
+
+  await tap('Asset: Choose an asset');
+  await type('Search by name or id', 'n41');
+  await tap(/Signal N41/);
+  await tap('Major', 'radio');
+  await type('What is wrong?', 'Lens cracked');
+  await tap('Back');
+  await screen.findByText('Discard what you entered?');
+  await tap('Cancel');
+
+  await tap('Send report');
+  await screen.findByText('Reported by hand');
+  expect(screen.getByText('Lens cracked')).toBeVisible();
+  expect(screen.getAllByText('Queued')).not.toHaveLength(0);
+});

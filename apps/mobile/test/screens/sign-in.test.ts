@@ -1,0 +1,56 @@
+import { accountsApi } from '@fault-tracker/contract';
+import { screen } from '@testing-library/react-native';
+
+import {
+  anAlarm,
+  aUser,
+  fakeServer,
+  openApp,
+  problem,
+  tap,
+  type,
+} from './support';
+
+async function signIn() {
+  await type('E-mail', 'maintainer@example.test');
+  await type('Password', 'password');
+  await tap('Sign in');
+}
+
+test('a link to an alarm survives the sign-in', async () => {
+  const alarm = anAlarm();
+  await openApp(`/alarm/${alarm.id}`, {
+    server: fakeServer({ alarms: [alarm] }),
+    signedIn: false,
+  });
+  await signIn();
+  await screen.findByText(alarm.description);
+  await tap('Back');
+  await screen.findByText('Active alarms');
+});
+
+test('each way to fail says why, and keeps what was typed', async () => {
+  const server = fakeServer({ user: aUser({ contractActive: false }) });
+  await openApp('/', { server, signedIn: false });
+  await tap('Sign in');
+  await screen.findByText('Enter your e-mail address.');
+
+  await signIn();
+  await screen.findByText('Your organisation has no active licence');
+
+  server.on(accountsApi.signIn, () => Promise.reject(problem('rate_limited')));
+  await tap('Sign in');
+  await screen.findByText(/Too many attempts/);
+
+  server.isReachable = false;
+  await tap('Sign in');
+  await screen.findByText('Cannot sign in, check connection');
+
+  await tap('Change');
+  await type('Server address', 'not an address');
+  await tap('Sign in');
+  await screen.findByText(/Enter an address such as/);
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+    'maintainer@example.test',
+  );
+});

@@ -1,0 +1,141 @@
+import {
+  accountsApi,
+  alarmsApi,
+  API_BASE,
+  applyAlarmCommand,
+  DEFAULT_RESOLUTION_CODES,
+  type Endpoint,
+  PROBLEM_STATUS,
+  syncApi,
+  toAssetRow,
+} from '@fault-tracker/contract';
+import { AxiosError } from 'axios';
+
+import { aUser, smallRailway } from '../../support/records';
+
+/** Thrown by a handler, it becomes the server's answer. */
+export const problem = (code, more = {}) => ({
+  status: PROBLEM_STATUS[code],
+  code,
+  title: code,
+  detail: code,
+  ...more,
+});
+
+/**
+ * Just enough of a server to draw screens. It shows how they handle answers;
+ * whether the calls are right is for the tests against the real one.
+ */
+export function fakeServer(given = {}) {
+  const data = {
+    user: aUser(),
+    assets: smallRailway(),
+    alarms: [],
+    guides: [],
+    logbook: [],
+    documents: [],
+    colleagues: [],
+    feed: {
+      lastContactAt: new Date().toISOString(),
+      silent: false,
+      rejectedCount: 0,
+    },
+    ...given,
+    orgConfig: {
+      orgId: 'org',
+      name: 'Test Railway',
+      supportPhone: '+44 20 7946 0018',
+      supportEmail: 'support@example.test',
+      mmsType: 'none',
+      languages: ['en', 'de', 'fr'],
+      resolutionCodes: [...DEFAULT_RESOLUTION_CODES],
+      ...given.orgConfig,
+    },
+  };
+  const handlers = new Map();
+  const calls = [];
+
+  const server = {
+    /** Every sync sends all of it. */
+    data,
+    isReachable: true,
+    /** A call without a handler gets no answer, so a write stays queued. */
+    on: (endpoint: Endpoint, handle) => void handlers.set(endpoint, handle),
+    callsTo: (endpoint: Endpoint) =>
+      calls.filter((call) => call.endpoint === endpoint),
+
+    async adapter(config) {
+      if (!server.isReachable) throw new AxiosError('Network Error');
+      const path = config.url.slice(
+        config.url.indexOf(API_BASE) + API_BASE.length,
+      );
+      for (const [endpoint, handle] of handlers) {
+        const pattern = endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)');
+        const match = new RegExp(`^${pattern}$`).exec(path);
+        if (!match || endpoint.method !== config.method.toUpperCase()) continue;
+        const body =
+          typeof config.data === 'string'
+            ? JSON.parse(config.data)
+            : config.data;
+        const call = {
+          endpoint,
+          params: { ...match.groups },
+          query: config.params,
+          body,
+        };
+        calls.push(call);
+        try {
+          return { status: 200, data: await handle(call), headers: {}, config };
+        } catch (thrown) {
+          if (thrown instanceof Error) throw thrown;
+          return { status: thrown.status, data: thrown, headers: {}, config };
+        }
+      }
+      throw new AxiosError('Network Error');
+    },
+  };
+
+  const session = () => ({
+    accessToken: 'access',
+    refreshToken: 'refresh',
+    user: data.user,
+  });
+  server.on(accountsApi.signIn, session);
+  server.on(accountsApi.refresh, session);
+  server.on(accountsApi.signOut, () => ({ ok: true }));
+  server.on(accountsApi.updateMe, ({ body }) => Object.assign(data.user, body));
+  server.on(alarmsApi.list, () => ({ items: [], nextCursor: null }));
+  server.on(syncApi.changes, () => ({
+    ...data,
+    assets: data.assets.map(toAssetRow),
+    colleagues: [data.user, ...data.colleagues].map((user) => ({
+      active: true,
+      ...user,
+    })),
+    cursor: 'cursor',
+    hasMore: false,
+    reset: false,
+    serverTime: new Date().toISOString(),
+    removed: { guides: [], logbook: [] },
+  }));
+
+  for (const [kind, endpoint] of Object.entries({
+    acknowledge: alarmsApi.acknowledge,
+    start: alarmsApi.start,
+    assign: alarmsApi.assign,
+    close: alarmsApi.close,
+    contact_support: alarmsApi.contactSupport,
+  })) {
+    server.on(endpoint, ({ params, body }) => {
+      const at = new Date().toISOString();
+      const alarm = data.alarms.find(({ id }) => id === params.id);
+      const context = { actor: data.user, at, recordedAt: at };
+      return Object.assign(
+        alarm,
+        applyAlarmCommand(alarm, { ...body, kind }, context),
+      );
+    });
+  }
+
+  return server;
+}

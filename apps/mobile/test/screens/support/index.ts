@@ -1,0 +1,61 @@
+import {
+  act,
+  fireEvent,
+  renderRouter,
+  screen,
+} from 'expo-router/testing-library';
+
+import { dismissNotice } from '@/core/components';
+import { createServices } from '@/wiring';
+import { createDevicePorts } from '@/wiring/device-ports';
+
+import { memoryPorts } from '../../support/memory-ports';
+import { fakeServer } from './fake-server';
+
+export * from '../../support/records';
+export * from './fake-server';
+
+afterEach(() => act(dismissNotice));
+
+/** Leaves a session and a filled replica on the disk, as an earlier run would. */
+async function signInBefore(ports) {
+  const services = createServices(ports);
+  const running = services.start();
+  await running.ready;
+  await services.session.signIn({
+    serverUrl: ports.defaultServerUrl,
+    email: 'maintainer@example.test',
+    password: 'password',
+  });
+  await services.sync.syncNow();
+  await running.stop();
+}
+
+/** Starts the real app at a route, on ports in memory and a fake server. */
+export async function openApp(
+  url,
+  { server = fakeServer(), signedIn = true, ports: overrides = {} } = {},
+) {
+  const ports = { ...memoryPorts(), httpAdapter: server.adapter, ...overrides };
+  if (signedIn) await signInBefore(ports);
+  jest.mocked(createDevicePorts).mockReturnValue(ports);
+  renderRouter('src/app', { initialUrl: url });
+  jest.useRealTimers();
+  await screen.findAllByRole('button');
+  return {
+    server,
+    ports,
+    /** Makes the app fetch `server.data` again, or notice that it cannot. */
+    sync: () => act(async () => ports.connectivity.emit(true)),
+  };
+}
+
+export async function tap(name, role = 'button') {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(element));
+}
+
+export async function type(label, text) {
+  const element = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(element, text));
+}

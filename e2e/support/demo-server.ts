@@ -1,0 +1,119 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import path from 'node:path';
+
+import {
+  accountsApi,
+  alarmsApi,
+  assetsApi,
+  type AssetType,
+  feedApi,
+} from '@fault-tracker/contract';
+
+import { clientOf } from '../../apps/server/test/support/client';
+
+const CLI = path.join(import.meta.dirname, '../../apps/server/src/cli/main.ts');
+
+export const PASSWORD = 'demo-password';
+export type Account =
+  'maintainer' | 'colleague' | 'manager' | 'admin' | 'inactive';
+export const emailOf = (account: Account) => `${account}@demo.test`;
+
+export type DemoServer = Awaited<ReturnType<typeof startDemoServer>>;
+
+/** Runs `demo --memory --quiet` on a free port, with any further settings. */
+export async function startDemoServer(settings = {}) {
+  const child = spawn(
+    process.execPath,
+    ['--import', 'tsx', CLI, 'demo', '--memory', '--quiet'],
+    {
+      env: {
+        PATH: process.env.PATH,
+        PORT: '0',
+        WORK_ORDER_BACKOFF_MS: '100,200,300',
+        ...settings,
+      },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  const ended = once(child, 'close');
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', (text) => {
+      const address = /http:\/\/127\.0\.0\.1:\d+/.exec(text);
+      if (address) resolve(address[0]);
+    });
+    void ended.then(() => reject(new Error('The demo server did not start')));
+  });
+
+  const feed = clientOf(url, 'demo-feed-key');
+  const usedAssets = new Set();
+
+  /** An API client for a demo account. */
+  async function as(account: Account) {
+    const { accessToken, user } = await clientOf(url).call(accountsApi.signIn, {
+      body: { email: emailOf(account), password: PASSWORD },
+    });
+    return { user, ...clientOf(url, accessToken) };
+  }
+
+  /** A healthy asset that no other test on this server has been given. */
+  async function takeAsset(type: AssetType = 'points') {
+    const manager = await as('manager');
+    const { items } = await manager.call(assetsApi.list, {
+      query: { level: 'asset', status: 'ok', type, limit: 500 },
+    });
+    const current = await manager.call(alarmsApi.list, {
+      query: { state: 'current', limit: 500 },
+    });
+    for (const { assetId } of current.items) usedAssets.add(assetId);
+    const asset = items.find(({ id }) => !usedAssets.has(id));
+    if (!asset) throw new Error(`Every ${type} asset is taken`);
+    usedAssets.add(asset.id);
+    return asset;
+  }
+
+  async function report(event) {
+    const { rejected } = await feed.call(feedApi.events, {
+      body: {
+        events: [
+          { eventId: randomUUID(), at: new Date().toISOString(), ...event },
+        ],
+      },
+    });
+    if (rejected.length > 0) throw new Error(rejected[0].detail);
+  }
+
+  /** Posts a fault to the feed. The default code has no guide. */
+  async function raiseFault({
+    type = 'points',
+    faultCode = 'DOOR-OPEN',
+    severity = 'critical',
+    description = 'Cabinet door open',
+    asset = undefined,
+  } = {}) {
+    asset ??= await takeAsset(type);
+    const fault = { assetId: asset.id, faultCode };
+    await report({ kind: 'raise', ...fault, severity, description });
+    const manager = await as('manager');
+    const { items } = await manager.call(alarmsApi.list, {
+      query: { assetId: asset.id, state: 'current' },
+    });
+    const alarm = items.find((each) => each.faultCode === faultCode);
+    return {
+      asset,
+      alarm,
+      path: `/alarm/${alarm.id}`,
+      clear: () => report({ kind: 'clear', ...fault }),
+      /** The alarm as the server has it now. */
+      read: () => manager.call(alarmsApi.get, { params: { id: alarm.id } }),
+    };
+  }
+
+  async function stop() {
+    child.kill();
+    await ended;
+  }
+
+  return { url, feed, as, takeAsset, report, raiseFault, stop };
+}
