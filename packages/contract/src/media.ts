@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { uuidParamsSchema } from './common';
+import { text, uuidParamsSchema } from './common';
 import type { Endpoint } from './endpoint';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
@@ -26,6 +26,15 @@ export const mediaApi = {
     access: 'user',
     multipart: true,
     response: z.object({ url: z.string() }),
+  },
+  download: {
+    method: 'GET',
+    path: '/media/:id',
+    summary: "A stored file; needs a bearer token, or a link's `token`",
+    access: 'public',
+    params: uuidParamsSchema,
+    query: z.object({ token: text(1, 200).optional() }),
+    response: z.unknown(),
   },
   link: {
     method: 'GET',

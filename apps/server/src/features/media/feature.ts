@@ -1,0 +1,43 @@
+import { MAX_PHOTO_BYTES, mediaApi } from '@fault-tracker/contract';
+import { eq } from 'drizzle-orm';
+
+import { mediaDirOf } from '../../core/config';
+import type { Feature } from '../../core/feature';
+import { route } from '../../core/http/route';
+import type { Reader } from '../../core/scope/reader';
+import { imageTypeOf } from './image';
+import { organisationOfLink, signLink } from './links';
+import { addMedia, writeMediaFile } from './store';
+import { media } from './tables';
+
+const readMedia = (scope: Reader, id: string) =>
+  scope.get(media, eq(media.id, id), 'File');
+
+export const mediaFeature: Feature = {
+  routes: [
+    route(
+      mediaApi.upload,
+      async ({ commit, config, upload }) => {
+        const type = await imageTypeOf(upload.file);
+        const id = await writeMediaFile(config, upload.file);
+        return commit(async (tx) => ({ url: await addMedia(tx, id, type) }));
+      },
+      { maxBytes: MAX_PHOTO_BYTES },
+    ),
+    route(mediaApi.link, async ({ scope, secrets, params }) => {
+      const { orgId, id } = await readMedia(scope, params.id);
+      return signLink(secrets, orgId, id);
+    }),
+    route(mediaApi.download, async (context) => {
+      const { params, query, secrets, config, reply } = context;
+      const orgId = query.token
+        ? organisationOfLink(secrets, params.id, query.token)
+        : (await context.authenticate()).orgId;
+      const file = await readMedia(context.scopeOf(orgId), params.id);
+      return reply
+        .type(file.contentType)
+        .header('cross-origin-resource-policy', 'cross-origin')
+        .sendFile(file.id, mediaDirOf(config), { contentType: false });
+    }),
+  ],
+};
