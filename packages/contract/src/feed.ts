@@ -17,8 +17,10 @@ export const MAX_FEED_BATCH = 1000;
 /** Raised for an asset that is reported failed with no fault to explain it. */
 export const EQUIPMENT_FAILED_CODE = 'EQUIPMENT_FAILED';
 
+export const eventIdSchema = text(1, 200);
+
 const baseEventSchema = z.object({
-  eventId: text(1, 200),
+  eventId: eventIdSchema,
   assetId: assetIdSchema,
   at: timestampSchema,
 });

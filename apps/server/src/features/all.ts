@@ -2,11 +2,17 @@ import type { Feature } from '../core/feature';
 import type { Runtime } from '../core/runtime';
 import { accountsFeature } from './accounts/feature';
 import { adminFeature } from './admin/feature';
+import { alarmsFeature } from './alarms/feature';
 import { alertsFeature } from './alerts/feature';
 import { assetImportFeature } from './asset-import/feature';
+import { assetsFeature } from './assets/feature';
 import { documentsFeature } from './documents/feature';
+import { feedFeature } from './feed/feature';
+import { feedbackFeature } from './feedback/feature';
 import { guidesFeature } from './guides/feature';
 import { healthFeature } from './health/feature';
+import { logbookFeature } from './logbook/feature';
+import { mediaFeature } from './media/feature';
 import { organisationsFeature } from './organisations/feature';
 import { pointsFeature } from './points/feature';
 import { routingFeature } from './routing/feature';
@@ -17,9 +23,15 @@ import { workOrdersFeature } from './work-orders/feature';
 /** These see the database only through the scope of a request or job. */
 const SCOPED_FEATURES: Feature[] = [
   adminFeature,
+  alarmsFeature,
   assetImportFeature,
+  assetsFeature,
   documentsFeature,
+  feedFeature,
+  feedbackFeature,
   guidesFeature,
+  logbookFeature,
+  mediaFeature,
   organisationsFeature,
   pointsFeature,
   tracksFeature,

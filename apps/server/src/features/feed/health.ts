@@ -3,6 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import { gte, sql } from 'drizzle-orm';
 
 import type { Reader } from '../../core/scope/reader';
+import type { Writer } from '../../core/scope/writer';
 import { feedContacts, rejectedEvents } from './tables';
 
 /** A feed that has never called is silent. */
@@ -24,4 +25,16 @@ export async function readFeedHealth(
   const silent =
     lastContactAt === null || now - Date.parse(lastContactAt) >= silenceMs;
   return { lastContactAt, silent, rejectedCount };
+}
+
+/** Notes a call of the feed. Phones are told only if it ends a silence. */
+export async function noteContact(
+  tx: Writer,
+  keyId: string,
+  silenceMs: number,
+) {
+  if ((await readFeedHealth(tx, silenceMs)).silent) tx.announce(feedContacts);
+  await tx.insertMany(feedContacts, [{ keyId, lastContactAt: tx.now }], {
+    onConflict: { key: ['orgId', 'keyId'] },
+  });
 }

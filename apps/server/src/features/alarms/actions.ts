@@ -1,0 +1,89 @@
+import {
+  type Actor,
+  type Alarm,
+  type AlarmCommand,
+  type QueuedWriteTimes,
+} from '@fault-tracker/contract';
+import { eq } from 'drizzle-orm';
+
+import { correctedTime } from '../../core/corrected-time';
+import { invalidField } from '../../core/problem';
+import type { Writer } from '../../core/scope/writer';
+import { users } from '../accounts/tables';
+import { readOrgConfig } from '../organisations/organisations';
+import { queueWorkOrders } from '../work-orders/outbox';
+import { refreshAssetStatus } from './asset-status';
+import { commitAlarm } from './commit-alarms';
+import { requirePossible } from './refusals';
+import { readStoredAlarm } from './store';
+import { type StoredAlarm, toAlarm, withCommand } from './stored-alarm';
+
+/** A write's times; without `updatedAt` it counts as made on the newest. */
+export type AlarmWrite = QueuedWriteTimes & { updatedAt?: string };
+
+/** When a queued action was done: not before the raise or the actor's last. */
+export const timeOfAction = (
+  alarm: Alarm,
+  actor: Actor,
+  times: QueuedWriteTimes,
+  now: string,
+) =>
+  correctedTime(
+    times,
+    now,
+    alarm.raisedAt,
+    alarm.events.findLast(({ actorId }) => actorId === actor.id)?.at,
+  );
+
+/** Carries out a person's command, or throws the problem that refuses it. */
+export async function actOnAlarm(
+  tx: Writer,
+  actor: Actor,
+  alarmId: string,
+  command: AlarmCommand,
+  write: AlarmWrite,
+): Promise<Alarm> {
+  const before = await readStoredAlarm(tx, alarmId);
+  await requirePossible(tx, before, {
+    kind: command.kind,
+    actor,
+    knownUpdatedAt: write.updatedAt ?? before.updatedAt,
+  });
+  if (command.kind === 'assign') await requireAssignee(tx, command.assigneeId);
+
+  const at = timeOfAction(before, actor, write, tx.now);
+  const after = withCommand(before, command, actor, at);
+  return toAlarm(
+    command.kind === 'close'
+      ? await commitClose(tx, before, after, command.resolutionCode)
+      : await commitAlarm(tx, { before, after }),
+  );
+}
+
+async function requireAssignee(tx: Writer, id: string) {
+  const user = await tx.find(users, eq(users.id, id));
+  if (!user?.active) {
+    throw invalidField('assigneeId', 'No active user has this id');
+  }
+}
+
+async function commitClose(
+  tx: Writer,
+  before: StoredAlarm,
+  after: StoredAlarm,
+  resolutionCode: string,
+) {
+  const { resolutionCodes, mmsType } = await readOrgConfig(tx);
+  if (!resolutionCodes.includes(resolutionCode)) {
+    const known = resolutionCodes.join(', ');
+    throw invalidField('resolutionCode', `Use one of ${known}`);
+  }
+  const workOrderSync = mmsType === 'none' ? 'none' : 'pending';
+  const closed = await commitAlarm(tx, {
+    before,
+    after: { ...after, workOrderSync },
+  });
+  if (workOrderSync === 'pending') await queueWorkOrders(tx, [closed.id]);
+  if (closed.source === 'manual') await refreshAssetStatus(tx, closed.assetId);
+  return closed;
+}

@@ -1,0 +1,88 @@
+import {
+  isWithinEditWindow,
+  type logbookApi,
+  type LogbookEntry,
+  type ParsedRequestOf,
+  type QueuedWriteTimes,
+  type User,
+} from '@fault-tracker/contract';
+import { eq } from 'drizzle-orm';
+
+import { correctedTime } from '../../core/corrected-time';
+import { ProblemError } from '../../core/problem';
+import type { RowOf } from '../../core/scope/reader';
+import type { Writer } from '../../core/scope/writer';
+import { requireOwnMedia } from '../media/store';
+import { toLogbookEntry } from './records';
+import { logbookEntries as entries } from './tables';
+
+type Author = Pick<User, 'id' | 'displayName'>;
+type EntryWrite = QueuedWriteTimes & { updatedAt?: string };
+
+/** Photos and a guided path that the edit leaves out are kept. */
+export async function editEntry(
+  tx: Writer,
+  author: Author,
+  id: string,
+  edit: ParsedRequestOf<typeof logbookApi.edit>['body'],
+): Promise<LogbookEntry> {
+  const row = await readOwnEntry(tx, author, id);
+  requireChangeable(row, author, edit, tx.now);
+  const { text, photoUrls = row.photoUrls, guidedPath = row.guidedPath } = edit;
+  await requireOwnMedia(tx, 'photoUrls', photoUrls);
+
+  const values = { text, photoUrls, guidedPath, updatedAt: tx.now };
+  await tx.update(entries, eq(entries.id, id), values);
+  return { ...toLogbookEntry(row), ...values };
+}
+
+/** Deleting an entry that is deleted already succeeds. */
+export async function deleteEntry(
+  tx: Writer,
+  author: Author,
+  id: string,
+  write: EntryWrite,
+) {
+  const row = await readOwnEntry(tx, author, id);
+  if (row.deleted) return;
+  requireChangeable(row, author, write, tx.now);
+  await tx.update(entries, eq(entries.id, id), {
+    deleted: true,
+    text: '',
+    photoUrls: [],
+    guidedPath: [],
+    updatedAt: tx.now,
+  });
+}
+
+async function readOwnEntry(tx: Writer, author: Author, id: string) {
+  const row = await tx.get(entries, eq(entries.id, id), 'Logbook entry');
+  if (row.authorId !== author.id) {
+    throw new ProblemError('forbidden', 'Only its author may change an entry');
+  }
+  return row;
+}
+
+function requireChangeable(
+  row: RowOf<typeof entries>,
+  { id: userId, displayName }: Author,
+  write: EntryWrite,
+  now: string,
+) {
+  const known = Date.parse(write.updatedAt ?? row.updatedAt);
+  if (row.deleted || known < Date.parse(row.updatedAt)) {
+    const kind = row.deleted ? 'deleted' : 'edited';
+    throw new ProblemError(
+      'conflict',
+      `The entry was ${kind} on another device`,
+      {
+        current: row.deleted ? null : toLogbookEntry(row),
+        changedBy: { kind, userId, displayName, at: row.updatedAt },
+      },
+    );
+  }
+  if (!isWithinEditWindow(row, Date.parse(correctedTime(write, now)))) {
+    const detail = 'An entry can be changed for 24 hours only';
+    throw new ProblemError('edit_window_closed', detail);
+  }
+}

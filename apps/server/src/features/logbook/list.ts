@@ -1,0 +1,58 @@
+import {
+  type Actor,
+  type logbookApi,
+  type LogbookEntry,
+  type Page,
+  type ParsedRequestOf,
+  timestampSchema,
+  uuidSchema,
+} from '@fault-tracker/contract';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { decodeCursor, toPage } from '../../core/paging';
+import { ProblemError } from '../../core/problem';
+import type { Reader } from '../../core/scope/reader';
+import { toLogbookEntry } from './records';
+import { logbookEntries as entries } from './tables';
+
+type EntryQuery = ParsedRequestOf<typeof logbookApi.list>['query'];
+
+const entryCursor = z.tuple([timestampSchema, uuidSchema]);
+
+export async function listEntries(
+  scope: Reader,
+  reader: Actor,
+  query: EntryQuery,
+): Promise<Page<LogbookEntry>> {
+  const { assetId, alarmId, limit } = query;
+  const authorId = authorToList(reader, query);
+  const after = decodeCursor(query.cursor, entryCursor);
+  const conditions = and(
+    eq(entries.deleted, false),
+    assetId ? eq(entries.assetId, assetId) : undefined,
+    alarmId ? eq(entries.alarmId, alarmId) : undefined,
+    authorId ? eq(entries.authorId, authorId) : undefined,
+    after &&
+      sql`(created_at, id) < (${sql.param(after[0], entries.createdAt)}, ${after[1]})`,
+  );
+  const rows = await scope
+    .select(entries, conditions)
+    .orderBy(desc(entries.createdAt), desc(entries.id))
+    .limit(limit + 1);
+  return toPage(rows.map(toLogbookEntry), limit, (entry) => [
+    entry.createdAt,
+    entry.id,
+  ]);
+}
+
+/** Maintainers read their own entries, and those of any one asset or alarm. */
+function authorToList(reader: Actor, query: EntryQuery) {
+  const { assetId, alarmId, authorId } = query;
+  if (reader.role === 'manager') return authorId;
+  if (authorId && authorId !== reader.id) {
+    const detail = "Only a manager may list another user's entries";
+    throw new ProblemError('forbidden', detail);
+  }
+  return assetId || alarmId ? authorId : reader.id;
+}

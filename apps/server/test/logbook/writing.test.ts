@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+
+import { logbookApi } from '@fault-tracker/contract';
+import { expect, test } from 'vitest';
+
+import { uploadPhoto } from '../media/photos';
+import { act, newRailway, queuedFor } from '../support/railway';
+
+const write = (user, fields = {}) =>
+  user.send(logbookApi.create, {
+    body: { assetId: 'P1', text: 'Oiled the slides', ...fields },
+  });
+const change = (user, action, { id, updatedAt }, fields = {}) =>
+  user.send(logbookApi[action], {
+    params: { id },
+    body: { updatedAt, text: 'Corrected', ...fields },
+  });
+const entriesOf = async (user) => (await user.call(logbookApi.list)).items;
+
+test('an entry starts an acknowledged alarm, and is taken on a closed one', async () => {
+  const { raise, alarms, maintainer, manager } = await newRailway();
+  const { body: alarm } = await act(maintainer, 'acknowledge', await raise());
+  await write(maintainer, { alarmId: alarm.id });
+  expect(await alarms()).toMatchObject([{ state: 'in_progress' }]);
+
+  await act(manager, 'close', alarm);
+  expect((await write(maintainer, { alarmId: alarm.id })).status).toBe(200);
+  const [{ state, events }] = await alarms();
+  expect(state).toBe('closed');
+  expect(events.filter(({ kind }) => kind === 'logged')).toHaveLength(2);
+});
+
+test('a repeated id neither doubles an entry nor brings it back', async () => {
+  const { maintainer, colleague } = await newRailway();
+  const id = randomUUID();
+  const [{ body: entry }, { body: twin }] = await Promise.all([
+    write(maintainer, { id }),
+    write(maintainer, { id }),
+  ]);
+  expect([twin]).toEqual(await entriesOf(maintainer));
+  expect((await write(colleague, { id })).status).toBe(400);
+
+  for (let time = 0; time < 2; time++) {
+    expect((await change(maintainer, 'remove', entry)).status).toBe(200);
+  }
+  expect((await write(maintainer, { id })).status).toBe(200);
+  expect(await entriesOf(maintainer)).toEqual([]);
+});
+
+test('a wrong field is named, and nothing is stored', async () => {
+  const { raise, maintainer } = await newRailway();
+  const own = await uploadPhoto(maintainer);
+  const foreign = await uploadPhoto((await newRailway()).maintainer);
+  for (const fields of [
+    { text: ' ' },
+    { text: 'x'.repeat(4001) },
+    { photoUrls: Array(6).fill(own) },
+    { photoUrls: [own, foreign] },
+    { photoUrls: [`/api/media/${'-'.repeat(36)}`] },
+    { alarmId: (await raise({ assetId: 'P2' })).id },
+  ]) {
+    const { body } = await write(maintainer, fields);
+    expect(body.status).toBe(400);
+    expect(body.detail).toContain(Object.keys(fields)[0]);
+  }
+  expect(await entriesOf(maintainer)).toEqual([]);
+});
+
+test('an edit keeps the photos and path that it leaves out', async () => {
+  const { maintainer } = await newRailway();
+  const kept = {
+    photoUrls: [await uploadPhoto(maintainer)],
+    guidedPath: ['A'],
+  };
+  const { body: entry } = await write(maintainer, kept);
+  const { body: edited } = await change(maintainer, 'edit', entry);
+  expect(edited).toMatchObject({ ...kept, text: 'Corrected' });
+
+  const replaced = { photoUrls: [], guidedPath: ['A', 'B'] };
+  await change(maintainer, 'edit', edited, replaced);
+  expect(await entriesOf(maintainer)).toMatchObject([replaced]);
+});
+
+test.each(['edit', 'remove'])(
+  'only the author may %s, within 24 hours by the corrected times',
+  async (action) => {
+    const { maintainer, manager } = await newRailway();
+    const { body: entry } = await write(maintainer, queuedFor(25 * 60));
+    expect((await change(manager, action, entry)).body.code).toBe('forbidden');
+    expect((await change(maintainer, action, entry)).body.code).toBe(
+      'edit_window_closed',
+    );
+    const inTime = await change(maintainer, action, entry, queuedFor(120));
+    expect(inTime.status).toBe(200);
+  },
+);
+
+test('a change on another device wins', async () => {
+  const { maintainer } = await newRailway();
+  const { body: stale } = await write(maintainer);
+  const { body: current } = await change(maintainer, 'edit', stale);
+  for (const action of ['edit', 'remove']) {
+    expect((await change(maintainer, action, stale)).body).toMatchObject({
+      code: 'conflict',
+      current,
+      changedBy: { kind: 'edited', userId: maintainer.id },
+    });
+  }
+  await change(maintainer, 'remove', current);
+  expect((await change(maintainer, 'edit', current)).body).toMatchObject({
+    current: null,
+    changedBy: { kind: 'deleted' },
+  });
+});
