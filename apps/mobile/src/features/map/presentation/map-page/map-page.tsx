@@ -6,7 +6,9 @@ import { useAssetChildren, useLastSyncAt } from '@/core/sync';
 import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
 import { NoAssets } from '@/features/overview/presentation/no-assets';
 
-const NetworkMap = lazy(() => import('./network-map'));
+const NetworkMap = lazy(async () => ({
+  default: (await import('../maps')).NetworkMap,
+}));
 
 export function MapPage() {
   const { t } = useTranslation();

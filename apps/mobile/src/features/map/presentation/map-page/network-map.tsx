@@ -20,7 +20,7 @@ import { useCamera } from './use-camera';
 import { usePins } from './use-pins';
 import { useUserPosition } from './use-user-position';
 
-export default function NetworkMap() {
+export function NetworkMap() {
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const [height, setHeight] = useState(window.height);

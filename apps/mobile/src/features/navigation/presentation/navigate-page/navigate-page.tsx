@@ -15,7 +15,9 @@ import { NextStep, StepsAhead } from './directions';
 import { StraightLine } from './straight-line';
 import { useGuidance } from './use-guidance';
 
-const RouteMap = lazy(() => import('./route-map'));
+const RouteMap = lazy(async () => ({
+  default: (await import('@/features/map/presentation/maps')).RouteMap,
+}));
 
 const openTrackside = (id: string) =>
   router.replace({ pathname: '/asset/[id]/trackside', params: { id } });

@@ -49,7 +49,7 @@ function placesToShow(state: GuidanceState, destination: Position) {
   return turn ? [toPosition(turn)] : [destination, ...points.map(toPosition)];
 }
 
-export default function RouteMap(props: RouteMapProps) {
+export function RouteMap(props: RouteMapProps) {
   const { asset, state, fix, destination } = props;
   const { t } = useTranslation('navigation');
   const { tones } = useTheme();
