@@ -1,29 +1,98 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { ios as permissions } from './assets/permissions/en.json';
 import { version } from './package.json';
 
-const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+const {
+  APP_ID = 'org.example.faulttracker',
+  BUILD_NUMBER = '1',
+  ANDROID_MAPS_API_KEY,
+  GOOGLE_SERVICES_FILE,
+} = process.env;
+
+const LANGUAGES = ['en', 'de', 'fr'];
+const BLUE = '#0562E0';
 
 export default {
   name: 'Fault Tracker',
   slug: 'fault-tracker',
   scheme: 'faulttracker',
   version,
+  icon: './assets/icon.png',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language,
+      `./assets/permissions/${language}.json`,
+    ]),
+  ),
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    supportsTablet: true,
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      LSApplicationQueriesSchemes: ['tel', 'mailto'],
+    },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    googleServicesFile: GOOGLE_SERVICES_FILE,
+    // A restored copy of the queue would be sent from a second phone.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BLUE,
+    },
+  },
+  web: { output: 'single', favicon: './assets/logo.png' },
+  extra: { hasAndroidMapKey: Boolean(ANDROID_MAPS_API_KEY) },
   plugins: [
     './plugins/with-storage-size',
-    ['react-native-maps', { androidGoogleMapsApiKey }],
+    '@react-native-community/datetimepicker',
+    'expo-router',
+    'expo-video',
+    'expo-web-browser',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissions.NSCameraUsageDescription,
+        photosPermission: permissions.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your location is used to guide you to railway equipment.',
+          permissions.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
-    'expo-router',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BLUE },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#0E0F11' },
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
   ],
 } satisfies ExpoConfig;

@@ -5,6 +5,7 @@ import {
   applyAlarmCommand,
   DEFAULT_RESOLUTION_CODES,
   type Endpoint,
+  logbookApi,
   PROBLEM_STATUS,
   syncApi,
   toAssetRow,
@@ -59,7 +60,7 @@ export function fakeServer(given = {}) {
     /** Every sync sends all of it. */
     data,
     isReachable: true,
-    /** A call without a handler gets no answer, so a write stays queued. */
+    /** A call without a handler gets a 503, so a write stays queued. */
     on: (endpoint: Endpoint, handle) => void handlers.set(endpoint, handle),
     callsTo: (endpoint: Endpoint) =>
       calls.filter((call) => call.endpoint === endpoint),
@@ -91,7 +92,7 @@ export function fakeServer(given = {}) {
           return { status: thrown.status, data: thrown, headers: {}, config };
         }
       }
-      throw new AxiosError('Network Error');
+      return { status: 503, data: problem('unavailable'), headers: {}, config };
     },
   };
 
@@ -105,6 +106,7 @@ export function fakeServer(given = {}) {
   server.on(accountsApi.signOut, () => ({ ok: true }));
   server.on(accountsApi.updateMe, ({ body }) => Object.assign(data.user, body));
   server.on(alarmsApi.list, () => ({ items: [], nextCursor: null }));
+  server.on(logbookApi.list, () => ({ items: [], nextCursor: null }));
   server.on(syncApi.changes, () => ({
     ...data,
     assets: data.assets.map(toAssetRow),
