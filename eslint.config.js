@@ -6,7 +6,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'data', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', 'data', 'demo-data', 'test-results']),
   js.configs.recommended,
   { languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {

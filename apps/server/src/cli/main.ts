@@ -5,6 +5,7 @@ import { version } from '../../package.json';
 import { OperatorError } from '../core/errors';
 import { ProblemError } from '../core/problem';
 import { backupCommand, restoreCommand } from './backup';
+import { demoCommand } from './demo';
 import { initCommand } from './init';
 import { licenceCommand } from './licence';
 import { serveCommand } from './serve';
@@ -13,6 +14,7 @@ program
   .name('fault-tracker')
   .description('The server of the Railway Maintenance Fault Tracker')
   .version(version)
+  .addCommand(demoCommand)
   .addCommand(initCommand)
   .addCommand(serveCommand)
   .addCommand(licenceCommand)
