@@ -36,6 +36,10 @@ export default {
     },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
       LSApplicationQueriesSchemes: ['tel', 'mailto'],
     },
   },
