@@ -41,6 +41,8 @@ export const sizes = {
 export const durations = {
   press: 200,
   enter: 250,
+  /** Two taps closer than this may be one bounce of a gloved thumb. */
+  doubleTap: 400,
   shimmer: 1200,
   notice: 6000,
 } as const;

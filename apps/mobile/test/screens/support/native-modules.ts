@@ -17,6 +17,13 @@ jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
 }));
+jest.mock('expo-video', () => {
+  const player = { addListener: () => ({ remove: () => undefined }) };
+  return {
+    useVideoPlayer: () => player,
+    VideoView: require('react-native').View,
+  };
+});
 jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageTag: 'en-GB' }],
 }));

@@ -102,7 +102,7 @@ export function describeFix(
   const title = 'action' in position ? position.action.title : '';
 
   const lines = stopsOf(guide, fix.moves, language).map(
-    ({ question, result }) => (result ? `${question} – ${result}` : question),
+    ({ question, result }) => (result ? `${question} · ${result}` : question),
   );
   if (position.kind === 'action') lines.push(t('path.action', { title }));
   if (position.kind === 'escalation') lines.push(t('path.escalated'));

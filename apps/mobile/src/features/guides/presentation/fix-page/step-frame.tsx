@@ -19,6 +19,7 @@ import {
   Text,
 } from '@/core/components';
 import { useAsset } from '@/core/sync';
+import { durations } from '@/core/theme';
 import { dotted } from '@/core/translations';
 import { SupportButton } from '@/features/support/presentation/support-button';
 
@@ -53,9 +54,7 @@ interface StepFrameProps {
   children?: ReactNode;
 }
 
-/** A bounce of a gloved thumb must not answer the next step too. */
-const DOUBLE_TAP_MS = 400;
-
+/** It ignores taps at first, so that a double tap cannot answer two steps. */
 export function StepFrame({
   walk,
   badge,
@@ -75,7 +74,7 @@ export function StepFrame({
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(heading);
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setSettled(true), durations.doubleTap);
     return () => clearTimeout(timer);
   }, [heading]);
 
