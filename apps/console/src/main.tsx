@@ -24,7 +24,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
       cssVariablesResolver={colourVariables}
       defaultColorScheme="auto"
     >
-      <Notifications position="top-right" />
+      <Notifications position="bottom-right" />
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} />
       </QueryClientProvider>

@@ -1,7 +1,7 @@
 import { organisationApi, type User } from '@fault-tracker/contract';
 import { AppShell, Box, Burger, Group, NavLink, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { NavLink as RouterLink, Outlet } from 'react-router';
+import { NavLink as RouterLink, Outlet, ScrollRestoration } from 'react-router';
 
 import { signOut } from './core/api';
 import { useCall } from './core/queries';
@@ -77,6 +77,7 @@ function Frame({ user }: { user: User }) {
       <AppShell.Main>
         <Box maw={1100} mx="auto" pb="xl">
           <Outlet />
+          <ScrollRestoration />
         </Box>
       </AppShell.Main>
     </AppShell>

@@ -3,13 +3,14 @@ import { assetAdminApi, userAdminApi } from '@fault-tracker/contract/admin';
 import { expect, test } from 'vitest';
 
 import { newOrganisation, PASSWORD } from '../support';
-import { organisationWithAssets, phoneOf } from './network';
+import { newRailway } from '../support/railway';
+import { phoneOf } from './phone';
 
 const change = (admin, user, body) =>
   admin.send(userAdminApi.update, { params: { id: user.id }, body });
 
 test("a changed profile reaches the user's phone and their colleagues'", async () => {
-  const { admin, maintainer, colleague } = await organisationWithAssets();
+  const { admin, maintainer, colleague } = await newRailway();
   const [own, other] = [await phoneOf(maintainer), await phoneOf(colleague)];
   const { items } = await admin.call(assetAdminApi.areas, {
     query: { search: 'coast' },
@@ -17,7 +18,9 @@ test("a changed profile reaches the user's phone and their colleagues'", async (
   const profile = { role: 'manager', language: 'fr', areaIds: [items[0].id] };
 
   const { body } = await change(admin, maintainer, profile);
-  expect(body.areas).toEqual([{ id: items[0].id, label: 'North › Coast' }]);
+  expect(body.areas).toEqual([
+    { id: items[0].id, label: 'Name of north › Name of coast-line' },
+  ]);
   expect((await own()).user).toMatchObject(profile);
   expect((await other()).colleagues).toContainEqual(
     expect.objectContaining({ id: maintainer.id, role: 'manager' }),

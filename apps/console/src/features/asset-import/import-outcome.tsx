@@ -7,19 +7,21 @@ import type { ReactNode } from 'react';
 
 import { DataTable } from '../../core/components/data-table';
 import { Section } from '../../core/components/page';
-import { formatNumber } from '../../core/format';
+import { countOf, formatNumber } from '../../core/format';
 import { useCall } from '../../core/queries';
 import type { Tone } from '../../core/theme';
 
 interface Props {
   title: string;
   result: ImportResult;
+  rowCount: number;
   /** The buttons that lead on. */
   children: ReactNode;
 }
 
-export function ImportOutcome({ title, result, children }: Props) {
+export function ImportOutcome({ title, result, rowCount, children }: Props) {
   const { created, updated, unchanged, rejected } = result;
+  const repeats = rowCount - created - updated - unchanged - rejected.length;
   const figures: [string, number, Tone][] = [
     ['New', created, 'green'],
     ['Updated', updated, 'blue'],
@@ -28,7 +30,13 @@ export function ImportOutcome({ title, result, children }: Props) {
   ];
   return (
     <>
-      <Section title={title}>
+      <Section
+        title={title}
+        description={
+          repeats > 0 &&
+          `Counted once: ${countOf(repeats, 'repeated row')}, alike in every mapped column.`
+        }
+      >
         <SimpleGrid cols={{ base: 2, sm: 4 }}>
           {figures.map(([label, count, tone]) => (
             <Paper

@@ -104,7 +104,11 @@ function FileImport(props: Chosen & { onRestart: () => void }) {
     return (
       <>
         <Steps active={4} />
-        <ImportOutcome title="The import is finished" result={run.data}>
+        <ImportOutcome
+          title="The import is finished"
+          result={run.data}
+          rowCount={inspection.rowCount}
+        >
           <Button variant="default" onClick={onRestart}>
             Import another file
           </Button>
@@ -132,6 +136,7 @@ function FileImport(props: Chosen & { onRestart: () => void }) {
         <ImportOutcome
           title="Preview: nothing is stored yet"
           result={preview.data}
+          rowCount={inspection.rowCount}
         >
           <Button
             variant="default"

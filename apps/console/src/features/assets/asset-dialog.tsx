@@ -16,7 +16,7 @@ import {
 } from '../../core/format';
 import { useSchemaForm } from '../../core/forms';
 import { useWrite } from '../../core/queries';
-import { LandmarkPhotos } from './landmark-photos';
+import { LandmarkPhotos, usePhotoIsUploading } from './landmark-photos';
 
 const NO_ACCESS_POINT = { lat: null, lng: null };
 
@@ -38,6 +38,7 @@ export function AssetDialog(props: {
     ...asset,
     accessPoint: asset.accessPoint ?? NO_ACCESS_POINT,
   });
+  const uploading = usePhotoIsUploading();
   const save = useWrite(
     () =>
       call(assetAdminApi.update, {
@@ -52,7 +53,7 @@ export function AssetDialog(props: {
       title={`Edit ${asset.name}`}
       submitLabel="Save"
       dirty={form.isDirty()}
-      write={save}
+      write={{ ...save, isPending: save.isPending || uploading }}
       onSubmit={form.onSubmit(() => save.mutate())}
       onClose={onClose}
     >

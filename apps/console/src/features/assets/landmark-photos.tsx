@@ -1,10 +1,14 @@
 import { MAX_LANDMARK_PHOTOS } from '@fault-tracker/contract/admin';
 import { Button, Group, Input, Stack } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { PickFileButton } from '../../core/components/pick-file-button';
 import { StoredImage } from '../../core/components/stored-image';
 import { PHOTO_TYPES, uploadPhoto } from '../../core/files';
+
+const UPLOAD = { mutationKey: ['landmark-photo'] };
+
+export const usePhotoIsUploading = () => useIsMutating(UPLOAD) > 0;
 
 interface Props {
   urls: string[];
@@ -13,6 +17,7 @@ interface Props {
 
 export function LandmarkPhotos({ urls, onChange }: Props) {
   const upload = useMutation({
+    ...UPLOAD,
     mutationFn: uploadPhoto,
     onSuccess: (url) => onChange((now) => [...new Set([...now, url])]),
   });

@@ -9,6 +9,7 @@ import {
   Stack,
   TextInput,
 } from '@mantine/core';
+import { useEffect, useRef } from 'react';
 
 import { useLanguageOptions } from '../../core/languages';
 import { ActionForm } from './action-form';
@@ -51,6 +52,13 @@ export function GuideForm(props: Props) {
   const tallies = stored?.tallies ?? [];
   const set = (fields: Partial<GuideDraft>) =>
     onChange((now) => ({ ...now, ...fields }));
+
+  const panel = useRef<HTMLDivElement>(null);
+  const shownPart = useRef(view.part);
+  useEffect(() => {
+    if (shownPart.current !== view.part) panel.current?.scrollIntoView();
+    shownPart.current = view.part;
+  }, [view.part]);
 
   /** Adds a part and returns its id. */
   function add(to: Part['list']) {
@@ -122,7 +130,11 @@ export function GuideForm(props: Props) {
             onAdd={add}
           />
         </Grid.Col>
-        <Grid.Col span={{ base: 12, md: 8 }}>
+        <Grid.Col
+          ref={panel}
+          span={{ base: 12, md: 8 }}
+          style={{ scrollMarginTop: '40vh' }}
+        >
           {(node ?? action) && (
             <Paper
               key={`${list}.${(node ?? action)?.id}`}

@@ -43,7 +43,9 @@ export function Outline({ guide, mistakes, selected, onSelect, onAdd }: Props) {
     <Stack
       component="nav"
       aria-label="Parts of the guide"
-      mah="70vh"
+      mah="80vh"
+      pos="sticky"
+      top={70}
       style={{ overflowY: 'auto' }}
     >
       {groups.map(({ list, heading, add, entries }) => (

@@ -1,11 +1,16 @@
-import { mediaIdOf, type NodeDraft } from '@fault-tracker/contract';
-import { Button, Group, NativeSelect, TextInput } from '@mantine/core';
+import {
+  documentsApi,
+  mediaIdOf,
+  type NodeDraft,
+} from '@fault-tracker/contract';
+import { Autocomplete, Button, Group, NativeSelect } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 
 import { PickFileButton } from '../../core/components/pick-file-button';
 import { StoredImage } from '../../core/components/stored-image';
 import { PHOTO_TYPES, uploadPhoto } from '../../core/files';
 import { optionsOf } from '../../core/format';
+import { useAll } from '../../core/queries';
 
 interface Props {
   node: NodeDraft;
@@ -22,6 +27,12 @@ export function StepMedia({
     mutationFn: uploadPhoto,
     onSuccess: (url) => onChange({ mediaUrl: url, mediaKind: 'picture' }),
   });
+  const documents = useAll(documentsApi.list).data ?? [];
+  const videos = new Map(
+    documents
+      .filter(({ kind }) => kind === 'video')
+      .map(({ url, title }) => [url, title]),
+  );
 
   if (mediaUrl && mediaIdOf(mediaUrl) && mediaKind === 'picture') {
     return (
@@ -40,14 +51,21 @@ export function StepMedia({
   }
   return (
     <Group align="end" gap="xs">
-      <TextInput
+      <Autocomplete
         flex="1 1 12rem"
         label="Picture or video (optional)"
-        placeholder="https://"
+        placeholder="An address, or a video from Documents"
+        data={[...videos.keys()]}
+        renderOption={({ option }) => videos.get(option.value)}
         inputWrapperOrder={['label', 'error', 'input']}
         value={mediaUrl ?? ''}
         error={error ?? upload.error?.message}
-        onChange={(event) => onChange({ mediaUrl: event.target.value })}
+        onChange={(url) =>
+          onChange({
+            mediaUrl: url,
+            mediaKind: videos.has(url) ? 'video' : mediaKind,
+          })
+        }
       />
       {mediaUrl ? (
         <NativeSelect

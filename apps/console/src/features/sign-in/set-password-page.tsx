@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Link, useLocation } from 'react-router';
 import * as z from 'zod';
 
-import { call } from '../../core/api';
+import { ApiError, call } from '../../core/api';
 import { Failure, Loaded } from '../../core/components/loaded';
 import { useSchemaForm } from '../../core/forms';
 import { useCall } from '../../core/queries';
@@ -28,9 +28,13 @@ export function SetPasswordPage() {
   );
   return (
     <EntryPage title="Set your password" description={link.data?.organisation}>
-      <Loaded query={link}>
-        {(account) => <PasswordForm key={token} token={token} {...account} />}
-      </Loaded>
+      {link.error instanceof ApiError && link.error.code === 'not_found' ? (
+        <Failure error={link.error} />
+      ) : (
+        <Loaded query={link}>
+          {(account) => <PasswordForm key={token} token={token} {...account} />}
+        </Loaded>
+      )}
     </EntryPage>
   );
 }

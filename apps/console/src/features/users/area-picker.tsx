@@ -1,6 +1,6 @@
 import { type Area, assetAdminApi } from '@fault-tracker/contract/admin';
 import { MultiSelect } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
+import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
 
 import { usePages } from '../../core/queries';
@@ -17,6 +17,7 @@ export function AreaPicker({ initial, value, error, onChange }: Props) {
   const [chosen, setChosen] = useState(initial);
   const [typed, setTyped] = useState('');
   const [search] = useDebouncedValue(typed, 200);
+  const [isOpen, list] = useDisclosure();
   const found = usePages(assetAdminApi.areas, { search });
   const known = new Map(
     [...(found.data ?? []), ...chosen].map((area) => [area.id, area]),
@@ -31,6 +32,11 @@ export function AreaPicker({ initial, value, error, onChange }: Props) {
       }
       searchable
       hidePickedOptions
+      dropdownOpened={isOpen}
+      onDropdownOpen={list.open}
+      onDropdownClose={list.close}
+      // Left open, the list would cover the dialog's buttons.
+      onOptionSubmit={list.close}
       filter={({ options }) => options}
       data={[...known.values()].map(({ id, label }) => ({ value: id, label }))}
       searchValue={typed}
