@@ -16,6 +16,7 @@ import { loadSecretKey, secretKeyFileOf } from './secret-key';
 import { Secrets } from './secrets';
 import type { Services } from './services';
 import { clocks, installation } from './tables';
+import { Turns } from './turns';
 
 /** An open installation, for the server and for commands alike. */
 export interface Runtime extends Storage {
@@ -78,6 +79,7 @@ export async function openRuntime(
     database,
     queue: new JobQueue(database, log),
     changes: new Changes(),
+    writeTurns: new Turns(),
   };
   const close = async () => {
     await storage.queue.close();

@@ -48,7 +48,9 @@ async function assertReplaceable(database: Database, replace: boolean) {
 async function unpack(file: string, staging: string) {
   const read = (name: string) => fs.readFile(path.join(staging, name), 'utf8');
   try {
-    await extract({
+    extract({
+      // So that nothing is still being written when a damaged file is cleared away.
+      sync: true,
       file,
       cwd: staging,
       strict: true,

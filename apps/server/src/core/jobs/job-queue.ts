@@ -11,9 +11,15 @@ export interface StoredJob {
   data?: unknown;
 }
 
+const SETUP_LOCK = 7_301_002;
+
+// Statements sent together are one transaction anyway, and an explicit one
+// that failed would stay open on the embedded database's only connection.
+const OWN_TRANSACTION = /^\s*BEGIN;|COMMIT;\s*$/g;
+
 const adapterOf = (connection: Connection): PgBoss.Db => ({
   executeSql: async (text, values) => ({
-    rows: await connection.query(text, values),
+    rows: await connection.query(text.replace(OWN_TRANSACTION, ''), values),
   }),
 });
 
@@ -40,16 +46,26 @@ export class JobQueue {
   }
 
   async open(names: Iterable<string>): Promise<void> {
+    if (this.#database.embedded) {
+      await this.#setUp(names);
+      // With no other instance, what was running died with the last process.
+      await this.#database.query(
+        `update pgboss.job set state = 'retry' where state = 'active'`,
+      );
+    } else {
+      // pg-boss fails when two instances create its schema at once.
+      await this.#database.transaction(async (tx) => {
+        await tx.query(`select pg_advisory_xact_lock(${SETUP_LOCK})`);
+        await this.#setUp(names);
+      });
+    }
+  }
+
+  async #setUp(names: Iterable<string>) {
     await this.#boss.start();
     for (const name of names) {
       await this.#boss.createQueue(name);
       this.#names.add(name);
-    }
-    // With no other instance, what was running died with the last process.
-    if (this.#database.embedded) {
-      await this.#database.query(
-        `update pgboss.job set state = 'retry' where state = 'active'`,
-      );
     }
   }
 

@@ -1,6 +1,7 @@
 import { CHANGE_CHANNEL, type Change, type Changes } from '../changes';
 import type { Connection, Database } from '../database/database';
 import type { JobQueue } from '../jobs/job-queue';
+import type { Turns } from '../turns';
 import { Reader } from './reader';
 import { Writer } from './writer';
 
@@ -20,6 +21,8 @@ export interface Storage {
   database: Database;
   queue: JobQueue;
   changes: Changes;
+  /** Writes wait here, so that they do not each hold a connection meanwhile. */
+  writeTurns: Turns;
 }
 
 /** All that a feature gets of the database: one organisation's part. */
@@ -33,11 +36,13 @@ export class Scope extends Reader {
 
   /** Runs one transaction. Inside it, read through `tx`, never this scope. */
   async write<Result>(work: (tx: Writer) => Promise<Result>): Promise<Result> {
-    const { database, changes } = this.#storage;
-    const [result, change] = await database.transaction(async (connection) => {
-      const tx = await this.#begin(connection);
-      return [await work(tx), await this.#finish(connection, tx)] as const;
-    });
+    const { database, changes, writeTurns } = this.#storage;
+    const [result, change] = await writeTurns.take(this.orgId, () =>
+      database.transaction(async (connection) => {
+        const tx = await this.#begin(connection);
+        return [await work(tx), await this.#finish(connection, tx)] as const;
+      }),
+    );
     if (change) changes.emit('change', change);
     return result;
   }

@@ -1,3 +1,5 @@
+import { Turns } from '../../core/turns';
+
 // Every change makes all of an organisation's phones ask the same questions.
 
 const KEPT_MS = 1000;
@@ -22,23 +24,16 @@ export function sharedResults() {
 
 /** Shares a read among callers, each of whom gets one begun after they asked. */
 export function freshResults<Value>() {
-  const running = new Map<string, Promise<unknown>>();
+  const turns = new Turns();
   const waiting = new Map<string, Promise<Value>>();
   return (key: string, read: () => Promise<Value>): Promise<Value> => {
     const joined = waiting.get(key);
     if (joined) return joined;
-    const result = Promise.resolve(running.get(key)).then(() => {
+    const result = turns.take(key, () => {
       waiting.delete(key);
       return read();
     });
     waiting.set(key, result);
-    running.set(
-      key,
-      result.then(
-        () => undefined,
-        () => undefined,
-      ),
-    );
     return result;
   };
 }
