@@ -2,7 +2,11 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { defineJob } from '../../src/core/jobs/job';
 import { worker } from '../../src/core/jobs/worker';
-import { newOrganisation, startTestServer } from '../support';
+import {
+  newOrganisation,
+  startTestServer,
+  TEST_DATABASE_URL,
+} from '../support';
 
 const job = defineJob('note');
 const runs = [];
@@ -65,3 +69,15 @@ test('a job whose handler throws runs again', async () => {
   await enqueue(['fail']);
   await expect.poll(done).toEqual(['fail', 'fail']);
 });
+
+test.runIf(TEST_DATABASE_URL)(
+  'a job of a server that died runs again',
+  async () => {
+    const { enqueue, done } = await organisation();
+    await enqueue(['orphan'], { delayMs: 60_000 });
+    await server.runtime.database.query(`
+    update pgboss.job set state = 'active', start_after = now(), started_on = now() - interval '1 hour'
+    where name = 'note'`);
+    await expect.poll(done).toEqual(['orphan']);
+  },
+);
