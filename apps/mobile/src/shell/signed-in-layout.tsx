@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { AlertListener } from '@/features/alerts/presentation/alert-listener';
 import { OfflineBar } from '@/features/unsent/presentation/offline-bar';
 
 import { SignedInGuard } from './signed-in-guard';
@@ -9,6 +10,7 @@ export function SignedInLayout() {
     <SignedInGuard>
       <OfflineBar />
       <Stack screenOptions={{ headerShown: false }} />
+      <AlertListener />
     </SignedInGuard>
   );
 }

@@ -10,6 +10,7 @@ import { photoPicker } from '@/core/ports/photo-picker';
 import { secretStore } from '@/core/ports/secret-store';
 import { tabs } from '@/core/ports/tabs';
 import { formattersFor, i18n } from '@/core/translations';
+import { notifier, push } from '@/features/alerts/data/device-push';
 import { deviceLocation } from '@/features/navigation/data/device-location';
 
 import type { AppPorts } from './services';
@@ -25,6 +26,8 @@ export const createDevicePorts = (): AppPorts => ({
   liveSocket,
   tabs,
   location: deviceLocation,
+  push,
+  notifier,
   newId,
   defaultServerUrl,
   describeLostClose: (code) =>

@@ -2,6 +2,7 @@ import { createCore } from '@/core/create-core';
 import type { CorePorts } from '@/core/ports/types';
 import type { Timing } from '@/core/timing';
 import { createAlarmHistory } from '@/features/alarms/data/alarm-history';
+import { type AlertPorts, createAlerts } from '@/features/alerts/data/alerts';
 import { createFixRepository } from '@/features/guides/data/fix-repository';
 import { GuidedFixes } from '@/features/guides/domain/guided-fixes';
 import { createTrackRepository } from '@/features/map/data/track-repository';
@@ -9,9 +10,10 @@ import { createRouteRepository } from '@/features/navigation/data/route-reposito
 import type { LocationPort } from '@/features/navigation/domain/location';
 import { createPointsRepository } from '@/features/points/data/points-repository';
 import { createLogbookRepository } from '@/features/logbook/data/logbook-repository';
+import { createUnsentOrders } from '@/features/work-orders/data/unsent-orders';
 
 /** Everything that the app needs from the device. */
-export type AppPorts = CorePorts & { location: LocationPort };
+export type AppPorts = CorePorts & AlertPorts & { location: LocationPort };
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -36,6 +38,8 @@ export function createServices(ports: AppPorts, timing?: Timing) {
     points: createPointsRepository(core.api),
     fixes,
     logbook: createLogbookRepository(core),
+    alerts: createAlerts(core, ports),
+    unsentOrders: createUnsentOrders(core.api),
     alarmHistory: createAlarmHistory(core.api),
   };
 }

@@ -1,6 +1,8 @@
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
+import { createScriptedPush } from '../../src/features/alerts/data/scripted-push';
+
 import { fakeLocation } from './fake-location';
 
 const ANDROID_VALUE_LIMIT = 2 * 1024 * 1024;
@@ -72,6 +74,7 @@ export function memoryPorts(disk = emptyDisk()) {
 
   return {
     disk,
+    ...createScriptedPush(),
     storage: memoryStorage(disk),
     secrets: {
       get: async (key) => disk.secrets.get(key) ?? null,

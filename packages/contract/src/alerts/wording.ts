@@ -52,7 +52,7 @@ const WORDING: Record<AppLanguage, Wording> = {
     },
     summary: (count) => `${count} Alarme erfordern Aufmerksamkeit`,
     test: {
-      title: 'Testbenachrichtigung',
+      title: 'Testmitteilung',
       body: 'Alarme erreichen dieses Gerät.',
     },
   },

@@ -11,6 +11,7 @@ import { useFixResolution } from '@/features/guides/presentation/use-fix';
 import { LogbookSection } from '@/features/logbook/presentation/logbook-section';
 import { SupportButton } from '@/features/support/presentation/support-button';
 import { RefusedWrites } from '@/features/unsent/presentation/refused-writes';
+import { WorkOrderCard } from '@/features/work-orders/presentation/work-order-card';
 
 import { CloseSheet } from '../close-sheet';
 import { usePlace } from '../use-place';
@@ -63,6 +64,7 @@ function AlarmDetail({ alarm }: { alarm: Alarm }) {
     >
       <AlarmSummary alarm={alarm} />
       <RefusedWrites alarmId={alarm.id} />
+      <WorkOrderCard alarm={alarm} />
       {isCurrent(alarm) && <RepeatBanner alarm={alarm} earlier={earlier} />}
       <SideActions alarm={alarm} asset={asset} onClose={startClosing} />
       <AlarmTimeline alarm={alarm} />

@@ -6,7 +6,9 @@ import { useAssetChildren, useLastSyncAt } from '@/core/sync';
 import { useFormat } from '@/core/translations';
 import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
 import { useRefresh } from '@/features/alarms/presentation/use-refresh';
+import { NotificationBanner } from '@/features/alerts/presentation/notification-banner';
 import { OpenFixes } from '@/features/guides/presentation/open-fixes';
+import { UnsentOrdersBanner } from '@/features/work-orders/presentation/unsent-orders-banner';
 
 import { NoAssets } from '../no-assets';
 import { SilentFeedBanner } from '../silent-feed-banner';
@@ -45,7 +47,9 @@ export function OverviewPage() {
       <AfterFirstSync>
         <OpenFixes />
         <SilentFeedBanner />
+        <NotificationBanner />
         <RejectedEventsBanner />
+        <UnsentOrdersBanner />
         {hasAssets ? (
           <>
             <SeverityCounts />

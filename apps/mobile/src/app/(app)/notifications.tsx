@@ -1,0 +1,1 @@
+export { NotificationsPage as default } from '@/features/alerts/presentation/notifications-page/notifications-page';

@@ -1,0 +1,31 @@
+import type { NotificationText, PushMessage } from '@fault-tracker/contract';
+
+import type { Unsubscribe } from '@/core/ports/types';
+
+export type Announcement = PushMessage & { text: NotificationText };
+
+/** The system may report one tap several times, each with the same `tapId`. */
+export type Tap = PushMessage & { tapId: string };
+
+/** How alerts come to this device, and how a tap on one comes back. */
+export interface PushChannel {
+  /** This device's token; rejects where there is none to be had. */
+  register(): Promise<string>;
+  /** A push that arrives while the app is open. Nothing has been shown yet. */
+  onMessage(listener: (message: Announcement) => void): Unsubscribe;
+  /** Also reports the tap that started the app. */
+  onOpen(listener: (tap: Tap) => void): Unsubscribe;
+}
+
+export type Permission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+
+/** The system's own notifications. A tap on one arrives through the channel. */
+export interface Notifier {
+  /** Null in a browser, which the gateway cannot reach. */
+  platform: 'ios' | 'android' | null;
+  permission(): Promise<Permission>;
+  requestPermission(): Promise<Permission>;
+  show(text: NotificationText, message?: PushMessage): Promise<void>;
+  /** Null where the app cannot open the system's settings. */
+  openSettings: (() => void) | null;
+}
