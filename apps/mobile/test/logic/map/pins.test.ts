@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import {
-  clustersIn,
-  indexAssets,
-  MAX_PINS,
-} from '@/features/map/domain/clusters';
+import { createClusterer, MAX_PINS } from '@/features/map/domain/clusters';
 import { pinOf, worstAssetsOf } from '@/features/map/domain/pin';
 
 const assets = Array.from({ length: 50_000 }, (_, n) => ({
@@ -13,7 +9,7 @@ const assets = Array.from({ length: 50_000 }, (_, n) => ({
   lat: 48 + ((n * 0.618_034) % 1) * 6,
   lng: 6 + (n / 50_000) * 8,
 }));
-const index = indexAssets(assets);
+const clustersIn = createClusterer(assets);
 const withFailure = (failedId) => (id) => ({
   ...assets[id],
   status: id === failedId ? 'failed' : 'ok',
@@ -30,7 +26,7 @@ test('at any zoom the pins are few, and a failure in view is among them', () => 
   const asset = fc.nat(assets.length - 1).map((n) => assets[n]);
   fc.assert(
     fc.property(asset, fc.integer({ min: 2, max: 21 }), (failed, zoom) => {
-      const pins = clustersIn(index, viewAround(failed, zoom)).map((cluster) =>
+      const pins = clustersIn(viewAround(failed, zoom)).map((cluster) =>
         pinOf(cluster, withFailure(failed.id)),
       );
       expect(pins.length).toBeLessThanOrEqual(MAX_PINS);
@@ -42,7 +38,7 @@ test('at any zoom the pins are few, and a failure in view is among them', () => 
 
 test('the whole network counts every asset once, and lists the worst first', () => {
   const lookUp = withFailure('31234');
-  const pins = clustersIn(index, viewAround(assets[25_000], 5)).map((cluster) =>
+  const pins = clustersIn(viewAround(assets[25_000], 5)).map((cluster) =>
     pinOf(cluster, lookUp),
   );
   expect(pins.reduce((sum, pin) => sum + pin.counts.ok, 0)).toBe(49_999);
@@ -54,8 +50,8 @@ test('the whole network counts every asset once, and lists the worst first', () 
 
 test('assets at one place stay one pin, so that none covers another', () => {
   const place = { lat: 50, lng: 8 };
-  const twins = indexAssets(['a', 'b'].map((id) => ({ id, ...place })));
-  expect(clustersIn(twins, viewAround(place, 22))).toMatchObject([
+  const twins = createClusterer(['a', 'b'].map((id) => ({ id, ...place })));
+  expect(twins(viewAround(place, 22))).toMatchObject([
     { assetIds: ['a', 'b'] },
   ]);
 });

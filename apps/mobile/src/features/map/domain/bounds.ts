@@ -12,6 +12,9 @@ export interface Viewport extends Bounds {
   zoom: number;
 }
 
+/** The longitude that one point of the screen covers. */
+export const degreesPerPoint = (zoom: number) => 360 / (256 * 2 ** zoom);
+
 /** The smallest box around some positions; there must be at least one. */
 export function boundsOf(positions: Iterable<Position>): Bounds {
   const box = { west: 180, south: 90, east: -180, north: -90 };

@@ -22,11 +22,21 @@ export interface Pin extends Cluster {
 export const keyOf = ({ assetIds }: Cluster) =>
   `${assetIds.length}:${assetIds[0]}`;
 
+/** Leaves out an asset that is drawn by itself. */
+export const without = (clusters: Cluster[], assetId: string | undefined) =>
+  clusters.flatMap((cluster) => {
+    if (!assetId || !cluster.assetIds.includes(assetId)) return cluster;
+    const assetIds = cluster.assetIds.filter((id) => id !== assetId);
+    return assetIds.length > 0 ? { ...cluster, assetIds } : [];
+  });
+
 export function pinOf(cluster: Cluster, lookUp: AssetLookup): Pin {
   const counts = { failed: 0, degraded: 0, unknown: 0, ok: 0 };
   for (const id of cluster.assetIds) counts[lookUp(id)?.status ?? 'unknown']++;
   const status = ASSET_STATUSES.find((each) => counts[each] > 0) ?? 'unknown';
-  return { ...cluster, counts, status };
+  const [first = '', second] = cluster.assetIds;
+  const { lat, lng } = (!second && lookUp(first)) || cluster;
+  return { assetIds: cluster.assetIds, lat, lng, counts, status };
 }
 
 /** The first few assets of some pins, worst first. */

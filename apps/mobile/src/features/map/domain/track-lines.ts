@@ -1,6 +1,12 @@
 import { type LngLat, toPosition } from '@fault-tracker/contract';
 
-import { type Bounds, boundsOf, overlaps, type Viewport } from './bounds';
+import {
+  type Bounds,
+  boundsOf,
+  degreesPerPoint,
+  overlaps,
+  type Viewport,
+} from './bounds';
 
 /** What a map draws of the track at once. */
 export const DRAWN_TRACK_LIMITS = { lines: 300, points: 6000 };
@@ -50,7 +56,7 @@ export function trackIn(
   const pointCount = () =>
     drawn.reduce((sum, line) => sum + line.points.length, 0);
 
-  let degrees = 360 / (256 * 2 ** view.zoom);
+  let degrees = degreesPerPoint(view.zoom);
   while (pointCount() > DRAWN_TRACK_LIMITS.points) {
     drawn = drawn.map(({ id, points }) => ({
       id,

@@ -10,26 +10,33 @@ import { radii, spacing, TIGHT_FONT_SCALE } from '@/core/theme';
 import { StatusDot } from '../canvas/symbols';
 
 interface ControlsProps {
+  hasLegend: boolean;
   onShowNetwork: () => void;
   onShowUser: () => void;
 }
 
 /** The legend and the map's two buttons. */
-export function Controls({ onShowNetwork, onShowUser }: ControlsProps) {
+export function Controls({
+  hasLegend,
+  onShowNetwork,
+  onShowUser,
+}: ControlsProps) {
   const { t } = useTranslation(['map', 'common']);
   return (
     <View style={styles.frame}>
-      <FrostedPanel aria-hidden style={styles.legend}>
-        {ASSET_STATUSES.map((status) => (
-          <Row key={status} gap="xs">
-            <StatusDot status={status} small />
-            <Text variant="caption" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
-              {t(`common:assetStatus.${status}`)}
-            </Text>
-          </Row>
-        ))}
-      </FrostedPanel>
-      <FrostedPanel>
+      {hasLegend && (
+        <FrostedPanel aria-hidden style={styles.legend}>
+          {ASSET_STATUSES.map((status) => (
+            <Row key={status} gap="xs">
+              <StatusDot status={status} small />
+              <Text variant="caption" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+                {t(`common:assetStatus.${status}`)}
+              </Text>
+            </Row>
+          ))}
+        </FrostedPanel>
+      )}
+      <FrostedPanel style={styles.buttons}>
         <IconButton
           plain
           icon={Maximize}
@@ -51,10 +58,10 @@ const styles = StyleSheet.create({
   frame: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  buttons: { marginLeft: 'auto' },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useAssetLookup } from '@/core/sync';
+import { useAssetLookup, useFeedHealth } from '@/core/sync';
 import { SilentFeedBanner } from '@/features/overview/presentation/silent-feed-banner';
 
 import type { Viewport } from '../../domain/bounds';
@@ -12,7 +12,8 @@ import { UserMarker } from '../canvas/symbols';
 import { TrackLayer } from '../canvas/track-layer';
 import { AssetCard, FurtherAlarms } from './asset-card';
 import { Controls } from './controls';
-import { layOutPanels, Panels } from './panels';
+import { layOutPanels } from './panel-layout';
+import { Panels } from './panels';
 import { PinsList, PinsTitle } from './pin-contents';
 import { Pins } from './pins';
 import { Search } from './search';
@@ -25,15 +26,26 @@ export function NetworkMap() {
   const window = useWindowDimensions();
   const [height, setHeight] = useState(window.height);
   const [headHeight, setHeadHeight] = useState(0);
-  const layout = layOutPanels({ width: window.width, height }, headHeight);
+  const layout = layOutPanels({
+    width: window.width,
+    height,
+    headHeight,
+    hasBanner: useFeedHealth()?.silent ?? false,
+  });
 
   const [viewport, setViewport] = useState<Viewport>();
   const { user, locate } = useUserPosition();
   const camera = useCamera(user);
   const { asset, stack } = camera;
-  const pins = usePins(viewport);
+  const pins = usePins(viewport, asset?.id);
   const lookUp = useAssetLookup();
   const listed = stack ? [pinOf(stack, lookUp)] : pins;
+
+  function measureHead(measured: number) {
+    if (measured === 0 || measured === headHeight) return;
+    setHeadHeight(measured);
+    camera.reframe();
+  }
 
   return (
     <View
@@ -55,14 +67,11 @@ export function NetworkMap() {
       <Panels
         layout={layout}
         subject={asset?.id ?? (stack ? keyOf(stack) : '')}
-        search={
-          <>
-            <Search onChoose={camera.showAsset} />
-            <SilentFeedBanner />
-          </>
-        }
+        search={<Search onChoose={camera.showAsset} />}
+        banner={<SilentFeedBanner />}
         controls={
           <Controls
+            hasLegend={layout.isWide || !asset}
             onShowNetwork={camera.showNetwork}
             onShowUser={() => {
               locate();
@@ -72,9 +81,7 @@ export function NetworkMap() {
         }
       >
         <View
-          onLayout={({ nativeEvent }) =>
-            setHeadHeight(nativeEvent.layout.height || headHeight)
-          }
+          onLayout={({ nativeEvent }) => measureHead(nativeEvent.layout.height)}
         >
           {asset ? (
             <AssetCard asset={asset} user={user} onClose={camera.close} />

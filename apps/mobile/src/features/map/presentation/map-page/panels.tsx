@@ -10,49 +10,7 @@ import { ScrollView, View } from 'react-native';
 import { Column, FrostedPanel, Press } from '@/core/components';
 import { makeStyles, radii, sizes, spacing } from '@/core/theme';
 
-import type { Inset } from '../canvas/props';
-
-/** The search field with the margins around it. */
-const SEARCH_HEIGHT = sizes.search + 2 * spacing.gutter;
-const HANDLE_HEIGHT = spacing.lg;
-const SNAPS = { low: 0.3, middle: 0.6 };
-
-export interface PanelLayout {
-  isWide: boolean;
-  /** The heights at which the sheet rests. */
-  snaps: [number, number, number];
-  inset: Inset;
-}
-
-/** The sheet rests high enough to show its head whole, if the screen allows. */
-export function layOutPanels(
-  { width, height }: { width: number; height: number },
-  headHeight: number,
-): PanelLayout {
-  const isWide = width >= sizes.wide;
-  const full = Math.max(height - SEARCH_HEIGHT, sizes.touch);
-  const head = HANDLE_HEIGHT + headHeight + spacing.gutter;
-  const low = Math.min(Math.max(height * SNAPS.low, head), full * 0.75);
-  const middle = Math.min(Math.max(height * SNAPS.middle, low + 1), full - 1);
-  const edge = spacing.xl;
-  return {
-    isWide,
-    snaps: [low, middle, full],
-    inset: isWide
-      ? {
-          top: edge,
-          right: edge,
-          bottom: edge,
-          left: sizes.sidePanel + 2 * edge,
-        }
-      : {
-          top: SEARCH_HEIGHT + edge,
-          right: edge,
-          bottom: low + 2 * edge,
-          left: edge,
-        },
-  };
-}
+import { HANDLE_HEIGHT, type PanelLayout, SEARCH_HEIGHT } from './panel-layout';
 
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   const styles = useStyles();
@@ -64,14 +22,19 @@ function SheetHandle() {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const sheet = useBottomSheet();
+  function toggle() {
+    const index = sheet.animatedIndex.get();
+    // In a browser the end of a drag is a click too, between two snaps.
+    if (Math.abs(index - Math.round(index)) > 0.01) return;
+    if (index > 0.5) sheet.collapse();
+    else sheet.expand();
+  }
   return (
     <Press
       aria-label={t('resizeSheet')}
       hitSlop={(sizes.touch - HANDLE_HEIGHT) / 2}
       style={styles.handle}
-      onPress={() =>
-        sheet.animatedIndex.get() > 0.5 ? sheet.collapse() : sheet.expand()
-      }
+      onPress={toggle}
     >
       <View style={styles.grip} />
     </Press>
@@ -81,6 +44,7 @@ function SheetHandle() {
 interface PanelsProps {
   layout: PanelLayout;
   search: ReactNode;
+  banner: ReactNode;
   controls: ReactNode;
   /** When it changes, the sheet drops back to uncover the map. */
   subject: string;
@@ -89,7 +53,7 @@ interface PanelsProps {
 
 /** What floats over the map: a sheet on a phone, a side panel when wide. */
 export function Panels(props: PanelsProps) {
-  const { layout, search, controls, subject, children } = props;
+  const { layout, search, banner, controls, subject, children } = props;
   const styles = useStyles();
   if (layout.isWide) {
     return (
@@ -97,6 +61,7 @@ export function Panels(props: PanelsProps) {
         <View style={[styles.controls, styles.besidePanel]}>{controls}</View>
         <Column gap="sm" style={[styles.top, styles.side]}>
           {search}
+          {banner}
           <FrostedPanel style={styles.docked}>
             <ScrollView key={subject} contentContainerStyle={styles.padded}>
               {children}
@@ -111,6 +76,7 @@ export function Panels(props: PanelsProps) {
       <View style={[styles.controls, { bottom: layout.snaps[0] }]}>
         {controls}
       </View>
+      <View style={[styles.top, styles.belowSearch]}>{banner}</View>
       <BottomSheet
         key={subject}
         accessible={false}
@@ -136,9 +102,13 @@ export function Panels(props: PanelsProps) {
 const useStyles = makeStyles(({ colors }) => ({
   top: {
     position: 'absolute',
-    inset: spacing.gutter,
+    top: spacing.gutter,
+    bottom: spacing.gutter,
+    left: spacing.gutter,
+    right: spacing.gutter,
     pointerEvents: 'box-none',
   },
+  belowSearch: { top: SEARCH_HEIGHT - spacing.xs },
   side: { right: 'auto', width: sizes.sidePanel },
   docked: { flexShrink: 1, borderRadius: radii.panel },
   padded: { padding: spacing.gutter },

@@ -9,7 +9,7 @@ import { type Pin, worstAssetsOf } from '../../domain/pin';
 import { AssetRow } from './asset-row';
 import { useStatusSummary } from './use-status-summary';
 
-const MAX_ROWS = 20;
+const MAX_ROWS = 12;
 
 const sizeOf = (pins: Pin[]) =>
   pins.reduce((sum, pin) => sum + pin.assetIds.length, 0);

@@ -43,7 +43,6 @@ const PinMarker = memo(function PinMarker(props: PinMarkerProps) {
 
 interface PinsProps {
   pins: Pin[];
-  /** Drawn by itself on top, even where a cluster holds it. */
   chosen: Asset | undefined;
   onOpen: OpenPin;
 }
@@ -61,18 +60,14 @@ export const Pins = memo(function Pins({ pins, chosen, onOpen }: PinsProps) {
 
   return (
     <>
-      {pins
-        .filter(
-          ({ assetIds }) => assetIds.length > 1 || assetIds[0] !== chosen?.id,
-        )
-        .map(({ counts, ...pin }) => (
-          <PinMarker
-            key={keyOf(pin)}
-            {...pin}
-            label={labelOf({ ...pin, counts })}
-            onOpen={onOpen}
-          />
-        ))}
+      {pins.map(({ counts, ...pin }) => (
+        <PinMarker
+          key={keyOf(pin)}
+          {...pin}
+          label={labelOf({ ...pin, counts })}
+          onOpen={onOpen}
+        />
+      ))}
       {chosen && (
         <PinMarker
           chosen

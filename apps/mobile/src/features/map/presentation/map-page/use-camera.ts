@@ -36,9 +36,11 @@ export function useCamera(user: Position | undefined) {
   const [stack, setStack] = useState<Cluster>();
   const [shownId, setShownId] = useState<string>();
   const [tappedId, setTappedId] = useState<string>();
+  const [isOnAsset, setOnAsset] = useState(false);
 
-  const moveTo = useCallback((bounds: Bounds) => {
+  const moveTo = useCallback((bounds: Bounds, onAsset = false) => {
     setAwaitsUser(false);
+    setOnAsset(onAsset);
     setFocus(bounds);
   }, []);
 
@@ -47,7 +49,7 @@ export function useCamera(user: Position | undefined) {
     setTappedId(undefined);
     // A pin that was tapped is in view already.
     if (asset && asset.id !== tappedId) {
-      moveTo(boundsAround(asset, AROUND_ASSET_M));
+      moveTo(boundsAround(asset, AROUND_ASSET_M), true);
     }
   } else if (awaitsUser && user) {
     moveTo(boundsAround(user, AROUND_USER_M));
@@ -57,6 +59,7 @@ export function useCamera(user: Position | undefined) {
     (cluster: Cluster) => {
       const { assetIds } = cluster;
       setAwaitsUser(false);
+      setOnAsset(false);
       setStack(undefined);
       if (assetIds.length === 1) {
         setTappedId(assetIds[0]);
@@ -77,8 +80,12 @@ export function useCamera(user: Position | undefined) {
     stack,
     openPin,
     showAsset(next: Asset) {
-      moveTo(boundsAround(next, AROUND_ASSET_M));
+      moveTo(boundsAround(next, AROUND_ASSET_M), true);
       setAssetId(next.id);
+    },
+    /** Brings the asset back into the open after its card has changed size. */
+    reframe() {
+      if (asset && isOnAsset) setFocus({ ...focus });
     },
     close: () => (asset ? setAssetId(undefined) : setStack(undefined)),
     showNetwork: () => moveTo(network()),

@@ -1,6 +1,6 @@
 import type { Position } from '@fault-tracker/contract';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -42,7 +42,7 @@ export function BearingCard({ fix, target }: { fix: Fix; target: Position }) {
             <MapPin size={sizes.disc.lg} color={color} />
           ) : (
             <View style={{ transform: [{ rotate: `${sighting.bearing}deg` }] }}>
-              <Navigation2 size={sizes.disc.lg} color={color} fill={color} />
+              <ArrowUp size={sizes.disc.lg + spacing.lg} color={color} />
             </View>
           )}
         </View>

@@ -26,6 +26,7 @@ const PADDING = {
   bottom: spacing.xl,
   left: spacing.xxl,
 };
+const DATE_WIDTH = 120;
 /** Fewer throws than this are also drawn as dots; one alone makes no line. */
 const SPARSE = 30;
 /** Room above and below, so that a steady machine does not look erratic. */
@@ -56,6 +57,11 @@ export default function ThrowChart({ measure, analysis }: ThrowChartProps) {
     analysis.series
       .filter((sample) => sample.direction === direction)
       .map((sample) => ({ x: Date.parse(sample.at), y: valueOf(sample) }));
+  const tickCount = Math.max(2, Math.floor(width / DATE_WIDTH));
+  const ticks = Array.from(
+    { length: tickCount },
+    (_, index) => from + ((to - from) * (index + 0.5)) / tickCount,
+  );
   const axis = {
     axis: { stroke: 'transparent' },
     tickLabels: {
@@ -93,7 +99,7 @@ export default function ThrowChart({ measure, analysis }: ThrowChartProps) {
             >
               <VictoryAxis
                 style={axis}
-                tickValues={[1, 3, 5].map((n) => from + ((to - from) * n) / 6)}
+                tickValues={ticks}
                 tickFormat={(at: number) => format.date(at)}
               />
               <VictoryAxis

@@ -1,0 +1,51 @@
+import { sizes, spacing } from '@/core/theme';
+
+import type { Inset } from '../canvas/props';
+
+/** The search field with the margins around it. */
+export const SEARCH_HEIGHT = sizes.search + 2 * spacing.gutter;
+export const HANDLE_HEIGHT = spacing.lg;
+
+const BANNER_HEIGHT = 2 * spacing.xxl;
+const EDGE = spacing.xl;
+/** Shares of the screen; the last snap is all of it below the search. */
+const SNAPS = { low: 0.3, middle: 0.6, highestLow: 0.65 };
+
+export interface PanelLayout {
+  isWide: boolean;
+  /** The heights at which the sheet rests. */
+  snaps: [number, number, number];
+  inset: Inset;
+}
+
+interface Screen {
+  width: number;
+  height: number;
+  /** Of what the sheet must show whole even at its lowest. */
+  headHeight: number;
+  hasBanner: boolean;
+}
+
+export function layOutPanels(screen: Screen): PanelLayout {
+  const { width, height, headHeight, hasBanner } = screen;
+  const full = Math.max(height - SEARCH_HEIGHT, sizes.touch);
+  const head = HANDLE_HEIGHT + headHeight + spacing.gutter;
+  const low = Math.min(
+    Math.max(height * SNAPS.low, head),
+    height * SNAPS.highestLow,
+    full - 2,
+  );
+  const middle = Math.min(Math.max(height * SNAPS.middle, low + 1), full - 1);
+  const snaps: PanelLayout['snaps'] = [low, middle, full];
+
+  if (width >= sizes.wide) {
+    const left = sizes.sidePanel + 2 * EDGE;
+    const inset = { top: EDGE, right: EDGE, bottom: EDGE, left };
+    return { isWide: true, snaps, inset };
+  }
+  const top = SEARCH_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0) + spacing.gutter;
+  // A map cannot fit anything into no room at all.
+  const bottom = Math.min(low + 2 * EDGE, height - top - sizes.touch);
+  const inset = { top, right: EDGE, bottom: Math.round(bottom), left: EDGE };
+  return { isWide: false, snaps, inset };
+}
