@@ -4,8 +4,8 @@ import { expect, test } from 'vitest';
 
 import { saveAlarms } from '../../src/features/alarms/store';
 import { newAlarm, withCommand } from '../../src/features/alarms/stored-alarm';
-import { refreshAssetTree } from '../../src/features/assets/rollup';
 import { assets } from '../../src/features/assets/tables';
+import { refreshAssetTree } from '../support/asset-tree';
 import { newRailway } from '../support/railway';
 
 const hour = (count) => new Date(Date.UTC(2026, 0, 1, count)).toISOString();

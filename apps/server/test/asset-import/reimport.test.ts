@@ -31,7 +31,10 @@ test('a second import keeps the status and what the file leaves out', async () =
   });
   expect(await pathOf('P1')).toEqual(['North', 'Main', 'West', 'Points']);
   expect((await asset(moved.parentId)).status).toBe('degraded');
-  expect((await asset(oldGroup)).retired).toBe(true);
+  expect(await asset(oldGroup)).toMatchObject({
+    retired: true,
+    status: 'unknown',
+  });
 });
 
 test('rows without ids or levels import once, under default nodes', async () => {

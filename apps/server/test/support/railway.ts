@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { alarmsApi, assetsApi, feedApi } from '@fault-tracker/contract';
 
-import { refreshAssetTree } from '../../src/features/assets/rollup';
 import { assets } from '../../src/features/assets/tables';
+import { refreshAssetTree } from './asset-tree';
 import { newOrganisation } from './organisation';
 
 const TREE = [

@@ -13,7 +13,7 @@ import { invalidField, ProblemError } from '../../core/problem';
 import type { Writer } from '../../core/scope/writer';
 import { alarmIsOpen, alarms } from '../alarms/tables';
 import { readAsset, toAsset } from '../assets/records';
-import { refreshAssetTree } from '../assets/rollup';
+import { rollUp } from '../assets/rollup';
 import { assets } from '../assets/tables';
 import { requireOwnMedia } from '../media/store';
 import { readPathNames, toAreas } from './places';
@@ -28,7 +28,7 @@ async function updateAsset(
   id: string,
   { accessPoint, ...changes }: Partial<AssetDetails & { retired: boolean }>,
 ) {
-  const before = await readAsset(tx, id);
+  const before = await tx.get(assets, eq(assets.id, id), 'Asset');
   if (before.level !== 'asset') {
     throw invalidField(
       'id',
@@ -46,7 +46,7 @@ async function updateAsset(
       throw new ProblemError(
         'conflict',
         `${before.name} has an open alarm (${open.faultCode}). Close it in the app first.`,
-        { current: before },
+        { current: toAsset(before) },
       );
     }
   }
@@ -58,7 +58,7 @@ async function updateAsset(
       accessLng: accessPoint?.lng ?? null,
     }),
   });
-  if (retired !== before.retired) await refreshAssetTree(tx);
+  await rollUp(tx, [{ before, after: { ...before, retired } }]);
   return readAsset(tx, id);
 }
 

@@ -3,18 +3,15 @@ import {
   columnMapSchema,
   IMPORT_LIMITS,
 } from '@fault-tracker/contract/admin';
-import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
-import { scheduled } from '../../core/jobs/worker';
 import { parseInput } from '../../core/problem';
 import { recogniseColumns } from './columns';
 import { readDrafts } from './draft';
-import { finishImport, importAssets, previewImport } from './import-assets';
+import { importAssets, previewImport, readProgress } from './import-assets';
 import { readTable } from './read-table';
-import { assetImports } from './tables';
 
 const SAMPLE_ROWS = 5;
 const limits = { maxBytes: IMPORT_LIMITS.bytes };
@@ -72,16 +69,7 @@ export const assetImportFeature: Feature = {
       limits,
     ),
     route(assetImportApi.progress, async ({ scope }) => ({
-      progress: (await scope.find(assetImports, undefined)) ?? null,
+      progress: await readProgress(scope),
     })),
-  ],
-  workers: [
-    // A server that stopped in mid-import left the rollups unfinished.
-    scheduled('finish-cut-off-import', '*/2 * * * *', async ({ scope }) => {
-      const stalled = sql`${assetImports.updatedAt} < now() - interval '1 minute'`;
-      if (await scope.find(assetImports, stalled)) {
-        await scope.write(finishImport);
-      }
-    }),
   ],
 };

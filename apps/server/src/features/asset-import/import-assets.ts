@@ -1,10 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { ImportResult } from '@fault-tracker/contract/admin';
+import { sql } from 'drizzle-orm';
 
 import type { Scope } from '../../core/scope/scope';
 import type { Writer } from '../../core/scope/writer';
-import { refreshAssetTree } from '../assets/rollup';
+import { rollUp } from '../assets/rollup';
 import { assets } from '../assets/tables';
 import type { DraftRow } from './draft';
 import { emptyResult, IMPORTED_FIELDS, planImport } from './plan';
@@ -34,8 +35,8 @@ export const previewImport = (scope: Scope, rows: DraftRow[]) =>
   inBatches(rows, (batch) => planImport(scope, batch));
 
 /** An import that was cut off is completed by running it again. */
-export async function importAssets(scope: Scope, rows: DraftRow[]) {
-  const result = await inBatches(rows, (batch, done) =>
+export const importAssets = (scope: Scope, rows: DraftRow[]) =>
+  inBatches(rows, (batch, done) =>
     scope.write(async (tx) => {
       await tx.insertMany(
         assetImports,
@@ -45,27 +46,32 @@ export async function importAssets(scope: Scope, rows: DraftRow[]) {
       return storeBatch(tx, batch);
     }),
   );
-  await scope.write(finishImport);
-  return result;
-}
 
-/** Adds and updates assets; {@link finishImport} must follow. */
 export async function storeBatch(tx: Writer, batch: DraftRow[]) {
   const plan = await planImport(tx, batch);
   if (plan.leaves.length === 0) return plan;
-  const stamped = (nodes: typeof plan.leaves) =>
-    nodes.map((node) => ({ ...node, statusUpdatedAt: tx.now }));
-  await tx.insertMany(assets, stamped(plan.parents), { onConflict: 'skip' });
-  await tx.insertMany(assets, stamped(plan.leaves), {
-    onConflict: {
-      key: ['orgId', 'id'],
-      update: [...IMPORTED_FIELDS, 'ancestorIds'],
+  const stamp = { statusUpdatedAt: tx.now };
+  await tx.insertMany(
+    assets,
+    plan.parents.map((parent) => ({ ...parent, ...stamp })),
+    { onConflict: 'skip' },
+  );
+  await tx.insertMany(
+    assets,
+    plan.leaves.map(({ after }) => ({ ...after, ...stamp })),
+    {
+      onConflict: {
+        key: ['orgId', 'id'],
+        update: [...IMPORTED_FIELDS, 'ancestorIds'],
+      },
     },
-  });
+  );
+  await rollUp(tx, plan.leaves);
   return plan;
 }
 
-export async function finishImport(tx: Writer) {
-  await refreshAssetTree(tx);
-  await tx.delete(assetImports, undefined);
+/** Null unless an import has stored a batch lately and has more to store. */
+export async function readProgress(scope: Scope) {
+  const isRunning = sql`done < total and updated_at > now() - interval '1 minute'`;
+  return (await scope.find(assetImports, isRunning)) ?? null;
 }

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import type { NewRow } from '../../core/scope/writer';
+import type { Placement } from '../assets/rollup';
 import { assets } from '../assets/tables';
 import { type AssetDraft, derivedId, type DraftRow } from './draft';
 
@@ -29,13 +30,13 @@ export const IMPORTED_FIELDS = [
 ] as const;
 
 type Node = Omit<NewRow<typeof assets>, 'statusUpdatedAt'>;
-type Known = Node & { path: string[] };
+type Known = Node & Placement & { path: string[] };
 
 export interface ImportPlan {
   result: ImportResult;
   /** The parents of `leaves`; some may exist. */
   parents: Node[];
-  leaves: Node[];
+  leaves: { before: Known | undefined; after: Node & Placement }[];
 }
 
 /** What importing some rows would change. */
@@ -46,7 +47,7 @@ export async function planImport(
   const known = await readKnown(scope, rows);
   const result = emptyResult();
   const parents = new Map<string, Node>();
-  const leaves: Node[] = [];
+  const leaves: ImportPlan['leaves'] = [];
 
   for (const { row, draft } of rows) {
     const before = known.get(draft.id);
@@ -60,7 +61,7 @@ export async function planImport(
       result.unchanged++;
     } else {
       result[before ? 'updated' : 'created']++;
-      leaves.push(leaf);
+      leaves.push({ before, after: leaf });
     }
   }
   return { result, parents: [...parents.values()], leaves };
@@ -77,6 +78,7 @@ async function readKnown(scope: Reader, rows: DraftRow[]) {
   const ids = rows.map(({ draft }) => draft.id);
   const found = await scope.rows<Known>(sql`
     select id, level, parent_id as "parentId", name, type, lat, lng,
+      status, retired, ancestor_ids as "ancestorIds",
       access_lat as "accessLat", access_lng as "accessLng",
       km_post as "kmPost", track_side as "trackSide",
       array(
@@ -119,11 +121,13 @@ const leafOf = (
   draft: AssetDraft,
   before: Known | undefined,
   ancestorIds: string[],
-): Node => ({
+): Node & Placement => ({
   id: draft.id,
   parentId: ancestorIds.at(-1),
   ancestorIds,
   level: 'asset',
+  status: before?.status ?? 'unknown',
+  retired: before?.retired ?? false,
   name: draft.name,
   type: draft.type ?? before?.type ?? 'other',
   lat: draft.lat,

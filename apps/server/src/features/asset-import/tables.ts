@@ -2,7 +2,7 @@ import { integer, pgTable } from 'drizzle-orm/pg-core';
 
 import { orgIdColumn, timeColumn } from '../../core/database/columns';
 
-/** An organisation's running import. */
+/** An organisation's latest import. */
 export const assetImports = pgTable('asset_imports', {
   orgId: orgIdColumn().primaryKey(),
   done: integer().notNull(),

@@ -22,20 +22,49 @@ export async function changeStatuses(tx: Writer, changes: StatusChange[]) {
     changed.map(({ id, to }) => ({ id, status: to, statusUpdatedAt: tx.now })),
   );
 
+  await rollUp(
+    tx,
+    changed.map(({ from, to, ...asset }) => ({
+      before: { ...asset, status: from },
+      after: { ...asset, status: to },
+    })),
+  );
+}
+
+/** What an asset adds to the nodes above it. */
+export interface Placement {
+  ancestorIds: string[];
+  status: AssetStatus;
+  retired: boolean;
+}
+
+/**
+ * Call it in the transaction that adds, moves or retires assets. A node with no
+ * asset in service below it is retired, and comes back when it has one again.
+ */
+export async function rollUp(
+  tx: Writer,
+  changes: { before?: Placement | undefined; after: Placement }[],
+) {
   const shifts = new Map<string, Record<AssetStatus, number>>();
-  for (const { ancestorIds, retired, from, to } of changed) {
-    for (const id of retired ? [] : ancestorIds) {
+  function count(asset: Placement | undefined, by: number) {
+    if (!asset || asset.retired) return;
+    for (const id of asset.ancestorIds) {
       const shift = shifts.get(id) ?? {
         failed: 0,
         degraded: 0,
         unknown: 0,
         ok: 0,
       };
-      shift[from]--;
-      shift[to]++;
+      shift[asset.status] += by;
       shifts.set(id, shift);
     }
   }
+  for (const { before, after } of changes) {
+    count(before, -1);
+    count(after, 1);
+  }
+
   const given = JSON.stringify([...shifts].map(([id, by]) => ({ id, ...by })));
   await storeCounts(
     tx,
@@ -49,43 +78,8 @@ export async function changeStatuses(tx: Writer, changes: StatusChange[]) {
   );
 }
 
-/**
- * Works out ancestors and rollups afresh; call it in the transaction that adds,
- * moves or retires assets. A node with no asset in service below it is retired,
- * and comes back when it has one again.
- */
-export async function refreshAssetTree(tx: Writer) {
-  await tx.rows(sql`
-    with recursive paths (id, ancestor_ids) as (
-      select id, '{}'::text[] from ${assets}
-      where ${tx.owns(assets, sql`parent_id is null`)}
-      union all
-      select ${assets.id}, paths.ancestor_ids || paths.id
-      from paths join ${assets} on ${tx.owns(assets, sql`parent_id = paths.id`)}
-    )
-    update ${assets} set ancestor_ids = paths.ancestor_ids from paths
-    where ${tx.owns(assets)} and ${assets.id} = paths.id
-      and ${assets.ancestorIds} <> paths.ancestor_ids`);
-
-  const counts = ASSET_STATUSES.map((status) =>
-    sql.raw(
-      `count(*) filter (where level = 'asset' and status = '${status}') as ${status}`,
-    ),
-  );
-  // A parent lists itself, so that one with nothing below it gets its zeros.
-  await storeCounts(
-    tx,
-    sql`
-      select node as id, ${sql.join(counts, sql`, `)}
-      from ${assets}, unnest(
-        case when level <> 'asset' then array[id] when not retired then ancestor_ids end
-      ) as node
-      where ${tx.owns(assets)} group by node`,
-  );
-}
-
 /** Phones are sent a node again only if its status or retirement changed. */
-async function storeCounts(tx: Writer, counts: SQL) {
+export async function storeCounts(tx: Writer, counts: SQL) {
   const worstFirst = ASSET_STATUSES.map(
     (status) => `when ${status} > 0 then '${status}'`,
   );
