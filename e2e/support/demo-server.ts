@@ -1,7 +1,4 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import path from 'node:path';
 
 import {
   accountsApi,
@@ -12,8 +9,7 @@ import {
 } from '@fault-tracker/contract';
 
 import { clientOf } from '../../apps/server/test/support/client';
-
-const CLI = path.join(import.meta.dirname, '../../apps/server/src/cli/main.ts');
+import { startServer } from './cli';
 
 export const PASSWORD = 'demo-password';
 export type Account =
@@ -24,26 +20,9 @@ export type DemoServer = Awaited<ReturnType<typeof startDemoServer>>;
 
 /** Runs `demo --memory --quiet` on a free port, with any further settings. */
 export async function startDemoServer(settings = {}) {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', CLI, 'demo', '--memory', '--quiet'],
-    {
-      env: {
-        PATH: process.env.PATH,
-        PORT: '0',
-        WORK_ORDER_BACKOFF_MS: '100,200,300',
-        ...settings,
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
-  const ended = once(child, 'close');
-  const url = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', (text) => {
-      const address = /http:\/\/127\.0\.0\.1:\d+/.exec(text);
-      if (address) resolve(address[0]);
-    });
-    void ended.then(() => reject(new Error('The demo server did not start')));
+  const { url, stop } = await startServer(['demo', '--memory', '--quiet'], {
+    WORK_ORDER_BACKOFF_MS: '100,200,300',
+    ...settings,
   });
 
   const feed = clientOf(url, 'demo-feed-key');
@@ -108,11 +87,6 @@ export async function startDemoServer(settings = {}) {
       /** The alarm as the server has it now. */
       read: () => manager.call(alarmsApi.get, { params: { id: alarm.id } }),
     };
-  }
-
-  async function stop() {
-    child.kill();
-    await ended;
   }
 
   return { url, feed, as, takeAsset, report, raiseFault, stop };

@@ -98,3 +98,21 @@ test('a retired asset leaves the rollup and keeps its history', async () => {
   await change(admin, 'P1', { retired: false });
   expect(await statusOf('north')).toBe('failed');
 });
+
+test('a section goes and returns with its last asset, also on phones', async () => {
+  const { admin, maintainer, orgId } = await newRailway();
+  const phone = await phoneOf(maintainer);
+  for (const retired of [true, false]) {
+    await change(admin, 'S1', { retired });
+    const changed = (await phone()).assets.map((row) =>
+      fromAssetRow(row, orgId),
+    );
+    expect(
+      Object.fromEntries(changed.map((node) => [node.id, node.retired])),
+    ).toEqual({
+      S1: retired,
+      'quarry-signals': retired,
+      quarry: retired,
+    });
+  }
+});

@@ -98,7 +98,7 @@ export function GuideForm(props: Props) {
         <TextInput
           label="Fault code"
           description="Exactly as the feed sends it"
-          disabled={stored !== undefined}
+          readOnly={stored !== undefined}
           value={guide.faultCode}
           error={errorAt('faultCode')}
           onChange={(event) => set({ faultCode: event.target.value })}

@@ -50,10 +50,16 @@ export function UsersPage() {
               Name: (user) => (
                 <NameCell name={user.displayName} note={user.email} />
               ),
-              Role: (user) =>
-                ROLE_LABELS[user.role] + (user.admin ? ', administrator' : ''),
+              Role: (user) => (
+                <>
+                  {ROLE_LABELS[user.role]}
+                  <Text size="xs" c="dimmed">
+                    {user.admin && 'Administrator · '}
+                    {languageName(user.language)}
+                  </Text>
+                </>
+              ),
               'Alerted for': (user) => <Areas user={user} />,
-              Language: (user) => languageName(user.language),
               Licence: (user) =>
                 user.contractActive ? (
                   'Active'
