@@ -10,6 +10,7 @@ export * from './content/list-row';
 export * from './content/section';
 export * from './content/shimmer';
 export * from './content/timeline';
+export * from './content/video-player';
 export * from './controls/action-tile';
 export * from './controls/button';
 export * from './controls/choices';

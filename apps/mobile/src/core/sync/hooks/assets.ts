@@ -33,6 +33,15 @@ export function useAssetLookup() {
   return useMemo(() => (id: string) => layout.assets.get(id), [layout]);
 }
 
+/** For walking the tree. It too is a new function when the layout changes. */
+export function useChildrenLookup() {
+  const layout = useLayout();
+  return useMemo(
+    () => (parentId: string | null) => layout.assets.children(parentId),
+    [layout],
+  );
+}
+
 export function useAssetSearch(text: string, limit = 50) {
   const layout = useLayout();
   const ids = useMemo(

@@ -1,19 +1,9 @@
-import type { Asset } from '@fault-tracker/contract';
-import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ASSET_STATUS_LOOKS,
-  ASSET_TYPE_ICONS,
-  EmptyState,
-  List,
-  ListRow,
-  SearchField,
-  SelectField,
-  Sheet,
-} from '@/core/components';
-import { useAsset, useAssetSearch } from '@/core/sync';
+import { SearchField, SelectField, Sheet } from '@/core/components';
+import { useAsset } from '@/core/sync';
+import { AssetMatches } from '@/features/assets/presentation/asset-matches';
 
 import { usePlace } from './use-place';
 
@@ -58,8 +48,6 @@ export function AssetPicker({ value, onChange, invalid }: AssetPickerProps) {
 function AssetSearch({ onPick }: { onPick: (assetId: string) => void }) {
   const { t } = useTranslation('alarms');
   const [text, setText] = useState('');
-  const searched = useDeferredValue(text);
-  const assets = useAssetSearch(searched);
   return (
     <>
       <SearchField
@@ -68,37 +56,7 @@ function AssetSearch({ onPick }: { onPick: (assetId: string) => void }) {
         value={text}
         onChangeText={setText}
       />
-      <List
-        data={assets}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <AssetOption asset={item} onPress={() => onPick(item.id)} />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Search}
-            title={t(searched ? 'picker.none' : 'picker.prompt')}
-          />
-        }
-      />
+      <AssetMatches text={text} onPick={onPick} />
     </>
-  );
-}
-
-function AssetOption({
-  asset,
-  onPress,
-}: {
-  asset: Asset;
-  onPress: () => void;
-}) {
-  return (
-    <ListRow
-      icon={ASSET_TYPE_ICONS[asset.type]}
-      tone={ASSET_STATUS_LOOKS[asset.status].tone}
-      title={asset.name}
-      subtitle={usePlace(asset)}
-      onPress={onPress}
-    />
   );
 }

@@ -1,12 +1,11 @@
 import type { KnowledgeNode } from '@fault-tracker/contract';
 import { Image } from 'expo-image';
-import { useVideoPlayer, VideoView } from 'expo-video';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Shimmer } from '@/core/components';
+import { Banner, Shimmer, VideoPlayer } from '@/core/components';
 import { useIsOnline, useMediaUri } from '@/core/sync';
 import { makeStyles, radii } from '@/core/theme';
 
@@ -31,7 +30,11 @@ export function StepMedia({ node }: { node: KnowledgeNode }) {
       {!uri ? (
         <Shimmer />
       ) : node.mediaKind === 'video' ? (
-        <Video uri={uri} onError={setFailedUri} />
+        <VideoPlayer
+          label={t('media.video')}
+          uri={uri}
+          onError={setFailedUri}
+        />
       ) : (
         <Image
           source={uri}
@@ -42,31 +45,6 @@ export function StepMedia({ node }: { node: KnowledgeNode }) {
         />
       )}
     </View>
-  );
-}
-
-function Video({
-  uri,
-  onError,
-}: {
-  uri: string;
-  onError: (uri: string) => void;
-}) {
-  const { t } = useTranslation('guides');
-  const styles = useStyles();
-  const player = useVideoPlayer(uri);
-  useEffect(() => {
-    const subscription = player.addListener('statusChange', ({ status }) => {
-      if (status === 'error') onError(uri);
-    });
-    return () => subscription.remove();
-  }, [player, uri, onError]);
-  return (
-    <VideoView
-      player={player}
-      aria-label={t('media.video')}
-      style={styles.media}
-    />
   );
 }
 

@@ -1,0 +1,1 @@
+export { AssetPage as default } from '@/features/assets/presentation/asset-page/asset-page';

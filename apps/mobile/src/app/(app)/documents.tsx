@@ -1,0 +1,1 @@
+export { DocumentsPage as default } from '@/features/documents/presentation/documents-page';

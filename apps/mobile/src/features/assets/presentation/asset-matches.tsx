@@ -1,0 +1,32 @@
+import Search from 'lucide-react-native/icons/search';
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, List } from '@/core/components';
+import { useAssetSearch } from '@/core/sync';
+
+import { AssetListRow } from './asset-list-row';
+
+interface AssetMatchesProps {
+  text: string;
+  onPick: (assetId: string) => void;
+}
+
+/** The assets that a search finds. Typing never waits for it. */
+export function AssetMatches({ text, onPick }: AssetMatchesProps) {
+  const { t } = useTranslation('alarms');
+  const searched = useDeferredValue(text);
+  return (
+    <List
+      data={useAssetSearch(searched)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <AssetListRow asset={item} onPress={onPick} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Search}
+          title={t(searched ? 'picker.none' : 'picker.prompt')}
+        />
+      }
+    />
+  );
+}

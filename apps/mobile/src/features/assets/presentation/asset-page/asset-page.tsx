@@ -1,0 +1,51 @@
+import type { Asset } from '@fault-tracker/contract';
+import { router } from 'expo-router';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+
+import { AssetStatusBadge, Badge, Button, Page, Row } from '@/core/components';
+import { usePlace } from '@/features/alarms/presentation/use-place';
+import { LogbookSection } from '@/features/logbook/presentation/logbook-section';
+
+import { AssetRoute } from '../asset-route';
+import { AssetActions } from './asset-actions';
+import { ActiveAlarms, AlarmHistory } from './asset-alarms';
+import { AssetDocuments } from './asset-documents';
+import { AssetFacts } from './asset-facts';
+
+export function AssetPage() {
+  const { t } = useTranslation();
+  return <AssetRoute title={t('assetLevel.asset')} page={AssetDetail} />;
+}
+
+function AssetDetail({ asset }: { asset: Asset }) {
+  const { t } = useTranslation(['assets', 'common']);
+  const { id } = asset;
+  return (
+    <Page
+      title={asset.name}
+      subtitle={usePlace(asset)}
+      footer={
+        <Button
+          icon={Navigation}
+          label={t('common:action.navigate')}
+          onPress={() =>
+            router.push({ pathname: '/asset/[id]/navigate', params: { id } })
+          }
+        />
+      }
+    >
+      <Row wrap>
+        <AssetStatusBadge status={asset.status} />
+        <Badge label={t(`common:assetType.${asset.type}`)} />
+        {asset.retired && <Badge label={t('retired')} />}
+      </Row>
+      <AssetActions asset={asset} />
+      <ActiveAlarms assetId={id} />
+      <AlarmHistory assetId={id} />
+      <AssetDocuments type={asset.type} />
+      <LogbookSection assetId={id} />
+      <AssetFacts asset={asset} />
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AssetStatusBadge, List, ListRow } from '@/core/components';
+import { useAsset, useChildrenLookup } from '@/core/sync';
+import { spacing } from '@/core/theme';
+import { useRefresh } from '@/features/alarms/presentation/use-refresh';
+
+import { type TreeRow, visibleRows } from '../../domain/tree';
+import { AssetListRow } from '../asset-list-row';
+import { openAsset } from '../open-asset';
+
+interface AssetTreeProps {
+  /** The nodes that the user opened or closed. */
+  chosen: ReadonlyMap<string, boolean>;
+  onChoose: (chosen: ReadonlyMap<string, boolean>) => void;
+}
+
+export function AssetTree({ chosen, onChoose }: AssetTreeProps) {
+  const childrenOf = useChildrenLookup();
+  const rows = useMemo(
+    () => visibleRows(childrenOf, chosen),
+    [childrenOf, chosen],
+  );
+  return (
+    <List
+      {...useRefresh()}
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View style={{ paddingLeft: item.depth * spacing.md }}>
+          <NodeRow
+            {...item}
+            onToggle={() =>
+              onChoose(new Map(chosen).set(item.id, !item.isOpen))
+            }
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+function NodeRow({ id, isOpen, onToggle }: TreeRow & { onToggle: () => void }) {
+  const { t } = useTranslation();
+  const node = useAsset(id);
+  if (!node) return null;
+  if (isOpen === undefined) {
+    return <AssetListRow asset={node} onPress={openAsset} />;
+  }
+  return (
+    <ListRow
+      aria-expanded={isOpen}
+      icon={isOpen ? ChevronDown : ChevronRight}
+      title={node.name}
+      subtitle={t(`assetLevel.${node.level}`)}
+      trailing={<AssetStatusBadge status={node.status} />}
+      onPress={onToggle}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Page, SearchField } from '@/core/components';
+import { useAssetCounts } from '@/core/sync';
+import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
+import { NoAssets } from '@/features/overview/presentation/no-assets';
+import { SilentFeedBanner } from '@/features/overview/presentation/silent-feed-banner';
+
+import { AssetMatches } from '../asset-matches';
+import { openAsset } from '../open-asset';
+import { AssetTree } from './asset-tree';
+
+export function AssetsPage() {
+  const { t } = useTranslation(['assets', 'common']);
+  const [text, setText] = useState('');
+  const [chosen, setChosen] = useState<ReadonlyMap<string, boolean>>(new Map());
+  const count = Object.values(useAssetCounts()).reduce((a, b) => a + b);
+  return (
+    <Page
+      tab
+      scroll={false}
+      title={t('common:tabs.assets')}
+      subtitle={count > 0 ? t('count', { count }) : undefined}
+    >
+      <AfterFirstSync>
+        {count === 0 ? (
+          <NoAssets />
+        ) : (
+          <>
+            <SilentFeedBanner />
+            <SearchField
+              label={t('search')}
+              value={text}
+              onChangeText={setText}
+            />
+            {text.trim() ? (
+              <AssetMatches text={text} onPick={openAsset} />
+            ) : (
+              <AssetTree chosen={chosen} onChoose={setChosen} />
+            )}
+          </>
+        )}
+      </AfterFirstSync>
+    </Page>
+  );
+}

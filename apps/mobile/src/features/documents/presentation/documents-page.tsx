@@ -1,0 +1,38 @@
+import { assetTypeSchema } from '@fault-tracker/contract';
+import { useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, List, Page } from '@/core/components';
+import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
+
+import { DocumentRow } from './document-row';
+import { useDocumentsFor } from './use-documents-for';
+
+export function DocumentsPage() {
+  const { t } = useTranslation(['documents', 'common']);
+  const type = assetTypeSchema.safeParse(useLocalSearchParams().assetType).data;
+  const documents = useDocumentsFor(type);
+  return (
+    <Page
+      scroll={false}
+      title={t('common:action.documents')}
+      subtitle={type && t(`common:assetType.${type}`)}
+    >
+      <AfterFirstSync>
+        <List
+          data={documents}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <DocumentRow document={item} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={BookOpen}
+              title={t('none')}
+              message={t('whoAdds')}
+            />
+          }
+        />
+      </AfterFirstSync>
+    </Page>
+  );
+}
