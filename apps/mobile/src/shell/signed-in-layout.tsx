@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { AlertListener } from '@/features/alerts/presentation/alert-listener';
+import { FeedbackShortcut } from '@/features/feedback/presentation/feedback-shortcut';
 import { OfflineBar } from '@/features/unsent/presentation/offline-bar';
 
 import { SignedInGuard } from './signed-in-guard';
@@ -9,7 +10,9 @@ export function SignedInLayout() {
   return (
     <SignedInGuard>
       <OfflineBar />
-      <Stack screenOptions={{ headerShown: false }} />
+      <FeedbackShortcut>
+        <Stack screenOptions={{ headerShown: false }} />
+      </FeedbackShortcut>
       <AlertListener />
     </SignedInGuard>
   );

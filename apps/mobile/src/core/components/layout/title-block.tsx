@@ -1,11 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { makeStyles, radii, sizes, spacing } from '@/core/theme';
 
-import { Column } from '../basics/stacks';
 import { Text } from '../basics/text';
 import { Shimmer } from '../content/shimmer';
 import { IconButton } from '../controls/icon-button';
@@ -19,6 +18,9 @@ export interface TitleBlockProps {
   loading?: boolean | undefined;
 }
 
+/** What a long press on any title does. */
+export const TitleHoldContext = createContext<(() => void) | null>(null);
+
 /** Longer titles are set smaller, so that they fit between two buttons. */
 const LONG_TITLE = 13;
 
@@ -31,6 +33,7 @@ export function TitleBlock({
 }: TitleBlockProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const onHold = use(TitleHoldContext);
   return (
     <View style={styles.block}>
       {onBack && (
@@ -40,7 +43,12 @@ export function TitleBlock({
           onPress={onBack}
         />
       )}
-      <Column fill>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onLongPress={onHold}
+        style={styles.words}
+      >
         <Text
           headingLevel={1}
           variant={title.length > LONG_TITLE ? 'heading' : 'title'}
@@ -53,7 +61,7 @@ export function TitleBlock({
             {subtitle}
           </Text>
         )}
-      </Column>
+      </Pressable>
       {action}
       {loading && <Shimmer />}
     </View>
@@ -61,6 +69,7 @@ export function TitleBlock({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  words: { flex: 1, cursor: 'auto' },
   block: {
     flexDirection: 'row',
     alignItems: 'center',

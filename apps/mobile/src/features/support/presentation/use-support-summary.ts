@@ -1,7 +1,7 @@
 import type { Alarm } from '@fault-tracker/contract';
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
+import { APP_VERSION } from '@/core/app-version';
 import {
   useAsset,
   useAssetAncestors,
@@ -40,7 +40,7 @@ export function useSupportSummary(alarm: Alarm | undefined): SupportSummary {
     ['place', place],
     ['fault', alarm && dotted(alarm.faultCode, alarm.description)],
     ['from', dotted(user.displayName, organisation)],
-    ['version', Constants.expoConfig?.version],
+    ['version', APP_VERSION],
   ] as const;
 
   return {

@@ -1,0 +1,30 @@
+import { router, useSegments } from 'expo-router';
+import { useCallback, useEffect, useRef } from 'react';
+import { create } from 'zustand';
+
+/** The screen that the user came from, and its picture if one could be taken. */
+export const useOrigin = create<{ screen: string; picture?: string }>(() => ({
+  screen: '/feedback',
+}));
+
+async function captureScreen() {
+  // On the web this library is large, so it loads only when it is needed.
+  const viewShot = await import('react-native-view-shot');
+  return viewShot.captureScreen({ format: 'jpg', result: 'data-uri' });
+}
+
+/** Pictures the screen in front, then opens the feedback form. */
+export function useOpenFeedback() {
+  const path = useSegments().filter((segment) => !segment.startsWith('('));
+  const screen = useRef('');
+  useEffect(() => {
+    screen.current = `/${path.join('/')}`;
+  });
+  return useCallback(async () => {
+    if (screen.current === '/feedback') return;
+    const origin = { screen: screen.current };
+    const picture = await captureScreen().catch(() => undefined);
+    useOrigin.setState({ ...origin, picture });
+    router.navigate('/feedback');
+  }, []);
+}
