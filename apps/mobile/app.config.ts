@@ -3,12 +3,9 @@ import type { ExpoConfig } from 'expo/config';
 import { ios as permissions } from './assets/permissions/en.json';
 import { version } from './package.json';
 
-const {
-  APP_ID = 'org.example.faulttracker',
-  BUILD_NUMBER = '1',
-  ANDROID_MAPS_API_KEY,
-  GOOGLE_SERVICES_FILE,
-} = process.env;
+const APP_ID = process.env.APP_ID ?? 'org.faulttracker.app';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+const ANDROID_MAPS_API_KEY = process.env.ANDROID_MAPS_API_KEY;
 
 const LANGUAGES = ['en', 'de', 'fr'];
 const BLUE = '#0562E0';
@@ -46,7 +43,7 @@ export default {
   android: {
     package: APP_ID,
     versionCode: Number(BUILD_NUMBER),
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A restored copy of the queue would be sent from a second phone.
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
@@ -85,7 +82,11 @@ export default {
     ],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: BLUE },
+      {
+        icon: './assets/notification-icon.png',
+        color: BLUE,
+        defaultChannel: 'alarms',
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [

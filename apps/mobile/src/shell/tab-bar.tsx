@@ -22,11 +22,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const current = state.routes[state.index]?.name;
+  const toneOf = (route: string) => (route === current ? 'action' : 'neutral');
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, name, icon }) => {
-          const tone = route === current ? 'action' : 'neutral';
+          const tone = toneOf(route);
           return (
             <Press
               key={route}
