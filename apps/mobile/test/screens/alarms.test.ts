@@ -1,6 +1,8 @@
 import { alarmsApi } from '@fault-tracker/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { formattersFor } from '@/core/translations';
+
 import {
   aClosedAlarm,
   anAlarm,
@@ -65,4 +67,22 @@ test('a fault reported by hand is checked, guarded and queued', async () => {
   await screen.findByText('Reported by hand');
   expect(screen.getByText('Lens cracked')).toBeVisible();
   expect(screen.getAllByText('Queued')).not.toHaveLength(0);
+});
+
+test('a live update draws only the row that it touches', async () => {
+  const [points, signal] = [anAlarm(), anAlarm({ assetId: 'N41' })];
+  const server = fakeServer({ alarms: [points, signal] });
+  const { sync } = await openApp('/alarms', { server });
+  await screen.findByText('Signal N41');
+  await sync();
+  // Each row formats its age once whenever it is drawn.
+  const age = jest.spyOn(formattersFor('en'), 'age');
+
+  server.data.assets = [];
+  server.data.alarms = [
+    { ...signal, state: 'cleared', updatedAt: new Date().toISOString() },
+  ];
+  await sync();
+  await screen.findByText('Cleared');
+  expect(age).toHaveBeenCalledTimes(1);
 });

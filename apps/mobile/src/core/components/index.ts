@@ -25,6 +25,7 @@ export * from './forms/use-discard-guard';
 export * from './layout/body';
 export * from './layout/frosted-panel';
 export * from './layout/page';
+export * from './layout/tiles';
 export * from './layout/title-block';
 export * from './overlays/overlay-host';
 export * from './overlays/sheet';

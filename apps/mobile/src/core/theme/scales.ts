@@ -24,8 +24,8 @@ export const sizes = {
   search: 54,
   mainAction: 56,
   border: 2,
-  /** Four fit side by side on a 360-wide phone. */
-  tile: 76,
+  /** The width that a tile needs, with its share of gaps and gutters. */
+  tile: 90,
   icon: { sm: 16, md: 22, lg: 32 },
   disc: { sm: 34, md: 46, lg: 72 },
   pin: { dot: 16, failure: 28, cluster: 32 },

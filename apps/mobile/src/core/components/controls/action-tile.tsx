@@ -1,11 +1,11 @@
-import { makeStyles, radii, sizes, spacing } from '@/core/theme';
+import { makeStyles, radii, spacing } from '@/core/theme';
 
 import { type Glyph, Icon } from '../basics/icon';
 import { Press } from '../basics/press';
 import { Text } from '../basics/text';
 import type { Action } from './button';
 
-/** One of a few side actions; put them in a `<Row wrap align="stretch">`. */
+/** One of a few side actions; put them in `Tiles`. */
 export function ActionTile({ icon, label, onPress }: Action & { icon: Glyph }) {
   const styles = useStyles();
   return (
@@ -21,11 +21,9 @@ export function ActionTile({ icon, label, onPress }: Action & { icon: Glyph }) {
 const useStyles = makeStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: sizes.tile,
     alignItems: 'center',
     gap: spacing.hair,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.button,
     backgroundColor: colors.block,
   },

@@ -36,9 +36,7 @@ export const AlarmRow = memo(function AlarmRow({
   const now = useNow(useServices().clock);
   const asset = useAsset(alarm.assetId);
   const { tone } = SEVERITY_LOOKS[alarm.severity];
-  const raised = isCurrent(alarm)
-    ? format.age(now - Date.parse(alarm.raisedAt))
-    : format.when(alarm.raisedAt, now);
+  const age = isCurrent(alarm) && format.age(now - Date.parse(alarm.raisedAt));
   return (
     <ListRow
       icon={ASSET_TYPE_ICONS[asset?.type ?? 'other']}
@@ -47,7 +45,7 @@ export const AlarmRow = memo(function AlarmRow({
       subtitle={
         <>
           <Strong tone={tone}>{t(`common:severity.${alarm.severity}`)}</Strong>
-          {` · ${dotted(alarm.faultCode, raised)}`}
+          {` · ${dotted(alarm.faultCode, age)}`}
         </>
       }
       trailing={
@@ -58,6 +56,14 @@ export const AlarmRow = memo(function AlarmRow({
       }
       onPress={() => openAlarm(alarm.id)}
     >
+      {alarm.resolutionCode && (
+        <Text variant="detail" muted>
+          {dotted(
+            format.when(alarm.raisedAt, now),
+            format.resolution(alarm.resolutionCode),
+          )}
+        </Text>
+      )}
       {!isCurrent(alarm) && isStillFailing(alarm) && (
         <Text variant="caption" strong tone="major">
           {t('stillFailing')}

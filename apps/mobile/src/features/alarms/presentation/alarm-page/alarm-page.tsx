@@ -70,7 +70,7 @@ function AlarmDetail({ alarm }: { alarm: Alarm }) {
       <AlarmTimeline alarm={alarm} />
       <CorrectiveActions alarm={alarm} />
       <LogbookSection assetId={alarm.assetId} alarmId={alarm.id} />
-      <EarlierFaults alarm={alarm} earlier={earlier} />
+      <EarlierFaults earlier={earlier} />
       <AlarmFacts alarm={alarm} asset={asset} />
       {isClosing && (
         <CloseSheet

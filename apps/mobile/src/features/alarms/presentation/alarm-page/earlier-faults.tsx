@@ -1,7 +1,6 @@
 import type { Alarm } from '@fault-tracker/contract';
-import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -23,7 +22,8 @@ import {
 import { openAlarm } from '../alarm-row';
 import { useHistory } from '../use-history';
 
-const SHOWN = 3;
+const SHOWN_FIRST = 3;
+const SHOWN_NEXT = 10;
 
 interface EarlierProps {
   alarm: Alarm;
@@ -70,13 +70,14 @@ export function RepeatBanner({ alarm, earlier }: EarlierProps) {
   );
 }
 
-export function EarlierFaults({ alarm: { assetId }, earlier }: EarlierProps) {
+export function EarlierFaults({ earlier }: Pick<EarlierProps, 'earlier'>) {
   const { t } = useTranslation('alarms');
   const format = useFormat();
+  const [shown, setShown] = useState(SHOWN_FIRST);
   if (earlier.length === 0) return null;
   return (
     <Section title={t('earlier.title')}>
-      {earlier.slice(0, SHOWN).map((alarm) => (
+      {earlier.slice(0, shown).map((alarm) => (
         <ListRow
           key={alarm.id}
           {...SEVERITY_LOOKS[alarm.severity]}
@@ -90,17 +91,12 @@ export function EarlierFaults({ alarm: { assetId }, earlier }: EarlierProps) {
           onPress={() => openAlarm(alarm.id)}
         />
       ))}
-      {earlier.length > SHOWN && (
+      {earlier.length > shown && (
         <Button
           compact
           variant="plain"
-          label={t('earlier.all')}
-          onPress={() =>
-            router.push({
-              pathname: '/alarms',
-              params: { view: 'historic', assetId },
-            })
-          }
+          label={t('earlier.more')}
+          onPress={() => setShown(shown + SHOWN_NEXT)}
         />
       )}
     </Section>

@@ -7,7 +7,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
-import { ActionTile, Row } from '@/core/components';
+import { ActionTile, Tiles } from '@/core/components';
 import { useUser } from '@/core/sync';
 import { openFix } from '@/features/guides/presentation/routes';
 
@@ -26,7 +26,7 @@ export function SideActions({ alarm, asset, onClose }: SideActionsProps) {
   const closeIsNext = step === 'close';
   const { id: alarmId, assetId } = alarm;
   return (
-    <Row wrap align="stretch">
+    <Tiles>
       <ActionTile
         icon={Navigation}
         label={t('common:action.navigate')}
@@ -67,6 +67,6 @@ export function SideActions({ alarm, asset, onClose }: SideActionsProps) {
       {!closeIsNext && !refusalOf(alarm, 'close', user) && (
         <ActionTile icon={Check} label={t('action.close')} onPress={onClose} />
       )}
-    </Row>
+    </Tiles>
   );
 }

@@ -11,7 +11,7 @@ import { useFormat } from '@/core/translations';
 import { FilterSheet } from './filter-sheet';
 import type { FilterProps } from './use-list-filter';
 
-const TYPING_PAUSE = 80;
+const TYPING_PAUSE = 150;
 
 export function FilterBar(props: FilterProps) {
   const { t } = useTranslation('alarms');

@@ -9,9 +9,10 @@ import {
   Section,
   SEVERITY_LOOKS,
   Text,
+  Tiles,
 } from '@/core/components';
 import { useCurrentAlarms } from '@/core/sync';
-import { radii, sizes, spacing, useTheme } from '@/core/theme';
+import { radii, spacing, useTheme } from '@/core/theme';
 import { useFormat } from '@/core/translations';
 
 import { openAlarms } from './open-alarms';
@@ -21,7 +22,7 @@ export function SeverityCounts() {
   const alarms = useCurrentAlarms();
   return (
     <Section title={t('activeAlarms')}>
-      <Row wrap align="stretch">
+      <Tiles>
         {SEVERITIES.map((severity) => (
           <Count
             key={severity}
@@ -29,7 +30,7 @@ export function SeverityCounts() {
             count={alarms.filter((alarm) => alarm.severity === severity).length}
           />
         ))}
-      </Row>
+      </Tiles>
     </Section>
   );
 }
@@ -63,7 +64,6 @@ function Count({ severity, count }: { severity: Severity; count: number }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: sizes.tile,
     padding: spacing.sm,
     paddingBottom: spacing.md,
     borderRadius: radii.button,
