@@ -40,3 +40,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(70),
   };
 });
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
