@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { projects: ['{apps,packages}/*/vitest.config.ts'] },
+  test: { projects: ['{apps,packages}/*/vitest.config.{ts,mts}'] },
 });

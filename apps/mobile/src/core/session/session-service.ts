@@ -120,7 +120,7 @@ export function createSessionService(
     if (active) {
       if (account && accountKey(account) === accountKey(active.account)) return;
       showSignedOut(null);
-      await leave({ forget: false });
+      await leave({ forget: true });
     }
     store.setState({ serverUrl });
     if (!account) return showSignedOut(null);

@@ -133,7 +133,8 @@ export class AccountSync {
     for (const loop of [this.sender, this.puller, this.saves]) loop.stop();
     this.live.disconnect();
     this.link.close();
-    if (forget) await this.cache.erase();
+    if (!forget) return;
+    await this.cache.erase();
     await this.dropSettled(this.store.settledIds());
   }
 

@@ -22,7 +22,7 @@ import { type StoredAlarm, toAlarm, withCommand } from './stored-alarm';
 export type AlarmWrite = QueuedWriteTimes & { updatedAt?: string };
 
 /** When a queued action was done: not before the raise or the actor's last. */
-export const timeOfAction = (
+const timeOfAction = (
   alarm: Alarm,
   actor: Actor,
   times: QueuedWriteTimes,

@@ -11,7 +11,6 @@ import { eq } from 'drizzle-orm';
 import { correctedTime } from '../../core/corrected-time';
 import { invalidField } from '../../core/problem';
 import type { Writer } from '../../core/scope/writer';
-import { timeOfAction } from '../alarms/actions';
 import { commitAlarm } from '../alarms/commit-alarms';
 import { readStoredAlarm } from '../alarms/store';
 import { withCommand } from '../alarms/stored-alarm';
@@ -77,7 +76,8 @@ async function logOnAlarm(
   if (before.assetId !== entry.assetId) {
     throw invalidField('alarmId', 'This alarm is on another asset');
   }
-  const at = timeOfAction(before, author, entry, tx.now);
+  // The author's later close may have overtaken an entry with photos.
+  const at = correctedTime(entry, tx.now, before.raisedAt);
   const guidedSteps = entry.guidedPath?.length ?? 0;
   const command = { kind: 'log', entryId: entry.id, guidedSteps } as const;
   const after = withCommand(before, command, author, at);

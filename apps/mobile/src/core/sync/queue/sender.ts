@@ -1,14 +1,24 @@
 import { mediaApi } from '@fault-tracker/contract';
 import { err, ok } from 'neverthrow';
 
-import { type Failure, isTemporary, type Outcome } from '../../failures';
+import {
+  type Failure,
+  isTemporary,
+  isUnreachable,
+  type Outcome,
+} from '../../failures';
 import type { Api } from '../../http';
 import type { PhotoStore } from '../../media/photo-store';
 import type { Clock } from '../../time/clock';
 import { backoff, type Timing } from '../../timing';
 import { photosOf } from './commands';
 import type { QueueStore } from './queue-store';
-import { alarmIdOf, type QueuedWrite, readyWrites } from './queued-write';
+import {
+  alarmIdOf,
+  entryIdOf,
+  type QueuedWrite,
+  readyWrites,
+} from './queued-write';
 import { requestOf } from './requests';
 import type { Settlement } from './settlement';
 
@@ -144,11 +154,14 @@ export class Sender {
       if (!write || write.refusal || this.nextPhoto(write)) return ok(null);
       if (write.attempted) return ok(write);
       const sealed = { ...write, attempted: true };
-      return (await store.put(sealed)).map(() => sealed);
+      const stored = await store.put(sealed);
+      // Only entries merge, so a full disk need not hold up anything else.
+      return entryIdOf(write) ? stored.map(() => sealed) : ok(sealed);
     });
   }
 
   private rest(id: string, failure: Failure) {
+    const { timing } = this.parts;
     const count = (this.setbacks.get(id)?.count ?? 0) + 1;
     const setback: Setback = { failure, count };
     setback.timer = setTimeout(
@@ -156,7 +169,7 @@ export class Sender {
         setback.timer = undefined;
         this.wake();
       },
-      backoff(this.parts.timing, count),
+      backoff(timing, count, isUnreachable(failure) ? timing.probe : undefined),
     );
     this.setbacks.set(id, setback);
     this.reportSetbacks();

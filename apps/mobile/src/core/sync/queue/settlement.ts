@@ -69,6 +69,7 @@ export class Settlement {
       'text' in write.command && write.command.text.trim() === entry.text;
     if (!next || next.attempted || !isOwnVersion) return ok();
     if (!('entry' in next.command)) return ok();
+    if (next.command.entry.updatedAt >= entry.updatedAt) return ok();
     return this.store.put({ ...next, command: { ...next.command, entry } });
   }
 
@@ -127,7 +128,7 @@ const siblingId = (id: string) =>
 
 /** A conflict carries the record as the server has it. */
 function replyInRefusal({ command }: QueuedWrite, failure: Failure): Reply {
-  if ('entry' in command && failure.kind === 'notFound') {
+  if ('entry' in command && failure.changedBy?.kind === 'deleted') {
     return { removedEntryId: command.entry.id };
   }
   return {

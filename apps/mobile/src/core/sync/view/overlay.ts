@@ -148,7 +148,9 @@ export function entryWithWrites(
     } else if (command.kind === 'edit_entry' && isWaiting(write)) {
       const before = entry ?? command.entry;
       const { text, photos, guidedPath = before.guidedPath } = command;
-      entry = { ...before, text, photoUrls: photos, guidedPath };
+      // A further edit builds on what this one built on, not on unseen changes.
+      const { updatedAt } = command.entry;
+      entry = { ...before, text, photoUrls: photos, guidedPath, updatedAt };
     } else if (command.kind === 'delete_entry' && isWaiting(write)) {
       entry = undefined;
     }

@@ -21,9 +21,12 @@ export function useRefusalText({ command, refusal }: QueuedWrite) {
   const { changedBy } = refusal;
   const event = OVERTAKING_EVENTS.find((kind) => kind === changedBy?.kind);
   let reason = failureText(refusal);
-  if ('entry' in command && refusal.kind === 'conflict') {
+  if (changedBy?.kind === 'edited') {
     reason = t('refusal.changedElsewhere');
-  } else if ('entry' in command && refusal.kind === 'notFound') {
+  } else if (
+    changedBy?.kind === 'deleted' ||
+    ('entry' in command && refusal.kind === 'notFound')
+  ) {
     reason = t('refusal.deletedElsewhere');
   } else if (changedBy && event) {
     reason = t(`refusal.${event}`, {

@@ -7,6 +7,9 @@ export default defineProject({
   test: {
     name: 'mobile',
     include: ['test/logic/**/*.test.ts'],
+    // The files share one real server per worker, as the server's own tests do.
+    isolate: false,
+    globalSetup: '../server/test/support/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000, interval: 10 } },
