@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { RECENTLY_CLOSED, text, uuidSchema } from '@fault-tracker/contract';
+import { RECENTLY_CLOSED, text } from '@fault-tracker/contract';
 import * as z from 'zod';
 
 import { encodeCursor, readCursor } from '../../core/paging';
@@ -24,9 +24,9 @@ const cursorSchema = z.object({
       upTo: revisionSchema,
       /** The last row sent of each stream that has more. */
       after: z.object({
-        alarms: bookmark(uuidSchema),
-        pastAlarms: bookmark(uuidSchema),
-        logbook: bookmark(uuidSchema),
+        alarms: bookmark(z.guid()),
+        pastAlarms: bookmark(z.guid()),
+        logbook: bookmark(z.guid()),
         assets: bookmark(text(1, 1000)),
       }),
     })
