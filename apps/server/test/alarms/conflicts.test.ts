@@ -52,3 +52,11 @@ test('a close whose reply was lost succeeds again, once', async () => {
   const second = await act(manager, 'close', alarm, {}, 'key');
   expect([second.status, second.body]).toEqual([200, first.body]);
 });
+
+test('acknowledging twice, with no key, changes nothing', async () => {
+  const { raise, maintainer } = await newRailway();
+  const alarm = await raise({ severity: 'minor' });
+  const first = await act(maintainer, 'acknowledge', alarm);
+  const second = await act(maintainer, 'acknowledge', alarm);
+  expect([second.status, second.body]).toEqual([200, first.body]);
+});

@@ -1,4 +1,5 @@
 import { alarmsApi, SEVERITIES } from '@fault-tracker/contract';
+import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -6,7 +7,7 @@ import { saveAlarms } from '../../src/features/alarms/store';
 import { newAlarm, withCommand } from '../../src/features/alarms/stored-alarm';
 import { assets } from '../../src/features/assets/tables';
 import { refreshAssetTree } from '../support/asset-tree';
-import { newRailway } from '../support/railway';
+import { act, newRailway } from '../support/railway';
 
 const hour = (count) => new Date(Date.UTC(2026, 0, 1, count)).toISOString();
 
@@ -109,5 +110,17 @@ test('any filters give the newest matches, page after page', async () => {
       JSON.stringify(filter),
     ).toEqual(expected.slice(0, 4).map(({ id }) => id));
     expect(Boolean(second?.nextCursor)).toBe(expected.length > 4);
+  }
+});
+
+test('a search ignores case beyond ASCII too', async () => {
+  const { scope, raise, alarms, manager } = await newRailway();
+  await scope.write((tx) =>
+    tx.update(assets, eq(assets.id, 'P1'), { name: 'TÖÖLÖ Äußere Weiche' }),
+  );
+  await act(manager, 'close', await raise({ faultCode: 'EARLIER' }));
+  await raise();
+  for (const search of ['töölö äuß', 'WEICHE']) {
+    expect(await alarms({ search })).toHaveLength(2);
   }
 });

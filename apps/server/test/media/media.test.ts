@@ -59,7 +59,7 @@ test('a link opens one file, in ranges, until it expires', async () => {
   const part = await range('10-19');
   expect(part.status).toBe(206);
   expect(await bytesOf(part)).toEqual(file.subarray(10, 20));
-  expect([400, 416]).toContain((await range('9999999-')).status);
+  expect((await range('9999999-')).status).toBe(416);
 
   const other = link.url.replace(url, await uploadPhoto(maintainer));
   expect((await anonymous.request(other)).status).toBe(401);

@@ -1,5 +1,5 @@
 import type { AlarmFilter } from '@fault-tracker/contract';
-import { and, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Reader } from '../../core/scope/reader';
 import { assets } from '../assets/tables';
@@ -19,9 +19,11 @@ export interface AlarmSearch extends AlarmFilter {
 export const KEY_FIELDS = sql`raised_at as "raisedAt", id`;
 export const NEWEST_FIRST = sql`order by raised_at desc, id desc`;
 
-/** A pattern for `ilike` in which the user's text is only text. */
-export const containing = (text: string) =>
-  `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+/** In any case. Plain ASCII is folded without the locale, at half the cost. */
+export const contains = (value: SQLWrapper, text: string) =>
+  /^[ -~]*$/.test(text)
+    ? sql`strpos(lower(${value} collate "C"), ${text.toLowerCase()}) > 0`
+    : sql`strpos(lower(${value}), lower(${text})) > 0`;
 
 /** The filters that an alarm's own row decides, but for state and search. */
 export const ownConditions = ({ severity, from, to, after }: AlarmSearch) =>

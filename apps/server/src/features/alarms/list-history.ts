@@ -1,5 +1,5 @@
 import { SEVERITIES } from '@fault-tracker/contract';
-import { and, eq, ilike, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
@@ -8,7 +8,7 @@ import {
   type AlarmKey,
   type AlarmSearch,
   assetConditions,
-  containing,
+  contains,
   itsAssetMeets,
   KEY_FIELDS,
   NEWEST_FIRST,
@@ -18,6 +18,8 @@ import { alarmIsClosed, alarms } from './tables';
 
 /** Up to this many assets, reading each one's history is the quickest. */
 const FEW_ASSETS = 1000;
+/** Up to this many fault codes, their parts of the index are merged. */
+const FEW_CODES = 8;
 /** How many of the newest alarms are tried for each one that is wanted. */
 const WINDOW_FACTOR = 50;
 
@@ -40,7 +42,7 @@ export class HistorySearch {
 
     const codes = await this.faultCodesWith(search);
     const found = await Promise.all([
-      this.matching(and(onAsset, ilike(assets.name, containing(search)))),
+      this.matching(and(onAsset, contains(assets.name, search))),
       codes.length > 0 ? this.matching(onAsset, codes) : [],
       this.newestOf(
         this.closedAlarms(
@@ -54,13 +56,14 @@ export class HistorySearch {
 
   private async matching(onAsset: SQL | undefined, codes?: string[]) {
     const onCode = codes && anyOf(alarms.faultCode, codes);
+    const parts = this.indexParts(codes);
     if (!onAsset) {
-      if (!codes) return this.newestOf(this.newest(this.query.limit));
-      return (await this.amongNewest(onCode)) ?? this.byCode(codes);
+      return codes && codes.length > FEW_CODES
+        ? ((await this.amongNewest(parts, onCode)) ?? this.byCode(codes))
+        : this.newestOf(this.newest(parts, this.query.limit));
     }
 
-    const some = sql`select id from ${assets}
-      where ${this.scope.owns(assets, onAsset)}`;
+    const some = this.assetIds(onAsset);
     const [{ ids = [] } = {}] = await this.scope.rows<{ ids: string[] }>(
       sql`select array(${some} limit ${FEW_ASSETS + 1}) as ids`,
     );
@@ -72,19 +75,39 @@ export class HistorySearch {
       );
     }
     const onBoth = and(onCode, itsAssetMeets(this.scope, onAsset));
-    return (await this.amongNewest(onBoth)) ?? this.byAsset(some, onCode);
+    return (
+      (await this.amongNewest(parts, onBoth)) ?? this.byAsset(some, onCode)
+    );
+  }
+
+  /** With an area, only its branch of the tree is read. */
+  private assetIds(condition: SQL) {
+    const { areaId, assetId } = this.query;
+    const own = (where: SQL) => this.scope.owns(assets, where);
+    const source =
+      areaId && !assetId
+        ? sql`(
+          with recursive branch as (
+            select * from ${assets} where ${own(eq(assets.id, areaId))}
+            union all
+            select child.* from branch, lateral (
+              select * from ${assets} where ${own(sql`parent_id = branch.id`)} offset 0
+            ) as child where branch.level <> 'asset'
+          ) select * from branch) as ${assets}`
+        : assets;
+    return sql`select id from ${source} where ${own(sql`level = 'asset' and ${condition}`)}`;
   }
 
   /** Undefined when the newest alarms are not enough to tell. */
-  private async amongNewest(condition: SQL | undefined) {
+  private async amongNewest(parts: SQL[], condition: SQL | undefined) {
     const size = this.query.limit * WINDOW_FACTOR;
-    const window = this.newest(size, sql`raised_at, id, asset_id, fault_code`);
-    const keys = await this.newestOf(
-      sql`select raised_at, id from (${window}) as ${alarms} where ${condition}`,
-    );
+    const fields = sql`raised_at, id, asset_id, fault_code`;
+    const keys = await this.newestOf(sql`
+      select raised_at, id from (${this.newest(parts, size, fields)}) as ${alarms}
+      where ${condition}`);
     if (keys.length === this.query.limit) return keys;
     const full = await this.scope.rows(
-      sql`select 1 from (${this.newest(size)}) as newest offset ${size - 1}`,
+      sql`select 1 from (${this.newest(parts, size)}) as newest offset ${size - 1}`,
     );
     return full.length === 0 ? keys : undefined;
   }
@@ -115,19 +138,26 @@ export class HistorySearch {
         (${next()}) union all
         select (${next(sql`fault_code > code`)}) from codes where code is not null
       )
-      select code from codes where code ilike ${containing(text)}`);
+      select code from codes where ${contains(sql`code`, text)}`);
     return rows.map(({ code }) => code);
   }
 
-  /** The index is by severity first, so its parts are merged. */
-  private newest(count: number, fields = sql`raised_at, id`) {
-    const parts = this.severities().map(
-      (severity) => sql`(
-        select ${fields} from ${alarms}
-        where ${this.conditions(eq(alarms.severity, severity))}
+  /** The stretches of an index that are each in the order of time. */
+  private indexParts(codes?: string[]): SQL[] {
+    const bySeverity = this.severities().map((one) => eq(alarms.severity, one));
+    if (!codes || codes.length > FEW_CODES) return bySeverity;
+    return codes.flatMap((code) =>
+      bySeverity.map((part) => sql`${part} and fault_code = ${code}`),
+    );
+  }
+
+  private newest(parts: SQL[], count: number, fields = sql`raised_at, id`) {
+    const sorted = parts.map(
+      (part) => sql`(
+        select ${fields} from ${alarms} where ${this.conditions(part)}
         ${NEWEST_FIRST} limit ${count})`,
     );
-    return sql`select * from (${sql.join(parts, sql` union all `)}) as parts
+    return sql`select * from (${sql.join(sorted, sql` union all `)}) as parts
       ${NEWEST_FIRST} limit ${count}`;
   }
 

@@ -7,7 +7,7 @@ import {
   timestampSchema,
   uuidSchema,
 } from '@fault-tracker/contract';
-import { and, eq, gte, ilike, or, sql } from 'drizzle-orm';
+import { and, eq, gte, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { anyOf } from '../../core/database/columns';
@@ -18,7 +18,7 @@ import {
   type AlarmKey,
   type AlarmSearch,
   assetConditions,
-  containing,
+  contains,
   itsAssetMeets,
   KEY_FIELDS,
   NEWEST_FIRST,
@@ -69,8 +69,8 @@ function openKeys(scope: Reader, query: AlarmSearch) {
     search
       ? or(
           eq(alarms.reference, search.toUpperCase()),
-          ilike(alarms.faultCode, containing(search)),
-          itsAssetMeets(scope, ilike(assets.name, containing(search))),
+          contains(alarms.faultCode, search),
+          itsAssetMeets(scope, contains(assets.name, search)),
         )
       : undefined,
   );

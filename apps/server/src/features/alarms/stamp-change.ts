@@ -17,9 +17,7 @@ const KEPT_OF_EACH_KIND = 10;
 /** A change made ready for storing. */
 export interface StampedChange {
   alarm: StoredAlarm;
-  isNew: boolean;
-  /** False when nothing changed that a client can see. */
-  isVisible: boolean;
+  before?: StoredAlarm;
   news?: AlarmNews;
   /** History that belongs in the events table, by its place in the whole. */
   overflow: { position: number; event: AlarmEvent }[];
@@ -33,7 +31,8 @@ const nextUpdatedAt = (last: string | undefined, now: number) =>
 /** Dates a change, counts it if it is news, and bounds the alarm's row. */
 export function stampChange(change: AlarmChange, now: number): StampedChange {
   const { before, after } = change;
-  const isVisible = !before || differs(before, after);
+  const isVisible =
+    !before || changedFields(before, after).some((key) => key !== 'signals');
   const updatedAt = isVisible
     ? nextUpdatedAt(before?.updatedAt, now)
     : after.updatedAt;
@@ -58,8 +57,7 @@ export function stampChange(change: AlarmChange, now: number): StampedChange {
   const first = alarm.eventCount - unstored.length;
   return {
     alarm,
-    isNew: !before,
-    isVisible,
+    before,
     news: news && { ...news, alarm },
     overflow: hasOverflowed(alarm)
       ? unstored.map((event, index) => ({ position: first + index, event }))
@@ -71,10 +69,10 @@ export function stampChange(change: AlarmChange, now: number): StampedChange {
 export const hasOverflowed = (alarm: StoredAlarm) =>
   alarm.eventCount > alarm.events.length;
 
-function differs(before: StoredAlarm, after: StoredAlarm): boolean {
-  const fields = Object.keys(after) as (keyof StoredAlarm)[];
-  return fields.some((key) => key !== 'signals' && before[key] !== after[key]);
-}
+export const changedFields = (before: StoredAlarm, after: StoredAlarm) =>
+  (Object.keys(after) as (keyof StoredAlarm)[]).filter(
+    (key) => before[key] !== after[key],
+  );
 
 function withoutOldRepeats(events: AlarmEvent[]): AlarmEvent[] {
   if (events.length <= KEPT_OF_EACH_KIND) return events;

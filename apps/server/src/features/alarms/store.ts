@@ -5,7 +5,7 @@ import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
 import type { AlarmNews } from './news';
-import { stampChange } from './stamp-change';
+import { changedFields, stampChange, type StampedChange } from './stamp-change';
 import {
   type AlarmChange,
   iso,
@@ -36,13 +36,9 @@ export async function saveAlarms(
 
   await tx.insertMany(
     alarms,
-    stamped.filter(({ isNew }) => isNew).map(({ alarm }) => alarm),
+    stamped.flatMap(({ before, alarm }) => (before ? [] : alarm)),
   );
-  await tx.updateMany(
-    alarms,
-    ['id'],
-    stamped.filter(({ isNew }) => !isNew).map(({ alarm }) => alarm),
-  );
+  await tx.updateMany(alarms, ['id'], changedParts(stamped));
   await tx.insertMany(
     alarmEvents,
     stamped.flatMap(({ alarm, overflow }) =>
@@ -63,6 +59,18 @@ export async function saveAlarms(
     alarms: stamped.map(({ alarm }) => alarm),
     news: stamped.flatMap(({ news }) => news ?? []),
   };
+}
+
+/** Of each changed alarm, its id and the fields in which any of them changed. */
+function changedParts(changes: StampedChange[]): Partial<StoredAlarm>[] {
+  const updates = changes.filter(({ before }) => before);
+  const fields = new Set<keyof StoredAlarm>(['id']);
+  for (const { before, alarm } of changes) {
+    if (before) changedFields(before, alarm).forEach((key) => fields.add(key));
+  }
+  return updates.map(({ alarm }) =>
+    Object.fromEntries([...fields].map((key) => [key, alarm[key]])),
+  );
 }
 
 /** Changes many alarms at once; one that `change` returns as is, is left. */

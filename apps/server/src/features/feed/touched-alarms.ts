@@ -33,7 +33,7 @@ export async function readTouchedAlarms(
         as given(asset text, code text, at timestamptz)
       group by asset, code
     )
-    select id from fault, lateral (
+    select id from (select distinct asset from fault) as fault, lateral (
       select id from ${alarms} where ${scope.owns(alarms, isLive)} offset 0
     ) as live
     union

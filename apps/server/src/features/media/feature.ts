@@ -10,6 +10,12 @@ import { organisationOfLink, signLink } from './links';
 import { addMedia, writeMediaFile } from './store';
 import { media } from './tables';
 
+const FILE_HEADERS = {
+  // The pages' policy forbids plug-ins, and a browser's PDF viewer may be one.
+  'content-security-policy': "frame-ancestors 'self'",
+  'cross-origin-resource-policy': 'cross-origin',
+};
+
 const readMedia = (scope: Reader, id: string) =>
   scope.get(media, eq(media.id, id), 'File');
 
@@ -36,7 +42,7 @@ export const mediaFeature: Feature = {
       const file = await readMedia(context.scopeOf(orgId), params.id);
       return reply
         .type(file.contentType)
-        .header('cross-origin-resource-policy', 'cross-origin')
+        .headers(FILE_HEADERS)
         .sendFile(file.id, mediaDirOf(config), { contentType: false });
     }),
   ],

@@ -20,7 +20,7 @@ export async function writeMediaFile(
 ): Promise<string> {
   const id = randomUUID();
   const folder = mediaDirOf(config);
-  await mkdir(folder, { recursive: true });
+  if (await mkdir(folder, { recursive: true })) await flush(config.dataDir);
   try {
     await writeFile(path.join(folder, id), content, { flag: 'wx' });
     await Promise.all([path.join(folder, id), folder].map(flush));
