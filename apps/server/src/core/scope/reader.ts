@@ -36,7 +36,9 @@ export class Reader {
 
   /** The condition that keeps a table to this organisation. */
   owns(table: OrgTable, where?: SQL): SQL {
-    const own = eq(table.orgId, this.orgId);
+    // Hidden from the planner, which takes an id that is not yet in its
+    // statistics for one row, and would scan a new organisation once per row.
+    const own = eq(table.orgId, sql`(select ${this.orgId}::uuid)`);
     return where ? sql`(${own} and (${where}))` : own;
   }
 
