@@ -15,6 +15,7 @@ export const PROBLEM_STATUS = {
   impossible_transition: 409,
   too_large: 413,
   unsupported_media_type: 415,
+  range_not_satisfiable: 416,
   idempotency_key_reused: 422,
   no_road_map: 422,
   no_road_nearby: 422,

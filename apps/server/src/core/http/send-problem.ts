@@ -16,6 +16,7 @@ const CODE_BY_STATUS: Record<number, ProblemCode> = {
   404: 'not_found',
   413: 'too_large',
   415: 'unsupported_media_type',
+  416: 'range_not_satisfiable',
   429: 'rate_limited',
 };
 
