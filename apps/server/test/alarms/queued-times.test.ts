@@ -16,13 +16,28 @@ test('a repair without signal lands with the times it was done at', async () => 
   const seen = await raise();
   await post(eventOf('clear', { at: minutesAgo(25) }));
 
+  const log = (waited) =>
+    maintainer.call(logbookApi.create, {
+      body: {
+        assetId: 'P1',
+        alarmId: seen.id,
+        text: 'Done',
+        ...queuedFor(waited),
+      },
+    });
+
+  // One entry overtakes the acknowledgement, and the close overtakes the other.
+  const early = await log(40);
   await act(maintainer, 'acknowledge', seen, queuedFor(50));
-  const entry = await maintainer.call(logbookApi.create, {
-    body: { assetId: 'P1', alarmId: seen.id, text: 'Done', ...queuedFor(30) },
-  });
   const { body } = await act(maintainer, 'close', seen, queuedFor(20));
-  const times = [body.acknowledgedAt, entry.createdAt, body.closedAt];
-  expect(times.map(age)).toEqual([50, 30, 20]);
+  const late = await log(30);
+  const times = [
+    body.acknowledgedAt,
+    early.createdAt,
+    late.createdAt,
+    body.closedAt,
+  ];
+  expect(times.map(age)).toEqual([50, 40, 30, 20]);
 });
 
 test("an action is not before the raise or the user's last, nor after now", async () => {

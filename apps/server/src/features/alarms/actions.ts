@@ -21,7 +21,10 @@ import { type StoredAlarm, toAlarm, withCommand } from './stored-alarm';
 /** A write's times; without `updatedAt` it counts as made on the newest. */
 export type AlarmWrite = QueuedWriteTimes & { updatedAt?: string };
 
-/** When a queued action was done: not before the raise or the actor's last. */
+/**
+ * When a queued action was done: not before the raise or the actor's last one.
+ * Logbook entries do not count, since they arrive in an order of their own.
+ */
 const timeOfAction = (
   alarm: Alarm,
   actor: Actor,
@@ -32,7 +35,9 @@ const timeOfAction = (
     times,
     now,
     alarm.raisedAt,
-    alarm.events.findLast(({ actorId }) => actorId === actor.id)?.at,
+    alarm.events.findLast(
+      ({ actorId, kind }) => actorId === actor.id && kind !== 'logged',
+    )?.at,
   );
 
 /** Carries out a person's command, or throws the problem that refuses it. */
