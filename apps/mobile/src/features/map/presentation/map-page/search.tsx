@@ -1,5 +1,5 @@
 import type { Asset } from '@fault-tracker/contract';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
@@ -9,12 +9,12 @@ import { radii, spacing } from '@/core/theme';
 
 import { AssetRow } from './asset-row';
 
-const MAX_RESULTS = 20;
+const MAX_RESULTS = 12;
 
 export function Search({ onChoose }: { onChoose: (asset: Asset) => void }) {
   const { t } = useTranslation('map');
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
   const results = useAssetSearch(query, MAX_RESULTS);
 
   function choose(asset: Asset) {
