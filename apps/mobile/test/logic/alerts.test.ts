@@ -1,0 +1,126 @@
+import { pushApi } from '@fault-tracker/contract';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { createServices } from '@/wiring/services';
+
+import { fakeServer } from '../screens/support/fake-server';
+import { emptyDisk, memoryPorts } from '../support/memory-ports';
+import { anAlarm, aUser } from '../support/records';
+
+const newServer = () => fakeServer({ user: aUser({ areaIds: ['east-jn'] }) });
+
+async function startApp(server = newServer(), disk = emptyDisk()) {
+  server.on(pushApi.registerToken, () => ({ ok: true }));
+  const ports = { ...memoryPorts(disk), httpAdapter: server.adapter };
+  const { start, session, sync, alerts } = createServices(ports);
+  const { ready, stop } = start();
+  onTestFinished(stop);
+  await ready;
+  const signIn = () =>
+    session.signIn({
+      serverUrl: ports.defaultServerUrl,
+      email: 'maintainer@example.test',
+      password: 'password',
+    });
+  if (!session.account()) await signIn();
+  await sync.syncNow();
+  const { pushScript: script } = ports;
+
+  return {
+    ...{ server, disk, ports, script, alerts, session, signIn, stop },
+    async raise(...alarms) {
+      server.data.alarms.push(...alarms);
+      await sync.syncNow();
+    },
+    /** All that has been shown: alerts are handled in order. */
+    async shown() {
+      const alarmId = `last ${Math.random()}`;
+      script.receive({ alarmId, severity: 'major' });
+      await expect.poll(() => script.shown.at(-1)?.title).toBe(alarmId);
+      return script.shown.filter(({ title }) => !title.startsWith('last '));
+    },
+  };
+}
+
+const message = { alarmId: 'a1', severity: 'critical' };
+
+test('a duplicate is ignored, also after a restart, unless it is news', async () => {
+  const first = await startApp();
+  first.script.receive(message);
+  first.script.receive({ ...message, notice: 1 });
+  expect(await first.shown()).toHaveLength(1);
+  await first.stop();
+
+  const second = await startApp(first.server, first.disk);
+  second.script.receive(message);
+  second.script.receive({ ...message, notice: 2 });
+  expect(await second.shown()).toMatchObject([{ message: { notice: 2 } }]);
+});
+
+test('a tap that the system repeats after a restart opens nothing', async () => {
+  const first = await startApp();
+  first.script.tap(message, 'tap');
+  expect(await first.alerts.takeTap()).toBe('a1');
+  await first.stop();
+
+  const second = await startApp(first.server, first.disk);
+  second.script.tap(message, 'tap');
+  expect(await second.alerts.takeTap()).toBeNull();
+  second.script.tap(message, 'another tap');
+  expect(await second.alerts.takeTap()).toBe('a1');
+});
+
+test('an open app alerts from its sync, and then ignores the push', async () => {
+  const server = newServer();
+  server.data.alarms.push(anAlarm({ description: 'From before the start' }));
+  const { raise, script, shown } = await startApp(server);
+  const alarm = anAlarm();
+  await raise(
+    alarm,
+    anAlarm({ assetId: 'N41' }),
+    anAlarm({ severity: 'minor' }),
+  );
+  script.receive({ alarmId: alarm.id, severity: 'critical' });
+
+  expect(await shown()).toEqual([
+    {
+      title: 'Critical · Points 214A',
+      body: 'No detection in reverse\nEast Jn · km 12.480',
+      message: { alarmId: alarm.id, severity: 'critical', notice: 1 },
+    },
+  ]);
+});
+
+test('a storm is one summary that opens the worst alarm', async () => {
+  const { raise, shown } = await startApp();
+  const worst = anAlarm();
+  const others = Array.from({ length: 10 }, () =>
+    anAlarm({ severity: 'major' }),
+  );
+  await raise(...others, worst);
+  expect(await shown()).toMatchObject([
+    { title: '11 alarms need attention', message: { alarmId: worst.id } },
+  ]);
+});
+
+test('what the system showed in the background is not shown again', async () => {
+  const { ports, server, raise, shown } = await startApp();
+  ports.foreground.emit(false);
+  server.data.alarms.push(anAlarm());
+  ports.foreground.emit(true);
+  await raise();
+  expect(await shown()).toEqual([]);
+});
+
+test('each sign-in claims the token anew', async () => {
+  const { server, session, signIn } = await startApp();
+  const claims = () => server.callsTo(pushApi.registerToken);
+  await expect
+    .poll(claims)
+    .toMatchObject([
+      { body: { token: 'scripted-push-token', platform: 'android' } },
+    ]);
+  await session.signOut();
+  await signIn();
+  await expect.poll(claims).toHaveLength(2);
+});

@@ -1,0 +1,80 @@
+import { accountsApi, alarmsApi, pushApi } from '@fault-tracker/contract';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createScriptedPush } from '@/features/alerts/data/scripted-push';
+
+import { memoryPorts } from '../support/memory-ports';
+import { anAlarm, aUser, fakeServer, openApp, tap, type } from './support';
+
+const messageOf = ({ id, severity }) => ({ alarmId: id, severity });
+const isOnAlarm = () => screen.findByRole('button', { name: 'Acknowledge' });
+
+/** One step back from the alarm is Overview, and there is no other. */
+async function expectOpenedOnce() {
+  await isOnAlarm();
+  await act(async () => router.back());
+  await screen.findByText('Active alarms');
+  expect(router.canGoBack()).toBe(false);
+}
+
+test('a tap that starts the app, reported twice, opens the alarm once', async () => {
+  const alarm = anAlarm();
+  const server = fakeServer({ alarms: [alarm] });
+  const { disk } = (await openApp('/', { server })).ports;
+  await act(async () => screen.unmount());
+
+  const ports = memoryPorts(disk);
+  ports.pushScript.tap(messageOf(alarm), 'tap');
+  await openApp('/', { server, ports, signedIn: false });
+  await act(async () => ports.pushScript.tap(messageOf(alarm), 'tap'));
+  await expectOpenedOnce();
+});
+
+test('a tap outlasts a sign-in, and fetches an alarm that is not synced', async () => {
+  const alarm = anAlarm();
+  const server = fakeServer();
+  server.on(alarmsApi.get, () => alarm);
+  const ports = memoryPorts();
+  ports.pushScript.tap(messageOf(alarm));
+  await openApp('/', { server, ports, signedIn: false });
+
+  await type('E-mail', 'maintainer@example.test');
+  await type('Password', 'password');
+  await tap('Sign in');
+  await expectOpenedOnce();
+});
+
+test('without permission, Overview links to settings and alerts come in the app', async () => {
+  const ports = createScriptedPush();
+  ports.pushScript.permission = 'denied';
+  const alarm = anAlarm();
+  await openApp('/', { server: fakeServer({ alarms: [alarm] }), ports });
+  await tap('Open settings');
+  expect(ports.pushScript.settingsOpened).toBe(1);
+
+  await act(async () => ports.pushScript.receive(messageOf(alarm)));
+  await tap('Open alarm');
+  await isOnAlarm();
+});
+
+test('the settings go to the server, and a test says what came of it', async () => {
+  const server = fakeServer({ user: aUser({ areaIds: ['east-jn'] }) });
+  server.on(pushApi.status, () => ({ gatewayConfigured: false }));
+  server.on(pushApi.sendTest, () => ({ outcome: 'no_gateway' }));
+  const { ports } = await openApp('/notifications', { server });
+  await screen.findByText('East Jn');
+  await screen.findByText(/The server has no push gateway/);
+
+  await tap(/Major alarms/, 'switch');
+  await waitFor(() =>
+    expect(server.callsTo(accountsApi.updateMe)).toMatchObject([
+      { body: { notifications: { critical: true, major: false } } },
+    ]),
+  );
+  await tap('Send a test notification');
+  await screen.findByText(/cannot reach a closed app/);
+  expect(ports.pushScript.shown).toMatchObject([
+    { title: 'Test notification' },
+  ]);
+});

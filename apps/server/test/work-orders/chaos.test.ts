@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
+
+import { alarmsApi, workOrdersApi } from '@fault-tracker/contract';
+import fc from 'fast-check';
+import { expect, onTestFinished, test } from 'vitest';
+
+import {
+  clientOf,
+  spawnServer,
+  startTestServer,
+  TEST_DATABASE_URL,
+} from '../support';
+import { act, eventOf } from '../support/railway';
+import { SYSTEMS } from '../support/work-order-systems';
+import { connectedRailway } from './support';
+
+/** The full run is `CHAOS_CLOSES=500`. */
+const CLOSES = Number(process.env.CHAOS_CLOSES ?? 16);
+const CLOSES_PER_KILL = 100;
+const PATIENCE_MS = 90_000 + CLOSES * 2000;
+
+const MISHAPS = [
+  'fail',
+  'hang',
+  'commit_late',
+  'drop_reply',
+  'commit_and_fail',
+];
+
+function seededBehaviour() {
+  const choices = fc.constantFrom(...MISHAPS, ...Array(7).fill('ok'));
+  const script = fc.sample(choices, { seed: 5, numRuns: 5000, unbiased: true });
+  let next = 0;
+  return () => script[next++ % script.length];
+}
+
+/** A railway with open alarms, whose server is no longer running. */
+async function prepare(start) {
+  const server = await startTestServer({
+    MMS_TIMEOUT_MS: '300',
+    WORK_ORDER_BACKOFF_MS: '20,50,1000',
+  });
+  const railway = await connectedRailway(start, server);
+  await railway.post(
+    ...Array.from({ length: CLOSES }, (_, index) =>
+      eventOf('raise', { faultCode: `F${index}`, severity: 'minor' }),
+    ),
+  );
+  const open = await railway.alarms({ limit: 500 });
+  await server.close();
+  return { ...railway, open, settings: server.settings };
+}
+
+test.for(SYSTEMS)(
+  `$name: ${CLOSES} closes under failures and kill -9 make ${CLOSES} orders`,
+  { timeout: 2 * PATIENCE_MS },
+  async ({ start }) => {
+    const { open, settings, system, behave, manager } = await prepare(start);
+    system.controls.lateCommitMs = 450;
+    const chaos = seededBehaviour();
+    behave(chaos);
+
+    async function startSurvivor() {
+      const server = await startTestServer(settings);
+      onTestFinished(server.close);
+      return server;
+    }
+
+    // The first is the one to be killed. On PostgreSQL a second shares its work.
+    const servers = [await spawnServer(settings)];
+    if (TEST_DATABASE_URL) servers.push(await startSurvivor());
+    let turn = 0;
+    const client = () =>
+      clientOf(servers[turn++ % servers.length].url, manager.token);
+
+    async function close(alarm) {
+      const key = randomUUID();
+      const send = () => act(client(), 'close', alarm, {}, key).catch(() => {});
+      while ((await send())?.status !== 200) await pause(100);
+      const params = { id: alarm.id };
+      await client()
+        .send(workOrdersApi.retry, { params })
+        .catch(() => {});
+    }
+
+    /** Kills a server at the moment when a create has reached the system. */
+    async function killDuringCreate(isLast) {
+      await new Promise((resolve) =>
+        behave((call) => {
+          if (call !== 'create') return chaos();
+          resolve(servers[0].kill());
+          behave(chaos);
+          return 'commit_late';
+        }),
+      );
+      servers[0] = await (isLast ? startSurvivor() : spawnServer(settings));
+    }
+
+    for (let first = 0; first < CLOSES; first += CLOSES_PER_KILL) {
+      const alarms = open.slice(first, first + CLOSES_PER_KILL);
+      const half = Math.ceil(alarms.length / 2);
+      await Promise.all(alarms.slice(0, half).map(close));
+      await Promise.all([
+        killDuringCreate(first + CLOSES_PER_KILL >= CLOSES),
+        ...alarms.slice(half).map(close),
+      ]);
+    }
+
+    const closed = async () =>
+      (await client().call(alarmsApi.list, { query: { limit: 500 } })).items;
+    await expect
+      .poll(
+        async () => {
+          await Promise.all(
+            [client(), client()].map((it) => it.call(workOrdersApi.retryAll)),
+          );
+          return (await closed()).filter((it) => it.workOrderSync !== 'sent');
+        },
+        { timeout: PATIENCE_MS, interval: 250 },
+      )
+      .toEqual([]);
+    await pause(system.controls.lateCommitMs);
+
+    expect(system.orders).toHaveLength(CLOSES);
+    expect(
+      system.orders.map(({ reference, number }) => [reference, number]).sort(),
+    ).toEqual(
+      (await closed()).map((it) => [it.reference, it.workOrderId]).sort(),
+    );
+  },
+);
