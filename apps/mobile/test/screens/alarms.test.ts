@@ -1,5 +1,5 @@
 import { alarmsApi } from '@fault-tracker/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { formattersFor } from '@/core/translations';
 
@@ -39,6 +39,18 @@ test('older history comes from the server, and its absence is said', async () =>
   }));
   const { sync } = await openApp('/alarms?view=historic', { server });
   await screen.findByText('Signal N41');
+
+  await tap('Filters');
+  await tap('Raised from: Any date');
+  const day = new Date(2020, 2, 1);
+  await act(async () =>
+    screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, day),
+  );
+  await tap('Done');
+  await screen.findByText('From 1 Mar 2020');
+  expect(server.callsTo(alarmsApi.list).at(-1).query.from).toBe(
+    day.toISOString(),
+  );
 
   server.isReachable = false;
   await sync();
