@@ -28,15 +28,7 @@ export function FieldFrame({
       )}
       {children}
       {error ? (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="detail"
-          tone="critical"
-          strong
-        >
-          {error}
-        </Text>
+        <FieldError message={error} />
       ) : (
         !!hint && (
           <Text variant="caption" muted>
@@ -45,5 +37,19 @@ export function FieldFrame({
         )
       )}
     </Column>
+  );
+}
+
+export function FieldError({ message }: { message: string }) {
+  return (
+    <Text
+      role="alert"
+      aria-live="polite"
+      variant="detail"
+      tone="critical"
+      strong
+    >
+      {message}
+    </Text>
   );
 }

@@ -24,10 +24,11 @@ export function SelectField({
   ...frame
 }: SelectFieldProps) {
   const styles = useStyles();
+  const text = [value ?? placeholder, detail].filter(Boolean).join(' ');
   return (
     <FieldFrame {...frame}>
       <Press
-        aria-label={`${frame.label}: ${value ?? placeholder}`}
+        aria-label={`${frame.label}: ${text}`}
         onPress={onPress}
         style={styles.box}
       >

@@ -21,8 +21,8 @@ export interface TitleBlockProps {
 /** What a long press on any title does. */
 export const TitleHoldContext = createContext<(() => void) | null>(null);
 
-/** Longer titles are set smaller, so that they fit between two buttons. */
-const LONG_TITLE = 13;
+/** The window width that each letter of a large title needs, beside two buttons. */
+const WIDTH_PER_LETTER = 30;
 
 export function TitleBlock({
   title,
@@ -33,6 +33,8 @@ export function TitleBlock({
 }: TitleBlockProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fitsLarge =
+    title.length * WIDTH_PER_LETTER <= useWindowDimensions().width;
   const onHold = use(TitleHoldContext);
   return (
     <View style={styles.block}>
@@ -51,8 +53,9 @@ export function TitleBlock({
       >
         <Text
           headingLevel={1}
-          variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+          variant={fitsLarge ? 'title' : 'heading'}
           numberOfLines={3}
+          style={styles.title}
         >
           {title}
         </Text>
@@ -70,6 +73,8 @@ export function TitleBlock({
 
 const useStyles = makeStyles(({ colors }) => ({
   words: { flex: 1, cursor: 'auto' },
+  // Room for the accents on capitals, which a line limit would clip.
+  title: { paddingTop: spacing.hair, marginTop: -spacing.hair },
   block: {
     flexDirection: 'row',
     alignItems: 'center',

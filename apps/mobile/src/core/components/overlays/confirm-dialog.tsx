@@ -67,6 +67,8 @@ const useStyles = makeStyles(({ colors }) => ({
     maxHeight: '90%',
     padding: spacing.sm,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.raised,
     backgroundColor: colors.surface,
   },
 }));

@@ -116,6 +116,10 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   tall: { flexGrow: 1 },
-  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+  header: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   footer: { gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.sm },
 }));

@@ -16,6 +16,7 @@ import {
   Button,
   ChoiceChips,
   confirmDiscard,
+  FieldError,
   FormTextField,
   Sheet,
 } from '@/core/components';
@@ -86,12 +87,18 @@ export function CloseSheet({
       subtitle={dotted(asset?.name, alarm.faultCode)}
       onClose={cancel}
       footer={
-        <Button
-          icon={Check}
-          label={t('action.closeAlarm')}
-          busy={formState.isSubmitting}
-          onPress={submit}
-        />
+        <>
+          {/* Here it is seen even when the codes are scrolled out of view. */}
+          {formState.errors.resolutionCode && (
+            <FieldError message={t('close.codeInvalid')} />
+          )}
+          <Button
+            icon={Check}
+            label={t('action.closeAlarm')}
+            busy={formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
       }
     >
       {isStillFailing(alarm) && (
@@ -105,7 +112,7 @@ export function CloseSheet({
       <Controller
         control={control}
         name="resolutionCode"
-        render={({ field, fieldState }) => (
+        render={({ field }) => (
           <ChoiceChips
             label={t('close.code')}
             options={codes.map((value) => ({
@@ -114,7 +121,6 @@ export function CloseSheet({
             }))}
             value={field.value}
             onChange={field.onChange}
-            error={fieldState.invalid ? t('close.codeInvalid') : undefined}
           />
         )}
       />
