@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { alarmsApi, assetsApi, isCurrent } from '@fault-tracker/contract';
 import { expect } from 'vitest';
 
@@ -15,7 +17,7 @@ const byId = (records) =>
   Object.fromEntries(records.map((one) => [one.id, one]));
 const timesIn = (texts, mark) => texts.join().split(mark).length - 1;
 
-export async function readServer(railway) {
+async function readServer(railway) {
   const { manager } = railway;
   const alarms = await listAll(manager, alarmsApi.list);
   const history = [];
@@ -29,6 +31,23 @@ export async function readServer(railway) {
   }
   const assets = await listAll(manager, assetsApi.list);
   return { alarms, history, assets, entries: await entriesOn(railway) };
+}
+
+/**
+ * The server's records, with every phone synced to them and then cut off. Jobs
+ * still add to an alarm's history after the last write, so the reads before and
+ * after the syncs must agree.
+ */
+export async function quietServer(railway, phones, tally) {
+  for (;;) {
+    const before = await readServer(railway);
+    for (const phone of phones) await phone.settle();
+    for (const phone of phones) phone.goOffline();
+    const alarms = await listAll(railway.manager, alarmsApi.list);
+    if (isDeepStrictEqual(alarms, before.alarms)) return before;
+    tally('lateChange');
+    for (const phone of phones) phone.goOnline();
+  }
 }
 
 /** Judged by the server's records alone, not by what the phones were told. */

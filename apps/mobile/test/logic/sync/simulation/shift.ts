@@ -143,6 +143,6 @@ export async function workShift(railway, { seed, size, tally }) {
   }
 
   for (const phone of phones) phone.goOnline();
-  for (const phone of [...phones, ...phones]) await phone.settle();
+  for (const phone of phones) await phone.settle();
   return { phones, ledger };
 }

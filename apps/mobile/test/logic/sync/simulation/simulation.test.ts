@@ -4,7 +4,7 @@ import { newRailway } from '../support/phone';
 import {
   expectEachOnceOrRefused,
   expectEqualToServer,
-  readServer,
+  quietServer,
 } from './audit';
 import { workShift } from './shift';
 
@@ -27,12 +27,11 @@ test.each(seeds)(
 
     const shift = await workShift(railway, { seed, size: SHIFT_SIZE, tally });
 
-    const server = await readServer(railway);
+    const server = await quietServer(railway, shift.phones, tally);
     const refused = expectEachOnceOrRefused(shift, server);
     for (const phone of shift.phones) {
       expectEqualToServer(phone, server);
       await phone.cached();
-      phone.goOffline();
       await phone.restart();
       expectEqualToServer(phone, server);
     }
