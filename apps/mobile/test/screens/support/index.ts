@@ -52,7 +52,8 @@ export async function openApp(
 
 export async function tap(name, role = 'button') {
   const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
+  // A handler that asks a question does not resolve until it is answered.
+  await act(async () => void fireEvent.press(element));
 }
 
 export async function type(label, text) {
