@@ -23,8 +23,9 @@ export function ActionStep({
       walk={walk}
       pathBelow
       badge={
-        <Row>
+        <Row wrap>
           <Badge tone="action" icon={Wrench} label={t('action')} />
+          {walk.guide.example && <Badge label={t('exampleShort')} />}
         </Row>
       }
       heading={action.title}
@@ -38,7 +39,11 @@ export function ActionStep({
         <Column role="list" gap="md">
           {action.steps.map((step, index) => (
             <Row key={index} role="listitem" gap="md" align="flex-start">
-              <Text strong tone="action">
+              <Text
+                strong
+                tone="action"
+                style={{ fontVariant: ['tabular-nums'] }}
+              >
                 {index + 1}
               </Text>
               <Column fill>

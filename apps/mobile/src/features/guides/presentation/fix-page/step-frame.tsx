@@ -47,9 +47,11 @@ interface StepFrameProps {
   detail?: ReactNode;
   /** The path goes below a step that needs the room for itself. */
   pathBelow?: boolean;
+  /** The keyboard has the room of the path and of the second row of buttons. */
+  isTyping?: boolean;
   /** The answers, within reach of the thumb. */
   buttons?: ReactNode;
-  /** Beside Back, in place of Escalate; null for nothing. */
+  /** Beside "Previous step", in place of Escalate; null for nothing. */
   wayOut?: Action | null;
   children?: ReactNode;
 }
@@ -60,6 +62,7 @@ export function StepFrame({
   badge,
   heading,
   detail,
+  isTyping,
   pathBelow,
   buttons,
   wayOut,
@@ -92,16 +95,18 @@ export function StepFrame({
         footer={
           <>
             {buttons}
-            <Row align="stretch">
-              <Button
-                fill
-                variant="secondary"
-                label={t('previous')}
-                disabled={!canStepBack(fix.moves)}
-                onPress={walk.back}
-              />
-              {exit && <Button fill variant="secondary" {...exit} />}
-            </Row>
+            {!isTyping && (
+              <Row align="stretch">
+                <Button
+                  fill
+                  variant="secondary"
+                  label={t('previous')}
+                  disabled={!canStepBack(fix.moves)}
+                  onPress={walk.back}
+                />
+                {exit && <Button fill variant="secondary" {...exit} />}
+              </Row>
+            )}
           </>
         }
       >
@@ -114,7 +119,7 @@ export function StepFrame({
             message={t('closed.message')}
           />
         )}
-        {!pathBelow && <PathTimeline stops={stops} folded />}
+        {!pathBelow && !isTyping && <PathTimeline stops={stops} folded />}
         <Column gap="sm">
           {badge}
           <Text headingLevel={2} variant="heading">

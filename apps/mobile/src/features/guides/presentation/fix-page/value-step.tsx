@@ -9,8 +9,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Diff from 'lucide-react-native/icons/diff';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import {
   Badge,
@@ -37,7 +38,7 @@ const MAX_READING_LENGTH = 17;
 export function ValueStep({ walk, node }: QuestionProps) {
   const { t } = useTranslation('guides');
   const [wasSubmitted, setSubmitted] = useState(false);
-  const [hasKeyboard, setHasKeyboard] = useState(false);
+  const isTyping = useIsKeyboardOpen();
   const expected = expectedRangeOf(node);
   const expectation = useExpectation(expected, node.unit ?? '');
   const typed = new Map(walk.fix.typed).get(node.id) ?? '';
@@ -57,8 +58,9 @@ export function ValueStep({ walk, node }: QuestionProps) {
     <StepFrame
       walk={walk}
       heading={node.question}
-      detail={[expectation, node.detail].filter(Boolean).join(' ')}
-      pathBelow={hasKeyboard || !!node.mediaUrl}
+      detail={[expectation, !isTyping && node.detail].filter(Boolean).join(' ')}
+      isTyping={isTyping}
+      pathBelow={!!node.mediaUrl}
       buttons={<Button label={t('value.next')} onPress={submit} />}
     >
       <TextField
@@ -69,7 +71,6 @@ export function ValueStep({ walk, node }: QuestionProps) {
         maxLength={MAX_READING_LENGTH}
         value={typed}
         onChangeText={(text) => walk.type(node.id, text)}
-        onFocus={() => setHasKeyboard(true)}
         onSubmitEditing={submit}
         error={
           wasSubmitted && reading === null ? t('value.invalid') : undefined
@@ -96,6 +97,18 @@ export function ValueStep({ walk, node }: QuestionProps) {
       <StepMedia node={node} />
     </StepFrame>
   );
+}
+
+function useIsKeyboardOpen() {
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => subscriptions.forEach((each) => each.remove());
+  }, []);
+  return isOpen;
 }
 
 /** "Expected 45 to 55 V.", or each end in words where one is open or excluded. */

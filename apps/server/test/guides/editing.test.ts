@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+
+import { guidesApi, syncApi } from '@fault-tracker/contract';
+import { adminGuidesApi } from '@fault-tracker/contract/admin';
+import { expect, test } from 'vitest';
+
+import { newOrganisation } from '../support';
+import { fuseGuide, organisationWithGuide } from './fuse-guide';
+
+test('a saved guide is read by its fault code, in its organisation only', async () => {
+  const { maintainer, params } = await organisationWithGuide();
+  expect(await maintainer.call(guidesApi.get, { params })).toMatchObject({
+    version: 1,
+    nodes: [
+      {
+        ...params,
+        mediaUrl: null,
+        answers: [{ nextId: null, actionId: null }, { actionId: 'fuse' }],
+      },
+    ],
+    actions: [{ ...params, successRate: 0.8, outcomeCount: 0 }],
+  });
+
+  const other = await newOrganisation();
+  expect((await other.maintainer.send(guidesApi.get, { params })).status).toBe(
+    404,
+  );
+});
+
+test('an unsound guide is refused with the name of its node', async () => {
+  const { maintainer, guide, save, params } = await organisationWithGuide();
+  guide.nodes[0].answers[0].nextId = 'intact';
+
+  const { status, body } = await save({ guide });
+
+  expect(status).toBe(400);
+  expect(body.detail).toContain('Node "intact" leads back to "intact"');
+  expect((await maintainer.call(guidesApi.get, { params })).version).toBe(1);
+});
+
+test('a picture that this organisation does not have is refused', async () => {
+  const { guide, save } = await organisationWithGuide();
+  guide.nodes[0].mediaUrl = `/api/media/${randomUUID()}`;
+  const { status, body } = await save({ guide });
+  expect([status, body.detail]).toEqual([
+    400,
+    expect.stringContaining('mediaUrl'),
+  ]);
+});
+
+test("one administrator's save does not overwrite another's", async () => {
+  const { guide, save } = await organisationWithGuide();
+  guide.actions[0].title = 'First';
+  expect((await save({ guide, version: 1 })).body.version).toBe(2);
+
+  guide.actions[0].title = 'Second';
+  for (const version of [0, 1]) {
+    const { status, body } = await save({ guide, version });
+    expect([status, body.current.guide.actions[0].title]).toEqual([
+      409,
+      'First',
+    ]);
+  }
+});
+
+test('phones get a guide once, then its change, then its removal', async () => {
+  const { maintainer, admin, guide, save, params } =
+    await organisationWithGuide();
+  let cursor;
+  const sync = async () => {
+    const page = await maintainer.call(syncApi.changes, { query: { cursor } });
+    cursor = page.cursor;
+    return [page.guides.map(({ version }) => version), page.removed.guides];
+  };
+
+  expect(await sync()).toEqual([[1], []]);
+  await save({ guide });
+  expect(await sync()).toEqual([[], []]);
+  await save({ guide: { ...guide, example: true } });
+  expect(await sync()).toEqual([[2], []]);
+  await admin.call(adminGuidesApi.remove, { params });
+  expect(await sync()).toEqual([[], [guide.faultCode]]);
+  await save({ guide, version: 0 });
+  expect(await sync()).toEqual([[3], []]);
+});
+
+test('what is listed imports again unchanged, and a bad file changes nothing', async () => {
+  const { admin } = await newOrganisation();
+  const importing = (guides) =>
+    admin.send(adminGuidesApi.import, { body: { format: 1, guides } });
+  const list = (cursor) =>
+    admin.call(adminGuidesApi.list, { query: { limit: 2, cursor } });
+
+  expect((await importing(['A', 'B', 'C'].map(fuseGuide))).body.created).toBe(
+    3,
+  );
+  for (const bad of [
+    fuseGuide('D'),
+    { ...fuseGuide('E'), firstNodeId: 'gone' },
+  ]) {
+    expect((await importing([fuseGuide('D'), bad])).status).toBe(400);
+  }
+
+  const first = await list();
+  const second = await list(first.nextCursor);
+  const exported = [...first.items, ...second.items].map(({ guide }) => guide);
+  exported[0].example = true;
+  expect((await importing(exported)).body).toEqual({
+    created: 0,
+    updated: 1,
+    unchanged: 2,
+  });
+});
