@@ -8,7 +8,7 @@ export const SAFETY_LAPSE_MS = 15 * 60 * 1000;
 /** One thing that happened in a fix. A fix is a guide and a list of these. */
 export type FixMove =
   | { kind: 'answer'; nodeId: string; answerIndex: number; reading?: number }
-  /** A safety step confirmed out of turn: for a shortcut, or after a break. */
+  /** A safety step confirmed out of turn: for a shortcut, or once more. */
   | { kind: 'confirm'; nodeId: string }
   /** A safety step that could not be confirmed. It escalates. */
   | { kind: 'refuse'; nodeId: string }
@@ -87,24 +87,26 @@ function destinationOf(guide: Guide, moves: readonly FixMove[]): FixPosition {
   }
 }
 
+/** Testing a repair restores power, so work too ends what was confirmed. */
+export const voidsConfirmations = ({ kind }: FixMove) =>
+  kind === 'break' || kind === 'open' || kind === 'tried' || kind === 'outcome';
+
 function firstUnconfirmed(guide: Guide, moves: readonly FixMove[]) {
   const last = moves.findLast(isDecision);
-  const required = [
-    ...moves.flatMap((move) =>
-      move.kind === 'answer' ? (findNode(guide, move.nodeId) ?? []) : [],
-    ),
-    ...(last?.kind === 'open' ? safetyStepsBefore(guide, last.actionId) : []),
-  ];
+  const required =
+    last?.kind === 'open'
+      ? safetyStepsBefore(guide, last.actionId)
+      : moves.flatMap((move) =>
+          move.kind === 'answer' ? (findNode(guide, move.nodeId) ?? []) : [],
+        );
 
-  const confirmed = new Set<string>();
-  for (const move of moves) {
-    if (move.kind === 'break') confirmed.clear();
-    if (move.kind === 'answer' || move.kind === 'confirm') {
-      confirmed.add(move.nodeId);
-    }
-  }
+  const confirmed = moves
+    .slice(moves.findLastIndex(voidsConfirmations) + 1)
+    .flatMap((move) =>
+      move.kind === 'answer' || move.kind === 'confirm' ? move.nodeId : [],
+    );
   return required.find(
-    ({ id, kind }) => kind === 'safety' && !confirmed.has(id),
+    ({ id, kind }) => kind === 'safety' && !confirmed.includes(id),
   );
 }
 

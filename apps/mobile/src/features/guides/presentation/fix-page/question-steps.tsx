@@ -1,4 +1,7 @@
-import type { KnowledgeNode } from '@fault-tracker/contract';
+import {
+  type KnowledgeNode,
+  voidsConfirmations,
+} from '@fault-tracker/contract';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
@@ -43,7 +46,7 @@ export function ChoiceStep({ walk, node }: QuestionProps) {
   );
 }
 
-/** `outOfTurn`: asked for a shortcut, or again after a break. */
+/** `outOfTurn`: asked for a shortcut, or again after a break or other work. */
 export function SafetyStep({
   walk,
   node,
@@ -51,9 +54,7 @@ export function SafetyStep({
 }: QuestionProps & { outOfTurn?: boolean }) {
   const { t } = useTranslation('guides');
   const nodeId = node.id;
-  const wasConfirmed = walk.fix.moves.some(
-    (move) => 'nodeId' in move && move.nodeId === nodeId,
-  );
+  const wasAway = walk.fix.moves.findLast(voidsConfirmations)?.kind === 'break';
   const answers = [
     {
       label: node.answers[0]?.label ?? t('safety.yes'),
@@ -84,7 +85,7 @@ export function SafetyStep({
     >
       {outOfTurn && (
         <Text variant="detail" tone="major" strong>
-          {t(wasConfirmed ? 'safety.again' : 'safety.first')}
+          {t(wasAway ? 'safety.again' : 'safety.first')}
         </Text>
       )}
       <StepMedia node={node} />

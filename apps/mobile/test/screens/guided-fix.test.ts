@@ -1,0 +1,273 @@
+import { alarmsApi, guidesApi, logbookApi } from '@fault-tracker/contract';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import { DeviceEventEmitter } from 'react-native';
+
+import { durations } from '@/core/theme';
+
+import { memoryPorts } from '../support/memory-ports';
+import { anAlarm, fakeServer, openApp, tap, type } from './support';
+import { aGuide } from './support/sample-guide';
+
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: jest.fn(async () => true),
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(async () => true),
+}));
+
+beforeEach(() => void jest.replaceProperty(durations, 'doubleTap', 0));
+
+function clockAhead(minutes) {
+  const now = () => Date.now() + minutes * 60_000;
+  return { wallMs: now, monotonicMs: now };
+}
+
+async function openAlarm(page = '/fix', data = {}) {
+  const alarm = anAlarm();
+  const server = fakeServer({ alarms: [alarm], guides: [aGuide()], ...data });
+  const { logbook, user } = server.data;
+  const stamp = () => new Date().toISOString();
+  server.on(guidesApi.recordOutcome, () => ({ ok: true }));
+  server.on(logbookApi.create, ({ body }) => {
+    const replayed = logbook.find(({ id }) => id === body.id);
+    if (replayed) return replayed;
+    logbook.push({
+      photoUrls: [],
+      ...body,
+      authorId: user.id,
+      createdAt: stamp(),
+      updatedAt: stamp(),
+    });
+    return logbook.at(-1);
+  });
+  server.on(logbookApi.edit, ({ params, body }) =>
+    Object.assign(
+      logbook.find(({ id }) => id === params.id),
+      body,
+      { updatedAt: stamp() },
+    ),
+  );
+  const app = await openApp(`/alarm/${alarm.id}${page}`, {
+    server,
+    ports: { clock: clockAhead(0) },
+  });
+
+  let { disk } = app.ports;
+  async function restart(url, minutesLater = 0) {
+    // A copy, since a killed app writes nothing more.
+    disk = { ...disk, values: new Map(disk.values) };
+    await act(async () => screen.unmount());
+    const ports = memoryPorts(disk);
+    ports.clock = clockAhead(minutesLater);
+    await openApp(url, { server, signedIn: false, ports });
+  }
+  const expectPaths = (...paths) =>
+    waitFor(() =>
+      expect(logbook.map(({ guidedPath }) => guidedPath)).toEqual(paths),
+    );
+  return { ...app, alarm, restart, expectPaths };
+}
+
+/** Lets a new step begin to take taps. */
+const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+
+async function answer(...names) {
+  for (const name of names) {
+    await screen.findByRole('button', { name });
+    await settle();
+    await tap(name);
+  }
+}
+
+async function enter(reading) {
+  await settle();
+  await type('Reading in V', reading);
+}
+
+const heading = (name) => screen.findByRole('heading', { name });
+const PROTECTED = 'Is protection in place? · Confirmed';
+
+test('a reading, a failed action and a shortcut end in one entry and a filled-in close', async () => {
+  const { server, alarm, expectPaths } = await openAlarm();
+  await answer('Yes', 'No', 'Next');
+  await screen.findByText(/^Enter the reading as a number/);
+  await screen.findByText('Expected at least 45 V.');
+  await enter('38,5');
+  await answer('Change sign');
+  await screen.findByText('Below the expected range');
+  await answer('Next', 'Not fixed', /Adjust the rod/);
+
+  await heading('Is protection in place?');
+  await answer('Yes');
+  await heading('Is the machine isolated?');
+  await answer('Yes', 'Fixed and tested');
+  await screen.findByDisplayValue('Adjust the rod. Fixed and tested.');
+  await tap('Close alarm');
+
+  const guidedPath = [
+    PROTECTED,
+    'Does the motor run? · No',
+    'Measure the feed · -38.5 V (Low)',
+    'Repair the cable · Not fixed',
+    PROTECTED,
+    'Is the machine isolated? · Confirmed',
+    'Adjust the rod · Fixed and tested',
+  ];
+  await expectPaths(guidedPath);
+  await waitFor(() =>
+    expect(alarm.events.at(-1)).toMatchObject({
+      resolutionCode: 'ADJUSTED',
+      guidedPath,
+    }),
+  );
+  expect(server.callsTo(alarmsApi.start)).toHaveLength(1);
+  expect(
+    server
+      .callsTo(guidesApi.recordOutcome)
+      .map(({ body }) => [body.actionId, body.fixed]),
+  ).toEqual([
+    ['cable', false],
+    ['rod', true],
+  ]);
+});
+
+test('the keyboard leaves room for the reading and for Next', async () => {
+  await openAlarm();
+  await answer('Yes', 'No');
+  await screen.findByText('Show 2 earlier steps');
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 300 };
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }),
+  );
+
+  expect(screen.getByLabelText('Reading in V').props.inputMode).toBe('decimal');
+  expect(screen.getByRole('button', { name: 'Next' })).toBeVisible();
+  expect(screen.queryByText('Show 2 earlier steps')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Escalate' })).toBeNull();
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide'));
+  expect(screen.getByRole('button', { name: 'Escalate' })).toBeVisible();
+});
+
+test('a fix resumes with the guide it began with, and asks for safety after 15 minutes', async () => {
+  const { server, sync, alarm, restart } = await openAlarm();
+  await answer('Yes', 'No');
+  await enter('12');
+  server.data.guides = [aGuide(2, 'A new question?')];
+  await sync();
+  server.isReachable = false;
+
+  await restart('/', 14);
+  await tap(/Resume guided fix/);
+  await screen.findByDisplayValue('12');
+
+  await restart(`/alarm/${alarm.id}/fix`, 16);
+  await heading('Is protection in place?');
+  await screen.findByText(/Confirm that this still holds/);
+  await answer('Yes', 'Previous step');
+  await heading('Does the motor run?');
+  await screen.findByText('Available online only');
+});
+
+test('Alarm Detail lists the actions best first, and opens one behind its safety steps', async () => {
+  await openAlarm('');
+  const titles = await screen.findAllByText(
+    /^(Adjust the rod|Repair the cable)$/,
+  );
+  expect(titles.map(({ props }) => props.children)).toEqual([
+    'Adjust the rod',
+    'Repair the cable',
+  ]);
+
+  await tap(/Adjust the rod/);
+  await heading('Is protection in place?');
+  await answer('Yes', 'No');
+  await heading('Escalate – contact support');
+
+  await answer('Back');
+  await screen.findByRole('button', { name: 'Resume guided fix' });
+  expect(screen.queryByRole('button', { name: /Repair the cable/ })).toBeNull();
+});
+
+test("a colleague's close leaves the step on screen, and the path is logged once", async () => {
+  const { alarm, sync, restart, expectPaths } = await openAlarm();
+  await answer('Yes');
+  const closedAt = new Date(Date.now() + 1000).toISOString();
+  Object.assign(alarm, {
+    state: 'closed',
+    closedAt,
+    updatedAt: closedAt,
+    resolutionCode: 'RESET',
+  });
+  await sync();
+  await screen.findByText('The alarm has been closed.');
+  await answer('No');
+  await answer('Back');
+
+  await expectPaths([PROTECTED, 'Does the motor run? · No']);
+  await restart(`/alarm/${alarm.id}/fix`);
+  await heading('This alarm is closed');
+  await expectPaths([PROTECTED, 'Does the motor run? · No']);
+});
+
+test('a full disk is told, and what was answered is logged once there is room', async () => {
+  const { ports, expectPaths } = await openAlarm();
+  await heading('Is protection in place?');
+  ports.disk.capacity = 0;
+  await answer('Yes');
+  await screen.findByText('Your progress was not saved');
+
+  ports.disk.capacity = Infinity;
+  await answer('Escalate');
+  await expectPaths([PROTECTED, 'Escalated to support']);
+});
+
+test('an escalation writes the e-mail, and the contact is noted', async () => {
+  const { alarm } = await openAlarm();
+  await answer('Yes', 'No');
+  await enter('45');
+  await answer('Next', 'E-mail support');
+
+  const link = jest.mocked(openURL).mock.lastCall[0];
+  expect(link).toMatch(/^mailto:support@example\.test\?/);
+  for (const part of [
+    'Alarm: K7M2PX94QD',
+    'Asset: Points 214A',
+    'Place: North · Coast line · East Jn · km 12.480 · left',
+    'Fault: PTS-NO-DET',
+    '3. Measure the feed · 45 V (Normal)',
+  ]) {
+    expect(decodeURIComponent(link)).toContain(part);
+  }
+  await waitFor(() =>
+    expect(alarm.events.at(-1)).toMatchObject({
+      kind: 'support_contacted',
+      channel: 'email',
+    }),
+  );
+
+  await answer('End fix', 'End guided fix');
+  await screen.findByRole('button', { name: 'Start guided fix' });
+});
+
+test('with no guide support is offered, and with no dialler the number to copy', async () => {
+  const { server } = await openAlarm('', { guides: [] });
+  await screen.findByText('No guide for PTS-NO-DET');
+  jest.mocked(openURL).mockRejectedValueOnce(new Error('No handler'));
+  await answer(/Ask support/, 'Call support');
+
+  expect(openURL).toHaveBeenLastCalledWith('tel:+442079460018');
+  await screen.findByText('This device cannot dial the number');
+  await tap('Copy');
+  expect(setStringAsync).toHaveBeenLastCalledWith('+44 20 7946 0018');
+  expect(server.callsTo(alarmsApi.contactSupport)).toEqual([]);
+});
+
+test('with no contact set, support says who can set one', async () => {
+  const orgConfig = { supportPhone: '', supportEmail: '' };
+  await openApp('/support', { server: fakeServer({ orgConfig }) });
+  await screen.findByText(/administrator can add one in the console/);
+  expect(screen.queryByRole('button', { name: 'Call support' })).toBeNull();
+});
