@@ -12,6 +12,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+const INITDB_OPTIONS = '-U postgres -A trust -E UTF8 --no-locale --no-sync';
 
 function findBinaries() {
   const versions = existsSync(DEBIAN_VERSIONS)
@@ -42,8 +43,11 @@ async function freePort() {
   return port;
 }
 
-/** Starts a PostgreSQL on loopback whose data goes when it is removed. */
-export async function startThrowawayPostgres() {
+/**
+ * Starts a PostgreSQL on loopback whose data goes when it is removed. It is
+ * empty, or a copy of a cluster that `saveTo` has saved.
+ */
+export async function startThrowawayPostgres(saved) {
   const binaries = findBinaries();
   const user = unprivilegedUser();
   const folder = mkdtempSync(path.join(tmpdir(), 'fault-tracker-postgres-'));
@@ -59,25 +63,22 @@ export async function startThrowawayPostgres() {
   const options = `-p ${port} -h 127.0.0.1 -k '' -c max_connections=300`;
   const start = () => run('pg_ctl', '-l', 'log', '-o', options, '-w', 'start');
   const crash = () => run('pg_ctl', '-m', 'immediate', '-w', 'stop');
-  run(
-    'initdb',
-    '-U',
-    'postgres',
-    '-A',
-    'trust',
-    '-E',
-    'UTF8',
-    '--no-locale',
-    '--no-sync',
-  );
+  const data = path.join(folder, 'data');
+  if (saved) execFileSync('cp', ['-a', saved, data]);
+  else run('initdb', ...INITDB_OPTIONS.split(' '));
   start();
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     crash,
+    /** Stops it, and copies its data. */
+    saveTo(destination) {
+      run('pg_ctl', '-t', '600', '-w', 'stop');
+      execFileSync('cp', ['-a', data, destination]);
+    },
     remove() {
-      if (existsSync(path.join(folder, 'data/postmaster.pid'))) crash();
+      if (existsSync(path.join(data, 'postmaster.pid'))) crash();
       rmSync(folder, { recursive: true, force: true });
     },
   };
