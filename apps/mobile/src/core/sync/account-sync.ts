@@ -202,12 +202,15 @@ export class AccountSync {
   }
 
   private applyPages(replica: Replica, pages: SyncPage[]) {
+    const wasFilled = replica.progress.lastSyncAt !== null;
     for (const page of pages) replica.applyPage(page);
     if (replica !== this.replica) this.projection = new Projection(replica);
     const serverTime = pages.at(-1)?.serverTime;
     if (serverTime) this.parts.clock.hearServerTime(serverTime);
     this.publish();
-    this.saves.soon();
+    // Until its first save, a restart without signal would show nothing.
+    if (!wasFilled && replica.progress.isComplete) void this.saves.now();
+    else this.saves.soon();
   }
 
   private pullFinished(syncFailure: Failure | null) {

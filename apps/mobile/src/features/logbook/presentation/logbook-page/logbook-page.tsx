@@ -45,7 +45,9 @@ export function LogbookPage() {
         <Button
           icon={Plus}
           label={t('add')}
-          onPress={() => openEditor({ assetId: asset?.id, alarmId })}
+          onPress={() =>
+            openEditor({ assetId: assetId ?? alarm?.assetId, alarmId })
+          }
         />
       }
     >
