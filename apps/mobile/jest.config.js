@@ -3,7 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 // Without this, Expo replaces `fetch` with a stub.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const ES_MODULES = 'victory|supercluster|kdbush';
+const ES_MODULES = 'supercluster|kdbush';
 const [untransformed, ...neverTransformed] = transformIgnorePatterns;
 
 const project = (platform) => ({
@@ -14,6 +14,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/native-modules.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    '^(victory-[a-z-]+)/es$': '$1',
     '^axios$': require.resolve('axios'),
     '^lucide-react-native/icons/(.*)$': `${require.resolve('lucide-react-native')}/../icons/$1.js`,
   },
