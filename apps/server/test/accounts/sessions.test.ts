@@ -21,6 +21,7 @@ function passMinutes(minutes) {
 
 test('an access token expires, and a refresh gives one that works', async () => {
   const { maintainer, refresh, server } = await setUp();
+  await maintainer.call(accountsApi.me);
   passMinutes(16);
   expect((await maintainer.send(accountsApi.me)).status).toBe(401);
   const { accessToken } = await refresh(maintainer);

@@ -5,7 +5,7 @@ import { ProblemError } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
 import { hashToken } from '../../core/secrets';
 import { feedKeys, organisations } from '../organisations/tables';
-import { sessionIdOf } from './access-token';
+import { accessTokenReader } from './access-token';
 import { sessions, users } from './tables';
 import { profileFields } from './users';
 
@@ -30,6 +30,7 @@ export function createAuthenticator({
   database,
   services,
 }: Runtime): Authenticator {
+  const sessionIdOf = accessTokenReader(services.secrets);
   const callerOfSession = database.orm
     .select({ ...profileFields, active: users.active, sessionId: sessions.id })
     .from(sessions)
@@ -40,7 +41,7 @@ export function createAuthenticator({
 
   return {
     async user(accessToken) {
-      const sessionId = await sessionIdOf(services.secrets, accessToken);
+      const sessionId = await sessionIdOf(accessToken);
       const [caller] = sessionId
         ? await callerOfSession.execute({ sessionId })
         : [];
