@@ -20,7 +20,9 @@ test('a search matches part of a name or id, and takes wildcards as text', async
   expect(await idsOf(admin, { search: 'p2' })).toEqual(['P2']);
   expect(await idsOf(admin, { search: 'übergang' })).toEqual(['S1']);
   expect(await idsOf(admin, { search: '%' })).toEqual(['S1']);
-  expect(await idsOf(admin, { search: '_' })).toEqual([]);
+  for (const search of ['_', '.', '***:', '(?i)[\\']) {
+    expect(await idsOf(admin, { search })).toEqual([]);
+  }
   expect(await idsOf(admin, { type: 'signal' })).toEqual(['S1']);
 
   const first = await admin.call(assetAdminApi.search, { query: { limit: 1 } });

@@ -3,7 +3,7 @@ import {
   assetAdminApi,
   type AssetDetails,
 } from '@fault-tracker/contract/admin';
-import { and, eq, gt, ilike, ne, or, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, or, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 
@@ -20,8 +20,16 @@ import { readPathNames, toAreas } from './places';
 
 const areaKeySchema = z.tuple([z.int32(), text(0, 500), assetIdSchema]);
 
-const contains = (column: PgColumn, search: string) =>
-  search ? ilike(column, `%${search.replace(/[\\%_]/g, '\\$&')}%`) : undefined;
+// Both cases are spelt out: in the C locale, ILIKE knows only ASCII letters.
+function contains(column: PgColumn, search: string) {
+  const pattern = search
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+    .replace(
+      /(?![a-zA-Z])\p{L}/gu,
+      (letter) => `(?:${letter.toLowerCase()}|${letter.toUpperCase()})`,
+    );
+  return search ? sql`${column} ~* ${pattern}` : undefined;
+}
 
 async function updateAsset(
   tx: Writer,
