@@ -1,0 +1,138 @@
+import { logbookApi } from '@fault-tracker/contract';
+import sharp from 'sharp';
+
+import {
+  button,
+  expect,
+  expectAccessible,
+  signIn,
+  test,
+  text,
+} from './support';
+
+test.use({ serviceWorkers: 'allow' });
+
+const OFFLINE_BAR = /^Offline – data as of \d\d:\d\d$/;
+
+async function entriesOf(server, query) {
+  const manager = await server.as('manager');
+  return (await manager.call(logbookApi.list, { query })).items;
+}
+
+/** Until both the app's files and its first sync are stored. */
+async function readyForOffline(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await expect.poll(() => page.evaluate(hasCache)).toBe(true);
+}
+
+const hasCache = () =>
+  new Promise((resolve) => {
+    indexedDB.open('fault-tracker').onsuccess = ({ target }) => {
+      const values = target.result.transaction('values').objectStore('values');
+      values.count('cache/manifest').onsuccess = (counted) =>
+        resolve(counted.target.result === 1);
+    };
+  });
+
+async function addPhotos(page, colours) {
+  const files = colours.map(async (background) => ({
+    name: `${background}.png`,
+    mimeType: 'image/png',
+    buffer: await sharp({
+      create: { width: 3000, height: 1500, channels: 3, background },
+    })
+      .png()
+      .toBuffer(),
+  }));
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Library').click();
+  await (await chooser).setFiles(await Promise.all(files));
+  await expect(text(page, `${colours.length} of 5 photos`)).toBeVisible();
+}
+
+test('check 8: an entry written offline is shown as queued, and syncs within 10 s', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { id: assetId } = await server.takeAsset();
+  await signIn(page, 'maintainer', `/logbook?assetId=${assetId}`);
+  await button(page, 'Add entry').click();
+  await context.setOffline(true);
+
+  await page.getByLabel('Note', { exact: true }).fill('Slide chairs greased');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(text(page, 'Queued')).toBeVisible();
+  await expect(text(page, OFFLINE_BAR)).toBeVisible();
+  await expectAccessible(page);
+
+  await context.setOffline(false);
+  await expect(text(page, 'Queued')).toBeHidden({ timeout: 10_000 });
+  await expect(text(page, OFFLINE_BAR)).toBeHidden();
+  const entries = await entriesOf(server, { assetId });
+  expect(
+    entries.filter((entry) => entry.text === 'Slide chairs greased'),
+  ).toHaveLength(1);
+});
+
+test('a whole repair, from a cold start without a connection', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { alarm, path, clear, read } = await server.raiseFault();
+  await signIn(page);
+  await readyForOffline(page);
+  await context.setOffline(true);
+
+  await page.goto(path);
+  await expect(text(page, OFFLINE_BAR)).toBeVisible();
+  await button(page, 'Acknowledge').click();
+  await button(page, 'Add entry').click();
+  await page.getByLabel('Note', { exact: true }).fill('Door latch refitted');
+  await addPhotos(page, ['teal', 'orange']);
+
+  await page.reload();
+  await expect(text(page, '2 of 5 photos')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(text(page, '2 queued')).toBeVisible();
+  await page.goto(path);
+  await clear();
+  await button(page, /^Close( alarm)?$/).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio', { name: 'Repaired', exact: true }).click();
+  await button(sheet, 'Close alarm').click();
+  await text(page, '3 queued').click();
+  await expect(text(page, 'Close of alarm')).toBeVisible();
+  await expectAccessible(page);
+
+  const reconnectedAt = new Date().toISOString();
+  await context.setOffline(false);
+  await expect(text(page, 'Everything is sent')).toBeVisible();
+  const closed = await read();
+  const [entry] = await entriesOf(server, { alarmId: alarm.id });
+  const times = [closed.acknowledgedAt, entry.createdAt, closed.closedAt];
+  expect(closed.state).toBe('closed');
+  expect(times).toEqual([...new Set(times)].sort());
+  expect(closed.acknowledgedAt < reconnectedAt).toBe(true);
+
+  const manager = await server.as('manager');
+  const photo = await (await manager.request(entry.photoUrls[1])).arrayBuffer();
+  expect(await sharp(photo).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 2048,
+  });
+});
+
+test('the service worker leaves the API and the console to the server', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  for (const path of ['/api/health', '/console', '/console/users']) {
+    expect((await page.goto(path)).fromServiceWorker()).toBe(false);
+  }
+  expect((await page.goto('/alarms')).fromServiceWorker()).toBe(true);
+});
