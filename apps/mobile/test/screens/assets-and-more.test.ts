@@ -62,6 +62,12 @@ test('the language changes at once, and the server is told', async () => {
 
 test('feedback names the screen that it was opened from', async () => {
   const server = fakeServer();
+  server.on(feedbackApi.send, ({ body }) => ({
+    ...body,
+    userId: server.data.user.id,
+    screenshotUrl: null,
+    createdAt: body.occurredAt,
+  }));
   await openApp('/more', { server });
 
   await tap(/Report a bug/);
