@@ -14,7 +14,8 @@ const cacheKeys = ({ values }) =>
 
 async function setUp(records = {}, options) {
   const railway = await newRailway();
-  const alarm = await railway.raise();
+  // A minor fault alerts nobody, so no job changes its alarm later.
+  const alarm = await railway.raise({ severity: 'minor' });
   const phone = await newPhone(railway, railway.maintainer, options);
   await syncWith(phone, records);
   await phone.cached();
@@ -55,7 +56,8 @@ test('a record larger than a value is cut, between whole characters', async () =
 });
 
 test('on a full disk the cache gives way to the queue: first its reserve, then itself', async () => {
-  const { railway, phone } = await setUp(nationalNetwork());
+  const timing = { firstRetry: 500, longestRetry: 60_000 };
+  const { railway, phone } = await setUp(nationalNetwork(), { timing });
   await restartOffline(phone);
   phone.disk.capacity = used(phone.disk);
   const text = 'x'.repeat(4000);

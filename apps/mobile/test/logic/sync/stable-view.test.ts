@@ -8,7 +8,7 @@ test('an update leaves every other record and list as the same object', async ()
   const railway = await newRailway();
   const [touched, other] = [
     await railway.raise(),
-    await railway.raise({ assetId: 'S1' }),
+    await railway.raise({ assetId: 'S1', severity: 'minor' }),
   ];
   const phone = await newPhone(railway);
   phone.network.on(/acknowledge/, fates.problem(503, 'unavailable'));
@@ -30,7 +30,7 @@ test('an update leaves every other record and list as the same object', async ()
   await phone.act('start', touched);
   await phone.core.sync.syncNow();
 
-  expect(phone.view.assets.counts()).toMatchObject({ failed: 3, unknown: 0 });
+  expect(phone.view.assets.counts()).toMatchObject({ failed: 2, degraded: 1 });
   read(phone.view).forEach((value, index) => expect(value).toBe(before[index]));
 });
 
