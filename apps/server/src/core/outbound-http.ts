@@ -56,6 +56,10 @@ export function outboundHttp(limits: {
     if (!isHostAllowed(url, limits.allowedHosts)) {
       throw new OutboundError('host_not_allowed', URL.parse(url)?.host ?? '');
     }
+    // Not AbortSignal.timeout: inside AbortSignal.any, Node 20 may collect it
+    // as garbage, and it then never fires.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), limits.timeoutMs);
     try {
       const answer = await axios.request({
         method,
@@ -67,7 +71,7 @@ export function outboundHttp(limits: {
         maxContentLength: MAX_ANSWER_BYTES,
         validateStatus: null,
         signal: AbortSignal.any([
-          AbortSignal.timeout(limits.timeoutMs),
+          deadline.signal,
           ...(limits.signal ? [limits.signal] : []),
         ]),
       });
@@ -75,6 +79,8 @@ export function outboundHttp(limits: {
       return { status, headers: { ...answer.headers }, body };
     } catch (error) {
       throw error instanceof AxiosError ? withoutRequest(error) : error;
+    } finally {
+      clearTimeout(timer);
     }
   };
 }

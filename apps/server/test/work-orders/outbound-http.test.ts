@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { gzipSync } from 'node:zlib';
 
 import { expect, onTestFinished, test } from 'vitest';
@@ -45,6 +47,12 @@ test('an answer that trickles for ever times out', async () => {
     response.on('close', () => clearInterval(timer));
   });
   await expect(get(url, 200)).rejects.toMatchObject({ kind: 'no_answer' });
+});
+
+test('the time-out survives a garbage collection', async () => {
+  setFlagsFromString('--expose-gc');
+  const { url } = await serve(() => runInNewContext('gc')());
+  await expect(get(url, 300)).rejects.toMatchObject({ kind: 'no_answer' });
 });
 
 test('the size limit counts the unpacked answer', async () => {
