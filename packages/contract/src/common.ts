@@ -17,8 +17,30 @@ export const uuidSchema = z.uuid().toLowerCase();
 export const assetIdSchema = text(1, 100);
 export const faultCodeSchema = text(1, 64);
 
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
+// A query string turns the plus of an offset into a space, unless it is escaped.
+const WRITTEN_TIME =
+  /^(.{10})[T ](\d\d:\d\d)(:\d\d(?:[.,]\d+)?)? ?(?:Z|([+ -]\d\d):?(\d\d)?)$/;
+
+/** Other ways to write a time with an offset, in the one that `Date` knows. */
+const inUsualForm = (time: string) =>
+  time.replace(
+    WRITTEN_TIME,
+    (_, day, clock, seconds = ':00', hours, minutes = '00') => {
+      const offset = hours ? `${hours.replace(' ', '+')}:${minutes}` : 'Z';
+      return `${day}T${clock}${seconds.replace(',', '.')}${offset}`;
+    },
+  );
+
+export const timestampSchema = z
+  .string()
+  .overwrite(inUsualForm)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      abort: true,
+      error: 'Not a time with an offset, such as 2027-01-31T09:30:00+01:00',
+    }),
+  )
   .refine((value) => {
     const year = new Date(value).getUTCFullYear();
     return year >= 1970 && year <= 9999;

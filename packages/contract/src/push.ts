@@ -27,7 +27,7 @@ export const pushApi = {
     summary: "Store this phone's push token",
     access: 'user',
     body: z.object({
-      token: text(1, 1000),
+      token: text(1, 1000).regex(/^[ -~]*$/, 'Must be plain ASCII'),
       platform: z.enum(['ios', 'android']),
     }),
     response: doneSchema,

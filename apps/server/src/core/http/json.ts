@@ -11,6 +11,21 @@ const isTooDeep = (value: unknown, depth = 0): boolean =>
   (depth >= MAX_NESTING ||
     Object.values(value).some((inner) => isTooDeep(inner, depth + 1)));
 
+/**
+ * What clients write for "not given": nothing after a query's `=`, and null in
+ * a body. In a PATCH, null may mean "remove", so there it stands.
+ */
+function withoutBlanks(input: unknown, method: string, part?: string) {
+  if (typeof input !== 'object' || !input || Array.isArray(input)) return input;
+  const isBlank = (value: unknown) =>
+    part === 'querystring'
+      ? value === ''
+      : value === null && method !== 'PATCH';
+  return Object.fromEntries(
+    Object.entries(input).filter(([, value]) => !isBlank(value)),
+  );
+}
+
 /** Reads JSON, and checks requests and answers against the contract. */
 export function useContractJson(app: FastifyInstance) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -27,12 +42,17 @@ export function useContractJson(app: FastifyInstance) {
     },
   );
 
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    const { data, error } = schema.safeParse(input);
-    if (!error) return { value: data };
-    const detail = describeIssues(error, httpPart ?? 'request');
-    return { error: new ProblemError('invalid_request', detail) };
-  });
+  app.setValidatorCompiler<z.ZodType>(
+    ({ schema, method, httpPart }) =>
+      (input) => {
+        const { data, error } = schema.safeParse(
+          withoutBlanks(input, method, httpPart),
+        );
+        if (!error) return { value: data };
+        const detail = describeIssues(error, httpPart ?? 'request');
+        return { error: new ProblemError('invalid_request', detail) };
+      },
+  );
 
   // Parsing drops every field that the contract does not name.
   app.setSerializerCompiler<z.ZodType>(
