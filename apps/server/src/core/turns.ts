@@ -4,13 +4,11 @@ export class Turns {
 
   take<Result>(key: string, task: () => Promise<Result>): Promise<Result> {
     const result = Promise.resolve(this.#last.get(key)).then(task);
-    this.#last.set(
-      key,
-      result.then(
-        () => undefined,
-        () => undefined,
-      ),
-    );
+    const forget = () => {
+      if (this.#last.get(key) === over) this.#last.delete(key);
+    };
+    const over = result.then(forget, forget);
+    this.#last.set(key, over);
     return result;
   }
 }

@@ -100,10 +100,11 @@ test('guessing is stopped, without locking out the depot or the account', async 
   expect((await signIn(maintainer)).status).toBe(200);
 });
 
-test('sign-ins that succeed are not limited', async () => {
+test('sign-ins that succeed are not limited, even all at once', async () => {
   const { maintainer } = await newOrganisation({}, server);
-  for (let round = 0; round < 15; round += 1)
-    expect((await signIn(maintainer)).status).toBe(200);
+  expect(await statusesOf(30, () => signIn(maintainer))).toEqual(
+    Array(30).fill(200),
+  );
 });
 
 test('a forwarded address is believed only from a trusted proxy', async () => {

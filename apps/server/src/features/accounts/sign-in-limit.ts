@@ -34,7 +34,13 @@ export async function countAttempt(
     .where(lt(attempts.expiresAt, new Date(now).toISOString()));
 
   const keys: string[] = [];
-  // A refused attempt stops here and uses up none of the wider limits.
+  async function takeBack() {
+    await database.orm
+      .update(attempts)
+      .set({ count: sql`${attempts.count} - 1` })
+      .where(anyOf(attempts.key, keys));
+  }
+
   for (const { name, max } of limitsOf(email, address)) {
     const key = services.secrets.sign('sign-in-limit', name);
     keys.push(key);
@@ -47,6 +53,7 @@ export async function countAttempt(
       })
       .returning();
     if (counted && counted.count > max) {
+      await takeBack();
       const seconds = Math.ceil((Date.parse(counted.expiresAt) - now) / 1000);
       reply.header('retry-after', seconds);
       throw new ProblemError(
@@ -56,10 +63,5 @@ export async function countAttempt(
     }
   }
 
-  return async () => {
-    await database.orm
-      .update(attempts)
-      .set({ count: sql`${attempts.count} - 1` })
-      .where(anyOf(attempts.key, keys));
-  };
+  return takeBack;
 }

@@ -1,10 +1,12 @@
 import { accountsApi } from '@fault-tracker/contract';
 import { verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
+import type { FastifyReply } from 'fastify';
 
 import { route } from '../../core/http/route';
 import { ProblemError } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
+import { Turns } from '../../core/turns';
 import { assertActive } from './authenticator';
 import { startSession } from './sessions';
 import { countAttempt } from './sign-in-limit';
@@ -21,31 +23,41 @@ async function isPassword(
   return false;
 }
 
+async function checkCredentials(
+  runtime: Runtime,
+  { email, password }: { email: string; password: string },
+  reply: FastifyReply,
+) {
+  const address = reply.request.ip;
+  const forgive = await countAttempt(runtime, { email, address }, reply);
+  const [user] = await runtime.database.orm
+    .select()
+    .from(users)
+    .where(eq(users.email, email));
+  if (!(await isPassword(user?.passwordHash, password)) || !user) {
+    throw new ProblemError(
+      'invalid_credentials',
+      'The e-mail address or the password is wrong',
+    );
+  }
+  await forgive();
+  return user;
+}
+
 /** Without a licence this still answers, so that the app can say why. */
-export const signInRoute = (runtime: Runtime) =>
-  route(
+export function signInRoute(runtime: Runtime) {
+  // An attempt counts as failed while it is checked, so an account's take turns.
+  const turns = new Turns();
+  return route(
     accountsApi.signIn,
-    async ({ body, request, reply, secrets, scopeOf }) => {
-      const { email, password } = body;
-      const forgive = await countAttempt(
-        runtime,
-        { email, address: request.ip },
-        reply,
+    async ({ body, reply, secrets, scopeOf }) => {
+      const user = await turns.take(body.email, () =>
+        checkCredentials(runtime, body, reply),
       );
-      const [user] = await runtime.database.orm
-        .select()
-        .from(users)
-        .where(eq(users.email, email));
-      if (!(await isPassword(user?.passwordHash, password)) || !user) {
-        throw new ProblemError(
-          'invalid_credentials',
-          'The e-mail address or the password is wrong',
-        );
-      }
-      await forgive();
       assertActive(user);
       return scopeOf(user.orgId).write((tx) =>
         startSession(tx, secrets, user.id),
       );
     },
   );
+}
