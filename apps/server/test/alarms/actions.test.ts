@@ -77,12 +77,18 @@ test("a close needs one of the organisation's resolution codes", async () => {
   expect(closed.status).toBe(200);
 });
 
-test('an assignee is an active user of the organisation', async () => {
+test('an assignee is an active, licensed user of the organisation', async () => {
   const { raise, manager, addUser } = await newRailway();
   const alarm = await raise();
   const former = await addUser({ active: false });
+  const unlicensed = await addUser({ contractActive: false });
   const stranger = (await newRailway()).maintainer;
-  for (const assigneeId of [randomUUID(), former.id, stranger.id]) {
+  for (const assigneeId of [
+    randomUUID(),
+    former.id,
+    unlicensed.id,
+    stranger.id,
+  ]) {
     const { body } = await act(manager, 'assign', alarm, { assigneeId });
     expect([body.status, body.detail]).toEqual([
       400,

@@ -56,6 +56,9 @@ export const profileFields = {
   contractActive: sql<boolean>`${users.contractActive} and ${organisations.contractActive}`,
 };
 
+/** Users who are neither deactivated nor without a licence of their own. */
+export const isAdmitted = sql`(${users.active} and ${users.contractActive})`;
+
 export async function readUser(scope: Reader, id: string): Promise<User> {
   const tokens = sql<string[]>`array(
     select ${pushTokens.token} from ${pushTokens}
@@ -72,7 +75,8 @@ export async function readUser(scope: Reader, id: string): Promise<User> {
 }
 
 export async function listColleagues(scope: Reader): Promise<Colleague[]> {
-  const { id, displayName, role, active } = users;
+  const { id, displayName, role } = users;
+  const active = sql<boolean>`${isAdmitted}`;
   return scope
     .selectFields({ id, displayName, role, active }, users)
     .orderBy(displayName, id);

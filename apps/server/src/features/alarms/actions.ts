@@ -4,12 +4,13 @@ import {
   type AlarmCommand,
   type QueuedWriteTimes,
 } from '@fault-tracker/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { correctedTime } from '../../core/corrected-time';
 import { invalidField } from '../../core/problem';
 import type { Writer } from '../../core/scope/writer';
 import { users } from '../accounts/tables';
+import { isAdmitted } from '../accounts/users';
 import { readOrgConfig } from '../organisations/organisations';
 import { queueWorkOrders } from '../work-orders/outbox';
 import { refreshAssetStatus } from './asset-status';
@@ -66,9 +67,8 @@ export async function actOnAlarm(
 }
 
 async function requireAssignee(tx: Writer, id: string) {
-  const user = await tx.find(users, eq(users.id, id));
-  if (!user?.active) {
-    throw invalidField('assigneeId', 'No active user has this id');
+  if (!(await tx.find(users, and(eq(users.id, id), isAdmitted)))) {
+    throw invalidField('assigneeId', 'No active, licensed user has this id');
   }
 }
 
