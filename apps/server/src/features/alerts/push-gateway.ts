@@ -43,17 +43,18 @@ export interface Delivery<Sent extends Push> {
   error?: string;
 }
 
+// Lenient, since what is taken for a failure is pushed again.
 const answerSchema = z.object({
   logs: z
     .array(
       z.object({
-        notif_id: z.string().optional(),
-        type: z.string(),
-        token: z.string(),
-        error: z.string(),
+        notif_id: z.string().nullish(),
+        type: z.string().catch('failed-push'),
+        token: z.string().catch(ALL_TOKENS),
+        error: z.string().catch(''),
       }),
     )
-    .nullable(),
+    .nullish(),
 });
 
 /** The gateway, if one is set; it speaks gorush's format. `send` never rejects. */
@@ -71,8 +72,8 @@ export function pushGatewayOf({ pushGatewayUrl, pushIosTopic }: Config) {
       ...toNotification(push, pushIosTopic),
     }));
     const answer = await http({ method: 'POST', url, json: { notifications } });
-    const parsed = answerSchema.safeParse(answer.body);
-    if (answer.status !== 200 || !parsed.success) {
+    const parsed = answerSchema.safeParse(answer.body || {});
+    if (answer.status >= 300 || !parsed.success) {
       throw new Error(`Unexpected answer, HTTP ${answer.status}`);
     }
     return parsed.data.logs?.filter(({ type }) => type === 'failed-push') ?? [];
@@ -81,12 +82,13 @@ export function pushGatewayOf({ pushGatewayUrl, pushIosTopic }: Config) {
   async function call<Sent extends Push>(pushes: Sent[]) {
     try {
       const failures = await post(pushes);
-      return pushes.flatMap((push, index) =>
-        deliveriesOf(
-          push,
-          failures.filter(({ notif_id }) => notif_id === String(index)),
-        ),
-      );
+      const inCall = new Set(pushes.flatMap(({ tokens }) => tokens));
+      return pushes.flatMap((push, index) => {
+        const own = failures.filter(({ notif_id, token }) =>
+          notif_id ? notif_id === String(index) : namesOneOf(inCall, token),
+        );
+        return deliveriesOf(push, own);
+      });
     } catch (cause) {
       const error = `The gateway failed: ${String(cause)}`;
       return pushes.flatMap((push) =>
@@ -126,6 +128,11 @@ function deliveriesOf<Sent extends Push>(
       : { push, token, outcome: outcomeOf(error), error };
   });
 }
+
+/** Whether a token, as the gateway reports it, can be only one of these. */
+const namesOneOf = (tokens: Set<string>, reported: string) =>
+  tokens.has(reported) ||
+  [...tokens].filter((token) => masked(token) === reported).length === 1;
 
 function outcomeOf(error: string) {
   if (DEAD_TOKEN.test(error)) return 'dead';
