@@ -1,4 +1,8 @@
-import { type AlertReason, alertReasonOf } from '@fault-tracker/contract';
+import {
+  type AlertReason,
+  alertReasonOf,
+  isStillFailing,
+} from '@fault-tracker/contract';
 
 import type { AlarmChange, StoredAlarm } from './stored-alarm';
 
@@ -18,8 +22,13 @@ export function newsOf(
   change: AlarmChange,
 ): Omit<AlarmNews, 'alarm'> | undefined {
   const { state, severity } = change.after;
-  if (state === 'closed') return undefined;
-  for (const event of addedEvents(change)) {
+  const events = addedEvents(change);
+  // Whoever closed an alarm did not know of a return that arrives after that.
+  const isBack =
+    isStillFailing(change.after) &&
+    events.some(({ kind }) => kind === 'returned');
+  if (state === 'closed' && !isBack) return undefined;
+  for (const event of events) {
     const reason = alertReasonOf(event, severity);
     if (reason) {
       return { reason, actorId: event.actorId };

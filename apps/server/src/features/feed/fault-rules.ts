@@ -87,10 +87,11 @@ function returned(alarm: StoredAlarm, at: number): StoredAlarm {
     { kind: 'returned', chatter },
     iso(at),
   );
-  if (alarm.state === 'closed') return next;
+  const alertedAt = chatter ? alarm.alertedAt : iso(at);
+  if (alarm.state === 'closed') return { ...next, alertedAt };
   return chatter
     ? { ...next, state: progressOf(alarm) }
-    : { ...next, state: 'raised', acknowledgedAt: null, alertedAt: iso(at) };
+    : { ...next, state: 'raised', acknowledgedAt: null, alertedAt };
 }
 
 /** A spell that was over before its raise arrived changes only the record. */
