@@ -66,7 +66,7 @@ export function maximo(
         worktype: CORRECTIVE_MAINTENANCE,
         externalrefid: order.reference,
         reportdate: isoWithOffset(order.raisedAt),
-        actstart: isoWithOffset(order.acknowledgedAt ?? order.raisedAt),
+        actstart: isoWithOffset(startOfWork(order)),
         actfinish: isoWithOffset(order.closedAt),
       },
     });
@@ -81,6 +81,10 @@ export function maximo(
 
   return { find, create };
 }
+
+/** A close that waited on a phone may be dated before another's acknowledge. */
+const startOfWork = ({ raisedAt, acknowledgedAt, closedAt }: WorkOrder) =>
+  acknowledgedAt && acknowledgedAt <= closedAt ? acknowledgedAt : raisedAt;
 
 /** Maximo shows a long description as HTML, and escaping lengthens it. */
 function longDescription(order: WorkOrder, room = MAX.longDescription): string {
