@@ -71,6 +71,6 @@ export function loadConfig(env: Record<string, string | undefined>) {
 
 export type Config = ReturnType<typeof loadConfig>;
 
-/** Uploaded files live here; backups take the whole folder. */
+/** Uploaded files live here, each named by its row of `media`. */
 export const mediaDirOf = (config: Pick<Config, 'dataDir'>) =>
   path.join(config.dataDir, 'media');

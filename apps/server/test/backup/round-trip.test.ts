@@ -1,4 +1,4 @@
-import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { accountsApi, alarmsApi } from '@fault-tracker/contract';
@@ -22,6 +22,7 @@ import { PHOTO, usedRailway } from '../support/used-railway';
 import { addAssets, replicaOf } from '../sync/support';
 
 const file = path.join(tempFolder(), 'railway.backup');
+const arriving = ({ DATA_DIR }) => path.join(DATA_DIR, 'media', 'half-written');
 const job = defineJob('tomorrow');
 let railway, rows, cursor, secret;
 
@@ -48,6 +49,7 @@ beforeAll(async () => {
   cursor = (await replicaOf(railway.admin).sync()).cursor;
   rows = await storedRows(source);
 
+  writeFileSync(arriving(source.settings), 'An upload under way');
   await writeBackup(source.runtime, file);
   await expect(writeBackup(source.runtime, file)).rejects.toThrow(
     'exists already',
@@ -61,6 +63,7 @@ test('rows, media, jobs and secrets come back, and phones sync afresh', async ()
   const server = await open(settings);
 
   expect(await storedRows(server)).toEqual(rows);
+  expect(existsSync(arriving(settings))).toBe(false);
   expect(server.runtime.services.secrets.decrypt(secret)).toBe('An API key');
   expect(await exportJobs(server.runtime.database)).toContainEqual(
     expect.objectContaining({

@@ -32,6 +32,13 @@ async function dumpDatabase(tx: Connection, folder: string): Promise<Manifest> {
   };
 }
 
+/** Not the folder's own list, in which a file may be half written. */
+async function storedMedia(tx: Connection, folder: string) {
+  const rows = await tx.query<{ id: string }>('select id from media');
+  const present = new Set(await fs.readdir(folder));
+  return rows.map(({ id }) => id).filter((id) => present.has(id));
+}
+
 /** Writes the database, as of one moment, with the media and the secret key. */
 export async function writeBackup(
   runtime: Runtime,
@@ -52,14 +59,23 @@ export async function writeBackup(
   });
   const staged = (name: string) => path.join(staging, name);
   try {
-    const manifest = await runtime.database.transaction((tx) =>
-      dumpDatabase(tx, staged(ENTRIES.tables)),
+    const { manifest, media } = await runtime.database.transaction(
+      async (tx) => ({
+        manifest: await dumpDatabase(tx, staged(ENTRIES.tables)),
+        media: await storedMedia(tx, mediaDirOf(config)),
+      }),
     );
     await fs.writeFile(staged(ENTRIES.manifest), JSON.stringify(manifest));
     await fs.writeFile(staged(ENTRIES.secretKey), loadSecretKey(config), {
       mode: 0o600,
     });
-    await fs.symlink(mediaDirOf(config), staged(ENTRIES.media));
+    await fs.mkdir(staged(ENTRIES.media));
+    for (const id of media) {
+      await fs.symlink(
+        path.join(mediaDirOf(config), id),
+        path.join(staged(ENTRIES.media), id),
+      );
+    }
 
     const archive = staged('archive');
     await create(
