@@ -24,6 +24,8 @@ interface Write {
   upload: Upload | undefined;
   callerId: string;
   scope: Scope;
+  /** Whether it goes ahead of the feed's batches and of jobs. */
+  isUrgent: boolean;
   secrets: Secrets;
 }
 
@@ -46,9 +48,11 @@ export async function handleOnce(
   handle: (commit: Commit) => unknown,
 ): Promise<unknown> {
   const { request, callerId, scope, secrets } = write;
+  const transact: Commit = (work) =>
+    write.isUrgent ? scope.writeUrgently(work) : scope.write(work);
   const key = request.headers['idempotency-key'];
   if (key === undefined || ['GET', 'HEAD'].includes(request.method)) {
-    return handle((work) => scope.write(work));
+    return handle(transact);
   }
   if (typeof key !== 'string' || !KEY_PATTERN.test(key)) {
     throw invalidField('Idempotency-Key', 'Use 1 to 255 ASCII characters');
@@ -81,7 +85,7 @@ export async function handleOnce(
 
   let committed = false;
   const answer = await handle((work) =>
-    scope.write(async (tx) => {
+    transact(async (tx) => {
       if (committed) throw new Error('A request commits only once');
       committed = true;
       // A twin of this request may have committed while it waited for the lock.

@@ -98,7 +98,8 @@ export function registerRoute(
       }
       const scope = scopeOf(caller.orgId);
       const who = access === 'feed' ? { feed: caller } : { user: caller };
-      return handleOnce({ ...context, scope, callerId: caller.id }, (commit) =>
+      const write = { scope, callerId: caller.id, isUrgent: access !== 'feed' };
+      return handleOnce({ ...context, ...write }, (commit) =>
         handle({ ...context, ...who, scope, commit }),
       );
     },

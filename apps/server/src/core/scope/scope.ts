@@ -35,7 +35,16 @@ export class Scope extends Reader {
   }
 
   /** Runs one transaction. Inside it, read through `tx`, never this scope. */
-  async write<Result>(work: (tx: Writer) => Promise<Result>): Promise<Result> {
+  write<Result>(work: (tx: Writer) => Promise<Result>): Promise<Result> {
+    return this.#storage.writeTurns.take(`${this.orgId} ordinary`, () =>
+      this.writeUrgently(work),
+    );
+  }
+
+  /** For a person's write: of the ordinary ones, it waits for one at most. */
+  async writeUrgently<Result>(
+    work: (tx: Writer) => Promise<Result>,
+  ): Promise<Result> {
     const { database, changes, writeTurns } = this.#storage;
     const [result, change] = await writeTurns.take(this.orgId, () =>
       database.transaction(async (connection) => {
