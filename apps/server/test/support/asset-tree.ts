@@ -1,7 +1,7 @@
 import { ASSET_STATUSES } from '@fault-tracker/contract';
 import { sql } from 'drizzle-orm';
 
-import { storeCounts } from '../../src/features/assets/rollup';
+import { shiftCounts } from '../../src/features/assets/rollup';
 import { assets } from '../../src/features/assets/tables';
 
 /** Works out ancestors and rollups afresh, for assets inserted directly. */
@@ -20,17 +20,18 @@ export async function refreshAssetTree(tx) {
 
   const counts = ASSET_STATUSES.map((status) =>
     sql.raw(
-      `count(*) filter (where level = 'asset' and status = '${status}') as ${status}`,
+      `count(*) filter (where level = 'asset' and status = '${status}')
+        - coalesce(max(${status}_below) filter (where id = node), 0) as "${status}Below"`,
     ),
   );
   // A parent lists itself, so that one with nothing below it gets its zeros.
-  await storeCounts(
+  await shiftCounts(
     tx,
-    sql`
+    sql`(
       select node as id, ${sql.join(counts, sql`, `)}
       from ${assets}, unnest(
         case when level <> 'asset' then array[id] when not retired then ancestor_ids end
       ) as node
-      where ${tx.owns(assets)} group by node`,
+      where ${tx.owns(assets)} group by node) as given`,
   );
 }

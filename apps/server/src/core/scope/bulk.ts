@@ -2,7 +2,7 @@ import { getTableColumns, is, SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-/** Rows as one JSON value: a value per cell would pass the limit of 65,535. */
+/** Rows as a value for each column: one for each cell would pass the limit of 65,535. */
 export interface Recordset {
   /** The fields that any of the rows has. */
   fields: string[];
@@ -38,6 +38,26 @@ export function givenOrDefault(table: PgTable, field: string): SQL {
   return sql`coalesce(${givenValue(field)}, ${fallback})`;
 }
 
+/** A column's values as a set-returning function, and how to read one of them. */
+function listOf(column: PgColumn, name: SQL, values: unknown[]) {
+  const type = column.getSQLType();
+  if (type === 'jsonb') {
+    return {
+      list: sql`jsonb_array_elements(${JSON.stringify(values)}::jsonb)`,
+      cell: sql`nullif(${name}, 'null')`,
+    };
+  }
+  const texts =
+    column.dataType === 'array'
+      ? values.map((value) => value && column.mapToDriverValue(value))
+      : values;
+  return {
+    list: sql`json_array_elements_text(${JSON.stringify(texts)}::json)`,
+    cell: sql`${name}::${sql.raw(type)}`,
+  };
+}
+
+/** By column, and what all rows share only once: `json_to_recordset` is far slower. */
 export function recordsetOf(
   table: PgTable,
   rows: readonly object[],
@@ -48,12 +68,25 @@ export function recordsetOf(
       field !== 'revision' &&
       rows.some((row) => Reflect.get(row, field) !== undefined),
   );
-  const definitions = fields.map(
-    (field) =>
-      sql`${sql.identifier(field)} ${sql.raw(columnOf(table, field).getSQLType())}`,
-  );
+  const lists: SQL[] = [];
+  const listNames: SQL[] = [];
+  const outputs = fields.map((field, index) => {
+    const column = columnOf(table, field);
+    const name = sql`${sql.identifier(field)}`;
+    const values = rows.map((row): unknown => Reflect.get(row, field) ?? null);
+    // The first is always a list, which gives the number of rows.
+    if (index > 0 && values.every((value) => value === values[0])) {
+      const type = sql.raw(column.getSQLType());
+      return sql`${sql.param(values[0], column)}::${type} as ${name}`;
+    }
+    const { list, cell } = listOf(column, name, values);
+    lists.push(list);
+    listNames.push(name);
+    return sql`${cell} as ${name}`;
+  });
   return {
     fields,
-    source: sql`json_to_recordset(${JSON.stringify(rows)}::json) as given(${commaList(definitions)})`,
+    source: sql`(select ${commaList(outputs)}
+      from rows from (${commaList(lists)}) as cells (${commaList(listNames)})) as given`,
   };
 }

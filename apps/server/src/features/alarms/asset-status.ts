@@ -17,9 +17,8 @@ export async function refreshAssetStatus(tx: Writer, assetId: string) {
   await changeStatuses(
     tx,
     found.map((asset) => ({
-      ...asset,
-      from: asset.status,
-      to: statusOf(asset.monitoring, live),
+      before: asset,
+      after: { ...asset, status: statusOf(asset.monitoring, live) },
     })),
   );
 }

@@ -58,7 +58,7 @@ export function stampChange(change: AlarmChange, now: number): StampedChange {
   return {
     alarm,
     before,
-    news: news && { ...news, alarm },
+    news: news && { alarm, ...news },
     overflow: hasOverflowed(alarm)
       ? unstored.map((event, index) => ({ position: first + index, event }))
       : [],

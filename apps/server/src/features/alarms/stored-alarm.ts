@@ -45,6 +45,13 @@ function timeOrderedId(): string {
   return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
 }
 
+// With the spread first, V8 takes microseconds to add the other fields.
+const eventOf = (
+  detail: AlarmEventDetail,
+  at: string,
+  actorId: string | null,
+) => ({ at, recordedAt: at, actorId, ...detail });
+
 export function newAlarm(
   fault: Required<FaultReport> & { id?: string },
   at: number,
@@ -52,7 +59,7 @@ export function newAlarm(
 ): StoredAlarm {
   const raisedAt = iso(at);
   const { severity } = fault;
-  const alarm: StoredAlarm = {
+  return {
     id: fault.id ?? timeOrderedId(),
     reference: newReference(),
     assetId: fault.assetId,
@@ -75,13 +82,12 @@ export function newAlarm(
     workOrderRetryAt: null,
     workOrderError: null,
     updatedAt: raisedAt,
-    events: [],
+    events: [eventOf({ kind: 'raised', severity }, raisedAt, reporterId)],
     notice: 1,
     alertedAt: raisedAt,
     signals: { raises: [at], clears: [] },
     eventCount: 0,
   };
-  return withEvent(alarm, { kind: 'raised', severity }, raisedAt, reporterId);
 }
 
 /** Appends to the history. Storing the alarm sets the event's `recordedAt`. */
@@ -91,8 +97,7 @@ export function withEvent(
   at: string,
   actorId: string | null = null,
 ): StoredAlarm {
-  const event = { ...detail, at, recordedAt: at, actorId };
-  return { ...alarm, events: [...alarm.events, event] };
+  return { ...alarm, events: [...alarm.events, eventOf(detail, at, actorId)] };
 }
 
 /** The alarm after a person's command, which is taken to be allowed. */

@@ -1,34 +1,30 @@
 import { ASSET_STATUSES, type AssetStatus } from '@fault-tracker/contract';
 import { type SQL, sql } from 'drizzle-orm';
 
+import { recordsetOf } from '../../core/scope/bulk';
 import type { Writer } from '../../core/scope/writer';
 import { assets } from './tables';
 
 export interface StatusChange {
-  id: string;
-  ancestorIds: string[];
-  retired: boolean;
-  from: AssetStatus;
-  to: AssetStatus;
+  before: Placement & { id: string };
+  after: Placement;
 }
 
 /** Stores some assets' new statuses and rolls them up the tree. */
 export async function changeStatuses(tx: Writer, changes: StatusChange[]) {
-  const changed = changes.filter(({ from, to }) => from !== to);
-  if (changed.length === 0) return;
+  const changed = changes.filter(
+    ({ before, after }) => before.status !== after.status,
+  );
   await tx.updateMany(
     assets,
     ['id'],
-    changed.map(({ id, to }) => ({ id, status: to, statusUpdatedAt: tx.now })),
-  );
-
-  await rollUp(
-    tx,
-    changed.map(({ from, to, ...asset }) => ({
-      before: { ...asset, status: from },
-      after: { ...asset, status: to },
+    changed.map(({ before: { id }, after: { status } }) => ({
+      id,
+      status,
+      statusUpdatedAt: tx.now,
     })),
   );
+  await rollUp(tx, changed);
 }
 
 /** What an asset adds to the nodes above it. */
@@ -65,39 +61,41 @@ export async function rollUp(
     count(after, 1);
   }
 
-  const given = JSON.stringify([...shifts].map(([id, by]) => ({ id, ...by })));
-  await storeCounts(
-    tx,
-    sql`
-      select given.id, failed_below + failed as failed,
-        degraded_below + degraded as degraded,
-        unknown_below + unknown as unknown, ok_below + ok as ok
-      from json_to_recordset(${given}::json)
-        as given(id text, failed int, degraded int, unknown int, ok int)
-      join ${assets} on ${tx.owns(assets, sql`${assets.id} = given.id`)}`,
-  );
+  const moved = [...shifts]
+    .filter(([, by]) => Object.values(by).some(Boolean))
+    .map(([id, by]) => ({
+      id,
+      failedBelow: by.failed,
+      degradedBelow: by.degraded,
+      unknownBelow: by.unknown,
+      okBelow: by.ok,
+    }));
+  if (moved.length > 0)
+    await shiftCounts(tx, recordsetOf(assets, moved).source);
 }
 
-/** Phones are sent a node again only if its status or retirement changed. */
-export async function storeCounts(tx: Writer, counts: SQL) {
-  const worstFirst = ASSET_STATUSES.map(
-    (status) => `when ${status} > 0 then '${status}'`,
-  );
+const countOf = (status: AssetStatus) =>
+  `${status}_below + given."${status}Below"`;
+const COUNTS = ASSET_STATUSES.map(
+  (status) => `${status}_below = ${countOf(status)}`,
+);
+const WORST_FIRST = ASSET_STATUSES.map(
+  (status) => `when ${countOf(status)} > 0 then '${status}'`,
+);
+const ROLLUP = sql.raw(`case ${WORST_FIRST.join(' ')} else 'unknown' end`);
+const IS_EMPTY = sql.raw(`(${ASSET_STATUSES.map(countOf).join(' + ')} = 0)`);
+
+/**
+ * Adds to nodes' counters. Phones are sent a node again only if its status or
+ * retirement changed.
+ */
+export async function shiftCounts(tx: Writer, given: SQL) {
   await tx.rows(sql`
-    update ${assets} set
-      failed_below = failed, degraded_below = degraded,
-      unknown_below = unknown, ok_below = ok,
-      status = rollup, retired = empty,
-      status_updated_at = case when status = rollup
+    update ${assets} set ${sql.raw(COUNTS.join(', '))},
+      status = ${ROLLUP}, retired = ${IS_EMPTY},
+      status_updated_at = case when status = ${ROLLUP}
         then status_updated_at else ${tx.now} end,
-      revision = case when (status, retired) = (rollup, empty)
+      revision = case when status = ${ROLLUP} and retired = ${IS_EMPTY}
         then revision else ${tx.revision} end
-    from (
-      select *, failed + degraded + unknown + ok = 0 as empty,
-        case ${sql.raw(worstFirst.join(' '))} else 'unknown' end as rollup
-      from (${counts}) as counts
-    ) as node
-    where ${tx.owns(assets)} and ${assets.id} = node.id
-      and (failed_below, degraded_below, unknown_below, ok_below, status, retired)
-        <> (failed, degraded, unknown, ok, rollup, empty)`);
+    from ${given} where ${tx.owns(assets)} and ${assets.id} = given.id`);
 }

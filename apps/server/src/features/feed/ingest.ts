@@ -85,10 +85,6 @@ async function applyConditions(
   );
   await changeStatuses(
     tx,
-    results.map(({ before, asset }) => ({
-      ...before,
-      from: before.status,
-      to: asset.status,
-    })),
+    results.map(({ before, asset }) => ({ before, after: asset })),
   );
 }
