@@ -19,6 +19,7 @@ export async function queueAlerts(tx: Writer, news: readonly AlarmNews[]) {
     assigneeId: alarm.assigneeId,
     reason,
     actorId,
+    ...(alarm.state === 'closed' && { afterClose: true as const }),
   }));
   await tx.insertMany(alertBatches, [
     { ...alertOutbox.dueIn(tx, 0), queuedAt: tx.now, alerts },

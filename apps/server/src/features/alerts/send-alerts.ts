@@ -72,5 +72,7 @@ async function stillWaiting(scope: Reader, batches: AlertBatch[]) {
       .filter(({ batch }) => batch.failedRounds > 0)
       .map(({ alert }) => alert.alarmId),
   );
-  return waiting.filter(({ alert }) => !closed.has(alert.alarmId));
+  return waiting.filter(
+    ({ alert }) => alert.afterClose || !closed.has(alert.alarmId),
+  );
 }

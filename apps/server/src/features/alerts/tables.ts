@@ -6,6 +6,8 @@ import { outboxColumns } from '../../core/jobs/outbox';
 
 export interface QueuedAlert extends Alert {
   assetId: string;
+  /** News about an alarm that was closed already. */
+  afterClose?: true;
 }
 
 /** The alerts of one write, kept until every phone has been sent them. */
