@@ -15,7 +15,6 @@ export const feedbackContentSchema = z.object({
   device: text(1, 200),
   screen: text(1, 200),
 });
-export type FeedbackContent = z.infer<typeof feedbackContentSchema>;
 
 export const feedbackSchema = z.object({
   id: z.string(),

@@ -21,7 +21,6 @@ export const pointsSampleSchema = z.object({
   throwTimeMs: z.number(),
   peakCurrentA: z.number(),
 });
-export type PointsSample = z.infer<typeof pointsSampleSchema>;
 
 export const PREDICTION_DRIVERS = [
   'throw_time_normal',

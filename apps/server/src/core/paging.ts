@@ -1,5 +1,11 @@
-import type { Page } from '@fault-tracker/contract';
-import type * as z from 'zod';
+import {
+  type Page,
+  timestampSchema,
+  uuidSchema,
+} from '@fault-tracker/contract';
+import { desc, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import * as z from 'zod';
 
 import { invalidField } from './problem';
 
@@ -37,4 +43,16 @@ export function toPage<Row>(
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
   return { items, nextCursor: last ? encodeCursor(keyOf(last)) : null };
+}
+
+const timeAndId = z.tuple([timestampSchema, uuidSchema]);
+
+/** The condition and order of a page whose cursor holds a time and an id. */
+export function newestFirst(time: PgColumn, id: PgColumn, cursor?: string) {
+  const key = decodeCursor(cursor, timeAndId);
+  return {
+    where:
+      key && sql`(${time}, ${id}) < (${sql.param(key[0], time)}, ${key[1]})`,
+    order: [desc(time), desc(id)],
+  };
 }

@@ -18,6 +18,9 @@ export const notFound = (what: string) =>
 export const invalidField = (field: string, reason: string) =>
   new ProblemError('invalid_request', `${field}: ${reason}`);
 
+export const invalidFile = (detail: string) =>
+  new ProblemError('invalid_file', detail);
+
 /** The first few faults of an input, each with the name of its field. */
 export const describeIssues = (error: z.ZodError, whole: string) =>
   error.issues

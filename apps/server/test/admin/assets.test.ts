@@ -35,6 +35,12 @@ test('a search matches part of a name or id, and takes wildcards as text', async
   ]);
 });
 
+test('assets are listed by name', async () => {
+  const { admin } = await newRailway();
+  await change(admin, 'S1', { name: 'Down signal' });
+  expect(await idsOf(admin, {})).toEqual(['S1', 'P1', 'P2']);
+});
+
 test('areas come widest first', async () => {
   const { admin } = await newRailway();
   const areas = (query) =>

@@ -9,7 +9,7 @@ import { assets } from '../../src/features/assets/tables';
 import { pointsSamples } from '../../src/features/feed/tables';
 import { newOrganisation } from '../support';
 
-export const HOUR = 3_600_000;
+const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
 
 /** An organisation with one points machine, and ways to give it a past. */

@@ -63,5 +63,3 @@ export async function newOrganisation(
     anonymous: clientOf(server.url),
   };
 }
-
-export type TestOrganisation = Awaited<ReturnType<typeof newOrganisation>>;

@@ -15,7 +15,6 @@ export const feedKeySchema = z.object({
   name: z.string(),
   createdAt: z.string(),
 });
-export type FeedKey = z.infer<typeof feedKeySchema>;
 
 export const newFeedKeySchema = z.object({ name: text(1, 100) });
 
@@ -27,7 +26,6 @@ export const rejectedEventSchema = z.object({
   eventId: z.string().nullable(),
   assetId: z.string().nullable(),
 });
-export type RejectedEvent = z.infer<typeof rejectedEventSchema>;
 
 export const feedAdminApi = {
   health: {

@@ -25,3 +25,18 @@ export const anyOf = (column: SQLWrapper, values: Iterable<string | number>) =>
 /** A time as ISO 8601 text, for JSON that the database builds. */
 export const isoText = (time: SQLWrapper) =>
   sql<string>`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** Whether a value holds some text, in any case and on any database locale. */
+export function contains(value: SQLWrapper, text: string) {
+  if (/^[ -~]*$/.test(text)) {
+    return sql`strpos(lower(${value} collate "C"), ${text.toLowerCase()}) > 0`;
+  }
+  // Both cases are spelt out, since the C locale folds only ASCII letters.
+  const pattern = text
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+    .replace(
+      /(?![a-zA-Z])\p{L}/gu,
+      (letter) => `(?:${letter.toLowerCase()}|${letter.toUpperCase()})`,
+    );
+  return sql`${value} ~* ${pattern}`;
+}

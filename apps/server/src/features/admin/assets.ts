@@ -3,10 +3,10 @@ import {
   assetAdminApi,
   type AssetDetails,
 } from '@fault-tracker/contract/admin';
-import { and, eq, gt, ne, or, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
+import { contains } from '../../core/database/columns';
 import { route } from '../../core/http/route';
 import { decodeCursor, toPage } from '../../core/paging';
 import { invalidField, ProblemError } from '../../core/problem';
@@ -18,18 +18,8 @@ import { assets } from '../assets/tables';
 import { requireOwnMedia } from '../media/store';
 import { readPathNames, toAreas } from './places';
 
+const assetKeySchema = z.tuple([text(0, 500), assetIdSchema]);
 const areaKeySchema = z.tuple([z.int32(), text(0, 500), assetIdSchema]);
-
-// Both cases are spelt out: in the C locale, ILIKE knows only ASCII letters.
-function contains(column: PgColumn, search: string) {
-  const pattern = search
-    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-    .replace(
-      /(?![a-zA-Z])\p{L}/gu,
-      (letter) => `(?:${letter.toLowerCase()}|${letter.toUpperCase()})`,
-    );
-  return search ? sql`${column} ~* ${pattern}` : undefined;
-}
 
 async function updateAsset(
   tx: Writer,
@@ -73,24 +63,24 @@ async function updateAsset(
 export const assetRoutes = [
   route(assetAdminApi.search, async ({ scope, query }) => {
     const { search, type, service, limit } = query;
-    const after = decodeCursor(query.cursor, assetIdSchema);
+    const after = decodeCursor(query.cursor, assetKeySchema);
     const where = and(
       eq(assets.level, 'asset'),
       eq(assets.retired, service === 'retired'),
       type && eq(assets.type, type),
       or(contains(assets.name, search), contains(assets.id, search)),
-      after ? gt(assets.id, after) : undefined,
+      after && sql`(${assets.name}, ${assets.id}) > ${after}`,
     );
     const rows = await scope
       .select(assets, where)
-      .orderBy(assets.id)
+      .orderBy(assets.name, assets.id)
       .limit(limit + 1);
     const nameOf = await readPathNames(scope, rows);
     const placed = rows.map((row) => ({
       ...toAsset(row),
       place: nameOf(row.ancestorIds),
     }));
-    return toPage(placed, limit, ({ id }) => id);
+    return toPage(placed, limit, ({ name, id }) => [name, id]);
   }),
 
   route(

@@ -2,13 +2,12 @@ import { feedAdminApi } from '@fault-tracker/contract/admin';
 import { desc, eq } from 'drizzle-orm';
 
 import { route } from '../../core/http/route';
-import { toPage } from '../../core/paging';
+import { newestFirst, toPage } from '../../core/paging';
 import { notFound } from '../../core/problem';
 import { readFeedHealth } from '../feed/health';
 import { feedContacts, rejectedEvents } from '../feed/tables';
 import { createFeedKey } from '../organisations/organisations';
 import { feedKeys } from '../organisations/tables';
-import { newestFirst } from './newest-first';
 
 export const feedRoutes = [
   route(feedAdminApi.health, ({ scope, config }) =>

@@ -2,10 +2,9 @@ import { feedbackAdminApi } from '@fault-tracker/contract/admin';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
 import { route } from '../../core/http/route';
-import { toPage } from '../../core/paging';
+import { newestFirst, toPage } from '../../core/paging';
 import { users } from '../accounts/tables';
 import { feedback } from '../feedback/tables';
-import { newestFirst } from './newest-first';
 
 const fields = {
   ...getTableColumns(feedback),

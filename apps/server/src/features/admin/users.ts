@@ -17,6 +17,7 @@ import { users } from '../accounts/tables';
 import {
   createUser,
   endSessions,
+  isAdmitted,
   profileFields,
   refusingTakenEmail,
 } from '../accounts/users';
@@ -28,11 +29,7 @@ import { passwordLinks } from './tables';
 const hasPassword = isNotNull(users.passwordHash);
 
 /** Users who are able to sign in. */
-export const canSignIn = and(
-  eq(users.active, true),
-  eq(users.contractActive, true),
-  hasPassword,
-);
+export const canSignIn = and(isAdmitted, hasPassword);
 
 async function readUsers(
   scope: Reader,

@@ -1,5 +1,5 @@
 import type { AlarmFilter } from '@fault-tracker/contract';
-import { and, eq, gte, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Reader } from '../../core/scope/reader';
 import { assets } from '../assets/tables';
@@ -12,18 +12,13 @@ export interface AlarmKey {
 }
 
 export interface AlarmSearch extends AlarmFilter {
-  after: [raisedAt: string, id: string] | undefined;
+  /** Keeps to the alarms behind the cursor. */
+  after: SQL | undefined;
   limit: number;
 }
 
 export const KEY_FIELDS = sql`raised_at as "raisedAt", id`;
 export const NEWEST_FIRST = sql`order by raised_at desc, id desc`;
-
-/** In any case. Plain ASCII is folded without the locale, at half the cost. */
-export const contains = (value: SQLWrapper, text: string) =>
-  /^[ -~]*$/.test(text)
-    ? sql`strpos(lower(${value} collate "C"), ${text.toLowerCase()}) > 0`
-    : sql`strpos(lower(${value}), lower(${text})) > 0`;
 
 /** The filters that an alarm's own row decides, but for state and search. */
 export const ownConditions = ({ severity, from, to, after }: AlarmSearch) =>
@@ -31,8 +26,7 @@ export const ownConditions = ({ severity, from, to, after }: AlarmSearch) =>
     severity && eq(alarms.severity, severity),
     from ? gte(alarms.raisedAt, from) : undefined,
     to ? lte(alarms.raisedAt, to) : undefined,
-    after &&
-      sql`(${alarms.raisedAt}, ${alarms.id}) < (${sql.param(after[0], alarms.raisedAt)}, ${after[1]})`,
+    after,
   );
 
 /** The filters that its asset decides; undefined when there are none. */

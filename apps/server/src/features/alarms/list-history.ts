@@ -1,14 +1,13 @@
 import { SEVERITIES } from '@fault-tracker/contract';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
-import { anyOf } from '../../core/database/columns';
+import { anyOf, contains } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import { assets } from '../assets/tables';
 import {
   type AlarmKey,
   type AlarmSearch,
   assetConditions,
-  contains,
   itsAssetMeets,
   KEY_FIELDS,
   NEWEST_FIRST,

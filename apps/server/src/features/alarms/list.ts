@@ -4,21 +4,18 @@ import {
   type AlarmFilter,
   type Page,
   type PageQuery,
-  timestampSchema,
-  uuidSchema,
 } from '@fault-tracker/contract';
 import { and, eq, gte, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { anyOf } from '../../core/database/columns';
-import { decodeCursor, toPage } from '../../core/paging';
+import { anyOf, contains } from '../../core/database/columns';
+import { decodeCursor, newestFirst, toPage } from '../../core/paging';
 import type { Reader } from '../../core/scope/reader';
 import { assets } from '../assets/tables';
 import {
   type AlarmKey,
   type AlarmSearch,
   assetConditions,
-  contains,
   itsAssetMeets,
   KEY_FIELDS,
   NEWEST_FIRST,
@@ -30,13 +27,11 @@ import { readStoredAlarm } from './store';
 import { toAlarm } from './stored-alarm';
 import { alarmEvents, alarmIsOpen, alarms } from './tables';
 
-const alarmCursor = z.tuple([timestampSchema, uuidSchema]);
-
 export async function listAlarms(
   scope: Reader,
   { cursor, limit, ...filter }: AlarmFilter & PageQuery,
 ): Promise<Page<Alarm>> {
-  const after = decodeCursor(cursor, alarmCursor);
+  const after = newestFirst(alarms.raisedAt, alarms.id, cursor).where;
   const query = { ...filter, after, limit: limit + 1 };
   const isHistoric = filter.state === 'closed' || filter.state === 'historic';
 

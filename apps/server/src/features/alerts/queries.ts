@@ -5,6 +5,7 @@ import { cutText } from '../../core/cut-text';
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import { pushTokens, users } from '../accounts/tables';
+import { isAdmitted } from '../accounts/users';
 import { alarmIsClosed, alarms } from '../alarms/tables';
 import { assets } from '../assets/tables';
 import { organisations } from '../organisations/tables';
@@ -30,14 +31,7 @@ export const readPhones = (scope: Reader, where?: SQL) =>
       pushTokens,
       where,
     )
-    .innerJoin(
-      users,
-      and(
-        eq(users.id, pushTokens.userId),
-        eq(users.active, true),
-        eq(users.contractActive, true),
-      ),
-    )
+    .innerJoin(users, and(eq(users.id, pushTokens.userId), isAdmitted))
     .innerJoin(organisations, eq(organisations.contractActive, true))
     .orderBy(users.role);
 

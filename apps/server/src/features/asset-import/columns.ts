@@ -5,7 +5,7 @@ import {
   REQUIRED_ASSET_COLUMNS,
 } from '@fault-tracker/contract/admin';
 
-import { invalidField, ProblemError } from '../../core/problem';
+import { invalidField, invalidFile } from '../../core/problem';
 import { keyOf } from './cells';
 
 export interface Mapping {
@@ -46,8 +46,7 @@ export function columnPicker(headers: string[], { columns, values }: Mapping) {
     (column) => !sources[column] && !values[column],
   );
   if (missing.length > 0) {
-    throw new ProblemError(
-      'invalid_file',
+    throw invalidFile(
       `No column for ${missing.join(', ')}. ${listHeaders(headers)} Map them with "columns".`,
     );
   }
@@ -76,8 +75,7 @@ function indexOf(headers: string[], column: string, name: string) {
     );
   }
   if (index !== headers.findLastIndex(isMatch)) {
-    throw new ProblemError(
-      'invalid_file',
+    throw invalidFile(
       `Two columns are called "${name}". Rename or remove one.`,
     );
   }

@@ -8,7 +8,7 @@ import { decodeBuffer } from 'encoding-sniffer';
 import { unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 
-import { ProblemError } from '../../core/problem';
+import { invalidFile, ProblemError } from '../../core/problem';
 import { findHeader, HEADER_SEARCH_ROWS } from './header';
 
 export interface Table {
@@ -22,14 +22,12 @@ const SLICE_BYTES = 64 * 1024;
 const MAX_UNPACKED_BYTES = 200 * 1024 * 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
-const unreadable = (detail: string) => new ProblemError('invalid_file', detail);
-
 /** The rows below the header of a CSV or xlsx file. */
 export async function readTable(file: Buffer): Promise<Table> {
   const isWorkbook = file.toString('latin1', 0, 4) === ZIP_SIGNATURE;
   const sheet = await (isWorkbook ? readWorkbook(file) : readCsv(file));
   if (!sheet) {
-    throw unreadable(
+    throw invalidFile(
       `No header row in the first ${HEADER_SEARCH_ROWS} rows. The file must be CSV or xlsx, with column names such as name, lat and lng.`,
     );
   }
@@ -86,7 +84,7 @@ async function* csvRows(text: Buffer, delimiter: string, lenient = false) {
     for await (const record of records) yield record.map(cellText);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw unreadable(`The file is not valid CSV. ${error.message}`);
+    throw invalidFile(`The file is not valid CSV. ${error.message}`);
   }
 }
 
@@ -110,7 +108,7 @@ async function readWorkbook(file: Buffer) {
     );
   } catch (error) {
     if (error instanceof ProblemError) throw error;
-    throw unreadable('The file is damaged, or is not an xlsx workbook.');
+    throw invalidFile('The file is damaged, or is not an xlsx workbook.');
   }
 }
 

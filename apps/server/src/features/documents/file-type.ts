@@ -1,6 +1,6 @@
 import type { EquipmentDocument } from '@fault-tracker/contract';
 
-import { ProblemError } from '../../core/problem';
+import { invalidFile } from '../../core/problem';
 
 interface FileType {
   kind: EquipmentDocument['kind'];
@@ -29,8 +29,5 @@ export function fileTypeOf(file: Buffer): FileType {
   const head = file.toString('latin1', 0, 64);
   const type = FILE_TYPES.find(({ start }) => start.test(head));
   if (type) return type;
-  throw new ProblemError(
-    'invalid_file',
-    'file: Not a PDF, or an MP4 or MOV video',
-  );
+  throw invalidFile('file: Not a PDF, or an MP4 or MOV video');
 }

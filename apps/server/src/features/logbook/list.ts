@@ -4,21 +4,16 @@ import {
   type LogbookEntry,
   type Page,
   type ParsedRequestOf,
-  timestampSchema,
-  uuidSchema,
 } from '@fault-tracker/contract';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import * as z from 'zod';
+import { and, eq } from 'drizzle-orm';
 
-import { decodeCursor, toPage } from '../../core/paging';
+import { newestFirst, toPage } from '../../core/paging';
 import { ProblemError } from '../../core/problem';
 import type { Reader } from '../../core/scope/reader';
 import { toLogbookEntry } from './records';
 import { logbookEntries as entries } from './tables';
 
 type EntryQuery = ParsedRequestOf<typeof logbookApi.list>['query'];
-
-const entryCursor = z.tuple([timestampSchema, uuidSchema]);
 
 export async function listEntries(
   scope: Reader,
@@ -27,18 +22,21 @@ export async function listEntries(
 ): Promise<Page<LogbookEntry>> {
   const { assetId, alarmId, limit } = query;
   const authorId = authorToList(reader, query);
-  const after = decodeCursor(query.cursor, entryCursor);
+  const { where, order } = newestFirst(
+    entries.createdAt,
+    entries.id,
+    query.cursor,
+  );
   const conditions = and(
     eq(entries.deleted, false),
     assetId ? eq(entries.assetId, assetId) : undefined,
     alarmId ? eq(entries.alarmId, alarmId) : undefined,
     authorId ? eq(entries.authorId, authorId) : undefined,
-    after &&
-      sql`(created_at, id) < (${sql.param(after[0], entries.createdAt)}, ${after[1]})`,
+    where,
   );
   const rows = await scope
     .select(entries, conditions)
-    .orderBy(desc(entries.createdAt), desc(entries.id))
+    .orderBy(...order)
     .limit(limit + 1);
   return toPage(rows.map(toLogbookEntry), limit, (entry) => [
     entry.createdAt,

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { ProblemError } from '../../core/problem';
+import { invalidFile } from '../../core/problem';
 
 const MAX_PIXELS = 100_000_000;
 
@@ -16,10 +16,7 @@ export async function imageTypeOf(file: Buffer): Promise<string> {
   const start = file.toString('hex', 0, 12);
   const [type] = SIGNATURES.find(([, pattern]) => pattern.test(start)) ?? [];
   if (!type) {
-    throw new ProblemError(
-      'invalid_file',
-      'file: Not a JPEG, PNG or WebP image',
-    );
+    throw invalidFile('file: Not a JPEG, PNG or WebP image');
   }
   try {
     await sharp(file, { failOn: 'truncated', limitInputPixels: MAX_PIXELS })
@@ -28,7 +25,7 @@ export async function imageTypeOf(file: Buffer): Promise<string> {
       .toBuffer();
   } catch {
     const detail = 'file: The image is damaged, or larger than 100 megapixels';
-    throw new ProblemError('invalid_file', detail);
+    throw invalidFile(detail);
   }
   return type;
 }

@@ -2,13 +2,10 @@ import {
   type PageQuery,
   type PointsAnalysis,
   THROW_DIRECTIONS,
-  timestampSchema,
-  uuidSchema,
 } from '@fault-tracker/contract';
 import { and, count, desc, eq, gte, lte, sql } from 'drizzle-orm';
-import * as z from 'zod';
 
-import { decodeCursor, toPage } from '../../core/paging';
+import { newestFirst, toPage } from '../../core/paging';
 import type { Reader } from '../../core/scope/reader';
 import { pointsSamples } from '../feed/tables';
 
@@ -21,7 +18,6 @@ interface Span {
 }
 
 const { id, at, direction, throwTimeMs, peakCurrentA } = pointsSamples;
-const cursorSchema = z.tuple([timestampSchema, uuidSchema]);
 
 const throwsOf = (assetId: string, { from, to }: Span) =>
   and(
@@ -35,17 +31,10 @@ export async function listThrows(
   assetId: string,
   query: Span & PageQuery,
 ) {
-  const after = decodeCursor(query.cursor, cursorSchema);
+  const { where, order } = newestFirst(at, id, query.cursor);
   const rows = await scope
-    .select(
-      pointsSamples,
-      and(
-        throwsOf(assetId, query),
-        after &&
-          sql`(${at}, ${id}) < (${sql.param(after[0], at)}, ${after[1]})`,
-      ),
-    )
-    .orderBy(desc(at), desc(id))
+    .select(pointsSamples, and(throwsOf(assetId, query), where))
+    .orderBy(...order)
     .limit(query.limit + 1);
   return toPage(rows, query.limit, (row) => [row.at, row.id]);
 }

@@ -5,7 +5,8 @@ import {
   type RoadRoute,
 } from '@fault-tracker/contract';
 
-import { invalidFile, readLines } from '../tracks/geojson';
+import { invalidFile } from '../../core/problem';
+import { readLines } from '../tracks/geojson';
 import { describeDrive } from './directions';
 import { buildRoadGraph } from './road-graph';
 import { createSearch } from './search';

@@ -4,6 +4,7 @@ import type { WebSocket } from 'ws';
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import { sessions, users } from '../accounts/tables';
+import { isAdmitted } from '../accounts/users';
 import { organisations } from '../organisations/tables';
 
 export const CHANGED = 'changed';
@@ -48,14 +49,7 @@ export class Room {
         sessions,
         anyOf(sessions.id, this.sockets.values()),
       )
-      .innerJoin(
-        users,
-        and(
-          eq(users.id, sessions.userId),
-          eq(users.active, true),
-          eq(users.contractActive, true),
-        ),
-      )
+      .innerJoin(users, and(eq(users.id, sessions.userId), isAdmitted))
       .innerJoin(organisations, eq(organisations.contractActive, true));
     const admittedIds = new Set(admitted.map(({ id }) => id));
     for (const [socket, sessionId] of present) {

@@ -1,10 +1,7 @@
 import type { LngLat } from '@fault-tracker/contract';
 import * as z from 'zod';
 
-import { ProblemError } from '../../core/problem';
-
-export const invalidFile = (detail: string) =>
-  new ProblemError('invalid_file', detail);
+import { invalidFile } from '../../core/problem';
 
 export interface TaggedLine {
   points: LngLat[];

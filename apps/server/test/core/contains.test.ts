@@ -1,0 +1,20 @@
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+
+import { contains } from '../../src/core/database/columns';
+import { sharedServer } from '../support/server';
+
+test.each([
+  ['übergang öst', true],
+  ['STRAßE (', true],
+  ['GANG', true],
+  ['ü.ergang', false],
+  ['%', false],
+])('in the C locale too, a search for "%s" gives %s', async (text, found) => {
+  const { orm } = (await sharedServer()).runtime.database;
+  const name = sql`('ÜBERGANG Öst, Straße (alt)' collate "C")`;
+  const { rows } = await orm.execute(
+    sql`select ${contains(name, text)} as found`,
+  );
+  expect(rows).toEqual([{ found }]);
+});
