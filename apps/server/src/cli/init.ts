@@ -6,6 +6,12 @@ import { OperatorError } from '../core/errors';
 import { parseInput } from '../core/problem';
 import { runOperation } from './run-operation';
 
+/** A prompt rejects when Ctrl+C ends it. */
+const ask = (prompt: Parameters<typeof askPassword>[0]) =>
+  askPassword(prompt).catch(() => {
+    throw new OperatorError('Cancelled; nothing was added.');
+  });
+
 async function readPassword(): Promise<string> {
   const { ADMIN_PASSWORD } = process.env;
   if (ADMIN_PASSWORD)
@@ -15,12 +21,12 @@ async function readPassword(): Promise<string> {
       'Set ADMIN_PASSWORD, or run this in a terminal to be asked for one.',
     );
   }
-  const password = await askPassword({
+  const password = await ask({
     message: "The administrator's password:",
     validate: (typed) =>
       newPasswordSchema.safeParse(typed).error?.issues[0]?.message ?? true,
   });
-  await askPassword({
+  await ask({
     message: 'Once more:',
     validate: (typed) => typed === password || 'The two differ',
   });
