@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { FeedEvent, FeedResult } from '@fault-tracker/contract';
 
+import { groupsByKey } from '../../core/group-by';
 import type { Writer } from '../../core/scope/writer';
 import { commitAlarms } from '../alarms/commit-alarms';
 import { iso } from '../alarms/stored-alarm';
@@ -10,12 +11,14 @@ import { changeStatuses } from '../assets/rollup';
 import { assetMonitoring } from '../assets/tables';
 import { applyAssetEvents } from './asset-rules';
 import { type ConditionEvent, inTimeOrder } from './event-times';
-import { groupByAsset } from './group-by-asset';
 import { storeRejections } from './rejections';
 import { type ParsedBatch, screenBatch } from './screening';
 import { withoutRepeats } from './seen-events';
 import { pointsSamples } from './tables';
 import { readTouchedAlarms } from './touched-alarms';
+
+const groupByAsset = <Item extends { assetId: string }>(items: Item[]) =>
+  groupsByKey(items, ({ assetId }) => assetId);
 
 /** Applies a batch in a fixed number of statements, however large it is. */
 export async function ingestBatch(
