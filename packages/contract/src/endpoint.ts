@@ -17,6 +17,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The body is multipart form data, with the upload in `file`. */
   multipart?: true;
+  /** What the OpenAPI page shows of a body that its handler checks. */
+  documentedBody?: z.ZodType;
   response: z.ZodType;
 }
 

@@ -76,6 +76,9 @@ export const feedApi = {
     access: 'feed',
     // Each event is checked by itself, so that a bad one spares its batch.
     body: z.object({ events: z.array(z.unknown()) }),
+    documentedBody: z.object({
+      events: z.array(feedEventSchema).max(MAX_FEED_BATCH),
+    }),
     response: feedResultSchema,
   },
 } as const satisfies Record<string, Endpoint>;

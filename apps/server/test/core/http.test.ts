@@ -63,3 +63,16 @@ test('the OpenAPI page lists every route, and works over plain HTTP', async () =
     expect(operations, path).toHaveProperty(method.toLowerCase());
   }
 });
+
+test("the OpenAPI page shows a feed event's fields and an upload's", async () => {
+  const { anonymous } = await newOrganisation();
+  const { paths } = await (await anonymous.request('/api/docs/json')).json();
+  const fieldsOf = (path, type = 'multipart/form-data') =>
+    paths[`/api${path}`].post.requestBody.content[type].schema.properties;
+
+  expect(
+    JSON.stringify(fieldsOf('/feed/events', 'application/json')),
+  ).toContain('peakCurrentA');
+  expect(fieldsOf('/media').file).toMatchObject({ format: 'binary' });
+  expect(fieldsOf('/admin/assets/import')).toHaveProperty('dryRun');
+});

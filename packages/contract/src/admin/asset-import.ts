@@ -58,10 +58,18 @@ export const assetImportApi = {
   run: {
     method: 'POST',
     path: '/admin/assets/import',
-    summary:
-      'Import assets from CSV or xlsx; optional fields: columns, values, dryRun',
+    summary: 'Import assets from CSV or xlsx',
     access: 'admin',
     multipart: true,
+    documentedBody: z.object({
+      file: z.file(),
+      columns: z
+        .string()
+        .describe("JSON: our name to the file's header")
+        .optional(),
+      values: z.string().describe('JSON: our name to a constant').optional(),
+      dryRun: z.boolean().optional(),
+    }),
     response: importResultSchema,
   },
   progress: {

@@ -4,11 +4,12 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import websocket from '@fastify/websocket';
-import { API_BASE } from '@fault-tracker/contract';
+import { API_BASE, type Endpoint } from '@fault-tracker/contract';
 import fastify, {
   LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
+  type FastifySchema,
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
@@ -58,7 +59,14 @@ export async function createApp({
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 4096 } });
   await app.register(swagger, {
-    transform: jsonSchemaTransform,
+    transform({ schema, ...route }) {
+      const { documentedBody: body, ...rest } = { ...schema } as FastifySchema &
+        Pick<Endpoint, 'documentedBody'>;
+      return jsonSchemaTransform({
+        ...route,
+        schema: { ...rest, ...(body && { body }) },
+      });
+    },
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Railway Maintenance Fault Tracker', version },

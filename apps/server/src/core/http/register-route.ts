@@ -5,6 +5,7 @@ import {
   type Endpoint,
 } from '@fault-tracker/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod';
 
 import { ProblemError } from '../problem';
 import type { Runtime } from '../runtime';
@@ -40,6 +41,7 @@ async function admit(
 
 function schemaOf(endpoint: Endpoint) {
   const { path, access, summary, params, query, body, response } = endpoint;
+  const { documentedBody } = endpoint;
   const scheme = access === 'feed' ? 'feedKey' : 'accessToken';
   return {
     summary,
@@ -49,7 +51,11 @@ function schemaOf(endpoint: Endpoint) {
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && !endpoint.multipart && { body }),
-    ...(endpoint.multipart && { consumes: ['multipart/form-data'] }),
+    ...(endpoint.multipart && {
+      consumes: ['multipart/form-data'],
+      documentedBody: z.object({ file: z.file() }),
+    }),
+    ...(documentedBody && { documentedBody }),
     response: { 200: response, default: problemSchema },
   };
 }
