@@ -45,7 +45,7 @@ test('an asset is found by search, and its manual and video open', async ({
   context,
 }) => {
   await signIn(page, 'maintainer', '/equipment');
-  await page.getByLabel('Search by name or id').fill('214a');
+  await page.getByLabel('Search by name or ID').fill('214a');
   await page.getByRole('button', { name: 'Points 214A' }).click();
   await expect(text(page, 'AJ-214A')).toBeVisible();
   await expectAccessible(page);

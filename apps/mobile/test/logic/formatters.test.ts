@@ -25,12 +25,12 @@ test('a time has its date unless it is today, and its year unless it is this one
 });
 
 test('numbers follow the language, and an unknown language is English', () => {
-  expect(de.kmPost(12.48)).toBe('km 12,480');
+  expect(de.kmPost(12.48)).toBe('km\u00a012,480');
   expect(formattersFor('fi').kmPost(12.48)).toBe('km 12.480');
   expect([999.4, 999.6, 2149].map(de.distance)).toEqual([
-    '999 m',
-    '1,0 km',
-    '2,1 km',
+    '999\u00a0m',
+    '1,0\u00a0km',
+    '2,1\u00a0km',
   ]);
 });
 

@@ -48,3 +48,18 @@ describe.each(Object.keys(resources))('%s', (language) => {
     expect(missing).toEqual([]);
   });
 });
+
+test('French punctuation never starts a line', () => {
+  expect(
+    flatten(resources.fr).filter(([, text]) => / [:;?!%»]/.test(text)),
+  ).toEqual([]);
+});
+
+test.each([
+  ['de', /Administrator|Synchronisierung|Anlagenart|Zugangspunkt|\bAuftrag/],
+  ['fr', /\bactifs?\b|\bzones?\b|escalad/i],
+])('%s keeps to one term for each thing', (language, rivalTerms) => {
+  expect(
+    flatten(resources[language]).filter(([, text]) => rivalTerms.test(text)),
+  ).toEqual([]);
+});

@@ -67,7 +67,7 @@ test('a fault reported by hand is checked, guarded and queued', async () => {
   await screen.findByText('Choose a severity.');
 
   await tap('Asset: Choose an asset');
-  await type('Search by name or id', 'n41');
+  await type('Search by name or ID', 'n41');
   await tap(/Signal N41/);
   await tap('Major', 'radio');
   await type('What is wrong?', 'Lens cracked');

@@ -46,7 +46,7 @@ const WORDING: Record<AppLanguage, Wording> = {
       info: 'Info',
     },
     reason: {
-      worsened: 'Verschlimmert',
+      worsened: 'Hochgestuft',
       returned: 'Erneut aufgetreten',
       assigned: 'Ihnen zugewiesen',
     },
