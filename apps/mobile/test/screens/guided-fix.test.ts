@@ -2,6 +2,7 @@ import { alarmsApi, guidesApi, logbookApi } from '@fault-tracker/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import { DeviceEventEmitter } from 'react-native';
 
 import { durations } from '@/core/theme';
@@ -50,10 +51,7 @@ async function openAlarm(page = '/fix', data = {}) {
       { updatedAt: stamp() },
     ),
   );
-  const app = await openApp(`/alarm/${alarm.id}${page}`, {
-    server,
-    ports: { clock: clockAhead(0) },
-  });
+  const app = await openApp(`/alarm/${alarm.id}${page}`, { server });
 
   let { disk } = app.ports;
   async function restart(url, minutesLater = 0) {
@@ -132,6 +130,24 @@ test('a reading, a failed action and a shortcut end in one entry and a filled-in
     ['cable', false],
     ['rod', true],
   ]);
+});
+
+test("the alarm's history counts the steps that the entry has now", async () => {
+  const { server, alarm, sync, expectPaths } = await openAlarm();
+  await answer('Yes', 'No', 'Escalate', 'Back');
+  await expectPaths([
+    PROTECTED,
+    'Does the motor run? · No',
+    'Escalated to support',
+  ]);
+  const [{ id: entryId }] = server.data.logbook;
+  const at = new Date(Date.now() + 1000).toISOString();
+  const firstVersion = { kind: 'logged', entryId, guidedSteps: 1 };
+  alarm.events.push({ ...firstVersion, at, recordedAt: at, actorId: null });
+  alarm.updatedAt = at;
+  await sync();
+  await act(async () => router.push(`/alarm/${alarm.id}`));
+  await screen.findByText(/, 3 steps$/);
 });
 
 test('the keyboard leaves room for the reading and for Next', async () => {

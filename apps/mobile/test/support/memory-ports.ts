@@ -101,7 +101,8 @@ export function memoryPorts(disk = emptyDisk()) {
     },
     connectivity: signal(),
     foreground: { ...signal(), isActive: () => true },
-    clock: { wallMs: () => Date.now(), monotonicMs: () => performance.now() },
+    // Jest swaps `performance.now` as it goes, which would read as a jump.
+    clock: { wallMs: () => Date.now(), monotonicMs: () => Date.now() },
     liveSocket: { open: () => () => undefined },
     tabs: {
       exclusive: (_name, work) => work(),

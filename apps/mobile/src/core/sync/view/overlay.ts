@@ -80,6 +80,9 @@ function alarmCommandOf({ id, command }: QueuedWrite): AlarmCommand | null {
 /** A sync can bring a write's event while the write still lacks its answer. */
 function isRecordOf({ id, command, madeAt }: QueuedWrite, event: AlarmEvent) {
   if (event.kind === 'logged') return event.entryId === id;
+  if ('updatedAt' in command && event.recordedAt <= command.updatedAt) {
+    return false;
+  }
   const isSameKind =
     (command.kind === 'start' && event.kind === 'started') ||
     (command.kind === 'contact_support' &&

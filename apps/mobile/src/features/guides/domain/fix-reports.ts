@@ -2,7 +2,7 @@ import { isWithinEditWindow, outcomesOf } from '@fault-tracker/contract';
 import { err, ok } from 'neverthrow';
 
 import type { Outcome } from '@/core/failures';
-import type { Enqueue, SyncService } from '@/core/sync';
+import type { Enqueue, SyncService, View } from '@/core/sync';
 import { i18n } from '@/core/translations';
 
 import type { Fix } from './fix';
@@ -17,6 +17,25 @@ export interface ReportServices {
 
 /** What a fix must remember of a report; null when there was nothing new. */
 type Marks = Partial<Pick<Fix, 'entryId' | 'logged' | 'reported'>> | null;
+
+/**
+ * Moves the alarm to in progress. A fault that comes back during the fix is
+ * raised again, and a maintainer could not close it like that.
+ */
+export async function reportStart(
+  { enqueue, sync }: ReportServices,
+  alarmId: string,
+  { isNew }: { isNew: boolean },
+): Outcome<unknown> {
+  const { alarms } = sync.view.getState();
+  const alarm = alarms.get(alarmId);
+  const hasFallenBack =
+    (alarm?.state === 'raised' || alarm?.state === 'acknowledged') &&
+    !alarms.writesOn(alarmId).some(({ command }) => command.kind === 'start');
+  return alarm && (isNew || hasFallenBack)
+    ? enqueue({ kind: 'start', alarmId, updatedAt: alarm.updatedAt })
+    : ok();
+}
 
 /** Queues the outcomes that are new. A repeat is harmless: the last counts. */
 export async function reportOutcomes(
@@ -40,6 +59,25 @@ export async function reportOutcomes(
   return ok(news.length > 0 ? { reported: outcomes } : null);
 }
 
+/** Whether the logbook has the path as it stands, or there is none. */
+export function isPathLogged(fix: Fix) {
+  const path = describeFix(fix, i18n.language);
+  return fix.logged
+    ? JSON.stringify(path) === JSON.stringify(fix.logged)
+    : path.guidedPath.length === 0;
+}
+
+/** A missing entry may only be missing from a cache that is new or behind. */
+function isDeleted(view: View, entryId: string) {
+  const isUpToDate =
+    view.connection === 'online' && !view.isSyncing && !view.syncFailure;
+  return (
+    isUpToDate ||
+    view.removedEntryIds.includes(entryId) ||
+    view.logbook.writesOn(entryId).length > 0
+  );
+}
+
 /**
  * Brings the fix's one logbook entry up to date. Only when that entry was
  * deleted or is too old to edit does the path go into a new one.
@@ -48,13 +86,12 @@ export async function reportPath(
   { enqueue, sync, newId, clock }: ReportServices,
   fix: Fix,
 ): Outcome<Marks> {
-  const logged = describeFix(fix, i18n.language);
-  const isEmpty = logged.guidedPath.length === 0 && !fix.logged;
-  if (isEmpty || JSON.stringify(logged) === JSON.stringify(fix.logged)) {
-    return ok(null);
-  }
+  if (isPathLogged(fix)) return ok(null);
+  const view = sync.view.getState();
+  const entry = view.logbook.get(fix.entryId);
+  if (fix.logged && !entry && !isDeleted(view, fix.entryId)) return ok(null);
 
-  const entry = sync.view.getState().logbook.get(fix.entryId);
+  const logged = describeFix(fix, i18n.language);
   if (entry && isWithinEditWindow(entry, clock.now())) {
     const wasRewritten = fix.logged && entry.text !== fix.logged.text;
     const edited = await enqueue({

@@ -1,4 +1,5 @@
 import {
+  advanceFix,
   findNode,
   type FixMove,
   type Guide,
@@ -45,4 +46,16 @@ export function resumed(fix: Fix, now: number): Fix {
   return reliesOnSafety
     ? { ...fix, moves: [...fix.moves, { kind: 'break' }] }
     : fix;
+}
+
+/**
+ * The moves with one more. The screen stays awake, so a break can also be
+ * spent at a question; the time until an outcome is spent on the repair.
+ */
+export function advanced(fix: Fix, move: FixMove, now: number) {
+  const moves = advanceFix(fix.guide, fix.moves, move);
+  const isAnswer = move.kind === 'answer' || move.kind === 'confirm';
+  return isAnswer && moves !== fix.moves
+    ? [...resumed(fix, now).moves, move]
+    : moves;
 }

@@ -1,5 +1,4 @@
 import {
-  advanceFix,
   type Alarm,
   type FixMove,
   type Guide,
@@ -12,8 +11,14 @@ import { createStore } from 'zustand/vanilla';
 import type { Outcome } from '@/core/failures';
 import { createInTurn } from '@/core/storage/in-turn';
 
-import { type Fix, type FixRepository, resumed } from './fix';
-import { reportOutcomes, reportPath, type ReportServices } from './fix-reports';
+import { advanced, type Fix, type FixRepository, resumed } from './fix';
+import {
+  isPathLogged,
+  reportOutcomes,
+  reportPath,
+  type ReportServices,
+  reportStart,
+} from './fix-reports';
 
 interface FixServices extends ReportServices {
   repository: FixRepository;
@@ -58,8 +63,8 @@ export class GuidedFixes {
 
   /** Begins a fix, which moves its alarm to in progress, or takes one up. */
   async begin(alarm: Alarm, guide: Guide | undefined): Outcome<void> {
-    const { id: alarmId, assetId, updatedAt } = alarm;
-    const { enqueue, newId, clock } = this.#services;
+    const { id: alarmId, assetId } = alarm;
+    const { newId, clock } = this.#services;
     const earlier = this.#find(alarmId);
     if (earlier) {
       const isUntouched = guide && earlier.moves.length === 0;
@@ -69,8 +74,7 @@ export class GuidedFixes {
     }
     if (!guide || alarm.state === 'closed') return ok();
 
-    const started = enqueue({ kind: 'start', alarmId, updatedAt });
-    const stored = await this.#change({
+    return this.#change({
       alarmId,
       assetId,
       guide,
@@ -81,15 +85,14 @@ export class GuidedFixes {
       logged: null,
       reported: [],
     });
-    return (await started).andThen(() => stored);
   }
 
   advance(alarmId: string, move: FixMove) {
-    return this.#move(alarmId, (fix) => advanceFix(fix.guide, fix.moves, move));
+    return this.#move(alarmId, (fix, now) => advanced(fix, move, now));
   }
 
   back(alarmId: string) {
-    return this.#move(alarmId, (fix) => stepBack(fix.moves));
+    return this.#move(alarmId, (fix, now) => stepBack(resumed(fix, now).moves));
   }
 
   async type(alarmId: string, nodeId: string, text: string): Outcome<void> {
@@ -121,6 +124,8 @@ export class GuidedFixes {
       if (!this.#find(alarmId)) return ok();
       const settled = await this.#settle(alarmId, { withPath: true });
       if (settled.isErr()) return settled;
+      const fix = this.#find(alarmId);
+      if (!fix || !isPathLogged(fix)) return ok();
       await this.#services.repository.remove(alarmId);
       this.#edit((fixes) => fixes.delete(alarmId));
       return ok();
@@ -129,22 +134,30 @@ export class GuidedFixes {
 
   async #move(
     alarmId: string,
-    movesOf: (fix: Fix) => Fix['moves'],
+    movesOf: (fix: Fix, now: number) => Fix['moves'],
   ): Outcome<void> {
     const fix = this.#find(alarmId);
     if (!fix) return ok();
+    const now = this.#services.clock.now();
     return this.#change({
       ...fix,
-      moves: movesOf(fix),
-      lastActiveAt: this.#services.clock.now(),
+      moves: movesOf(fix, now),
+      lastActiveAt: now,
     });
   }
 
   #change(fix: Fix): Outcome<void> {
-    this.#edit((fixes) => fixes.set(fix.alarmId, fix));
+    const { alarmId } = fix;
+    const isNew = !this.#find(alarmId);
+    this.#edit((fixes) => fixes.set(alarmId, fix));
     const { kind } = positionOf(fix.guide, fix.moves);
     const withPath = kind !== 'step' && kind !== 'confirm';
-    return this.#inTurn(() => this.#settle(fix.alarmId, { withPath }));
+    return this.#inTurn(async () => {
+      if (!this.#find(alarmId)) return ok();
+      const started = await reportStart(this.#services, alarmId, { isNew });
+      const settled = await this.#settle(alarmId, { withPath });
+      return started.andThen(() => settled);
+    });
   }
 
   /** Stores the fix, queues what the server lacks, and stores that it did. */

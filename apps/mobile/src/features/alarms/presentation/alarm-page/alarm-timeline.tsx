@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, QueuedBadge, Section, Timeline } from '@/core/components';
-import { useAlarmWrites } from '@/core/sync';
+import { useAlarmWrites, useLogbookEntries } from '@/core/sync';
 import { useFormat } from '@/core/translations';
 
 import { describeEvent } from './describe-event';
@@ -16,6 +16,9 @@ export function AlarmTimeline({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation(['alarms', 'common']);
   const format = useFormat();
   const nameOf = usePersonName();
+  const entries = useLogbookEntries({ alarmId: alarm.id });
+  const stepsIn = (entryId: string) =>
+    entries.find(({ id }) => id === entryId)?.guidedPath.length;
   // An event that only the phone has is dated when its write was made.
   const queuedTimes = useAlarmWrites(alarm.id)
     .filter(({ refusal }) => !refusal)
@@ -29,7 +32,7 @@ export function AlarmTimeline({ alarm }: { alarm: Alarm }) {
       showsAll || index === 0 || index >= events.length - LATEST_SHOWN,
   );
   const stops = shown.map((event, index) => {
-    const { note, ...look } = describeEvent(event, t, nameOf);
+    const { note, ...look } = describeEvent(event, t, nameOf, stepsIn);
     const actor = event.actorId && nameOf(event.actorId);
     return {
       ...look,

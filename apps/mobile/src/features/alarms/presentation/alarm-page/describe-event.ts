@@ -30,6 +30,8 @@ export function describeEvent(
   event: AlarmEvent,
   t: TFunction<['alarms', 'common']>,
   nameOf: (id: string) => string,
+  /** The length of an entry's path now; the event has only its first. */
+  stepsIn: (entryId: string) => number | undefined,
 ): Description {
   switch (event.kind) {
     case 'raised':
@@ -72,15 +74,13 @@ export function describeEvent(
         t('event.assigned'),
         t('event.assignee', { name: nameOf(event.assigneeId) }),
       );
-    case 'logged':
-      return event.guidedSteps > 0
-        ? stop(
-            NotebookPen,
-            'action',
-            t('event.guidedFix'),
-            t('event.steps', { count: event.guidedSteps }),
-          )
-        : stop(NotebookPen, 'action', t('event.logged'));
+    case 'logged': {
+      if (event.guidedSteps === 0)
+        return stop(NotebookPen, 'action', t('event.logged'));
+      const count = stepsIn(event.entryId);
+      const steps = count ? t('event.steps', { count }) : undefined;
+      return stop(NotebookPen, 'action', t('event.guidedFix'), steps);
+    }
     case 'support_contacted':
       return stop(
         event.channel === 'call' ? Phone : Mail,
