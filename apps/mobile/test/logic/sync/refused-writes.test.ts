@@ -88,3 +88,24 @@ test('what the server could never accept is not queued', async () => {
   expect(error).toMatchObject({ kind: 'invalid', detail: /text/ });
   expect(phone.view.writes).toEqual([]);
 });
+
+test('an entry on a report that was discarded can be saved by itself', async () => {
+  const railway = await newRailway();
+  const phone = await newPhone(railway);
+  phone.goOffline();
+  const alarmId = await phone.enqueue({
+    kind: 'report',
+    assetId: 'P1',
+    severity: 'minor',
+    description: 'Reported by mistake',
+  });
+  const entryId = await phone.log('Still worth keeping', { alarmId });
+  await phone.core.sync.discard(alarmId);
+  phone.goOnline();
+  await phone.settle();
+
+  await phone.core.sync.retry(entryId);
+  await phone.settle();
+
+  expect(await textsOn(railway)).toEqual(['Still worth keeping']);
+});

@@ -52,6 +52,11 @@ export function remedyOf(
       command: { kind: 'create_entry', ...content },
     };
   }
+  // Its alarm was a report that was discarded, or was lost in a restore.
+  const hasLostAlarm = refusal.kind === 'notFound' && !alarm;
+  if (command.kind === 'create_entry' && command.alarmId && hasLostAlarm) {
+    return { kind: 'saveAsEntry', command: { ...command, alarmId: null } };
+  }
   if (command.kind === 'delete_entry' && isPastChanging) return null;
   if ('entry' in command && isConflict && entry) {
     return { kind: 'applyAgain', command: { ...command, entry } };

@@ -6,7 +6,7 @@ import {
 } from '@fault-tracker/contract';
 
 import {
-  alarmIdOf,
+  relatedAlarmIdOf,
   entryIdOf,
   isWaiting,
   type QueuedWrite,
@@ -78,6 +78,6 @@ export const remedyIn = (view: View, write: QueuedWrite): Remedy | null =>
   view.user &&
   remedyOf(write, {
     actor: view.user,
-    alarm: view.alarms.get(alarmIdOf(write) ?? ''),
+    alarm: view.alarms.get(relatedAlarmIdOf(write) ?? ''),
     entry: view.logbook.get(entryIdOf(write) ?? ''),
   });
