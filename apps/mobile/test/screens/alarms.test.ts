@@ -1,5 +1,7 @@
 import { alarmsApi } from '@fault-tracker/contract';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { formattersFor } from '@/core/translations';
 
@@ -43,9 +45,11 @@ test('older history comes from the server, and its absence is said', async () =>
   await tap('Filters');
   await tap('Raised from: Any date');
   const day = new Date(2020, 2, 1);
-  await act(async () =>
-    screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, day),
-  );
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.UNSAFE_getByType('DateTimePicker').props;
+  await act(async () => picker.onValueChange({}, day));
   await tap('Done');
   await screen.findByText('From 1 Mar 2020');
   expect(server.callsTo(alarmsApi.list).at(-1).query.from).toBe(

@@ -1,6 +1,9 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfToday } from 'date-fns/startOfToday';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -27,31 +30,32 @@ export function DateField({
 }: DateFieldProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [shown, setShown] = useState<Date | null>(null);
+  const [isUnfolded, setUnfolded] = useState(false);
   const start = value ?? max ?? min;
+  const picker = {
+    value: start ? parseISO(start) : startOfToday(),
+    minimumDate: min ? parseISO(min) : undefined,
+    maximumDate: max ? parseISO(max) : undefined,
+    onValueChange(_event: unknown, date: Date) {
+      setUnfolded(false);
+      onChange(formatISO(date, { representation: 'date' }));
+    },
+  };
   return (
     <>
       <SelectField
         label={label}
         value={value && format.date(parseISO(value))}
         placeholder={t('anyDate')}
+        // As a component, Android's dialog would start over at each render.
         onPress={() =>
-          setShown(shown ? null : start ? parseISO(start) : new Date())
+          Platform.OS === 'android'
+            ? DateTimePickerAndroid.open(picker)
+            : setUnfolded(!isUnfolded)
         }
       />
-      {shown && (
-        <DateTimePicker
-          value={shown}
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          locale={format.locale}
-          minimumDate={min ? parseISO(min) : undefined}
-          maximumDate={max ? parseISO(max) : undefined}
-          onDismiss={() => setShown(null)}
-          onValueChange={(_event, date) => {
-            setShown(null);
-            onChange(formatISO(date, { representation: 'date' }));
-          }}
-        />
+      {isUnfolded && (
+        <DateTimePicker {...picker} display="inline" locale={format.locale} />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type Region } from 'react-native-maps';
 
 import { EmptyState } from '@/core/components';
-import { useTheme } from '@/core/theme';
+import { sizes, useTheme } from '@/core/theme';
 
 import type { Bounds, Viewport } from '../../domain/bounds';
 import type { MapCanvasProps, MapLineProps, MapMarkerProps } from './props';
@@ -91,10 +91,12 @@ export function MapMarker(props: MapMarkerProps) {
       coordinate={{ latitude: props.lat, longitude: props.lng }}
       anchor={CENTRE}
       zIndex={props.layer}
-      tracksViewChanges={false}
       onPress={props.onPress}
     >
-      {props.children}
+      {/* Android cuts the picture to its first native view. */}
+      <View collapsable={false} style={styles.marker}>
+        {props.children}
+      </View>
     </Marker>
   );
 }
@@ -114,5 +116,6 @@ export const MapLine = memo(function MapLine(props: MapLineProps) {
 });
 
 const styles = StyleSheet.create({
+  marker: { width: sizes.touch, height: sizes.touch },
   explanation: { position: 'absolute', justifyContent: 'center' },
 });
