@@ -124,3 +124,17 @@ test('each sign-in claims the token anew', async () => {
   await signIn();
   await expect.poll(claims).toHaveLength(2);
 });
+
+test('signing out takes the alerts off the screen; closing the app does not', async () => {
+  const first = await startApp();
+  first.script.receive(message);
+  await first.shown();
+  await first.stop();
+  expect(first.script.shown).not.toEqual([]);
+
+  const { script, shown, session } = await startApp();
+  script.receive(message);
+  await shown();
+  await session.signOut();
+  expect(script.shown).toEqual([]);
+});

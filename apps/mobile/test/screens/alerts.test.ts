@@ -1,11 +1,25 @@
-import { accountsApi, alarmsApi, pushApi } from '@fault-tracker/contract';
+import {
+  accountsApi,
+  alarmsApi,
+  pushApi,
+  syncApi,
+} from '@fault-tracker/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Modal, Platform } from 'react-native';
 
 import { createScriptedPush } from '@/features/alerts/data/scripted-push';
 
 import { memoryPorts } from '../support/memory-ports';
-import { anAlarm, aUser, fakeServer, openApp, tap, type } from './support';
+import {
+  anAlarm,
+  aUser,
+  fakeServer,
+  openApp,
+  problem,
+  tap,
+  type,
+} from './support';
 
 const messageOf = ({ id, severity }) => ({ alarmId: id, severity });
 const isOnAlarm = () => screen.findByRole('button', { name: 'Acknowledge' });
@@ -56,6 +70,42 @@ test('without permission, Overview links to settings and alerts come in the app'
   await act(async () => ports.pushScript.receive(messageOf(alarm)));
   await tap('Open alarm');
   await isOnAlarm();
+});
+
+test('an open sheet makes way for a tapped alarm, and comes back with its text', async () => {
+  const [first, second] = [anAlarm({ state: 'acknowledged' }), anAlarm()];
+  const server = fakeServer({ alarms: [first, second] });
+  const { ports } = await openApp(`/alarm/${first.id}`, { server });
+  await tap('Close alarm');
+  await type('Note (optional)', 'Half written');
+
+  await act(async () => ports.pushScript.tap(messageOf(second)));
+  await isOnAlarm();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+
+  await act(async () => router.back());
+  await screen.findByDisplayValue('Half written');
+  await tap('Cancel');
+  await screen.findByText('Discard what you entered?');
+  // iOS cannot close two modals at once.
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 2,
+  );
+  await tap('Discard');
+  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+});
+
+test('an alert shown in the app does not outlast the session', async () => {
+  const ports = createScriptedPush();
+  ports.pushScript.permission = 'denied';
+  const { server, sync } = await openApp('/', { ports });
+  await act(async () => ports.pushScript.receive(messageOf(anAlarm())));
+  await screen.findByRole('button', { name: 'Open alarm' });
+
+  server.on(syncApi.changes, () => Promise.reject(problem('licence_inactive')));
+  await sync();
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(screen.queryByRole('button', { name: 'Open alarm' })).toBeNull();
 });
 
 test('the settings go to the server, and a test says what came of it', async () => {

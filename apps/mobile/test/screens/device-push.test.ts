@@ -1,9 +1,13 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
-import { push } from '@/features/alerts/data/device-push';
+import { notifier, push } from '@/features/alerts/data/device-push';
 
 // Shaped after the library's types and its native serialisers.
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2 },
+  getPermissionsAsync: async () => ({ granted: true }),
+  getNotificationChannelAsync: async () => ({ importance: 2 }),
   setNotificationHandler: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -46,3 +50,9 @@ test.each([
     ).toMatchObject({ shouldShowBanner: isShown });
   },
 );
+
+test("switching off Android's alarm channel counts as denying permission", async () => {
+  expect(await notifier.permission()).toBe(
+    Platform.OS === 'android' ? 'denied' : 'granted',
+  );
+});

@@ -31,7 +31,7 @@ export * from './overlays/overlay-host';
 export * from './overlays/sheet';
 export {
   confirm,
-  dismissNotice,
+  dismissOverlays,
   type Notice,
   showNotice,
 } from './overlays/overlay-store';

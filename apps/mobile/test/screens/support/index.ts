@@ -5,7 +5,7 @@ import {
   screen,
 } from 'expo-router/testing-library';
 
-import { dismissNotice } from '@/core/components';
+import { dismissOverlays } from '@/core/components';
 import { createServices } from '@/wiring';
 import { createDevicePorts } from '@/wiring/device-ports';
 
@@ -15,7 +15,7 @@ import { fakeServer } from './fake-server';
 export * from '../../support/records';
 export * from './fake-server';
 
-afterEach(() => act(dismissNotice));
+afterEach(() => act(dismissOverlays));
 
 /** Leaves a session and a filled replica on the disk, as an earlier run would. */
 async function signInBefore(ports) {

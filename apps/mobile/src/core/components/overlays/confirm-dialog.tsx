@@ -1,5 +1,6 @@
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { makeStyles, radii, sizes, spacing } from '@/core/theme';
 
@@ -8,6 +9,47 @@ import { Text } from '../basics/text';
 import { Button } from '../controls/button';
 import { Body } from '../layout/body';
 import type { Question } from './overlay-store';
+
+interface LayerProps {
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/**
+ * On iOS a modal cannot open while another opens or closes, and a sheet that
+ * closes together with a modal on top of it stays, blocking the app.
+ */
+function ViewLayer({ label, onDismiss, children }: LayerProps) {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <View
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onDismiss}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Takes Android's back button, and a browser's focus. */
+function ModalLayer({ label, onDismiss, children }: LayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+const Layer = Platform.OS === 'ios' ? ViewLayer : ModalLayer;
 
 export function ConfirmDialog({
   title,
@@ -20,13 +62,7 @@ export function ConfirmDialog({
   const styles = useStyles();
   const cancel = () => answer(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}
-    >
+    <Layer label={title} onDismiss={cancel}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <Body>
@@ -49,7 +85,7 @@ export function ConfirmDialog({
           </Body>
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

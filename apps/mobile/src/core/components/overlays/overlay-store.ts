@@ -35,6 +35,11 @@ export const showNotice = (notice: Notice) => useOverlays.setState({ notice });
 
 export const dismissNotice = () => useOverlays.setState({ notice: null });
 
+export function dismissOverlays() {
+  dismissNotice();
+  useOverlays.getState().question?.answer(false);
+}
+
 /** Resolves to false when the user cancels, or another question follows. */
 export function confirm(question: Question): Promise<boolean> {
   useOverlays.getState().question?.answer(false);

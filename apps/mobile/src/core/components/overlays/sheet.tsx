@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +52,9 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  if (!visible) return null;
+  // A modal would also cover the alarm that a tapped notification opens.
+  const isInFront = useIsFocused();
+  if (!visible || !isInFront) return null;
   return (
     <Modal
       transparent

@@ -86,6 +86,8 @@ export function createAlerts(
     return () => {
       for (const stop of stops) stop();
       registration.forget();
+      const { status } = session.store.getState().session;
+      if (status === 'signedOut') notifier.dismissAll();
       store.setState({ unshown: null });
     };
   });

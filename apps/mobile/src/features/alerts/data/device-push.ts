@@ -75,8 +75,18 @@ export const push: PushChannel = {
   onOpen: taps.add,
 };
 
-function permissionOf(answer: Notifications.NotificationPermissionsStatus) {
-  if (answer.granted) return 'granted';
+/** Android lets a user switch off one channel and keep the app's permission. */
+async function isChannelOff() {
+  if (!isAndroid) return false;
+  const channel =
+    await Notifications.getNotificationChannelAsync(ALERT_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function permissionOf(
+  answer: Notifications.NotificationPermissionsStatus,
+) {
+  if (answer.granted) return (await isChannelOff()) ? 'denied' : 'granted';
   return answer.canAskAgain ? 'undetermined' : 'denied';
 }
 
@@ -100,5 +110,6 @@ export const notifier: Notifier = {
       trigger: isAndroid ? { channelId: ALERT_CHANNEL_ID } : null,
     });
   },
+  dismissAll: () => void Notifications.dismissAllNotificationsAsync(),
   openSettings: () => void openSettings(),
 };

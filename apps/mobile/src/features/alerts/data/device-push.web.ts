@@ -2,6 +2,7 @@ import type { Notifier, PushChannel, Tap } from '../domain/push-channel';
 import { createListeners } from './listeners';
 
 const taps = createListeners<Tap>();
+const shown = new Set<Notification>();
 
 /** No gateway reaches a browser: its alerts come from the replica alone. */
 export const push: PushChannel = {
@@ -25,11 +26,14 @@ export const notifier: Notifier = {
     // Open tabs share a tag, and so one notification for each piece of news.
     const tag = message && `${message.alarmId} ${message.notice}`;
     const notification = new Notification(title, { body, tag });
+    shown.add(notification);
+    notification.addEventListener('close', () => shown.delete(notification));
     notification.addEventListener('click', () => {
       window.focus();
       notification.close();
       if (message) taps.emit({ ...message, tapId: `${tag} ${Date.now()}` });
     });
   },
+  dismissAll: () => shown.forEach((notification) => notification.close()),
   openSettings: null,
 };

@@ -46,6 +46,7 @@ export function createScriptedPush() {
     permission: async () => script.permission,
     requestPermission: async () => (script.permission = script.answer),
     show: async (text, message) => void script.shown.push({ ...text, message }),
+    dismissAll: () => void script.shown.splice(0),
     openSettings: () => void (script.settingsOpened += 1),
   };
   return { push, notifier, pushScript: script };

@@ -26,6 +26,8 @@ export interface Notifier {
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
   show(text: NotificationText, message?: PushMessage): Promise<void>;
+  /** Takes this app's notifications off the screen, pushed ones included. */
+  dismissAll(): void;
   /** Null where the app cannot open the system's settings. */
   openSettings: (() => void) | null;
 }

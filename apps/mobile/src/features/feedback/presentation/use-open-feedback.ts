@@ -7,6 +7,9 @@ export const useOrigin = create<{ screen: string; picture?: string }>(() => ({
   screen: '/feedback',
 }));
 
+export const forgetOrigin = () =>
+  useOrigin.setState(useOrigin.getInitialState(), true);
+
 async function captureScreen() {
   // On the web this library is large, so it loads only when it is needed.
   const viewShot = await import('react-native-view-shot');
