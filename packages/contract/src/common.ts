@@ -6,7 +6,8 @@ export const text = (min: number, max: number) =>
     .string()
     .trim()
     .min(min)
-    .max(max)
+    // No pattern that is added later has to search a text of any length.
+    .max(max, { abort: true })
     .refine(
       (value) => !/[\0\p{Surrogate}]/u.test(value),
       'Contains a character that cannot be stored',

@@ -28,3 +28,7 @@ test.each([
 ])('the number %s is %s', (cell, value) => {
   expect(readDecimal(cell)).toBe(value);
 });
+
+test('a very long run of digits is refused without searching it twice over', () => {
+  expect(readKmPost(`${'1'.repeat(1_000_000)}x`)).toBeUndefined();
+});

@@ -44,6 +44,7 @@ test.each([
   ['name,lat\nA,1', {}, 'No column for lng'],
   ['name,lat,lng,lat\nA,1,2,3', {}, 'Two columns are called "lat"'],
   ['name,lat,lng\n"A,1,2', {}, 'not valid CSV'],
+  ['name,lat,lng\n"A,1,2\nB,1,2\n"C",1,2', {}, 'Row 2 opens a quote'],
   ['PK\x03\x04 cut off', {}, 'not an xlsx workbook'],
   [good, { columns: '{' }, 'columns: Not valid JSON'],
   [good, { columns: '{"id":"Nr"}' }, 'columns.id: no column is called "Nr"'],

@@ -9,7 +9,7 @@ import {
 export const keyOf = (text: string) =>
   text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
-const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const GROUPED = /^([+-]?\d{1,3}([.,' ])\d{3})(?!\2)[.,](\d+)$/;
 
 /**

@@ -81,12 +81,23 @@ async function* csvRows(text: Buffer, delimiter: string, lenient = false) {
     }),
   );
   try {
-    for await (const record of records) yield record.map(cellText);
+    let row = 0;
+    for await (const record of records) {
+      row += 1;
+      if (!lenient && record.some((cell) => swallowsRows(cell, delimiter))) {
+        throw invalidFile(`Row ${row} opens a quote that it does not close.`);
+      }
+      yield record.map(cellText);
+    }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw invalidFile(`The file is not valid CSV. ${error.message}`);
   }
 }
+
+/** The parser keeps the opening quote of a cell whose quotes do not pair up. */
+const swallowsRows = (cell: string, delimiter: string) =>
+  cell.startsWith('"') && /[\r\n]/.test(cell) && cell.includes(delimiter);
 
 /** Other requests get their turn between the slices. */
 async function* slices(text: Buffer) {
