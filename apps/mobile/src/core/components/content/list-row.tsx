@@ -1,6 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
-import { type AccessibilityProps, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  type AccessibilityProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { makeStyles, sizes, spacing, type Tone } from '@/core/theme';
 
@@ -15,6 +19,8 @@ export interface ListRowProps extends AccessibilityProps {
   subtitle?: ReactNode;
   icon?: Glyph | undefined;
   tone?: Tone | undefined;
+  /** Beside the title, or below it where there is no room. */
+  badges?: ReactNode;
   /** A chevron, where the row can be pressed and nothing else is given. */
   trailing?: ReactNode;
   onPress?: (() => void) | undefined;
@@ -27,6 +33,7 @@ export function ListRow({
   subtitle,
   icon,
   tone,
+  badges,
   trailing,
   onPress,
   children,
@@ -37,7 +44,11 @@ export function ListRow({
     <>
       {icon && <RoundIcon icon={icon} tone={tone} />}
       <Column fill>
-        <Text strong>{title}</Text>
+        {badges ? (
+          <BadgedTitle title={title}>{badges}</BadgedTitle>
+        ) : (
+          <Text strong>{title}</Text>
+        )}
         {!!subtitle && (
           <Text variant="detail" muted>
             {subtitle}
@@ -45,7 +56,8 @@ export function ListRow({
         )}
         {children}
       </Column>
-      {trailing ?? (onPress && <Icon icon={ChevronRight} tone="neutral" />)}
+      {trailing ??
+        (onPress && !badges && <Icon icon={ChevronRight} tone="neutral" />)}
     </>
   );
   return onPress ? (
@@ -55,6 +67,32 @@ export function ListRow({
   ) : (
     <View {...access} style={styles.row}>
       {content}
+    </View>
+  );
+}
+
+/** The width that a title keeps for itself: a long word's. */
+const TITLE_WIDTH = 100;
+
+function BadgedTitle({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.badged}>
+      <Text
+        strong
+        style={{
+          flexGrow: 1,
+          flexShrink: 1,
+          flexBasis: TITLE_WIDTH * fontScale,
+        }}
+      >
+        {title}
+      </Text>
+      {children}
     </View>
   );
 }
@@ -83,6 +121,13 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
+  },
+  badged: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.hair,
   },
   fact: {
     minHeight: 0,

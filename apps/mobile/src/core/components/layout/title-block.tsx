@@ -3,7 +3,13 @@ import { createContext, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { makeStyles, radii, sizes, spacing } from '@/core/theme';
+import {
+  makeStyles,
+  radii,
+  sizes,
+  spacing,
+  TIGHT_FONT_SCALE,
+} from '@/core/theme';
 
 import { Text } from '../basics/text';
 import { Shimmer } from '../content/shimmer';
@@ -21,8 +27,10 @@ export interface TitleBlockProps {
 /** What a long press on any title does. */
 export const TitleHoldContext = createContext<(() => void) | null>(null);
 
-/** The window width that each letter of a large title needs, beside two buttons. */
-const WIDTH_PER_LETTER = 30;
+const LARGE_LETTER_WIDTH = 16;
+/** What two buttons and the margins take of the window's width. */
+const SIDES_WIDTH =
+  2 * (spacing.gutter + spacing.sm + sizes.touch + spacing.md);
 
 export function TitleBlock({
   title,
@@ -33,11 +41,19 @@ export function TitleBlock({
 }: TitleBlockProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const fitsLarge =
-    title.length * WIDTH_PER_LETTER <= useWindowDimensions().width;
+  const { width, fontScale } = useWindowDimensions();
+  const letterWidth =
+    LARGE_LETTER_WIDTH * Math.min(fontScale, TIGHT_FONT_SCALE);
+  const fitsLarge = title.length * letterWidth <= width - SIDES_WIDTH;
   const onHold = use(TitleHoldContext);
   return (
-    <View style={styles.block}>
+    <View
+      style={[
+        styles.block,
+        onBack && styles.withBack,
+        !!action && styles.withAction,
+      ]}
+    >
       {onBack && (
         <IconButton
           icon={ChevronLeft}
@@ -55,12 +71,18 @@ export function TitleBlock({
           headingLevel={1}
           variant={fitsLarge ? 'title' : 'heading'}
           numberOfLines={3}
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
           style={styles.title}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="detail" muted numberOfLines={2}>
+          <Text
+            variant="detail"
+            muted
+            numberOfLines={3}
+            maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
@@ -75,6 +97,8 @@ const useStyles = makeStyles(({ colors }) => ({
   words: { flex: 1, cursor: 'auto' },
   // Room for the accents on capitals, which a line limit would clip.
   title: { paddingTop: spacing.hair, marginTop: -spacing.hair },
+  withBack: { paddingLeft: spacing.sm },
+  withAction: { paddingRight: spacing.sm },
   block: {
     flexDirection: 'row',
     alignItems: 'center',

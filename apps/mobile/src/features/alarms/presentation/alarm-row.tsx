@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import {
   AlarmStateBadge,
   ASSET_TYPE_ICONS,
-  Column,
   ListRow,
   SEVERITY_LOOKS,
   Strong,
@@ -48,11 +47,11 @@ export const AlarmRow = memo(function AlarmRow({
           {` · ${dotted(alarm.faultCode, age)}`}
         </>
       }
-      trailing={
-        <Column gap="xs" align="flex-end">
+      badges={
+        <>
           <AlarmStateBadge state={alarm.state} />
           <WriteMark alarmId={alarm.id} />
-        </Column>
+        </>
       }
       onPress={() => openAlarm(alarm.id)}
     >

@@ -12,10 +12,10 @@ export function usePlace(asset: Asset | undefined) {
   const format = useFormat();
   const ancestors = useAssetAncestors(asset?.id ?? '');
   if (!asset) return '';
-  const spot = dotted(
+  const spot = [
     asset.kmPost !== null && format.kmPost(asset.kmPost),
     asset.trackSide !== 'none' && t(`trackSide.${asset.trackSide}`),
-  );
+  ].map((part) => part && part.replaceAll(' ', NO_BREAK_SPACE));
   const area = ancestors.findLast(({ level }) => level !== 'group');
-  return dotted(area?.name, spot.replaceAll(' ', NO_BREAK_SPACE));
+  return dotted(area?.name, ...spot);
 }

@@ -20,7 +20,7 @@ export function AssetListRow({ asset, onPress }: AssetListRowProps) {
       tone={ASSET_STATUS_LOOKS[asset.status].tone}
       title={asset.name}
       subtitle={usePlace(asset)}
-      trailing={<AssetStatusBadge status={asset.status} />}
+      badges={<AssetStatusBadge status={asset.status} />}
       onPress={() => onPress(asset.id)}
     />
   );

@@ -98,8 +98,8 @@ export function SignInForm({ reason }: { reason: Failure | null }) {
           onSubmitEditing={() => void submit()}
         />
       ) : (
-        <Row>
-          <Column fill>
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <Column style={{ flexShrink: 1 }}>
             <Text variant="detail" strong muted>
               {t('server')}
             </Text>

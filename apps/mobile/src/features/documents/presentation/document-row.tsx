@@ -14,7 +14,13 @@ import { useServices } from '@/wiring';
 
 import { VideoSheet } from './video-sheet';
 
-export function DocumentRow({ document }: { document: EquipmentDocument }) {
+interface DocumentRowProps {
+  document: EquipmentDocument;
+  /** Names the asset type, in a list that mixes them. */
+  withType?: boolean;
+}
+
+export function DocumentRow({ document, withType }: DocumentRowProps) {
   const { t } = useTranslation(['documents', 'common']);
   const { media } = useServices();
   const showFailure = useFailureNotice();
@@ -22,7 +28,11 @@ export function DocumentRow({ document }: { document: EquipmentDocument }) {
   const [isOpening, setOpening] = useState(false);
   const [videoUri, setVideoUri] = useState<string>();
   const { title, kind, language, url } = document;
-  const about = dotted(t(`kind.${kind}`), language.toUpperCase());
+  const about = dotted(
+    withType && t(`common:assetType.${document.assetType}`),
+    t(`kind.${kind}`),
+    language.toUpperCase(),
+  );
 
   async function open() {
     setOpening(true);

@@ -23,7 +23,9 @@ export function DocumentsPage() {
         <List
           data={documents}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <DocumentRow document={item} />}
+          renderItem={({ item }) => (
+            <DocumentRow document={item} withType={!type} />
+          )}
           ListEmptyComponent={
             <EmptyState
               icon={BookOpen}

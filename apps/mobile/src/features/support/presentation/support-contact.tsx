@@ -63,7 +63,19 @@ export function SupportContact({ alarm }: { alarm: Alarm | undefined }) {
       )}
       <Section title={t('summary.title')}>
         <Card>
-          <Text selectable>{summaryText(summary)}</Text>
+          {summary.facts.map((fact) => (
+            <Text key={fact} selectable>
+              {fact}
+            </Text>
+          ))}
+          {summary.steps.length > 0 && (
+            <Text strong>{summary.stepsHeading}</Text>
+          )}
+          {summary.steps.map((step) => (
+            <Text key={step} selectable>
+              {step}
+            </Text>
+          ))}
           <Button
             compact
             variant="raised"

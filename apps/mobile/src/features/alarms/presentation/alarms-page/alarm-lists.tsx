@@ -1,4 +1,5 @@
-import type { Alarm } from '@fault-tracker/contract';
+import type { Alarm, AssetStatus } from '@fault-tracker/contract';
+import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -6,8 +7,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, EmptyState, List, Shimmer } from '@/core/components';
-import { useAssetLookup, useCurrentAlarms } from '@/core/sync';
+import {
+  ASSET_STATUS_LOOKS,
+  Banner,
+  EmptyState,
+  List,
+  ListRow,
+  Shimmer,
+} from '@/core/components';
+import { useAssetCounts, useAssetLookup, useCurrentAlarms } from '@/core/sync';
 import { spacing } from '@/core/theme';
 
 import { filterAlarms, isNarrowed, NO_FILTER } from '../../domain/list-filter';
@@ -35,6 +43,9 @@ export function CurrentList({ filter, onChange }: FilterProps) {
       {...useRefresh()}
       key={JSON.stringify(filter)}
       data={alarms}
+      ListHeaderComponent={
+        filter.assetStatus && <AssetsLink status={filter.assetStatus} />
+      }
       ListEmptyComponent={
         isNarrowed(filter) ? (
           <NoMatch onChange={onChange} />
@@ -73,6 +84,23 @@ export function HistoricList({ filter, onChange }: FilterProps) {
         ListEmptyComponent={isFetching ? null : empty}
       />
     </>
+  );
+}
+
+/** An asset can have a status without an alarm: most unknown and all sound ones. */
+function AssetsLink({ status }: { status: AssetStatus }) {
+  const { t } = useTranslation(['alarms', 'assets']);
+  const count = useAssetCounts()[status];
+  if (count === 0) return null;
+  return (
+    <ListRow
+      {...ASSET_STATUS_LOOKS[status]}
+      title={t('assets:count', { count })}
+      subtitle={t('filter.listAssets')}
+      onPress={() =>
+        router.navigate({ pathname: '/equipment', params: { status } })
+      }
+    />
   );
 }
 

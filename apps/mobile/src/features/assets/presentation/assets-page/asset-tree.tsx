@@ -31,7 +31,7 @@ export function AssetTree({ chosen, onChoose }: AssetTreeProps) {
       data={rows}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <View style={{ paddingLeft: item.depth * spacing.md }}>
+        <View style={{ paddingLeft: item.depth * spacing.sm }}>
           <NodeRow
             {...item}
             onToggle={() =>
@@ -57,7 +57,7 @@ function NodeRow({ id, isOpen, onToggle }: TreeRow & { onToggle: () => void }) {
       icon={isOpen ? ChevronDown : ChevronRight}
       title={node.name}
       subtitle={t(`assetLevel.${node.level}`)}
-      trailing={<AssetStatusBadge status={node.status} />}
+      badges={<AssetStatusBadge status={node.status} />}
       onPress={onToggle}
     />
   );

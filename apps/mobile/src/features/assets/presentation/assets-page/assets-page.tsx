@@ -1,3 +1,5 @@
+import { assetStatusSchema } from '@fault-tracker/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,12 +11,14 @@ import { SilentFeedBanner } from '@/features/overview/presentation/silent-feed-b
 
 import { AssetMatches } from '../asset-matches';
 import { openAsset } from '../open-asset';
+import { AssetsOfStatus } from './assets-of-status';
 import { AssetTree } from './asset-tree';
 
 export function AssetsPage() {
   const { t } = useTranslation(['assets', 'common']);
-  const [text, setText] = useState('');
-  const [chosen, setChosen] = useState<ReadonlyMap<string, boolean>>(new Map());
+  const status = assetStatusSchema.safeParse(
+    useLocalSearchParams().status,
+  ).data;
   const count = Object.values(useAssetCounts()).reduce((a, b) => a + b);
   return (
     <Page
@@ -29,19 +33,26 @@ export function AssetsPage() {
         ) : (
           <>
             <SilentFeedBanner />
-            <SearchField
-              label={t('search')}
-              value={text}
-              onChangeText={setText}
-            />
-            {text.trim() ? (
-              <AssetMatches text={text} onPick={openAsset} />
-            ) : (
-              <AssetTree chosen={chosen} onChoose={setChosen} />
-            )}
+            {status ? <AssetsOfStatus status={status} /> : <AssetBrowser />}
           </>
         )}
       </AfterFirstSync>
     </Page>
+  );
+}
+
+function AssetBrowser() {
+  const { t } = useTranslation('assets');
+  const [text, setText] = useState('');
+  const [chosen, setChosen] = useState<ReadonlyMap<string, boolean>>(new Map());
+  return (
+    <>
+      <SearchField label={t('search')} value={text} onChangeText={setText} />
+      {text.trim() ? (
+        <AssetMatches text={text} onPick={openAsset} />
+      ) : (
+        <AssetTree chosen={chosen} onChoose={setChosen} />
+      )}
+    </>
   );
 }
