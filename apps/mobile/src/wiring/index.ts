@@ -1,2 +1,2 @@
-export { type AppPorts, createServices, type Services } from './services';
+export { createServices } from './services';
 export { ServicesProvider, useServices } from './services-provider';

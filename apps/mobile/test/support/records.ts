@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Alarm, Asset, User } from '@fault-tracker/contract';
+import {
+  type Alarm,
+  type Asset,
+  JUST_RAISED,
+  type User,
+} from '@fault-tracker/contract';
 
 export const minutesAgo = (minutes: number) =>
   new Date(Date.now() - minutes * 60_000).toISOString();
@@ -67,20 +72,8 @@ export function anAlarm(values: Partial<Alarm> = {}): Alarm {
     severity,
     description: 'No detection in reverse',
     source: 'feed',
-    state: 'raised',
-    occurrences: 1,
+    ...JUST_RAISED,
     raisedAt,
-    acknowledgedAt: null,
-    clearedAt: null,
-    closedAt: null,
-    assigneeId: null,
-    resolutionCode: null,
-    resolutionNote: null,
-    workOrderId: null,
-    workOrderSync: 'none',
-    workOrderAttempts: 0,
-    workOrderRetryAt: null,
-    workOrderError: null,
     updatedAt: raisedAt,
     events: [
       {

@@ -97,6 +97,23 @@ export const alarmSchema = z.object({
 });
 export type Alarm = z.infer<typeof alarmSchema>;
 
+/** The fields of an alarm to which nothing has happened but its raise. */
+export const JUST_RAISED = {
+  state: 'raised',
+  occurrences: 1,
+  acknowledgedAt: null,
+  clearedAt: null,
+  closedAt: null,
+  assigneeId: null,
+  resolutionCode: null,
+  resolutionNote: null,
+  workOrderId: null,
+  workOrderSync: 'none',
+  workOrderAttempts: 0,
+  workOrderRetryAt: null,
+  workOrderError: null,
+} as const satisfies Partial<Alarm>;
+
 export const isCurrent = (alarm: Pick<Alarm, 'state'>) =>
   alarm.state !== 'closed';
 

@@ -29,9 +29,4 @@ export * from './layout/tiles';
 export * from './layout/title-block';
 export * from './overlays/overlay-host';
 export * from './overlays/sheet';
-export {
-  confirm,
-  dismissOverlays,
-  type Notice,
-  showNotice,
-} from './overlays/overlay-store';
+export { confirm, dismissOverlays, showNotice } from './overlays/overlay-store';

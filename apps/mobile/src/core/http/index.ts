@@ -1,1 +1,1 @@
-export type { Api, CallOptions } from './api';
+export type { Api } from './api';

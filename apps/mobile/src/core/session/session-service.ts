@@ -42,8 +42,6 @@ export interface AccountData {
 
 type SignedInHook = (user: User) => Unsubscribe | undefined;
 
-export type SessionService = ReturnType<typeof createSessionService>;
-
 export function createSessionService(
   ports: CorePorts,
   transport: Transport,

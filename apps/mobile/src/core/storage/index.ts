@@ -1,1 +1,1 @@
-export type { Collection, UserStore } from './user-store';
+export type { UserStore } from './user-store';

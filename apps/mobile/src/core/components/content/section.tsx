@@ -5,14 +5,6 @@ import { spacing } from '@/core/theme';
 import { Column } from '../basics/stacks';
 import { Text } from '../basics/text';
 
-export function SectionHeading({ title }: { title: string }) {
-  return (
-    <Text headingLevel={2} variant="detail" strong muted>
-      {title}
-    </Text>
-  );
-}
-
 /** A heading over its content. The children touch, as list rows should. */
 export function Section({
   title,
@@ -23,7 +15,9 @@ export function Section({
 }) {
   return (
     <Column gap="sm" style={{ marginTop: spacing.xs }}>
-      <SectionHeading title={title} />
+      <Text headingLevel={2} variant="detail" strong muted>
+        {title}
+      </Text>
       <Column>{children}</Column>
     </Column>
   );

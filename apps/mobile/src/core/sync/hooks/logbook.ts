@@ -12,9 +12,6 @@ export const useLogbookEntries = (filter: EntryFilter) =>
     entriesOf(logbook.all()).filter((entry) => matchesFilter(entry, filter)),
   );
 
-export const useLogbookEntry = (id: string) =>
-  useView(({ logbook }) => logbook.get(id));
-
 export const useEntryMark = (id: string) =>
   useView(({ logbook }) => markOf(logbook.writesOn(id)));
 

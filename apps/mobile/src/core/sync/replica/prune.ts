@@ -10,7 +10,7 @@ import type { Replica } from './replica';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Older entries of the user's own are read from the server. */
-export const MAX_OWN_ENTRIES = 2000;
+const MAX_OWN_ENTRIES = 2000;
 
 /** Closed, but Overview still counts it. */
 const needsAttention = (alarm: Alarm) =>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showNotice } from '@/core/components';
-import { useFailureText } from '@/core/failures/use-failure-text';
+import { useFailureNotice } from '@/core/failures/use-failure-notice';
 import type { Enqueue } from '@/core/sync';
 import { useServices } from '@/wiring';
 
@@ -9,13 +8,6 @@ import { useServices } from '@/wiring';
 export function useAlarmCommand(): Enqueue {
   const { t } = useTranslation('alarms');
   const { enqueue } = useServices();
-  const failureText = useFailureText();
-  return async (...command) =>
-    (await enqueue(...command)).orTee((failure) =>
-      showNotice({
-        tone: 'critical',
-        title: t('detail.notSaved'),
-        message: failureText(failure),
-      }),
-    );
+  const showFailure = useFailureNotice(t('detail.notSaved'));
+  return async (...command) => showFailure(await enqueue(...command));
 }

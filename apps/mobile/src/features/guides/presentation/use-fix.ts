@@ -1,10 +1,8 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { showNotice } from '@/core/components';
 import type { Outcome } from '@/core/failures';
-import { useFailureText } from '@/core/failures/use-failure-text';
+import { useFailureNotice } from '@/core/failures/use-failure-notice';
 import { useServices } from '@/wiring';
 
 import { resolutionOf } from '../domain/fix-path';
@@ -29,19 +27,6 @@ export function useFixResolution(alarmId: string) {
 /** Tells the user when a change of a fix was not stored; true when it was. */
 export function useSaveCheck() {
   const { t } = useTranslation('guides');
-  const failureText = useFailureText();
-  return useCallback(
-    async (saving: Outcome<void>) => {
-      const saved = await saving;
-      if (saved.isErr()) {
-        showNotice({
-          tone: 'critical',
-          title: t('notSaved'),
-          message: failureText(saved.error),
-        });
-      }
-      return saved.isOk();
-    },
-    [t, failureText],
-  );
+  const showFailure = useFailureNotice(t('notSaved'));
+  return async (saving: Outcome<void>) => showFailure(await saving).isOk();
 }

@@ -2,14 +2,8 @@ import type { NotificationSettings } from '@fault-tracker/contract';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Section,
-  SEVERITY_LOOKS,
-  showNotice,
-  SwitchRow,
-  Text,
-} from '@/core/components';
-import { useFailureText } from '@/core/failures/use-failure-text';
+import { Section, SEVERITY_LOOKS, SwitchRow, Text } from '@/core/components';
+import { useFailureNotice } from '@/core/failures/use-failure-notice';
 import { useIsOnline, useQueuedWrites, useUser } from '@/core/sync';
 import { useServices } from '@/wiring';
 
@@ -21,7 +15,7 @@ const CHOICES = [
 
 export function AlertChoices() {
   const { t } = useTranslation('alerts');
-  const failureText = useFailureText();
+  const showFailure = useFailureNotice();
   const { enqueue } = useServices();
   const { notifications } = useUser();
   const isOnline = useIsOnline();
@@ -35,9 +29,7 @@ export function AlertChoices() {
       kind: 'update_settings',
       notifications: { ...notifications, ...change },
     });
-    if (stored.isErr()) {
-      showNotice({ tone: 'critical', title: failureText(stored.error) });
-    }
+    showFailure(stored);
   }
 
   return (

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, showNotice } from '@/core/components';
-import { useFailureText } from '@/core/failures/use-failure-text';
+import { useFailureNotice } from '@/core/failures/use-failure-notice';
 import { useServices } from '@/wiring';
 
 export function TestButton() {
   const { t } = useTranslation('alerts');
-  const failureText = useFailureText();
+  const showFailure = useFailureNotice();
   const { alerts } = useServices();
   const [isSending, setSending] = useState(false);
 
@@ -16,9 +16,7 @@ export function TestButton() {
     setSending(true);
     const result = await alerts.sendTest();
     setSending(false);
-    if (result.isErr()) {
-      return showNotice({ tone: 'critical', title: failureText(result.error) });
-    }
+    if (result.isErr()) return showFailure(result);
     const outcome = result.value;
     const hasWorked = outcome === 'sent' || outcome === 'browser';
     showNotice({
