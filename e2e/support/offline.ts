@@ -12,7 +12,7 @@ const hasCache = () =>
   new Promise((resolve) => {
     indexedDB.open('fault-tracker').onsuccess = ({ target }) => {
       const values = target.result.transaction('values').objectStore('values');
-      values.count('cache/manifest').onsuccess = (counted) =>
-        resolve(counted.target.result === 1);
+      values.get('cache/manifest').onsuccess = (read) =>
+        resolve(/"isComplete":true/.test(read.target.result));
     };
   });
