@@ -1,12 +1,11 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, useColorScheme, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/core/components';
-import { makeStyles, themes, useTheme } from '@/core/theme';
+import { makeStyles, ThemeContext, themes } from '@/core/theme';
 
 const NAVIGATION_THEMES = {
   light: {
@@ -19,26 +18,35 @@ const NAVIGATION_THEMES = {
   },
 };
 
-/** Keeps every screen clear of the status bar, the notch and the keyboard. */
+/** Gives every screen the system's theme, read once for all of them. */
 export function AppFrame({ children }: { children: ReactNode }) {
-  const styles = useStyles();
-  const { scheme } = useTheme();
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
-      <GestureHandlerRootView style={styles.ground}>
-        <StatusBar />
-        <KeyboardAvoidingView behavior="padding" style={styles.ground}>
-          <SafeAreaView
-            role="main"
-            edges={['top', 'left', 'right']}
-            style={styles.ground}
-          >
-            {children}
-          </SafeAreaView>
-        </KeyboardAvoidingView>
-        <OverlayHost />
-      </GestureHandlerRootView>
-    </ThemeProvider>
+    <ThemeContext value={themes[scheme]}>
+      <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+        <SafeFrame>{children}</SafeFrame>
+      </ThemeProvider>
+    </ThemeContext>
+  );
+}
+
+/** Keeps every screen clear of the status bar, the notch and the keyboard. */
+function SafeFrame({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.ground}>
+      <StatusBar />
+      <KeyboardAvoidingView behavior="padding" style={styles.ground}>
+        <SafeAreaView
+          role="main"
+          edges={['top', 'left', 'right']}
+          style={styles.ground}
+        >
+          {children}
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+      <OverlayHost />
+    </View>
   );
 }
 

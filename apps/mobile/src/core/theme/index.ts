@@ -1,3 +1,4 @@
 export * from './palettes';
 export * from './scales';
+export * from './styles-for';
 export * from './use-theme';

@@ -1,10 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { type Theme, themes } from './palettes';
+import { stylesFor } from './styles-for';
 
-export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
-}
+export const ThemeContext = createContext<Theme>(themes.light);
+
+export const useTheme = () => use(ThemeContext);
 
 /** A hook for styles that depend on the theme; each set is built once. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
@@ -17,3 +19,11 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return stylesOf(useTheme());
   };
 }
+
+export const useToneTexts = makeStyles(({ tones }) =>
+  stylesFor(tones, ({ text }) => ({ color: text })),
+);
+
+export const useToneTints = makeStyles(({ tones }) =>
+  stylesFor(tones, ({ tint }) => ({ backgroundColor: tint })),
+);

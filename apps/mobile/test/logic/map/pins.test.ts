@@ -10,10 +10,10 @@ const assets = Array.from({ length: 50_000 }, (_, n) => ({
   lng: 6 + (n / 50_000) * 8,
 }));
 const clustersIn = createClusterer(assets);
-const withFailure = (failedId) => (id) => ({
-  ...assets[id],
-  status: id === failedId ? 'failed' : 'ok',
-});
+function withFailure(failedId) {
+  const statusOf = (id) => (id === failedId ? 'failed' : 'ok');
+  return { statusOf, get: (id) => ({ ...assets[id], status: statusOf(id) }) };
+}
 
 /** A window of 1,200 points on each side. */
 function viewAround({ lat, lng }, zoom) {

@@ -13,6 +13,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: require('react-native').View,
+}));
 jest.mock('react-native-maps', () => require('./native-map'));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

@@ -1,7 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
-import { radii, sizes, type Tone, useTheme } from '@/core/theme';
+import {
+  radii,
+  sizes,
+  stylesFor,
+  type Tone,
+  useTheme,
+  useToneTints,
+} from '@/core/theme';
 
 export type Glyph = LucideIcon;
 
@@ -12,7 +20,7 @@ interface IconProps {
 }
 
 /** Decoration: whatever it means is also said in words beside it. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Shape,
   tone,
   size = 'md',
@@ -27,22 +35,21 @@ export function Icon({
       />
     </View>
   );
-}
+});
 
 export function RoundIcon({ icon, tone = 'neutral', size = 'md' }: IconProps) {
-  const { tones } = useTheme();
+  const tints = useToneTints();
   return (
-    <View
-      style={{
-        width: sizes.disc[size],
-        height: sizes.disc[size],
-        borderRadius: radii.round,
-        backgroundColor: tones[tone].tint,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View style={[discs[size], tints[tone]]}>
       <Icon icon={icon} tone={tone} size={size} />
     </View>
   );
 }
+
+const discs = stylesFor(sizes.disc, (size) => ({
+  width: size,
+  height: size,
+  borderRadius: radii.round,
+  alignItems: 'center',
+  justifyContent: 'center',
+}));

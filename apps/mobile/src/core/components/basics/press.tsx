@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import {
-  Pressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { durations, opacities } from '@/core/theme';
 
-const FadingPressable = Animated.createAnimatedComponent(Pressable);
+import { MovingPressable } from './motion';
 
 export interface PressProps extends Omit<
   PressableProps,
@@ -21,21 +20,28 @@ export interface PressProps extends Omit<
 /** Anything that can be tapped: a button by default, fading while held. */
 export function Press({ style, ...props }: PressProps) {
   const [isHeld, setHeld] = useState(false);
-  const opacity = isHeld ? opacities.pressed : 1;
   return (
-    <FadingPressable
+    <MovingPressable
       role="button"
       {...props}
       onPressIn={() => setHeld(true)}
       onPressOut={() => setHeld(false)}
       style={[
         style,
-        {
-          opacity: props.disabled ? opacities.disabled : opacity,
-          transitionProperty: 'opacity',
-          transitionDuration: durations.press,
-        },
+        styles.fade,
+        isHeld && styles.held,
+        props.disabled && styles.disabled,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fade: {
+    opacity: 1,
+    transitionProperty: 'opacity',
+    transitionDuration: `${durations.press}ms`,
+  },
+  held: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});

@@ -1,12 +1,12 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { spacing } from '@/core/theme';
+import { spacing, stylesFor } from '@/core/theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
   /** Takes the room that is left in its parent. */
   fill?: boolean;
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof alignments;
 }
 
 export function Column({ gap, fill, align, style, ...props }: StackProps) {
@@ -14,8 +14,9 @@ export function Column({ gap, fill, align, style, ...props }: StackProps) {
     <View
       {...props}
       style={[
-        { gap: gap && spacing[gap], alignItems: align },
-        fill && { flex: 1 },
+        gap && gaps[gap],
+        align && alignments[align],
+        fill && styles.fill,
         style,
       ]}
     />
@@ -34,7 +35,23 @@ export function Row({
       {...props}
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
+      style={[styles.row, wrap && styles.wrap, style]}
     />
   );
 }
+
+const gaps = stylesFor(spacing, (gap) => ({ gap }));
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,15 +1,17 @@
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeProps,
 } from 'react-native';
 
 import {
   fonts,
+  makeStyles,
   type TextVariant,
   TIGHT_FONT_SCALE,
   type Tone,
   typography,
-  useTheme,
+  useToneTexts,
 } from '@/core/theme';
 
 export interface TextProps extends NativeProps {
@@ -32,8 +34,9 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors, tones } = useTheme();
-  const plain = muted ? colors.muted : colors.text;
+  const styles = useStyles();
+  const tones = useToneTexts();
+  const plain = muted ? styles.muted : styles.plain;
   const isLarge = variant === 'display' || variant === 'title';
   return (
     <NativeText
@@ -41,10 +44,10 @@ export function Text({
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
       style={[
-        typography[variant],
-        { color: tone ? tones[tone].text : plain },
-        strong && { fontFamily: fonts.strong },
-        centered && { textAlign: 'center' },
+        variants[variant],
+        tone ? tones[tone] : plain,
+        strong && styles.strong,
+        centered && styles.centered,
         style,
       ]}
     />
@@ -56,11 +59,20 @@ export function Strong({
   tone,
   children,
 }: Pick<TextProps, 'tone' | 'children'>) {
-  const { colors, tones } = useTheme();
-  const color = tone ? tones[tone].text : colors.text;
+  const styles = useStyles();
+  const tones = useToneTexts();
   return (
-    <NativeText style={{ color, fontFamily: fonts.strong }}>
+    <NativeText style={[styles.strong, tone ? tones[tone] : styles.plain]}>
       {children}
     </NativeText>
   );
 }
+
+const variants = StyleSheet.create(typography);
+
+const useStyles = makeStyles(({ colors }) => ({
+  plain: { color: colors.text },
+  muted: { color: colors.muted },
+  strong: { fontFamily: fonts.strong },
+  centered: { textAlign: 'center' },
+}));

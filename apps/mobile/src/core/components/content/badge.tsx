@@ -12,7 +12,7 @@ import {
   spacing,
   TIGHT_FONT_SCALE,
   type Tone,
-  useTheme,
+  useToneTints,
 } from '@/core/theme';
 
 import { type Glyph, Icon } from '../basics/icon';
@@ -30,9 +30,9 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
-  const { tones } = useTheme();
+  const tints = useToneTints();
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.badge, tints[tone]]}>
       {icon && <Icon icon={icon} tone={tone} size="sm" />}
       <Text
         variant="caption"

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { durations, makeStyles, radii, spacing } from '@/core/theme';
 
-const sweep = {
+import { animation, MovingView } from '../basics/motion';
+
+const sweep = animation({
   animationName: { from: { left: '-40%' }, to: { left: '100%' } },
-  animationDuration: durations.shimmer,
+  animationDuration: `${durations.shimmer}ms`,
   animationIterationCount: 'infinite',
-} as const;
+});
 
 /** A thin loading bar along the bottom edge of its parent. */
 export function Shimmer() {
@@ -16,7 +17,7 @@ export function Shimmer() {
   const styles = useStyles();
   return (
     <View role="progressbar" aria-label={t('loading')} style={styles.track}>
-      <Animated.View style={[styles.glint, sweep]} />
+      <MovingView style={[styles.glint, sweep]} />
     </View>
   );
 }

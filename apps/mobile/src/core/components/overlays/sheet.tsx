@@ -9,11 +9,11 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, makeStyles, radii, sizes, spacing } from '@/core/theme';
 
+import { animation, MovingView } from '../basics/motion';
 import { Column, Row } from '../basics/stacks';
 import { Text } from '../basics/text';
 import { IconButton } from '../controls/icon-button';
@@ -31,14 +31,14 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const rise = {
+const rise = animation({
   animationName: {
-    from: { transform: [{ translateY: spacing.xxl }] },
-    to: { transform: [{ translateY: 0 }] },
+    from: { transform: `translateY(${spacing.xxl}px)` },
+    to: { transform: 'translateY(0px)' },
   },
-  animationDuration: durations.enter,
+  animationDuration: `${durations.enter}ms`,
   animationTimingFunction: 'ease-out',
-} as const;
+});
 
 export function Sheet({
   visible,
@@ -73,7 +73,7 @@ export function Sheet({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View
+        <MovingView
           style={[
             styles.sheet,
             !scroll && styles.tall,
@@ -96,7 +96,7 @@ export function Sheet({
           </Row>
           <Body scroll={scroll}>{children}</Body>
           {!!footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
+        </MovingView>
       </KeyboardAvoidingView>
       <OverlayHost />
     </Modal>

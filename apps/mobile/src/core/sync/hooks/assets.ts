@@ -14,14 +14,12 @@ export const useAssetAncestors = (id: string) =>
 
 export const useAssetCounts = () => useView(({ assets }) => assets.counts());
 
-/** Equipment in service. Any change to any asset makes a new array. */
-export const useAllAssets = () => useView(({ assets }) => assets.all());
-
 /** Changes only when an asset is added, moved, renamed or retired. */
 export const useAssetLayoutVersion = () =>
   useView(({ assets }) => assets.layoutVersion);
 
-function useLayout() {
+/** The index of all assets, in a new object whenever the layout changes. */
+export function useAssetLayout() {
   const assets = useView((view) => view.assets);
   const version = useAssetLayoutVersion();
   return useMemo(() => ({ assets, version }), [assets, version]);
@@ -29,13 +27,13 @@ function useLayout() {
 
 /** For filtering a list. It is a new function whenever the layout changes. */
 export function useAssetLookup() {
-  const layout = useLayout();
+  const layout = useAssetLayout();
   return useMemo(() => (id: string) => layout.assets.get(id), [layout]);
 }
 
 /** For walking the tree. It too is a new function when the layout changes. */
 export function useChildrenLookup() {
-  const layout = useLayout();
+  const layout = useAssetLayout();
   return useMemo(
     () => (parentId: string | null) => layout.assets.children(parentId),
     [layout],
@@ -43,7 +41,7 @@ export function useChildrenLookup() {
 }
 
 export function useAssetSearch(text: string, limit = 50) {
-  const layout = useLayout();
+  const layout = useAssetLayout();
   const ids = useMemo(
     () => layout.assets.search(text, limit),
     [layout, text, limit],

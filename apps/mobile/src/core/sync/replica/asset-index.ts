@@ -7,6 +7,9 @@ import {
 
 import { Table } from './table';
 
+/** Where a piece of equipment is. */
+type Place = Pick<Asset, 'id' | 'lat' | 'lng'>;
+
 export type AssetCounts = Readonly<Record<AssetStatus, number>>;
 
 const CHUNK_SIZE = 250;
@@ -26,6 +29,9 @@ let lastLayoutVersion = 0;
 const collator = new Intl.Collator(undefined, { numeric: true });
 const byName = (a: Asset, b: Asset) => collator.compare(a.name, b.name);
 
+/** No stored text has this character. */
+const SEPARATOR = '\0';
+
 const searchable = (text: string) =>
   text
     .toLowerCase()
@@ -44,8 +50,8 @@ export class AssetIndex {
   private readonly assets = new WeakMap<AssetRow, Asset>();
   private readonly sortedChildren = new Map<string | null, Asset[]>();
   private childIds?: Map<string | null, string[]>;
-  private searchTexts?: [id: string, text: string][];
-  private equipment?: Asset[];
+  private searchTexts?: string[];
+  private places?: Place[];
   private tally?: AssetCounts;
 
   constructor(private readonly orgId: string) {}
@@ -55,16 +61,21 @@ export class AssetIndex {
     return row && this.assetOf(row);
   }
 
+  statusOf(id: string): AssetStatus | undefined {
+    const row = this.table.get(id);
+    return row && statusOf(row);
+  }
+
   put(row: AssetRow) {
     const before = this.table.get(idOf(row));
     this.table.put(row);
-    this.equipment = undefined;
     this.sortedChildren.delete(parentOf(row));
     if (before) this.sortedChildren.delete(parentOf(before));
     if (!before || LAYOUT_FIELDS.some((at) => before[at] !== row[at])) {
       this.layoutVersion = ++lastLayoutVersion;
       this.childIds = undefined;
       this.searchTexts = undefined;
+      this.places = undefined;
     }
     this.recount(before, row);
   }
@@ -73,18 +84,17 @@ export class AssetIndex {
   counts(): AssetCounts {
     if (this.tally) return this.tally;
     const tally = { failed: 0, degraded: 0, unknown: 0, ok: 0 };
-    for (const row of this.table.all()) {
-      if (isEquipment(row)) tally[statusOf(row)] += 1;
-    }
+    for (const row of this.equipment()) tally[statusOf(row)] += 1;
     return (this.tally = tally);
   }
 
   /** Every piece of equipment in service. */
-  all(): Asset[] {
-    return (this.equipment ??= this.table
-      .all()
-      .filter(isEquipment)
-      .map((row) => this.assetOf(row)));
+  all(): Place[] {
+    return (this.places ??= this.equipment().map((row) => ({
+      id: idOf(row),
+      lat: row[6],
+      lng: row[7],
+    })));
   }
 
   children(parentId: string | null): Asset[] {
@@ -113,20 +123,23 @@ export class AssetIndex {
     const phrase = searchable(text).trim();
     if (!phrase) return [];
     const words = phrase.split(/\s+/);
-    this.searchTexts ??= this.table
-      .all()
-      .filter(isEquipment)
-      .map((row) => [idOf(row), searchable(` ${nameOf(row)} ${idOf(row)} `)]);
+    const places = this.all();
+    // Folding one long text is many times quicker than folding each name.
+    this.searchTexts ??= searchable(
+      this.equipment()
+        .map((row) => ` ${nameOf(row)} ${idOf(row)} `)
+        .join(SEPARATOR),
+    ).split(SEPARATOR);
 
     const wholeWords = ` ${phrase} `;
     const exact: string[] = [];
     const partial: string[] = [];
-    for (const [id, candidate] of this.searchTexts) {
-      if (!words.every((word) => candidate.includes(word))) continue;
+    this.searchTexts.some((candidate, at) => {
+      if (!words.every((word) => candidate.includes(word))) return false;
       const group = candidate.includes(wholeWords) ? exact : partial;
-      if (group.length < limit) group.push(id);
-      if (exact.length === limit) break;
-    }
+      if (group.length < limit) group.push(places[at]?.id ?? '');
+      return exact.length === limit;
+    });
     return [exact, partial]
       .flatMap((ids) => this.getEach(ids).sort(byName))
       .slice(0, limit)
@@ -135,6 +148,10 @@ export class AssetIndex {
 
   getEach(ids: readonly string[]): Asset[] {
     return ids.flatMap((id) => this.get(id) ?? []);
+  }
+
+  private equipment() {
+    return this.table.all().filter(isEquipment);
   }
 
   private assetOf(row: AssetRow): Asset {

@@ -1,6 +1,6 @@
 /**
  * Records by id, grouped in chunks so that a change rewrites only its own. A
- * new record joins the first chunk with room, and stays there.
+ * new record takes the first free slot, and stays there.
  */
 export class Table<Row> {
   /** The chunks that changed since they were last saved. */
@@ -8,9 +8,10 @@ export class Table<Row> {
   /** Rises with every change. */
   version = 0;
 
-  private readonly chunks: Map<string, Row>[] = [];
-  private readonly homes = new Map<string, number>();
-  private firstWithRoom = 0;
+  /** Chunk after chunk, with gaps where one is not full. */
+  private readonly slots: (Row | undefined)[] = [];
+  private readonly slotOf = new Map<string, number>();
+  private firstFree = 0;
 
   constructor(
     private readonly idOf: (row: Row) => string,
@@ -18,65 +19,63 @@ export class Table<Row> {
   ) {}
 
   get size() {
-    return this.homes.size;
+    return this.slotOf.size;
   }
 
   get chunkCount() {
-    return this.chunks.length;
+    return Math.ceil(this.slots.length / this.chunkSize);
   }
 
   get(id: string): Row | undefined {
-    return this.chunks[this.homes.get(id) ?? -1]?.get(id);
+    const slot = this.slotOf.get(id);
+    return slot === undefined ? undefined : this.slots[slot];
   }
 
   all(): Row[] {
-    const rows: Row[] = [];
-    for (const chunk of this.chunks) rows.push(...chunk.values());
-    return rows;
+    return this.slots.filter(isTaken);
   }
 
   put(row: Row) {
     const id = this.idOf(row);
-    const home = this.homes.get(id) ?? this.chunkWithRoom();
-    (this.chunks[home] ??= new Map()).set(id, row);
-    this.homes.set(id, home);
-    this.touch(home);
+    const slot = this.slotOf.get(id) ?? this.freeSlot();
+    this.slotOf.set(id, slot);
+    this.fill(slot, row);
   }
 
   remove(id: string) {
-    const home = this.homes.get(id);
-    if (home === undefined) return;
-    this.chunks[home]?.delete(id);
-    this.homes.delete(id);
-    this.firstWithRoom = Math.min(this.firstWithRoom, home);
-    this.touch(home);
+    const slot = this.slotOf.get(id);
+    if (slot === undefined) return;
+    this.slotOf.delete(id);
+    this.firstFree = Math.min(this.firstFree, slot);
+    this.fill(slot, undefined);
   }
 
   chunk(index: number): Row[] {
-    return [...(this.chunks[index]?.values() ?? [])];
+    const start = index * this.chunkSize;
+    return this.slots.slice(start, start + this.chunkSize).filter(isTaken);
   }
 
   /** Adds the next chunk as it was saved. */
   restoreChunk(rows: Row[]) {
-    const chunk = new Map<string, Row>();
-    for (const row of rows) {
-      const id = this.idOf(row);
-      chunk.set(id, row);
-      this.homes.set(id, this.chunks.length);
+    if (rows.length > this.chunkSize) throw new Error('The chunk is too long');
+    for (let at = 0; at < this.chunkSize; at++) {
+      const row = rows[at];
+      if (row) this.slotOf.set(this.idOf(row), this.slots.length);
+      this.slots.push(row);
     }
-    this.chunks.push(chunk);
     this.version += 1;
   }
 
-  private chunkWithRoom() {
-    while ((this.chunks[this.firstWithRoom]?.size ?? 0) >= this.chunkSize) {
-      this.firstWithRoom += 1;
-    }
-    return this.firstWithRoom;
+  private freeSlot() {
+    while (this.slots[this.firstFree]) this.firstFree += 1;
+    return this.firstFree;
   }
 
-  private touch(chunk: number) {
-    this.dirty.add(chunk);
+  private fill(slot: number, row: Row | undefined) {
+    this.slots[slot] = row;
+    this.dirty.add(Math.floor(slot / this.chunkSize));
     this.version += 1;
   }
 }
+
+const isTaken = <Row>(slot: Row | undefined) => slot !== undefined;

@@ -12,7 +12,9 @@ const REPEAT_WINDOW = REPEAT_WINDOW_DAYS * 24 * 60 * 60_000;
 
 const raised = (alarm: Alarm) => Date.parse(alarm.raisedAt);
 
-export const newestFirst = (a: Alarm, b: Alarm) => raised(b) - raised(a);
+// Times are ISO 8601 in UTC, which sorts as text, and much faster than parsed.
+export const newestFirst = (a: Alarm, b: Alarm) =>
+  Number(a.raisedAt < b.raisedAt) - Number(a.raisedAt > b.raisedAt);
 
 /**
  * One list of the replica's alarms, which are the fresher, and the server's

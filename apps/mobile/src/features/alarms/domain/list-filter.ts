@@ -79,8 +79,14 @@ export function filterAlarms(
   findAsset: FindAsset,
 ): Alarm[] {
   const { from, to } = toHistoryFilter(filter);
+  const needsAsset = [
+    filter.assetType,
+    filter.assetStatus,
+    filter.areaId,
+    filter.search,
+  ].some(Boolean);
   return alarms.filter((alarm) => {
-    const asset = findAsset(alarm.assetId);
+    const asset = needsAsset ? findAsset(alarm.assetId) : undefined;
     return (
       allows(filter.severity, alarm.severity) &&
       allows(filter.assetId, alarm.assetId) &&

@@ -5,7 +5,11 @@ import {
   type Position,
 } from '@fault-tracker/contract';
 
-export type AssetLookup = (id: string) => Asset | undefined;
+export interface AssetLookup {
+  get(id: string): Asset | undefined;
+  /** Far cheaper than `get`, for a pass over a whole network. */
+  statusOf(id: string): AssetStatus | undefined;
+}
 
 /** One asset, or several that are too close together to draw apart. */
 export interface Cluster extends Position {
@@ -30,27 +34,27 @@ export const without = (clusters: Cluster[], assetId: string | undefined) =>
     return assetIds.length > 0 ? { ...cluster, assetIds } : [];
   });
 
-export function pinOf(cluster: Cluster, lookUp: AssetLookup): Pin {
+export function pinOf(cluster: Cluster, assets: AssetLookup): Pin {
   const counts = { failed: 0, degraded: 0, unknown: 0, ok: 0 };
-  for (const id of cluster.assetIds) counts[lookUp(id)?.status ?? 'unknown']++;
+  for (const id of cluster.assetIds) counts[assets.statusOf(id) ?? 'unknown']++;
   const status = ASSET_STATUSES.find((each) => counts[each] > 0) ?? 'unknown';
   const [first = '', second] = cluster.assetIds;
-  const { lat, lng } = (!second && lookUp(first)) || cluster;
+  const { lat, lng } = (!second && assets.get(first)) || cluster;
   return { assetIds: cluster.assetIds, lat, lng, counts, status };
 }
 
 /** The first few assets of some pins, worst first. */
 export function worstAssetsOf(
   pins: readonly Pin[],
-  lookUp: AssetLookup,
+  assets: AssetLookup,
   limit: number,
 ): Asset[] {
   const found: Asset[] = [];
   for (const status of ASSET_STATUSES) {
     for (const pin of pins.filter(({ counts }) => counts[status] > 0)) {
       for (const id of pin.assetIds) {
-        const asset = lookUp(id);
-        if (asset?.status === status) found.push(asset);
+        const asset = assets.statusOf(id) === status && assets.get(id);
+        if (asset) found.push(asset);
         if (found.length === limit) return found;
       }
     }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useAssetLookup, useFeedHealth } from '@/core/sync';
+import { useAssetLayout, useFeedHealth } from '@/core/sync';
 import { SilentFeedBanner } from '@/features/overview/presentation/silent-feed-banner';
 
 import type { Viewport } from '../../domain/bounds';
@@ -38,8 +39,8 @@ export function NetworkMap() {
   const camera = useCamera(user);
   const { asset, stack } = camera;
   const pins = usePins(viewport, asset?.id);
-  const lookUp = useAssetLookup();
-  const listed = stack ? [pinOf(stack, lookUp)] : pins;
+  const { assets } = useAssetLayout();
+  const listed = stack ? [pinOf(stack, assets)] : pins;
 
   function measureHead(measured: number) {
     if (measured === 0 || measured === headHeight) return;
@@ -48,7 +49,7 @@ export function NetworkMap() {
   }
 
   return (
-    <View
+    <GestureHandlerRootView
       style={styles.page}
       onLayout={({ nativeEvent }) =>
         setHeight(nativeEvent.layout.height || height)
@@ -95,7 +96,7 @@ export function NetworkMap() {
           <PinsList pins={listed} onChoose={camera.showAsset} />
         )}
       </Panels>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

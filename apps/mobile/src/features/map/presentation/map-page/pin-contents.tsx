@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Text, TitleBlock } from '@/core/components';
-import { useAssetLookup } from '@/core/sync';
+import { useAssetLayout } from '@/core/sync';
 
 import { type Pin, worstAssetsOf } from '../../domain/pin';
 import { AssetRow } from './asset-row';
@@ -46,7 +46,7 @@ interface PinsListProps {
 /** What the pins show, for a screen reader and for a glove. */
 export function PinsList({ pins, onChoose }: PinsListProps) {
   const { t } = useTranslation('map');
-  const assets = worstAssetsOf(pins, useAssetLookup(), MAX_ROWS);
+  const assets = worstAssetsOf(pins, useAssetLayout().assets, MAX_ROWS);
   return (
     <>
       {assets.map((asset) => (

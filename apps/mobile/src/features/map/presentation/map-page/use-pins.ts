@@ -1,31 +1,27 @@
-import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
-import { useAssetCounts, useAssetLookup } from '@/core/sync';
-import { useServices } from '@/wiring';
+import { useAssetCounts, useAssetLayout } from '@/core/sync';
 
 import type { Viewport } from '../../domain/bounds';
 import { createClusterer } from '../../domain/clusters';
 import { pinOf, without } from '../../domain/pin';
 
-/** The pins in view but for the chosen asset; none behind another screen. */
+/** The pins in view but for the chosen asset. */
 export function usePins(viewport: Viewport | undefined, chosenId?: string) {
-  const { sync } = useServices();
-  const isFocused = useIsFocused();
   // New when an asset was added or moved, and when a status changed.
-  const lookUp = useAssetLookup();
+  const layout = useAssetLayout();
   const statuses = useAssetCounts();
 
-  const layout = useMemo(() => {
-    const assets = isFocused ? sync.view.getState().assets.all() : [];
-    return { lookUp, clustersIn: createClusterer(assets) };
-  }, [sync, isFocused, lookUp]);
-
+  const clustersIn = useMemo(
+    () => createClusterer(layout.assets.all()),
+    [layout],
+  );
+  const clusters = useMemo(
+    () => (viewport ? without(clustersIn(viewport), chosenId) : []),
+    [clustersIn, viewport, chosenId],
+  );
   return useMemo(() => {
-    const clusters = viewport ? layout.clustersIn(viewport) : [];
-    const pins = without(clusters, chosenId).map((cluster) =>
-      pinOf(cluster, layout.lookUp),
-    );
+    const pins = clusters.map((cluster) => pinOf(cluster, layout.assets));
     return { statuses, pins };
-  }, [layout, viewport, chosenId, statuses]).pins;
+  }, [layout, clusters, statuses]).pins;
 }
