@@ -6,6 +6,7 @@ import { AlertListener } from '@/features/alerts/presentation/alert-listener';
 import { FeedbackShortcut } from '@/features/feedback/presentation/feedback-shortcut';
 import { OfflineBar } from '@/features/unsent/presentation/offline-bar';
 
+import { restingLayout } from './resting-screen';
 import { SignedInGuard } from './signed-in-guard';
 
 export function SignedInLayout() {
@@ -23,7 +24,10 @@ function Screens() {
     <>
       <OfflineBar />
       <FeedbackShortcut>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack
+          screenLayout={restingLayout}
+          screenOptions={{ headerShown: false }}
+        />
       </FeedbackShortcut>
       <AlertListener />
     </>

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,7 @@ import { openAsset } from '../open-asset';
 interface AssetTreeProps {
   /** The nodes that the user opened or closed. */
   chosen: ReadonlyMap<string, boolean>;
-  onChoose: (chosen: ReadonlyMap<string, boolean>) => void;
+  onChoose: (id: string, isOpen: boolean) => void;
 }
 
 export function AssetTree({ chosen, onChoose }: AssetTreeProps) {
@@ -32,19 +32,18 @@ export function AssetTree({ chosen, onChoose }: AssetTreeProps) {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={{ paddingLeft: item.depth * spacing.sm }}>
-          <NodeRow
-            {...item}
-            onToggle={() =>
-              onChoose(new Map(chosen).set(item.id, !item.isOpen))
-            }
-          />
+          <NodeRow {...item} onChoose={onChoose} />
         </View>
       )}
     />
   );
 }
 
-function NodeRow({ id, isOpen, onToggle }: TreeRow & { onToggle: () => void }) {
+const NodeRow = memo(function NodeRow({
+  id,
+  isOpen,
+  onChoose,
+}: TreeRow & Pick<AssetTreeProps, 'onChoose'>) {
   const { t } = useTranslation();
   const node = useAsset(id);
   if (!node) return null;
@@ -58,7 +57,7 @@ function NodeRow({ id, isOpen, onToggle }: TreeRow & { onToggle: () => void }) {
       title={node.name}
       subtitle={t(`assetLevel.${node.level}`)}
       badges={<AssetStatusBadge status={node.status} />}
-      onPress={onToggle}
+      onPress={() => onChoose(id, !isOpen)}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { assetStatusSchema } from '@fault-tracker/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page, SearchField } from '@/core/components';
@@ -19,6 +19,11 @@ export function AssetsPage() {
   const status = assetStatusSchema.safeParse(
     useLocalSearchParams().status,
   ).data;
+  const choose = useCallback(
+    (id: string, isOpen: boolean) =>
+      setChosen((all) => new Map(all).set(id, isOpen)),
+    [],
+  );
   const count = Object.values(useAssetCounts()).reduce((a, b) => a + b);
   return (
     <Page
@@ -51,7 +56,7 @@ function AssetBrowser() {
       {text.trim() ? (
         <AssetMatches text={text} onPick={openAsset} />
       ) : (
-        <AssetTree chosen={chosen} onChoose={setChosen} />
+        <AssetTree chosen={chosen} onChoose={choose} />
       )}
     </>
   );
