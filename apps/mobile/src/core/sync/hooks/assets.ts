@@ -1,3 +1,4 @@
+import type { AssetStatus } from '@fault-tracker/contract';
 import { useMemo } from 'react';
 
 import { useView, useViewList } from './use-view';
@@ -37,6 +38,16 @@ export function useChildrenLookup() {
   return useMemo(
     () => (parentId: string | null) => layout.assets.children(parentId),
     [layout],
+  );
+}
+
+export function useAssetIdsOfStatus(status: AssetStatus) {
+  const layout = useAssetLayout();
+  // New whenever a status changes.
+  const counts = useAssetCounts();
+  return useMemo(
+    () => (counts[status] > 0 ? layout.assets.idsOfStatus(status) : []),
+    [layout, counts, status],
   );
 }
 

@@ -97,6 +97,12 @@ export class AssetIndex {
     })));
   }
 
+  idsOfStatus(status: AssetStatus): string[] {
+    return this.equipment()
+      .filter((row) => statusOf(row) === status)
+      .map(idOf);
+  }
+
   children(parentId: string | null): Asset[] {
     let children = this.sortedChildren.get(parentId);
     if (!children) {

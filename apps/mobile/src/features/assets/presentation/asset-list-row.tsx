@@ -1,4 +1,4 @@
-import type { Asset } from '@fault-tracker/contract';
+import { memo } from 'react';
 
 import {
   ASSET_STATUS_LOOKS,
@@ -6,22 +6,29 @@ import {
   AssetStatusBadge,
   ListRow,
 } from '@/core/components';
+import { useAsset } from '@/core/sync';
 import { usePlace } from '@/features/alarms/presentation/use-place';
 
 interface AssetListRowProps {
-  asset: Asset;
+  id: string;
   onPress: (assetId: string) => void;
 }
 
-export function AssetListRow({ asset, onPress }: AssetListRowProps) {
+export const AssetListRow = memo(function AssetListRow({
+  id,
+  onPress,
+}: AssetListRowProps) {
+  const asset = useAsset(id);
+  const place = usePlace(asset);
+  if (!asset) return null;
   return (
     <ListRow
       icon={ASSET_TYPE_ICONS[asset.type]}
       tone={ASSET_STATUS_LOOKS[asset.status].tone}
       title={asset.name}
-      subtitle={usePlace(asset)}
+      subtitle={place}
       badges={<AssetStatusBadge status={asset.status} />}
-      onPress={() => onPress(asset.id)}
+      onPress={() => onPress(id)}
     />
   );
-}
+});

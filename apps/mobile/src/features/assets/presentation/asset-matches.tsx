@@ -20,7 +20,7 @@ export function AssetMatches({ text, onPick }: AssetMatchesProps) {
     <List
       data={useAssetSearch(searched)}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <AssetListRow asset={item} onPress={onPick} />}
+      renderItem={({ item }) => <AssetListRow id={item.id} onPress={onPick} />}
       ListEmptyComponent={
         <EmptyState
           icon={Search}

@@ -48,7 +48,7 @@ const NodeRow = memo(function NodeRow({
   const node = useAsset(id);
   if (!node) return null;
   if (isOpen === undefined) {
-    return <AssetListRow asset={node} onPress={openAsset} />;
+    return <AssetListRow id={id} onPress={openAsset} />;
   }
   return (
     <ListRow

@@ -2,22 +2,17 @@ import type { AssetStatus } from '@fault-tracker/contract';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, EmptyState, List, Row, Text } from '@/core/components';
-import { useAllAssets } from '@/core/sync';
+import { useAssetIdsOfStatus } from '@/core/sync';
 
 import { AssetListRow } from '../asset-list-row';
 import { openAsset } from '../open-asset';
 
 export function AssetsOfStatus({ status }: { status: AssetStatus }) {
   const { t } = useTranslation(['assets', 'alarms', 'common']);
-  const all = useAllAssets();
-  const assets = useMemo(
-    () => all.filter((asset) => asset.status === status),
-    [all, status],
-  );
+  const ids = useAssetIdsOfStatus(status);
   const name = t(`common:assetStatus.${status}`);
   return (
     <>
@@ -30,15 +25,15 @@ export function AssetsOfStatus({ status }: { status: AssetStatus }) {
           onPress={() => router.setParams({ status: undefined })}
         />
         <Text variant="detail" muted>
-          {t('count', { count: assets.length })}
+          {t('count', { count: ids.length })}
         </Text>
       </Row>
       <List
         key={status}
-        data={assets}
-        keyExtractor={({ id }) => id}
+        data={ids}
+        keyExtractor={(id) => id}
         renderItem={({ item }) => (
-          <AssetListRow asset={item} onPress={openAsset} />
+          <AssetListRow id={item} onPress={openAsset} />
         )}
         ListEmptyComponent={
           <EmptyState icon={SearchX} title={t('alarms:picker.none')} />

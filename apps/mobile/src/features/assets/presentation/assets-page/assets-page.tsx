@@ -19,11 +19,6 @@ export function AssetsPage() {
   const status = assetStatusSchema.safeParse(
     useLocalSearchParams().status,
   ).data;
-  const choose = useCallback(
-    (id: string, isOpen: boolean) =>
-      setChosen((all) => new Map(all).set(id, isOpen)),
-    [],
-  );
   const count = Object.values(useAssetCounts()).reduce((a, b) => a + b);
   return (
     <Page
@@ -50,6 +45,11 @@ function AssetBrowser() {
   const { t } = useTranslation('assets');
   const [text, setText] = useState('');
   const [chosen, setChosen] = useState<ReadonlyMap<string, boolean>>(new Map());
+  const choose = useCallback(
+    (id: string, isOpen: boolean) =>
+      setChosen((all) => new Map(all).set(id, isOpen)),
+    [],
+  );
   return (
     <>
       <SearchField label={t('search')} value={text} onChangeText={setText} />
