@@ -26,7 +26,10 @@ export function announcementsSince(
 ): Announcement[] {
   const news = alarms.flatMap((alarm) => {
     const before = known.get(alarm.id);
-    if (before === alarm || !isCurrent(alarm)) return [];
+    // News of an alarm that was closed already is a fault that came back.
+    const isBack =
+      before && !isCurrent(before) && before.notice !== alarm.notice;
+    if (before === alarm || !(isCurrent(alarm) || isBack)) return [];
     const path = pathOf(alarm.assetId, assetOf);
     const placeIds = path.map(({ id }) => id);
     const alert = alertsAfter(alarm, before).find((alert) =>
