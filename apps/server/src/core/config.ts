@@ -23,7 +23,7 @@ const settingsSchema = z.object({
     .optional(),
   SECRET_KEY: z.string().min(32).optional(),
   PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
-  PUSH_IOS_TOPIC: z.string().default('org.example.faulttracker'),
+  PUSH_IOS_TOPIC: z.string().default('org.faulttracker.app'),
   ROADS_FILE: z.string().optional(),
   WORK_ORDER_BACKOFF_MS: list
     .pipe(z.array(milliseconds).min(1))
