@@ -4,6 +4,7 @@ export * from './hooks/logbook';
 export * from './hooks/reference';
 export * from './hooks/server-reads';
 export * from './hooks/status';
+export * from './hooks/use-refresh';
 export { ViewContext } from './hooks/use-view';
 export { type Command, type CommandOf, photosOf } from './queue/commands';
 export {

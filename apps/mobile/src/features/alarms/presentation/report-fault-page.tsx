@@ -14,9 +14,9 @@ import {
   useDiscardGuard,
 } from '@/core/components';
 import { useAsset } from '@/core/sync';
+import { AssetPicker } from '@/features/assets/presentation/asset-picker';
 import { useServices } from '@/wiring';
 
-import { AssetPicker } from './asset-picker';
 import { useAlarmCommand } from './use-alarm-command';
 import { useSeverityChoices } from './use-severity-choices';
 

@@ -7,7 +7,8 @@ import {
   ListRow,
 } from '@/core/components';
 import { useAsset } from '@/core/sync';
-import { usePlace } from '@/features/alarms/presentation/use-place';
+
+import { usePlace } from './use-place';
 
 interface AssetListRowProps {
   id: string;

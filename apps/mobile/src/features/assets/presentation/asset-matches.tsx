@@ -14,7 +14,7 @@ interface AssetMatchesProps {
 
 /** The assets that a search finds. Typing never waits for it. */
 export function AssetMatches({ text, onPick }: AssetMatchesProps) {
-  const { t } = useTranslation('alarms');
+  const { t } = useTranslation('assets');
   const searched = useDeferredValue(text);
   return (
     <List

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, goBack, Page } from '@/core/components';
 import { useAsset } from '@/core/sync';
-import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
 interface AssetRouteProps {
   /** Shown while there is no asset to give to `page`. */

@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, List, Page } from '@/core/components';
-import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
 import { DocumentRow } from './document-row';
 import { useDocumentsFor } from './use-documents-for';

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState, Page } from '@/core/components';
 import { useFailureText } from '@/core/failures/use-failure-text';
 import { useAlarmLookup, useAsset } from '@/core/sync';
+import { usePlace } from '@/features/assets/presentation/use-place';
 import { CorrectiveActions } from '@/features/guides/presentation/corrective-actions';
 import { useFixResolution } from '@/features/guides/presentation/use-fix';
 import { LogbookSection } from '@/features/logbook/presentation/logbook-section';
@@ -14,7 +15,6 @@ import { RefusedWrites } from '@/features/unsent/presentation/refused-writes';
 import { WorkOrderCard } from '@/features/work-orders/presentation/work-order-card';
 
 import { CloseSheet } from '../close-sheet';
-import { usePlace } from '../use-place';
 import { AlarmFacts } from './alarm-facts';
 import { AlarmSummary } from './alarm-summary';
 import { AlarmTimeline } from './alarm-timeline';

@@ -15,14 +15,18 @@ import {
   ListRow,
   Shimmer,
 } from '@/core/components';
-import { useAssetCounts, useAssetLookup, useCurrentAlarms } from '@/core/sync';
+import {
+  useAssetCounts,
+  useAssetLookup,
+  useCurrentAlarms,
+  useRefresh,
+} from '@/core/sync';
 import { spacing } from '@/core/theme';
 
 import { filterAlarms, isNarrowed, NO_FILTER } from '../../domain/list-filter';
 import { AlarmRow } from '../alarm-row';
 import { NoActiveAlarms } from '../no-active-alarms';
 import { useHistory } from '../use-history';
-import { useRefresh } from '../use-refresh';
 import type { FilterProps } from './use-list-filter';
 
 const rows = {

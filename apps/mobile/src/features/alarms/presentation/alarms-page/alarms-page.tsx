@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page, SegmentedControl } from '@/core/components';
 import { useCurrentAlarms, useLastSyncAt } from '@/core/sync';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
-import { AfterFirstSync } from '../after-first-sync';
 import { CurrentList, HistoricList } from './alarm-lists';
 import { FilterBar } from './filter-bar';
 import { useListFilter } from './use-list-filter';

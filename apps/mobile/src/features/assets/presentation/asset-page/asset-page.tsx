@@ -4,10 +4,10 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 
 import { AssetStatusBadge, Badge, Button, Page, Row } from '@/core/components';
-import { usePlace } from '@/features/alarms/presentation/use-place';
 import { LogbookSection } from '@/features/logbook/presentation/logbook-section';
 
 import { AssetRoute } from '../asset-route';
+import { usePlace } from '../use-place';
 import { AssetActions } from './asset-actions';
 import { ActiveAlarms, AlarmHistory } from './asset-alarms';
 import { AssetDocuments } from './asset-documents';

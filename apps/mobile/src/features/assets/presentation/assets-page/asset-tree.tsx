@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AssetStatusBadge, List, ListRow } from '@/core/components';
-import { useAsset, useChildrenLookup } from '@/core/sync';
+import { useAsset, useChildrenLookup, useRefresh } from '@/core/sync';
 import { spacing } from '@/core/theme';
-import { useRefresh } from '@/features/alarms/presentation/use-refresh';
 
 import { type TreeRow, visibleRows } from '../../domain/tree';
 import { AssetListRow } from '../asset-list-row';

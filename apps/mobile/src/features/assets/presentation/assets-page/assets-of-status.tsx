@@ -36,7 +36,7 @@ export function AssetsOfStatus({ status }: { status: AssetStatus }) {
           <AssetListRow id={item} onPress={openAsset} />
         )}
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title={t('alarms:picker.none')} />
+          <EmptyState icon={SearchX} title={t('picker.none')} />
         }
       />
     </>

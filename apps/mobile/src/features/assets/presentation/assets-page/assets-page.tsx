@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Page, SearchField } from '@/core/components';
 import { useAssetCounts } from '@/core/sync';
-import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
-import { NoAssets } from '@/features/overview/presentation/no-assets';
-import { SilentFeedBanner } from '@/features/overview/presentation/silent-feed-banner';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
 import { AssetMatches } from '../asset-matches';
+import { NoAssets } from '../no-assets';
 import { openAsset } from '../open-asset';
-import { AssetsOfStatus } from './assets-of-status';
+import { SilentFeedBanner } from '../silent-feed-banner';
 import { AssetTree } from './asset-tree';
+import { AssetsOfStatus } from './assets-of-status';
 
 export function AssetsPage() {
   const { t } = useTranslation(['assets', 'common']);

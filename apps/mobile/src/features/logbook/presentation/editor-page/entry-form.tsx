@@ -14,7 +14,7 @@ import {
 } from '@/core/components';
 import { useAlarm, useAsset } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
-import { AssetPicker } from '@/features/alarms/presentation/asset-picker';
+import { AssetPicker } from '@/features/assets/presentation/asset-picker';
 
 import type { Draft, EditorTarget } from '../../domain/draft';
 import { PhotoField } from '../photo-field';

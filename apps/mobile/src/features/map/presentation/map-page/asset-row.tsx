@@ -7,7 +7,7 @@ import {
   ListRow,
   Strong,
 } from '@/core/components';
-import { usePlace } from '@/features/alarms/presentation/use-place';
+import { usePlace } from '@/features/assets/presentation/use-place';
 
 interface AssetRowProps {
   asset: Asset;

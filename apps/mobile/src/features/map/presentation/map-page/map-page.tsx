@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/core/components';
 import { useAssetChildren, useLastSyncAt } from '@/core/sync';
-import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
-import { NoAssets } from '@/features/overview/presentation/no-assets';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
+import { NoAssets } from '@/features/assets/presentation/no-assets';
 
 const NetworkMap = lazy(async () => ({
   default: (await import('../maps')).NetworkMap,

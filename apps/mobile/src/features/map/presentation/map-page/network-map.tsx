@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useAssetLayout, useFeedHealth } from '@/core/sync';
-import { SilentFeedBanner } from '@/features/overview/presentation/silent-feed-banner';
+import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
 
 import type { Viewport } from '../../domain/bounds';
 import { keyOf, pinOf } from '../../domain/pin';

@@ -2,16 +2,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page } from '@/core/components';
-import { useAssetChildren, useLastSyncAt } from '@/core/sync';
+import { useAssetChildren, useLastSyncAt, useRefresh } from '@/core/sync';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { useFormat } from '@/core/translations';
-import { AfterFirstSync } from '@/features/alarms/presentation/after-first-sync';
-import { useRefresh } from '@/features/alarms/presentation/use-refresh';
 import { NotificationBanner } from '@/features/alerts/presentation/notification-banner';
+import { NoAssets } from '@/features/assets/presentation/no-assets';
+import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
 import { OpenFixes } from '@/features/guides/presentation/open-fixes';
 import { UnsentOrdersBanner } from '@/features/work-orders/presentation/unsent-orders-banner';
 
-import { NoAssets } from '../no-assets';
-import { SilentFeedBanner } from '../silent-feed-banner';
 import { RejectedEventsBanner, StillFailingBanner } from './banners';
 import { EquipmentBar } from './equipment-bar';
 import { NewestAlarms } from './newest-alarms';

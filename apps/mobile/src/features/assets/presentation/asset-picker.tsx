@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SearchField, SelectField, Sheet } from '@/core/components';
 import { useAsset } from '@/core/sync';
-import { AssetMatches } from '@/features/assets/presentation/asset-matches';
 
+import { AssetMatches } from './asset-matches';
 import { usePlace } from './use-place';
 
 interface AssetPickerProps {
@@ -14,7 +14,7 @@ interface AssetPickerProps {
 }
 
 export function AssetPicker({ value, onChange, invalid }: AssetPickerProps) {
-  const { t } = useTranslation('alarms');
+  const { t } = useTranslation('assets');
   const [isOpen, setOpen] = useState(false);
   const asset = useAsset(value ?? '');
   const place = usePlace(asset);
@@ -46,7 +46,7 @@ export function AssetPicker({ value, onChange, invalid }: AssetPickerProps) {
 }
 
 function AssetSearch({ onPick }: { onPick: (assetId: string) => void }) {
-  const { t } = useTranslation('alarms');
+  const { t } = useTranslation('assets');
   const [text, setText] = useState('');
   return (
     <>

@@ -7,7 +7,7 @@ import { useFormat } from '@/core/translations';
 
 /** Silence must not look like health. Renders nothing while the feed reports. */
 export function SilentFeedBanner() {
-  const { t } = useTranslation('overview');
+  const { t } = useTranslation('assets');
   const format = useFormat();
   const feed = useFeedHealth();
   if (!feed?.silent) return null;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { useServices } from '@/wiring';
+import { useCore } from '../../core-context';
 
 /** Pull to refresh. A failure shows in the offline bar. */
 export function useRefresh() {
-  const { sync } = useServices();
+  const { sync } = useCore();
   const [refreshing, setRefreshing] = useState(false);
   async function onRefresh() {
     setRefreshing(true);

@@ -2,15 +2,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ErrorState } from '@/core/components';
-import { useFailureText } from '@/core/failures/use-failure-text';
-import { useLastSyncAt, useSyncFailure } from '@/core/sync';
-import { useServices } from '@/wiring';
+import { EmptyState, ErrorState } from '../components';
+import { useCore } from '../core-context';
+import { useFailureText } from '../failures/use-failure-text';
+import { useLastSyncAt, useSyncFailure } from './hooks/status';
 
 /** Holds back content that would look like health while the replica is empty. */
 export function AfterFirstSync({ children }: { children: ReactNode }) {
-  const { t } = useTranslation(['alarms', 'common']);
-  const { sync } = useServices();
+  const { t } = useTranslation(['sync', 'common']);
+  const { sync } = useCore();
   const failureText = useFailureText();
   const failure = useSyncFailure();
   if (useLastSyncAt()) return children;

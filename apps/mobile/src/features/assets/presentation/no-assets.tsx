@@ -9,7 +9,7 @@ import { useServerUrl } from '@/core/session';
 import { useUser } from '@/core/sync';
 
 export function NoAssets() {
-  const { t } = useTranslation('overview');
+  const { t } = useTranslation('assets');
   const { admin } = useUser();
   const serverUrl = useServerUrl();
   return (
