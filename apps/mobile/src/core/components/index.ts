@@ -22,6 +22,7 @@ export * from './forms/search-field';
 export * from './forms/select-field';
 export * from './forms/text-field';
 export * from './forms/use-discard-guard';
+export * from './layout/below-fold';
 export * from './layout/body';
 export * from './layout/frosted-panel';
 export * from './layout/page';

@@ -13,6 +13,9 @@ export const useAssetChildren = (parentId: string | null) =>
 export const useAssetAncestors = (id: string) =>
   useViewList(({ assets }) => assets.ancestors(id));
 
+export const useHasAssets = () =>
+  useView(({ assets }) => Object.values(assets.counts()).some(Boolean));
+
 export const useAssetCounts = () => useView(({ assets }) => assets.counts());
 
 /** Changes only when an asset is added, moved, renamed or retired. */

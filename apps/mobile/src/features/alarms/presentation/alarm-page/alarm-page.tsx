@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, Page } from '@/core/components';
+import { BelowFold, ErrorState, Page } from '@/core/components';
 import { useFailureText } from '@/core/failures/use-failure-text';
 import { useAlarmLookup, useAsset } from '@/core/sync';
 import { usePlace } from '@/features/assets/presentation/use-place';
@@ -68,10 +68,12 @@ function AlarmDetail({ alarm }: { alarm: Alarm }) {
       {isCurrent(alarm) && <RepeatBanner alarm={alarm} earlier={earlier} />}
       <SideActions alarm={alarm} asset={asset} onClose={startClosing} />
       <AlarmTimeline alarm={alarm} />
-      <CorrectiveActions alarm={alarm} />
-      <LogbookSection assetId={alarm.assetId} alarmId={alarm.id} />
-      <EarlierFaults earlier={earlier} />
-      <AlarmFacts alarm={alarm} asset={asset} />
+      <BelowFold>
+        <CorrectiveActions alarm={alarm} />
+        <LogbookSection assetId={alarm.assetId} alarmId={alarm.id} />
+        <EarlierFaults earlier={earlier} />
+        <AlarmFacts alarm={alarm} asset={asset} />
+      </BelowFold>
       {isClosing && (
         <CloseSheet
           alarm={alarm}

@@ -3,7 +3,14 @@ import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 
-import { AssetStatusBadge, Badge, Button, Page, Row } from '@/core/components';
+import {
+  AssetStatusBadge,
+  Badge,
+  BelowFold,
+  Button,
+  Page,
+  Row,
+} from '@/core/components';
 import { LogbookSection } from '@/features/logbook/presentation/logbook-section';
 
 import { AssetRoute } from '../asset-route';
@@ -43,9 +50,11 @@ function AssetDetail({ asset }: { asset: Asset }) {
       <AssetActions asset={asset} />
       <ActiveAlarms assetId={id} />
       <AlarmHistory assetId={id} />
-      <AssetDocuments type={asset.type} />
-      <LogbookSection assetId={id} />
-      <AssetFacts asset={asset} />
+      <BelowFold>
+        <AssetDocuments type={asset.type} />
+        <LogbookSection assetId={id} />
+        <AssetFacts asset={asset} />
+      </BelowFold>
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/core/components';
-import { useAssetChildren, useLastSyncAt } from '@/core/sync';
+import { useHasAssets, useLastSyncAt } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { NoAssets } from '@/features/assets/presentation/no-assets';
 
@@ -13,7 +13,7 @@ const NetworkMap = lazy(async () => ({
 export function MapPage() {
   const { t } = useTranslation();
   const isSynced = useLastSyncAt() !== null;
-  const hasAssets = useAssetChildren(null).length > 0;
+  const hasAssets = useHasAssets();
   if (!isSynced || !hasAssets) {
     return (
       <Page tab title={t('tabs.map')}>

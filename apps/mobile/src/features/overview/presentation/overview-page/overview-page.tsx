@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page } from '@/core/components';
-import { useAssetChildren, useLastSyncAt, useRefresh } from '@/core/sync';
+import { useHasAssets, useLastSyncAt, useRefresh } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { useFormat } from '@/core/translations';
 import { NotificationBanner } from '@/features/alerts/presentation/notification-banner';
@@ -21,7 +21,7 @@ export function OverviewPage() {
   const format = useFormat();
   const lastSyncAt = useLastSyncAt();
   const refresh = useRefresh();
-  const hasAssets = useAssetChildren(null).length > 0;
+  const hasAssets = useHasAssets();
   return (
     <Page
       tab
