@@ -30,7 +30,7 @@ const ASSETS = {
 
 async function importAssets(page) {
   await previewImport(page, ASSETS, {
-    Id: 'Nummer',
+    ID: 'Nummer',
     Name: 'Anlage',
     Region: 'Bezirk',
     Latitude: 'Nord',

@@ -24,7 +24,7 @@ import {
 
 const FIELDS: Record<AssetColumn, { label: string; hint?: string }> = {
   id: {
-    label: 'Id',
+    label: 'ID',
     hint: 'What the feed calls it. Derived from the row if left out.',
   },
   name: { label: 'Name' },

@@ -107,8 +107,8 @@ function RejectedEvents() {
             columns={{
               Received: (row) => formatTime(row.receivedAt),
               Reason: (row) => <NameCell name={row.detail} note={row.code} />,
-              'Event id': (row) => row.eventId,
-              'Asset id': (row) => row.assetId,
+              'Event ID': (row) => row.eventId,
+              'Asset ID': (row) => row.assetId,
             }}
           />
         )}

@@ -92,7 +92,7 @@ function TestAlarm({ secret }: { secret: string }) {
     >
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <Autocomplete
-          label="Asset id"
+          label="Asset ID"
           description={asset && `${asset.name} · ${asset.place}`}
           inputWrapperOrder={['label', 'input', 'description']}
           maxLength={100}

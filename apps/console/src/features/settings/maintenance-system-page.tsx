@@ -104,7 +104,7 @@ function ConnectionForm({ stored }: { stored: MmsSettings }) {
         )}
         {type === 'adapterA' && (
           <>
-            <TextInput label="Site id" {...form.getInputProps('siteId')} />
+            <TextInput label="Site ID" {...form.getInputProps('siteId')} />
             <PasswordInput
               label="API key"
               {...secret}

@@ -39,14 +39,14 @@ export function TracksPage() {
             }
           >
             {updatedAt &&
-              `${countOf(points, 'point')}, uploaded ${formatTime(updatedAt)}.`}
+              `${countOf(points, 'position')}, uploaded ${formatTime(updatedAt)}.`}
           </Alert>
         )}
       </Loaded>
       <Text>
         Upload a GeoJSON file of lines in WGS 84, up to{' '}
         {formatMegabytes(TRACK_LIMITS.bytes)} and{' '}
-        {formatNumber(TRACK_LIMITS.points)} points. It replaces all present
+        {formatNumber(TRACK_LIMITS.points)} positions. It replaces all present
         lines.
       </Text>
       <Failure error={upload.error} />

@@ -32,6 +32,9 @@ export function AreaPicker({ initial, value, error, onChange }: Props) {
       }
       searchable
       hidePickedOptions
+      // The list itself scrolls, so that assistive tools know its keys.
+      withScrollArea={false}
+      styles={{ options: { maxHeight: '14rem', overflowY: 'auto' } }}
       dropdownOpened={isOpen}
       onDropdownOpen={list.open}
       onDropdownClose={list.close}
