@@ -22,6 +22,25 @@ test('the tree leads to an asset with its alarms', async () => {
   expect(screen.getByText('Points Analysis')).toBeTruthy();
 });
 
+test('an equipment count leads to the assets of that status, and back to the tree', async () => {
+  await openApp('/alarms?assetStatus=ok');
+
+  await tap(/Show the assets with this status/);
+  expect(await screen.findByText('Signal N41')).toBeTruthy();
+  expect(screen.queryByText('Region')).toBeNull();
+
+  await tap('Remove filter: OK');
+  expect(await screen.findByText('Region')).toBeTruthy();
+});
+
+test('an unknown address offers the way to Overview', async () => {
+  await openApp('/no-such-page');
+
+  await tap('Go to Overview');
+
+  expect(await screen.findByText('Active alarms')).toBeTruthy();
+});
+
 test('an organisation without assets is told so', async () => {
   await openApp('/equipment', { server: fakeServer({ assets: [] }) });
 

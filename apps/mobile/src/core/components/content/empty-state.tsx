@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing, type Tone } from '@/core/theme';
+import { sizes, spacing, type Tone } from '@/core/theme';
 
 import { type Glyph, RoundIcon } from '../basics/icon';
 import { Column } from '../basics/stacks';
@@ -37,7 +37,11 @@ export function EmptyState({
           </Text>
         )}
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
@@ -59,4 +63,5 @@ export function ErrorState({
 
 const styles = StyleSheet.create({
   frame: { paddingVertical: spacing.xl, paddingHorizontal: spacing.gutter },
+  action: { minWidth: 2 * sizes.tile, maxWidth: '100%' },
 });

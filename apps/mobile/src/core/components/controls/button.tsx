@@ -1,6 +1,12 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing, useTheme } from '@/core/theme';
+import {
+  radii,
+  sizes,
+  spacing,
+  TIGHT_FONT_SCALE,
+  useTheme,
+} from '@/core/theme';
 
 import { type Glyph, Icon } from '../basics/icon';
 import { Press } from '../basics/press';
@@ -63,7 +69,12 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} color={color} />
       )}
-      <Text strong centered style={[styles.label, { color }]}>
+      <Text
+        strong
+        centered
+        maxFontSizeMultiplier={fill ? TIGHT_FONT_SCALE : undefined}
+        style={[styles.label, { color }]}
+      >
         {label}
       </Text>
     </Press>

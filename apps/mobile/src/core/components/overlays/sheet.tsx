@@ -11,7 +11,14 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, makeStyles, radii, sizes, spacing } from '@/core/theme';
+import {
+  durations,
+  makeStyles,
+  radii,
+  sizes,
+  spacing,
+  TIGHT_FONT_SCALE,
+} from '@/core/theme';
 
 import { animation, MovingView } from '../basics/motion';
 import { Column, Row } from '../basics/stacks';
@@ -83,11 +90,20 @@ export function Sheet({
         >
           <Row gap="md" style={styles.header}>
             <Column fill>
-              <Text headingLevel={2} variant="heading">
+              <Text
+                headingLevel={2}
+                variant="heading"
+                maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+              >
                 {title}
               </Text>
               {!!subtitle && (
-                <Text variant="detail" muted numberOfLines={2}>
+                <Text
+                  variant="detail"
+                  muted
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+                >
                   {subtitle}
                 </Text>
               )}

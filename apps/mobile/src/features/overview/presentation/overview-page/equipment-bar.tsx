@@ -1,6 +1,6 @@
 import { ASSET_STATUSES } from '@fault-tracker/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   ASSET_STATUS_LOOKS,
@@ -16,11 +16,24 @@ import { useFormat } from '@/core/translations';
 
 import { openAlarms } from './open-alarms';
 
+/** The width that a letter of the legend needs, with its share of the gaps. */
+const LETTER_WIDTH = 9;
+
 export function EquipmentBar() {
   const { t } = useTranslation(['overview', 'common']);
   const { tones } = useTheme();
   const format = useFormat();
   const counts = useAssetCounts();
+  const { width, fontScale } = useWindowDimensions();
+  const legend = ASSET_STATUSES.map((assetStatus) => ({
+    assetStatus,
+    count: format.number(counts[assetStatus]),
+    name: t(`common:assetStatus.${assetStatus}`),
+  }));
+  const { length } = legend
+    .map(({ count, name }) => `${count} ${name}`)
+    .join('');
+  const fitsOneRow = length * LETTER_WIDTH * fontScale <= width;
   return (
     <Section title={t('equipment')}>
       <Row aria-hidden gap="hair" style={styles.bar}>
@@ -38,15 +51,15 @@ export function EquipmentBar() {
         ))}
       </Row>
       <Row wrap style={styles.legend}>
-        {ASSET_STATUSES.map((assetStatus) => (
+        {legend.map(({ assetStatus, count, name }) => (
           <Press
             key={assetStatus}
             onPress={() => openAlarms({ assetStatus })}
-            style={styles.count}
+            style={[styles.count, !fitsOneRow && styles.half]}
           >
             <Text variant="detail">
-              <Strong>{format.number(counts[assetStatus])}</Strong>
-              {` ${t(`common:assetStatus.${assetStatus}`)}`}
+              <Strong>{count}</Strong>
+              {` ${name}`}
             </Text>
           </Press>
         ))}
@@ -64,6 +77,7 @@ const styles = StyleSheet.create({
     rowGap: 0,
     marginBottom: -spacing.md,
   },
+  half: { minWidth: '47%' },
   count: {
     minWidth: sizes.touch,
     minHeight: sizes.touch,

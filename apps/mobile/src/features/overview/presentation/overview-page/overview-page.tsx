@@ -2,7 +2,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page } from '@/core/components';
-import { useHasAssets, useLastSyncAt, useRefresh } from '@/core/sync';
+import {
+  useHasAssets,
+  useLastSyncAt,
+  useRefresh,
+  useSyncFailure,
+} from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { useFormat } from '@/core/translations';
 import { NotificationBanner } from '@/features/alerts/presentation/notification-banner';
@@ -20,6 +25,7 @@ export function OverviewPage() {
   const { t } = useTranslation(['overview', 'common']);
   const format = useFormat();
   const lastSyncAt = useLastSyncAt();
+  const hasFailed = !!useSyncFailure();
   const refresh = useRefresh();
   const hasAssets = useHasAssets();
   return (
@@ -29,7 +35,7 @@ export function OverviewPage() {
       subtitle={
         lastSyncAt
           ? t('synced', { time: format.when(lastSyncAt) })
-          : t('firstSync')
+          : t(hasFailed ? 'notSynced' : 'firstSync')
       }
       action={
         <IconButton
@@ -40,7 +46,7 @@ export function OverviewPage() {
           onPress={refresh.onRefresh}
         />
       }
-      loading={!lastSyncAt || refresh.refreshing}
+      loading={!(lastSyncAt || hasFailed) || refresh.refreshing}
       {...refresh}
     >
       <AfterFirstSync>

@@ -42,7 +42,7 @@ export function Figures({ kpis }: { kpis: Kpis }) {
           accessible
           title={title}
           subtitle={basis}
-          trailing={<Text variant="heading">{value}</Text>}
+          badges={<Text variant="heading">{value}</Text>}
         />
       ))}
     </Column>
