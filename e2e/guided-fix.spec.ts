@@ -161,3 +161,48 @@ test('a reading that escalates is logged in one entry, and can be copied for sup
       ],
     ]);
 });
+
+test('the screen stays awake during a fix, and support is one tap away', async ({
+  page,
+  server,
+}) => {
+  await page.addInitScript(() => {
+    const device = (window.device = { locks: 0, links: [] });
+    const release = async () => void (device.locks -= 1);
+    navigator.wakeLock.request = async () => {
+      device.locks += 1;
+      return Object.assign(new EventTarget(), { release });
+    };
+    // A test browser has no dialler or mail app to hand these to.
+    window.navigation.addEventListener('navigate', (event) => {
+      if (!/^(tel|mailto):/.test(event.destination.url)) return;
+      device.links.push(event.destination.url);
+      event.preventDefault();
+    });
+    window.open = (url) => void device.links.push(String(url));
+  });
+  const device = () => page.evaluate(() => window.device);
+  const fault = await server.raiseFault(DARK_SIGNAL);
+  await signIn(page, 'maintainer', `${fault.path}/fix`);
+  await button(page, 'Yes').click();
+  await expect.poll(device).toMatchObject({ locks: 1 });
+
+  await button(page, 'Contact support').click();
+  await button(page, 'Call support').click();
+  await button(page, 'E-mail support').click();
+  await expect.poll(async () => (await device()).links).toHaveLength(2);
+  const [call, mail] = (await device()).links;
+  expect(call).toMatch(/^tel:\+\d+$/);
+  const body = new URL(mail).searchParams.get('body');
+  expect(body).toContain(fault.alarm.reference);
+  expect(body).toContain(PROTECTED);
+  await expect
+    .poll(async () =>
+      (await fault.read()).events.flatMap(({ channel }) => channel ?? []),
+    )
+    .toEqual(['call', 'email']);
+
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect.poll(device).toMatchObject({ locks: 0 });
+});
