@@ -1,14 +1,22 @@
 /** Runs tasks with the same key one after another, in the order of asking. */
 export class Turns {
-  readonly #last = new Map<string, Promise<unknown>>();
+  readonly #lines = new Map<
+    string,
+    { last: Promise<unknown>; length: number }
+  >();
 
   take<Result>(key: string, task: () => Promise<Result>): Promise<Result> {
-    const result = Promise.resolve(this.#last.get(key)).then(task);
-    const forget = () => {
-      if (this.#last.get(key) === over) this.#last.delete(key);
-    };
-    const over = result.then(forget, forget);
-    this.#last.set(key, over);
+    const line = this.#lines.get(key) ?? { last: Promise.resolve(), length: 0 };
+    this.#lines.set(key, line);
+    const result = line.last.then(task);
+    const leave = () => void (line.length -= 1);
+    line.length += 1;
+    line.last = result.then(leave, leave);
     return result;
+  }
+
+  /** The tasks that run or wait. */
+  count(key: string): number {
+    return this.#lines.get(key)?.length ?? 0;
   }
 }

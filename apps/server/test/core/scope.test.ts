@@ -94,3 +94,43 @@ test('concurrent writes get rising revisions and times', async () => {
     expect(tx.now > seen[index].now).toBe(true);
   });
 });
+
+test('bulk writes keep every text and list as given, shared or not', async () => {
+  const { scope } = await newOrganisation();
+  const texts = ['null', 'NULL', '', ' "a" \\ {b}, \n ü 🚂'];
+  const notifications = (major) => ({ critical: true, major, assigned: false });
+  const rows = texts.map((text, index) =>
+    newUser({
+      displayName: text,
+      areaIds: texts.slice(index + 1),
+      passwordHash: index ? text : null,
+      admin: index > 1,
+      notifications: notifications(index > 1),
+    }),
+  );
+  const twins = rows.map((row) => ({ ...rows.at(-1), email: `2${row.email}` }));
+
+  for (const given of [rows, twins]) {
+    await scope.write((tx) => tx.insertMany(users, given));
+    for (const { createdAt, ...row } of given) {
+      expect(await scope.find(users, eq(users.email, row.email))).toMatchObject(
+        row,
+      );
+    }
+  }
+});
+
+test('an urgent write waits for one ordinary write, not for all', async () => {
+  const { scope } = await newOrganisation();
+  const order = [];
+  let urgent;
+  await Promise.all(
+    ['first', 'second', 'third'].map((name) =>
+      scope.write(async () => {
+        urgent ??= scope.writeUrgently(async () => order.push('urgent'));
+        order.push(name);
+      }),
+    ),
+  );
+  expect(order).toEqual(['first', 'urgent', 'second', 'third']);
+});

@@ -14,6 +14,12 @@ import { handleOnce } from './idempotency';
 import type { PublicContext, Route } from './route';
 import { readUpload } from './upload';
 
+/** Stricter than the pages' policy, and short enough for a sync of 1 KB. */
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'",
+};
+
 function bearerOf(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(
     request.headers.authorization ?? '',
@@ -76,7 +82,7 @@ export function registerRoute(
     bodyLimit: maxBytes,
     // Before the body is read, so that a stranger cannot make us read one.
     async onRequest(request, reply) {
-      reply.header('cache-control', 'no-store');
+      void reply.headers(API_HEADERS);
       if (access === 'public') return;
       callers.set(request, await admit(authenticator, access, request));
     },

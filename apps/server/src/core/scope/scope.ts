@@ -28,6 +28,7 @@ export interface Storage {
 /** All that a feature gets of the database: one organisation's part. */
 export class Scope extends Reader {
   readonly #storage: Storage;
+  readonly #ordinaryLine = `${this.orgId} ordinary`;
 
   constructor(storage: Storage, orgId: string) {
     super(storage.database, orgId);
@@ -36,7 +37,7 @@ export class Scope extends Reader {
 
   /** Runs one transaction. Inside it, read through `tx`, never this scope. */
   write<Result>(work: (tx: Writer) => Promise<Result>): Promise<Result> {
-    return this.#storage.writeTurns.take(`${this.orgId} ordinary`, () =>
+    return this.#storage.writeTurns.take(this.#ordinaryLine, () =>
       this.writeUrgently(work),
     );
   }
@@ -54,6 +55,11 @@ export class Scope extends Reader {
     );
     if (change) changes.emit('change', change);
     return result;
+  }
+
+  /** The ordinary writes that run or wait on this instance. */
+  get pendingWrites(): number {
+    return this.#storage.writeTurns.count(this.#ordinaryLine);
   }
 
   /** Reads until `done` holds or the time is up; resolves to the last read. */

@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Authenticator } from '../../core/http/caller';
+import { lookUpTogether } from '../../core/look-up-together';
 import { ProblemError } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
 import { hashToken } from '../../core/secrets';
@@ -31,20 +32,23 @@ export function createAuthenticator({
   services,
 }: Runtime): Authenticator {
   const sessionIdOf = accessTokenReader(services.secrets);
-  const callerOfSession = database.orm
+  const callersOfSessions = database.orm
     .select({ ...profileFields, active: users.active, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .innerJoin(organisations, eq(organisations.orgId, users.orgId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('caller_of_session');
+    .where(sql`${sessions.id} = any(${sql.placeholder('ids')})`)
+    .prepare('callers_of_sessions');
+  // After a change, all connected phones call at once.
+  const callerOf = lookUpTogether(async (ids) => {
+    const callers = await callersOfSessions.execute({ ids });
+    return new Map(callers.map((caller) => [caller.sessionId, caller]));
+  });
 
   return {
     async user(accessToken) {
       const sessionId = await sessionIdOf(accessToken);
-      const [caller] = sessionId
-        ? await callerOfSession.execute({ sessionId })
-        : [];
+      const caller = sessionId && (await callerOf(sessionId));
       if (!caller) {
         throw new ProblemError(
           'unauthenticated',

@@ -71,15 +71,19 @@ async function readAlarmsWhere(
 }
 
 // `+ 0` keeps the planner from walking all of history in revision order.
-const unindexed = { revision: sql`${alarms.revision} + 0`, id: alarms.id };
+const unindexed = ({ revision, id }: Revised) => ({
+  revision: sql`${revision} + 0`,
+  id,
+});
+const firstAlarms = unindexed(alarms);
 
 /** The live alarms for a first sync; afterwards, every alarm that changed. */
 export const readAlarms = (scope: Reader, start: Start) =>
   start.since === 0
     ? readAlarmsWhere(
         scope,
-        and(alarmIsLive, from(unindexed, start)),
-        unindexed.revision,
+        and(alarmIsLive, from(firstAlarms, start)),
+        firstAlarms.revision,
       )
     : readAlarmsWhere(scope, from(alarms, start), alarms.revision);
 
@@ -94,14 +98,15 @@ export function readPastAlarms(scope: Reader, start: Start) {
     union select id from ${unsentOrders} where ${scope.owns(unsentOrders)}))`;
   return readAlarmsWhere(
     scope,
-    and(kept, sql`not ${alarmIsLive}`, from(unindexed, start)),
-    unindexed.revision,
+    and(kept, sql`not ${alarmIsLive}`, from(firstAlarms, start)),
+    firstAlarms.revision,
   );
 }
 
 /** The user's own entries, and those on alarms that the phone has as current. */
 export async function readLogbook(scope: Reader, start: Start, userId: string) {
-  const { authorId, alarmId, deleted, revision, id } = logbookEntries;
+  const { authorId, alarmId, deleted } = logbookEntries;
+  const order = start.since === 0 ? unindexed(logbookEntries) : logbookEntries;
   const own = eq(authorId, userId);
   const onOpenAlarm = sql`${alarmId} = any(array(
     select id from ${alarms} where ${scope.owns(alarms, alarmIsOpen)}))`;
@@ -111,8 +116,8 @@ export async function readLogbook(scope: Reader, start: Start, userId: string) {
       ? and(eq(deleted, false), or(own, onOpenAlarm))
       : or(own, isNotNull(alarmId));
   const rows = await scope
-    .select(logbookEntries, and(wanted, from(logbookEntries, start)))
-    .orderBy(revision, id)
+    .select(logbookEntries, and(wanted, from(order, start)))
+    .orderBy(order.revision, logbookEntries.id)
     .limit(PAGE_ROWS.logbook);
   return chunkOf(rows, PAGE_ROWS.logbook);
 }
