@@ -94,6 +94,14 @@ export class Reader {
     return this.run(text, params);
   }
 
+  /** Quicker for many rows, above all embedded. Times do not come as ours. */
+  async rowsAsJson<Row>(query: SQL): Promise<Row[]> {
+    const [result] = await this.rows<{ rows: Row[] | null }>(
+      sql`select json_agg(found) as rows from (${query}) as found`,
+    );
+    return result?.rows ?? [];
+  }
+
   protected run<Row>(text: string, params: unknown[]): Promise<Row[]> {
     return this.connection.query(text, params);
   }

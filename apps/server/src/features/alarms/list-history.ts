@@ -21,6 +21,8 @@ const FEW_ASSETS = 1000;
 const FEW_CODES = 8;
 /** How many of the newest alarms are tried for each one that is wanted. */
 const WINDOW_FACTOR = 50;
+/** What the filters ask of an asset. */
+const BRANCH_FIELDS = sql`org_id, id, level, type, name, ancestor_ids`;
 
 /**
  * Finds closed alarms without walking the whole history, as the planner would
@@ -87,10 +89,10 @@ export class HistorySearch {
       areaId && !assetId
         ? sql`(
           with recursive branch as (
-            select * from ${assets} where ${own(eq(assets.id, areaId))}
+            select ${BRANCH_FIELDS} from ${assets} where ${own(eq(assets.id, areaId))}
             union all
             select child.* from branch, lateral (
-              select * from ${assets} where ${own(sql`parent_id = branch.id`)} offset 0
+              select ${BRANCH_FIELDS} from ${assets} where ${own(sql`parent_id = branch.id`)} offset 0
             ) as child where branch.level <> 'asset'
           ) select * from branch) as ${assets}`
         : assets;

@@ -50,15 +50,14 @@ export const importAssets = (scope: Scope, rows: DraftRow[]) =>
 export async function storeBatch(tx: Writer, batch: DraftRow[]) {
   const plan = await planImport(tx, batch);
   if (plan.leaves.length === 0) return plan;
-  const stamp = { statusUpdatedAt: tx.now };
   await tx.insertMany(
     assets,
-    plan.parents.map((parent) => ({ ...parent, ...stamp })),
+    plan.parents.map((parent) => ({ statusUpdatedAt: tx.now, ...parent })),
     { onConflict: 'skip' },
   );
   await tx.insertMany(
     assets,
-    plan.leaves.map(({ after }) => ({ ...after, ...stamp })),
+    plan.leaves.map(({ after }) => ({ statusUpdatedAt: tx.now, ...after })),
     {
       onConflict: {
         key: ['orgId', 'id'],

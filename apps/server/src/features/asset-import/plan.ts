@@ -30,7 +30,7 @@ export const IMPORTED_FIELDS = [
 ] as const;
 
 type Node = Omit<NewRow<typeof assets>, 'statusUpdatedAt'>;
-type Known = Node & Placement & { path: string[] };
+type Known = Node & Placement & { path: (string | undefined)[] };
 
 export interface ImportPlan {
   result: ImportResult;
@@ -76,19 +76,24 @@ export const emptyResult = (): ImportResult => ({
 
 async function readKnown(scope: Reader, rows: DraftRow[]) {
   const ids = rows.map(({ draft }) => draft.id);
-  const found = await scope.rows<Known>(sql`
+  const found = await scope.rowsAsJson<Node & Placement>(sql`
     select id, level, parent_id as "parentId", name, type, lat, lng,
       status, retired, ancestor_ids as "ancestorIds",
       access_lat as "accessLat", access_lng as "accessLng",
-      km_post as "kmPost", track_side as "trackSide",
-      array(
-        select (select name from ${assets} as node
-          where node.org_id = ${assets.orgId} and node.id = ancestor)
-        from unnest(ancestor_ids) with ordinality as ancestors (ancestor, depth)
-        order by depth
-      ) as path
+      km_post as "kmPost", track_side as "trackSide"
     from ${assets} where ${scope.owns(assets, anyOf(assets.id, ids))}`);
-  return new Map(found.map((asset) => [asset.id, asset]));
+  const ancestors = await scope.selectFields(
+    { id: assets.id, name: assets.name },
+    assets,
+    anyOf(assets.id, new Set(found.flatMap(({ ancestorIds }) => ancestorIds))),
+  );
+  const names = new Map(ancestors.map(({ id, name }) => [id, name]));
+  return new Map<string, Known>(
+    found.map((asset) => [
+      asset.id,
+      { path: asset.ancestorIds.map((id) => names.get(id)), ...asset },
+    ]),
+  );
 }
 
 /** Adds a row's parents to `parents`, by path, and gives their ids. */

@@ -1,11 +1,14 @@
 import { assetIdSchema, assetsApi } from '@fault-tracker/contract';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { decodeCursor, toPage } from '../../core/paging';
 import { readAsset, toAsset } from './records';
 import { assets } from './tables';
+
+/** For a rare status, one scan is quicker than a walk of the key. */
+const UNINDEXED_ID = sql`${assets.id} || ''`;
 
 export const assetsFeature: Feature = {
   routes: [
@@ -22,7 +25,7 @@ export const assetsFeature: Feature = {
       );
       const rows = await scope
         .select(assets, conditions)
-        .orderBy(assets.id)
+        .orderBy(status && status !== 'ok' ? UNINDEXED_ID : assets.id)
         .limit(limit + 1);
       return toPage(rows.map(toAsset), limit, ({ id }) => id);
     }),

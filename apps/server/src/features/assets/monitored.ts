@@ -12,7 +12,7 @@ export type MonitoredAsset = AssetCondition &
 /** Those of some assets that exist, with what the feed has said of them. */
 export function readMonitoredAssets(scope: Reader, ids: Iterable<string>) {
   const own = sql`${assetMonitoring.assetId} = ${assets.id}`;
-  return scope.rows<MonitoredAsset>(sql`
+  return scope.rowsAsJson<MonitoredAsset>(sql`
     select id, level, type, status, retired, ancestor_ids as "ancestorIds",
       (select monitoring from ${assetMonitoring}
         where ${scope.owns(assetMonitoring, own)})
