@@ -6,19 +6,12 @@ export * from './hooks/server-reads';
 export * from './hooks/status';
 export * from './hooks/use-refresh';
 export { ViewContext } from './hooks/use-view';
-export { type Command, type CommandOf, photosOf } from './queue/commands';
+export { type Command, photosOf } from './queue/commands';
 export {
-  entryIdOf,
   isWaiting,
   type QueuedWrite,
-  type Refusal,
   relatedAlarmIdOf,
 } from './queue/queued-write';
-export type { AssetCounts } from './replica/asset-index';
 export type { Enqueue, SyncService } from './sync-service';
-export {
-  type EntryFilter,
-  newestEntryFirst,
-  type QueueMark,
-} from './view/selectors';
+export { type EntryFilter, newestEntryFirst } from './view/selectors';
 export type { View } from './view/view-store';

@@ -19,7 +19,7 @@ export const useHasAssets = () =>
 export const useAssetCounts = () => useView(({ assets }) => assets.counts());
 
 /** Changes only when an asset is added, moved, renamed or retired. */
-export const useAssetLayoutVersion = () =>
+const useAssetLayoutVersion = () =>
   useView(({ assets }) => assets.layoutVersion);
 
 /** The index of all assets, in a new object whenever the layout changes. */

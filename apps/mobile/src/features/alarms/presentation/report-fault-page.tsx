@@ -65,17 +65,7 @@ export function ReportFaultPage() {
         />
       }
     >
-      <Controller
-        control={control}
-        name="assetId"
-        render={({ field, fieldState }) => (
-          <AssetPicker
-            value={field.value}
-            onChange={field.onChange}
-            invalid={fieldState.invalid}
-          />
-        )}
-      />
+      <AssetPicker control={control} name="assetId" />
       <Controller
         control={control}
         name="severity"

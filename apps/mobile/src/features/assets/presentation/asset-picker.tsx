@@ -1,4 +1,10 @@
 import { useState } from 'react';
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SearchField, SelectField, Sheet } from '@/core/components';
@@ -7,13 +13,14 @@ import { useAsset } from '@/core/sync';
 import { AssetMatches } from './asset-matches';
 import { usePlace } from './use-place';
 
-interface AssetPickerProps {
-  value: string | undefined;
-  onChange: (assetId: string) => void;
-  invalid?: boolean;
-}
-
-export function AssetPicker({ value, onChange, invalid }: AssetPickerProps) {
+export function AssetPicker<Values extends FieldValues, Output>(props: {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}) {
+  const {
+    field: { value, onChange },
+    fieldState: { invalid },
+  } = useController(props);
   const { t } = useTranslation('assets');
   const [isOpen, setOpen] = useState(false);
   const asset = useAsset(value ?? '');

@@ -4,7 +4,6 @@ import {
   positionOf,
   translateGuide,
 } from '@fault-tracker/contract';
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BookX from 'lucide-react-native/icons/book-x';
 import Headset from 'lucide-react-native/icons/headset';
@@ -12,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Section } from '@/core/components';
 import { useAsset, useGuide } from '@/core/sync';
+import { openDocuments } from '@/features/documents/presentation/open-documents';
 import { openSupport } from '@/features/support/presentation/support-button';
 import { useServices } from '@/wiring';
 
@@ -75,9 +75,7 @@ export function NoGuide({ alarm }: { alarm: Alarm }) {
         icon={BookOpen}
         tone="action"
         title={t('noGuide.documents')}
-        onPress={() =>
-          router.push({ pathname: '/documents', params: { assetType } })
-        }
+        onPress={() => openDocuments(assetType)}
       />
     </Section>
   );

@@ -1,5 +1,4 @@
 import type { Alarm, Asset } from '@fault-tracker/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,6 +9,7 @@ import {
   Section,
 } from '@/core/components';
 import { dotted, useFormat } from '@/core/translations';
+import { openAsset } from '@/features/assets/presentation/open-asset';
 
 export function AlarmFacts({
   alarm,
@@ -31,9 +31,7 @@ export function AlarmFacts({
             t(`common:assetType.${asset.type}`),
             t(`common:assetStatus.${asset.status}`),
           )}
-          onPress={() =>
-            router.push({ pathname: '/asset/[id]', params: { id: asset.id } })
-          }
+          onPress={() => openAsset(asset.id)}
         />
       )}
       {!!alarm.reference && (

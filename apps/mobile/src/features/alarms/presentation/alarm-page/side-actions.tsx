@@ -1,5 +1,4 @@
 import { type Alarm, type Asset, refusalOf } from '@fault-tracker/contract';
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -9,7 +8,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionTile, Tiles } from '@/core/components';
 import { useUser } from '@/core/sync';
+import { navigateTo } from '@/features/assets/presentation/open-asset';
+import { openDocuments } from '@/features/documents/presentation/open-documents';
 import { openFix } from '@/features/guides/presentation/routes';
+import { openEditor } from '@/features/logbook/presentation/open-editor';
 
 import { useNextStep } from './main-actions';
 
@@ -30,32 +32,17 @@ export function SideActions({ alarm, asset, onClose }: SideActionsProps) {
       <ActionTile
         icon={Navigation}
         label={t('common:action.navigate')}
-        onPress={() =>
-          router.push({
-            pathname: '/asset/[id]/navigate',
-            params: { id: assetId },
-          })
-        }
+        onPress={() => navigateTo(assetId)}
       />
       <ActionTile
         icon={BookOpen}
         label={t('common:action.documents')}
-        onPress={() =>
-          router.push({
-            pathname: '/documents',
-            params: { assetType: asset?.type },
-          })
-        }
+        onPress={() => openDocuments(asset?.type)}
       />
       <ActionTile
         icon={NotebookPen}
         label={t('common:action.logbook')}
-        onPress={() =>
-          router.push({
-            pathname: '/logbook/edit',
-            params: { assetId, alarmId },
-          })
-        }
+        onPress={() => openEditor({ assetId, alarmId })}
       />
       {closeIsNext && hasGuide && (
         <ActionTile

@@ -1,5 +1,4 @@
 import type { Asset } from '@fault-tracker/contract';
-import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import {
 import { LogbookSection } from '@/features/logbook/presentation/logbook-section';
 
 import { AssetRoute } from '../asset-route';
+import { navigateTo } from '../open-asset';
 import { usePlace } from '../use-place';
 import { AssetActions } from './asset-actions';
 import { ActiveAlarms, AlarmHistory } from './asset-alarms';
@@ -36,9 +36,7 @@ function AssetDetail({ asset }: { asset: Asset }) {
         <Button
           icon={Navigation}
           label={t('common:action.navigate')}
-          onPress={() =>
-            router.push({ pathname: '/asset/[id]/navigate', params: { id } })
-          }
+          onPress={() => navigateTo(id)}
         />
       }
     >

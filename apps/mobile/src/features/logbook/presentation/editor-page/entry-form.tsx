@@ -65,19 +65,7 @@ export function EntryForm({ target, initial, onDiscardDraft }: EntryFormProps) {
           title={t('editor.draftNotKept')}
         />
       )}
-      {choosesAsset && (
-        <Controller
-          control={control}
-          name="assetId"
-          render={({ field, fieldState }) => (
-            <AssetPicker
-              value={field.value}
-              onChange={field.onChange}
-              invalid={fieldState.invalid}
-            />
-          )}
-        />
-      )}
+      {choosesAsset && <AssetPicker control={control} name="assetId" />}
       <FormTextField
         control={control}
         name="text"

@@ -1,5 +1,4 @@
 import type { Asset, Position } from '@fault-tracker/contract';
-import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,10 @@ import { Button, Column, IconButton, Row, TitleBlock } from '@/core/components';
 import { useCurrentAlarms } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
 import { AlarmRow } from '@/features/alarms/presentation/alarm-row';
+import {
+  navigateTo,
+  openAsset,
+} from '@/features/assets/presentation/open-asset';
 import { metresBetween } from '@/features/navigation/domain/sighting';
 
 const useAlarmsOf = ({ id }: Asset) =>
@@ -24,7 +27,6 @@ export function AssetCard({ asset, user, onClose }: AssetCardProps) {
   const { t } = useTranslation(['map', 'common']);
   const format = useFormat();
   const [worst] = useAlarmsOf(asset);
-  const params = { id: asset.id };
   return (
     <Column gap="sm">
       <Column>
@@ -47,15 +49,13 @@ export function AssetCard({ asset, user, onClose }: AssetCardProps) {
           fill
           icon={Navigation}
           label={t('common:action.navigate')}
-          onPress={() =>
-            router.push({ pathname: '/asset/[id]/navigate', params })
-          }
+          onPress={() => navigateTo(asset.id)}
         />
         <Button
           fill
           variant="secondary"
           label={t('common:action.details')}
-          onPress={() => router.push({ pathname: '/asset/[id]', params })}
+          onPress={() => openAsset(asset.id)}
         />
       </Row>
     </Column>
