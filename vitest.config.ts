@@ -1,5 +1,9 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { projects: ['{apps,packages}/*/vitest.config.{ts,mts}'] },
+  test: {
+    // The tests mostly wait for servers, so no core is kept free.
+    maxWorkers: '100%',
+    projects: ['{apps,packages}/*/vitest.config.{ts,mts}'],
+  },
 });
