@@ -27,10 +27,9 @@ export interface TitleBlockProps {
 /** What a long press on any title does. */
 export const TitleHoldContext = createContext<(() => void) | null>(null);
 
-const LARGE_LETTER_WIDTH = 16;
+const LARGE_LETTER_WIDTH = 17;
 /** What two buttons and the margins take of the window's width. */
-const SIDES_WIDTH =
-  2 * (spacing.gutter + spacing.sm + sizes.touch + spacing.md);
+const SIDES_WIDTH = 2 * (spacing.gutter + sizes.touch + 2 * spacing.sm);
 
 export function TitleBlock({
   title,
@@ -102,7 +101,7 @@ const useStyles = makeStyles(({ colors }) => ({
   block: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: sizes.touch + 2 * spacing.gutter,
     padding: spacing.gutter,
     borderRadius: radii.block,
