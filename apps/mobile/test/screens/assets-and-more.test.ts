@@ -102,3 +102,15 @@ test('feedback names the screen that it was opened from', async () => {
     }),
   );
 });
+
+test.each(['/alarms', '/equipment'])(
+  '%s says that monitoring is silent',
+  async (path) => {
+    const feed = { lastContactAt: null, silent: true, rejectedCount: 0 };
+    await openApp(path, { server: fakeServer({ feed }) });
+
+    expect(
+      await screen.findByText(/Monitoring has not reported yet/),
+    ).toBeTruthy();
+  },
+);

@@ -22,6 +22,7 @@ import {
   useRefresh,
 } from '@/core/sync';
 import { spacing } from '@/core/theme';
+import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
 
 import { filterAlarms, isNarrowed, NO_FILTER } from '../../domain/list-filter';
 import { AlarmRow } from '../alarm-row';
@@ -54,7 +55,10 @@ export function CurrentList({ filter, onChange }: FilterProps) {
         isNarrowed(filter) ? (
           <NoMatch onChange={onChange} />
         ) : (
-          <NoActiveAlarms />
+          <>
+            <SilentFeedBanner />
+            <NoActiveAlarms />
+          </>
         )
       }
     />
