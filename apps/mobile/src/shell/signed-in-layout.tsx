@@ -6,7 +6,7 @@ import { AlertListener } from '@/features/alerts/presentation/alert-listener';
 import { FeedbackShortcut } from '@/features/feedback/presentation/feedback-shortcut';
 import { OfflineBar } from '@/features/unsent/presentation/offline-bar';
 
-import { restingLayout } from './resting-screen';
+import { screenLayout } from './screen-layout';
 import { SignedInGuard } from './signed-in-guard';
 
 export function SignedInLayout() {
@@ -25,7 +25,7 @@ function Screens() {
       <OfflineBar />
       <FeedbackShortcut>
         <Stack
-          screenLayout={restingLayout}
+          screenLayout={screenLayout}
           screenOptions={{ headerShown: false }}
         />
       </FeedbackShortcut>

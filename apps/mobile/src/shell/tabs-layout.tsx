@@ -1,12 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { restingLayout } from './resting-screen';
+import { screenLayout } from './screen-layout';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout() {
   return (
     <Tabs
-      screenLayout={restingLayout}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     />

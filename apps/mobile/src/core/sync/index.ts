@@ -5,7 +5,6 @@ export * from './hooks/reference';
 export * from './hooks/server-reads';
 export * from './hooks/status';
 export * from './hooks/use-refresh';
-export { ViewContext } from './hooks/use-view';
 export { type Command, photosOf } from './queue/commands';
 export {
   isWaiting,

@@ -17,17 +17,19 @@ async function captureScreen() {
 }
 
 /** Pictures the screen in front, then opens the feedback form. */
+export async function openFeedbackOn(screen: string) {
+  if (screen === '/feedback') return;
+  const picture = await captureScreen().catch(() => undefined);
+  useOrigin.setState({ screen, picture });
+  router.navigate('/feedback');
+}
+
+/** For whichever screen is in front. Its user renders on every navigation. */
 export function useOpenFeedback() {
   const path = useSegments().filter((segment) => !segment.startsWith('('));
   const screen = useRef('');
   useEffect(() => {
     screen.current = `/${path.join('/')}`;
   });
-  return useCallback(async () => {
-    if (screen.current === '/feedback') return;
-    const origin = { screen: screen.current };
-    const picture = await captureScreen().catch(() => undefined);
-    useOrigin.setState({ ...origin, picture });
-    router.navigate('/feedback');
-  }, []);
+  return useCallback(() => openFeedbackOn(screen.current), []);
 }

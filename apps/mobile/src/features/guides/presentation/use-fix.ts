@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import type { Outcome } from '@/core/failures';
 import { useFailureNotice } from '@/core/failures/use-failure-notice';
+import { useScreenStore } from '@/core/screen-store';
 import { useServices } from '@/wiring';
 
 import { resolutionOf } from '../domain/fix-path';
 
 /** The fixes in progress by alarm id; null while they are being loaded. */
 export function useFixes() {
-  return useStore(useServices().fixes.store, (state) =>
+  return useScreenStore(useServices().fixes.store, (state) =>
     state.status === 'ready' ? state.fixes : null,
   );
 }

@@ -14,7 +14,7 @@ import { Button, Column, ListRow, Page, Text } from '@/core/components';
 import { useServerUrl } from '@/core/session';
 import { useOrgConfig, useUser } from '@/core/sync';
 import { dotted } from '@/core/translations';
-import { useOpenFeedback } from '@/features/feedback/presentation/use-open-feedback';
+import { openFeedbackOn } from '@/features/feedback/presentation/use-open-feedback';
 import { useSignOut } from '@/features/unsent/presentation/use-sign-out';
 
 import { LanguageChoice } from './language-choice';
@@ -32,7 +32,6 @@ export function MorePage() {
   const user = useUser();
   const organisation = useOrgConfig();
   const serverUrl = useServerUrl();
-  const openFeedback = useOpenFeedback();
   const signOut = useSignOut();
   return (
     <Page tab title={t('common:tabs.more')} subtitle={organisation?.name}>
@@ -56,7 +55,7 @@ export function MorePage() {
           tone="action"
           title={t('feedback')}
           subtitle={t('feedbackHint')}
-          onPress={openFeedback}
+          onPress={() => openFeedbackOn('/more')}
         />
       </Column>
       <LanguageChoice />
