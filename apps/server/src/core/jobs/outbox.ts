@@ -130,18 +130,19 @@ export class Outbox<Table extends OutboxTable> {
   ) {
     const ended = new AbortController();
     const end = () => ended.abort();
-    const write: Lease['write'] = (work) =>
-      scope.write(async (tx) => {
+    const ifHeld =
+      (work: (tx: Writer) => Promise<unknown>) => async (tx: Writer) => {
         if ((await tx.count(this.#table, leased)) === 0) return false;
         await work(tx);
         return true;
-      });
+      };
+    const write: Lease['write'] = (work) => scope.write(ifHeld(work));
+    const renew = ifHeld((tx) =>
+      tx.update(this.#table, leased, { dueAt: this.dueIn(tx, LEASE_MS).dueAt }),
+    );
+    // Behind a backlog it would come too late, and the rows would be sent twice.
     const renewal = setInterval(() => {
-      write((tx) =>
-        tx.update(this.#table, leased, {
-          dueAt: this.dueIn(tx, LEASE_MS).dueAt,
-        }),
-      ).then((isHeld) => isHeld || end(), end);
+      scope.writeUrgently(renew).then((isHeld) => isHeld || end(), end);
     }, RENEW_MS);
     setMaxListeners(MAX_RUNS, signal);
     signal.addEventListener('abort', end);

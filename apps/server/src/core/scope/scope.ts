@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { CHANGE_CHANNEL, type Change, type Changes } from '../changes';
 import type { Connection, Database } from '../database/database';
 import type { JobQueue } from '../jobs/job-queue';
@@ -37,12 +39,14 @@ export class Scope extends Reader {
 
   /** Runs one transaction. Inside it, read through `tx`, never this scope. */
   write<Result>(work: (tx: Writer) => Promise<Result>): Promise<Result> {
-    return this.#storage.writeTurns.take(this.#ordinaryLine, () =>
-      this.writeUrgently(work),
-    );
+    return this.#storage.writeTurns.take(this.#ordinaryLine, async () => {
+      // Embedded queries never yield, so requests and replies get in only here.
+      await setImmediate();
+      return this.writeUrgently(work);
+    });
   }
 
-  /** For a person's write: of the ordinary ones, it waits for one at most. */
+  /** For what cannot wait, as a person's write: it passes all ordinary ones. */
   async writeUrgently<Result>(
     work: (tx: Writer) => Promise<Result>,
   ): Promise<Result> {
