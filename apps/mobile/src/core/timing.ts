@@ -13,6 +13,8 @@ export const DEFAULT_TIMING = {
   livePoll: 30_000,
   /** The shortest time between two syncs in a stream of changes. */
   pullGap: 100,
+  /** The shortest time between two redraws while the queue is being sent. */
+  progressGap: 250,
   /** Changes gather this long before the cache is written. */
   cacheSave: 1000,
 };

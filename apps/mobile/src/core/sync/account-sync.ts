@@ -22,6 +22,7 @@ import { WriteQueue } from './queue/write-queue';
 import { ReplicaCache } from './replica/cache';
 import { prune } from './replica/prune';
 import { Replica } from './replica/replica';
+import { throttled } from './throttled';
 import { Projection } from './view/projection';
 import { remedyIn } from './view/selectors';
 import type { Connection, View, ViewStore } from './view/view-store';
@@ -62,7 +63,8 @@ export class AccountSync {
     this.cache = new ReplicaCache(account, ports);
     this.saves = new CacheSchedule(timing, () => this.save());
     this.link = new Link(api, (state) => this.connectionChanged(state));
-    this.store = new QueueStore(account, ports, write, () => this.publish());
+    const showProgress = throttled(() => this.publish(), timing.progressGap);
+    this.store = new QueueStore(account, ports, write, showProgress);
     this.queue = new WriteQueue(this.store, clock, photos, (id) =>
       this.replica.logbook.get(id),
     );
@@ -88,11 +90,9 @@ export class AccountSync {
         this.applyPages(new Replica(this.replica.reference.user), pages),
       onFinished: (failure) => this.pullFinished(failure),
     });
-    this.live = new LiveUpdates(
-      signedIn,
-      ports.liveSocket,
-      timing,
-      () => void this.puller.pull(),
+    // While writes are going out, most news is only their own echo.
+    this.live = new LiveUpdates(signedIn, ports.liveSocket, timing, () =>
+      this.sender.isBusy ? this.puller.soon() : void this.puller.pull(),
     );
   }
 
@@ -148,6 +148,7 @@ export class AccountSync {
 
   async enqueue(command: Command, id: string): Outcome<string> {
     const added = await this.queue.add(command, id);
+    this.publish();
     this.sender.wake();
     return added.map(() => id);
   }
@@ -156,12 +157,14 @@ export class AccountSync {
     const write = this.store.get(id);
     const remedy = write && remedyIn(this.view.getState(), write);
     const revived = remedy ? await this.queue.revive(id, remedy) : ok();
+    this.publish();
     void this.syncNow();
     return revived;
   }
 
   async discard(id: string): Outcome<void> {
     const discarded = await this.queue.discard(id);
+    this.publish();
     this.sender.wake();
     return discarded;
   }

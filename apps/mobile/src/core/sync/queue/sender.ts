@@ -23,7 +23,7 @@ import { requestOf } from './requests';
 import type { Settlement } from './settlement';
 
 /** Calls at once. Each kind has its own, so none can starve another. */
-const SLOTS = { alarm: 4, other: 3, upload: 1 };
+const SLOTS = { alarm: 4, other: 4, upload: 1 };
 type Slot = keyof typeof SLOTS;
 
 interface Setback {
@@ -52,6 +52,11 @@ export class Sender {
   private stopped = false;
 
   constructor(private readonly parts: SenderParts) {}
+
+  /** Whether several calls are under way, as when a backlog is being sent. */
+  get isBusy() {
+    return this.running.size > 1;
+  }
 
   /** Starts whatever can go now. */
   wake() {
@@ -149,7 +154,7 @@ export class Sender {
   /** Records that the write is going out, after which no edit merges into it. */
   private seal(id: string): Outcome<QueuedWrite | null> {
     const { store } = this.parts;
-    return store.transact(async () => {
+    return store.transactInFlight(async () => {
       const write = await store.reread(id);
       if (!write || write.refusal || this.nextPhoto(write)) return ok(null);
       if (write.attempted) return ok(write);

@@ -17,6 +17,7 @@ const QUICK = {
   probe: 30,
   poll: 100,
   pullGap: 10,
+  progressGap: 10,
   cacheSave: 20,
 };
 
