@@ -1,8 +1,11 @@
 import { createCore } from '@/core/create-core';
+import { createDrafts } from '@/core/drafts/drafts';
 import type { CorePorts } from '@/core/ports/types';
 import type { Timing } from '@/core/timing';
 import { createAlarmHistory } from '@/features/alarms/data/alarm-history';
+import { CLOSE_DRAFTS, REPORT_DRAFTS } from '@/features/alarms/domain/drafts';
 import { type AlertPorts, createAlerts } from '@/features/alerts/data/alerts';
+import { FEEDBACK_DRAFTS } from '@/features/feedback/domain/draft';
 import { createFixRepository } from '@/features/guides/data/fix-repository';
 import { GuidedFixes } from '@/features/guides/domain/guided-fixes';
 import { createTrackRepository } from '@/features/map/data/track-repository';
@@ -38,6 +41,9 @@ export function createServices(ports: AppPorts, timing?: Timing) {
     points: createPointsRepository(core.api),
     fixes,
     logbook: createLogbookRepository(core),
+    closeDrafts: createDrafts(core, CLOSE_DRAFTS),
+    reportDrafts: createDrafts(core, REPORT_DRAFTS),
+    feedbackDrafts: createDrafts(core, FEEDBACK_DRAFTS),
     alerts: createAlerts(core, ports),
     unsentOrders: createUnsentOrders(core.api),
     alarmHistory: createAlarmHistory(core.api),

@@ -62,7 +62,7 @@ test('older history comes from the server, and its absence is said', async () =>
   expect(screen.getByText('Points 214A')).toBeVisible();
 });
 
-test('a fault reported by hand is checked, guarded and queued', async () => {
+test('a fault reported by hand is checked, kept and queued', async () => {
   await openApp('/alarms');
   await screen.findByText('No active alarms');
   fireEvent.press(screen.getByText('Report a fault'));
@@ -76,8 +76,8 @@ test('a fault reported by hand is checked, guarded and queued', async () => {
   await tap('Major', 'radio');
   await type('What is wrong?', 'Lens cracked');
   await tap('Back');
-  await screen.findByText('Discard what you entered?');
-  await tap('Cancel');
+  fireEvent.press(await screen.findByText('Report a fault'));
+  await screen.findByText('This is the draft you left unsaved.');
 
   await tap('Send report');
   await screen.findByText('Reported by hand');

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { requestOf } from '@/core/sync/queue/requests';
 import { createLogbookRepository } from '@/features/logbook/data/logbook-repository';
+import { keyOf } from '@/features/logbook/domain/draft';
 
 import { emptyDisk, PIXEL } from '../../support/memory-ports';
 import stored from './fixtures/phone-store-1.json';
@@ -27,7 +28,7 @@ async function openStoredPhone(moreValues = {}) {
 test('a phone of format 1 opens signed in, with its data, work and draft', async () => {
   const phone = await openStoredPhone();
   const { assets, alarms, logbook } = phone.view;
-  const drafts = createLogbookRepository(phone.core);
+  const { drafts } = createLogbookRepository(phone.core);
 
   expect(phone.session.status).toBe('signedIn');
   await expect.poll(() => phone.view.syncFailure?.kind).toBe('offline');
@@ -50,7 +51,9 @@ test('a phone of format 1 opens signed in, with its data, work and draft', async
     expect.stringContaining('/api/media/'),
     undefined,
   ]);
-  expect((await drafts.findDraft({ assetId: 'S1' })).text).toBe('Half written');
+  expect((await drafts.find(keyOf({ assetId: 'S1' }))).text).toBe(
+    'Half written',
+  );
 });
 
 test('its writes make the same calls, so a repeat after an update is still a repeat', async () => {

@@ -41,6 +41,9 @@ export async function openApp(
   jest.mocked(createDevicePorts).mockReturnValue(ports);
   renderRouter('src/app', { initialUrl: url });
   jest.useRealTimers();
+  // The sync runs on its own timers, so the app also renders between a test's
+  // steps and after its last. `act` sets this for as long as it runs.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await screen.findAllByRole('button');
   return {
     server,
@@ -48,6 +51,12 @@ export async function openApp(
     /** Makes the app fetch `server.data` again, or notice that it cannot. */
     sync: () => act(async () => ports.connectivity.emit(true)),
   };
+}
+
+/** Ends the app without a word to its screens, and starts it on the same disk. */
+export function restartApp(url, { server, ports }) {
+  screen.unmount();
+  return openApp(url, { server, ports, signedIn: false });
 }
 
 export async function tap(name, role = 'button') {

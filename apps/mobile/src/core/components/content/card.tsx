@@ -8,7 +8,7 @@ import { type Glyph, Icon } from '../basics/icon';
 import { Press } from '../basics/press';
 import { Column, Row } from '../basics/stacks';
 import { Strong, Text } from '../basics/text';
-import { type Action, Button } from '../controls/button';
+import { Button, type ButtonProps } from '../controls/button';
 
 export function Card({
   tone = 'neutral',
@@ -32,7 +32,7 @@ interface BannerProps {
   title: string;
   message?: string | undefined;
   /** A button below the text. */
-  action?: Action | undefined;
+  action?: ButtonProps | undefined;
   /** Makes the whole banner a button; not together with `action`. */
   onPress?: (() => void) | undefined;
   /** Screen readers announce it when it appears. */

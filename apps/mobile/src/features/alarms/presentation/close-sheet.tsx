@@ -4,11 +4,10 @@ import {
   type Resolution,
   resolutionSchema,
 } from '@fault-tracker/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import Activity from 'lucide-react-native/icons/activity';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -20,11 +19,17 @@ import {
   FormTextField,
   Sheet,
 } from '@/core/components';
+import {
+  DraftNotices,
+  type OpenDraft,
+  useDraft,
+  useDraftForm,
+} from '@/core/drafts';
 import { useAsset, useOrgConfig } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
 import { useServices } from '@/wiring';
 
-import { useAlarmCommand } from './use-alarm-command';
+import { type CloseDraft, resumeClose } from '../domain/drafts';
 
 interface CloseSheetProps {
   alarm: Alarm;
@@ -37,47 +42,55 @@ interface CloseSheetProps {
 }
 
 /** Open for as long as it is rendered. */
-export function CloseSheet({
+export function CloseSheet(props: CloseSheetProps) {
+  const draft = useDraft(useServices().closeDrafts, props.alarm.id);
+  return draft && <CloseForm key={draft.id} draft={draft} {...props} />;
+}
+
+function CloseForm({
+  draft,
   alarm,
   initial,
   guidedPath,
   onCancel,
   onClosed,
-}: CloseSheetProps) {
+}: CloseSheetProps & { draft: OpenDraft<CloseDraft> }) {
   const { t } = useTranslation('alarms');
   const format = useFormat();
-  const send = useAlarmCommand();
   const asset = useAsset(alarm.assetId);
   const codes = useOrgConfig()?.resolutionCodes ?? [];
-  const [id] = useState(useServices().newId);
   // What happens behind the open sheet is unseen, so it must count as a conflict.
   const [updatedAt] = useState(alarm.updatedAt);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(resolutionSchema),
-    defaultValues: {
-      resolutionCode:
-        codes.find((code) => code === initial?.resolutionCode) ?? '',
-      resolutionNote: initial?.resolutionNote ?? '',
+  const offered = (wanted?: string) =>
+    codes.find((code) => code === wanted) ?? '';
+  const suggested = {
+    resolutionCode: offered(initial?.resolutionCode),
+    resolutionNote: initial?.resolutionNote ?? '',
+  };
+  const { resolutionCode, resolutionNote } = resumeClose(draft.kept, suggested);
+  const { control, submit, isSubmitting, isAtRisk } = useDraftForm({
+    draft,
+    initial: {
+      alarmId: alarm.id,
+      suggested,
+      resolutionCode: offered(resolutionCode),
+      resolutionNote,
     },
+    schema: resolutionSchema,
+    commandOf: (resolution) => ({
+      kind: 'close',
+      alarmId: alarm.id,
+      updatedAt,
+      ...resolution,
+      guidedPath,
+    }),
+    onSubmitted: onClosed,
+    failureTitle: t('detail.notSaved'),
   });
-  const hasTypedNote = formState.dirtyFields.resolutionNote;
-
-  const submit = handleSubmit(async (resolution) => {
-    const result = await send(
-      {
-        kind: 'close',
-        alarmId: alarm.id,
-        updatedAt,
-        ...resolution,
-        guidedPath,
-      },
-      { id },
-    );
-    if (result.isOk()) onClosed();
-  });
+  const { errors } = useFormState({ control });
 
   async function cancel() {
-    if (!hasTypedNote || (await confirmDiscard())) onCancel();
+    if (!isAtRisk || (await confirmDiscard())) onCancel();
   }
 
   return (
@@ -89,18 +102,19 @@ export function CloseSheet({
       footer={
         <>
           {/* Here it is seen even when the codes are scrolled out of view. */}
-          {formState.errors.resolutionCode && (
+          {errors.resolutionCode && (
             <FieldError message={t('close.codeInvalid')} />
           )}
           <Button
             icon={Check}
             label={t('action.closeAlarm')}
-            busy={formState.isSubmitting}
+            busy={isSubmitting}
             onPress={submit}
           />
         </>
       }
     >
+      <DraftNotices draft={draft} isAtRisk={isAtRisk} />
       {isStillFailing(alarm) && (
         <Banner
           tone="major"

@@ -1,23 +1,22 @@
 import { faultReportSchema } from '@fault-tracker/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { Button, ChoiceChips, FormTextField, Page } from '@/core/components';
 import {
-  Button,
-  ChoiceChips,
-  FormTextField,
-  Page,
-  useDiscardGuard,
-} from '@/core/components';
+  DraftNotices,
+  type OpenDraft,
+  useDraft,
+  useDraftForm,
+  useDraftList,
+} from '@/core/drafts';
 import { useAsset } from '@/core/sync';
 import { AssetPicker } from '@/features/assets/presentation/asset-picker';
 import { useServices } from '@/wiring';
 
-import { useAlarmCommand } from './use-alarm-command';
+import type { ReportDraft } from '../domain/drafts';
 import { useSeverityChoices } from './use-severity-choices';
 
 const formSchema = faultReportSchema.extend({
@@ -30,28 +29,38 @@ const formSchema = faultReportSchema.extend({
 export function ReportFaultPage() {
   const { t } = useTranslation('alarms');
   const { assetId = '' } = useLocalSearchParams<{ assetId?: string }>();
+  const { reportDrafts } = useServices();
+  const left = useDraftList(reportDrafts);
+  // Opened for no asset, it goes on with a report that was begun anywhere.
+  const draft = useDraft(
+    reportDrafts,
+    assetId || (left && (left[0]?.key ?? '')),
+  );
+  if (!draft) return <Page loading title={t('report.title')} />;
+  return <ReportForm key={draft.id} draft={draft} assetId={assetId} />;
+}
+
+interface ReportFormProps {
+  draft: OpenDraft<ReportDraft>;
+  assetId: string;
+}
+
+function ReportForm({ draft, assetId }: ReportFormProps) {
+  const { t } = useTranslation('alarms');
   const linkedAsset = useAsset(assetId);
   const severities = useSeverityChoices();
-  const send = useAlarmCommand();
-  const [id] = useState(useServices().newId);
-  const [isSent, setSent] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: {
+  const { control, submit, isSubmitting, isAtRisk } = useDraftForm({
+    draft,
+    initial: draft.kept ?? {
       assetId: linkedAsset?.id ?? '',
       description: '',
       faultCode: '',
     },
-  });
-
-  useDiscardGuard(formState.isDirty && !isSent);
-  useEffect(() => {
-    if (isSent) router.replace({ pathname: '/alarm/[id]', params: { id } });
-  }, [isSent, id]);
-
-  const submit = handleSubmit(async (report) => {
-    const result = await send({ kind: 'report', ...report }, { id });
-    setSent(result.isOk());
+    schema: formSchema,
+    commandOf: (report) => ({ kind: 'report', ...report }),
+    onSubmitted: () =>
+      router.replace({ pathname: '/alarm/[id]', params: { id: draft.id } }),
+    failureTitle: t('detail.notSaved'),
   });
 
   return (
@@ -60,11 +69,12 @@ export function ReportFaultPage() {
       footer={
         <Button
           label={t('report.submit')}
-          busy={formState.isSubmitting}
+          busy={isSubmitting}
           onPress={submit}
         />
       }
     >
+      <DraftNotices draft={draft} isAtRisk={isAtRisk} />
       <AssetPicker control={control} name="assetId" />
       <Controller
         control={control}

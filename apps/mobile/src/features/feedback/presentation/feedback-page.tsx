@@ -4,11 +4,11 @@ import {
   MAX_FEEDBACK_LENGTH,
   MIN_FEEDBACK_LENGTH,
 } from '@fault-tracker/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import * as Device from 'expo-device';
-import { useEffect, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 
 import { APP_VERSION } from '@/core/app-version';
 import {
@@ -19,48 +19,49 @@ import {
   SegmentedControl,
   showNotice,
   Text,
-  useDiscardGuard,
 } from '@/core/components';
-import { useFailureNotice } from '@/core/failures/use-failure-notice';
+import {
+  DraftNotices,
+  type OpenDraft,
+  useDraft,
+  useDraftForm,
+} from '@/core/drafts';
 import { dotted } from '@/core/translations';
 import { useServices } from '@/wiring';
 
+import type { FeedbackDraft } from '../domain/draft';
 import { ScreenshotField } from './screenshot-field';
 import { useOrigin } from './use-open-feedback';
 
-const formSchema = feedbackContentSchema.pick({ type: true, text: true });
+const formSchema = feedbackContentSchema
+  .pick({ type: true, text: true })
+  .extend({ screenshot: z.string().nullable() });
 
 const DEVICE =
   dotted(Device.modelName, Device.osName, Device.osVersion) || 'unknown';
 
 export function FeedbackPage() {
   const { t } = useTranslation('feedback');
-  const { enqueue, newId } = useServices();
-  const showFailure = useFailureNotice();
-  const { screen } = useOrigin();
+  const draft = useDraft(useServices().feedbackDrafts, 'only');
+  if (!draft) return <Page loading title={t('title')} />;
+  return <FeedbackForm key={draft.id} draft={draft} />;
+}
+
+function FeedbackForm({ draft }: { draft: OpenDraft<FeedbackDraft> }) {
+  const { t } = useTranslation('feedback');
+  const origin = useOrigin(({ screen }) => screen);
+  const screen = draft.kept?.screen ?? origin;
   const context = { appVersion: APP_VERSION, device: DEVICE, screen };
-  const [id] = useState(newId);
-  const [screenshot, setScreenshot] = useState<string>();
   const [isAttaching, setAttaching] = useState(false);
-  const [isSaved, setSaved] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { type: 'bug' as const, text: '' },
-  });
-
-  useDiscardGuard(!!formState.dirtyFields.text && !isSaved);
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
-
-  const submit = handleSubmit(async (content) => {
-    const result = await enqueue(
-      { kind: 'feedback', ...content, ...context, screenshot },
-      { id },
-    );
-    if (result.isErr()) return showFailure(result);
-    showNotice({ tone: 'success', title: t('thanks') });
-    setSaved(true);
+  const { control, submit, isSubmitting, isAtRisk } = useDraftForm({
+    draft,
+    initial: draft.kept ?? { type: 'bug', text: '', screen, screenshot: null },
+    schema: formSchema,
+    commandOf: (content) => ({ kind: 'feedback', ...content, ...context }),
+    onSubmitted() {
+      showNotice({ tone: 'success', title: t('thanks') });
+      goBack();
+    },
   });
 
   return (
@@ -69,12 +70,13 @@ export function FeedbackPage() {
       footer={
         <Button
           label={t('send')}
-          busy={formState.isSubmitting}
+          busy={isSubmitting}
           disabled={isAttaching}
           onPress={submit}
         />
       }
     >
+      <DraftNotices draft={draft} isAtRisk={isAtRisk} />
       <Controller
         control={control}
         name="type"
@@ -100,11 +102,17 @@ export function FeedbackPage() {
           max: MAX_FEEDBACK_LENGTH,
         })}
       />
-      <ScreenshotField
-        value={screenshot}
-        onChange={setScreenshot}
-        isBusy={isAttaching}
-        onBusyChange={setAttaching}
+      <Controller
+        control={control}
+        name="screenshot"
+        render={({ field }) => (
+          <ScreenshotField
+            value={field.value}
+            onChange={field.onChange}
+            isBusy={isAttaching}
+            onBusyChange={setAttaching}
+          />
+        )}
       />
       <Text variant="caption" muted>
         {t('context', context)}

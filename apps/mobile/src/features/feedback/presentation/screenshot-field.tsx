@@ -9,8 +9,8 @@ import { useServices } from '@/wiring';
 import { useOrigin } from './use-open-feedback';
 
 interface ScreenshotFieldProps {
-  value: string | undefined;
-  onChange: (screenshot: string | undefined) => void;
+  value: string | null;
+  onChange: (screenshot: string | null) => void;
   isBusy: boolean;
   onBusyChange: (isBusy: boolean) => void;
 }
@@ -38,7 +38,7 @@ export function ScreenshotField({
         max={1}
         label={t('screenshot')}
         photos={value ? [value] : []}
-        onChange={([photo]) => onChange(photo)}
+        onChange={([photo]) => onChange(photo ?? null)}
         onBusyChange={onBusyChange}
       />
       {!value && !!picture && (

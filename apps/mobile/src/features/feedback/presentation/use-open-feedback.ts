@@ -1,5 +1,6 @@
 import { router, useSegments } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 /** The screen that the user came from, and its picture if one could be taken. */
@@ -10,17 +11,21 @@ export const useOrigin = create<{ screen: string; picture?: string }>(() => ({
 export const forgetOrigin = () =>
   useOrigin.setState(useOrigin.getInitialState(), true);
 
-async function captureScreen() {
-  // On the web this library is large, so it loads only when it is needed.
-  const viewShot = await import('react-native-view-shot');
-  return viewShot.captureScreen({ format: 'jpg', result: 'data-uri' });
-}
-
-/** Pictures the screen in front, then opens the feedback form. */
+/** Pictures the screen in front, and opens the feedback form. */
 export async function openFeedbackOn(screen: string) {
   if (screen === '/feedback') return;
-  const picture = await captureScreen().catch(() => undefined);
-  useOrigin.setState({ screen, picture });
+  const origin = { screen };
+  useOrigin.setState(origin, true);
+  // On the web this library is large, so it loads only when it is needed.
+  const viewShot = await import('react-native-view-shot').catch(() => null);
+  const pictured = viewShot
+    ?.captureScreen({ format: 'jpg', result: 'data-uri' })
+    .then((picture) => {
+      if (useOrigin.getState() === origin) useOrigin.setState({ picture });
+    })
+    .catch(() => undefined);
+  // A browser has copied the page by now, and takes seconds to draw the copy.
+  if (Platform.OS !== 'web') await pictured;
   router.navigate('/feedback');
 }
 

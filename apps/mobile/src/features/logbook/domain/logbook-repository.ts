@@ -1,19 +1,14 @@
 import type { LogbookEntry, Page } from '@fault-tracker/contract';
 
+import type { Drafts } from '@/core/drafts/drafts';
 import type { Outcome } from '@/core/failures';
 import type { EntryFilter } from '@/core/sync';
 
-import type { Draft, EditorTarget } from './draft';
+import type { EntryDraft } from './draft';
 
 export interface LogbookRepository {
   page(filter: EntryFilter, cursor?: string): Outcome<Page<LogbookEntry>>;
-  /** What was left in the editor for this target, if it was never saved. */
-  findDraft(target: EditorTarget): Promise<Draft | undefined>;
-  /** A clean start; undefined if the entry to edit is not on this phone. */
-  newDraft(target: EditorTarget): Draft | undefined;
-  keepDraft(target: EditorTarget, draft: Draft): Outcome<void>;
-  dropDraft(target: EditorTarget): Outcome<void>;
-  /** Queues the draft, and then drops it. */
-  save(target: EditorTarget, draft: Draft): Outcome<void>;
+  drafts: Drafts<EntryDraft>;
+  /** Queues the deletion, and drops any draft of an edit. */
   remove(entry: LogbookEntry): Outcome<void>;
 }

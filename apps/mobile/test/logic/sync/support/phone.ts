@@ -40,11 +40,17 @@ function mortal(port, life) {
 
 /**
  * The app's real core on a phone that can lose its signal, have its clock
- * changed, and be killed. `adjust` may replace ports at every start.
+ * changed, and be killed. `adjust` may replace ports at every start, and
+ * `extend` add services to the core.
  */
 export function createPhone(
   serverUrl,
-  { disk = emptyDisk(), timing = {}, adjust = () => ({}) } = {},
+  {
+    disk = emptyDisk(),
+    timing = {},
+    adjust = () => ({}),
+    extend = () => ({}),
+  } = {},
 ) {
   const network = createNetwork();
   let life, running;
@@ -88,6 +94,7 @@ export function createPhone(
         httpAdapter: mortal({ adapter: network.adapter }, life).adapter,
       };
       phone.core = createCore(phone.ports, { ...QUICK, ...timing });
+      Object.assign(phone.core, extend(phone.core));
       running = phone.core.start();
       await running.ready;
     },

@@ -23,6 +23,7 @@ import {
   RepeatBanner,
   useEarlierFaults,
 } from './earlier-faults';
+import { LeftCloseNote } from './left-close-note';
 import { MainActions } from './main-actions';
 import { SideActions } from './side-actions';
 
@@ -64,6 +65,9 @@ function AlarmDetail({ alarm }: { alarm: Alarm }) {
     >
       <AlarmSummary alarm={alarm} />
       <RefusedWrites alarmId={alarm.id} />
+      {alarm.state === 'closed' && !isClosing && (
+        <LeftCloseNote alarm={alarm} />
+      )}
       <WorkOrderCard alarm={alarm} />
       {isCurrent(alarm) && <RepeatBanner alarm={alarm} earlier={earlier} />}
       <SideActions alarm={alarm} asset={asset} onClose={startClosing} />

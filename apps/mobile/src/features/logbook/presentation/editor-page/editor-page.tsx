@@ -1,66 +1,57 @@
 import { useLocalSearchParams } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, goBack, Page } from '@/core/components';
+import { type OpenDraft, useDraft } from '@/core/drafts';
 import { useLastSyncAt } from '@/core/sync';
 import { useServices } from '@/wiring';
 
-import type { Draft, EditorTarget } from '../../domain/draft';
+import {
+  blankOf,
+  type EditorTarget,
+  type EntryDraft,
+  keyOf,
+  resumeEntry,
+} from '../../domain/draft';
 import { EntryForm } from './entry-form';
 
-type Start =
-  | { status: 'loading' }
-  | { status: 'missing' }
-  | { status: 'ready'; draft: Draft; isRestored: boolean };
-
 export function EditorPage() {
-  const { entryId, assetId, alarmId } =
-    useLocalSearchParams<Record<keyof EditorTarget, string>>();
-  const target = useMemo(
-    () => ({ entryId, assetId, alarmId }),
-    [entryId, assetId, alarmId],
-  );
-  return <Editor key={JSON.stringify(target)} target={target} />;
+  const target = useLocalSearchParams<Record<keyof EditorTarget, string>>();
+  const draft = useDraft(useServices().logbook.drafts, keyOf(target));
+  if (!draft) return <NoForm target={target} isLoading />;
+  return <Editor key={draft.id} target={target} draft={draft} />;
 }
 
-function Editor({ target }: { target: EditorTarget }) {
-  const { t } = useTranslation(['logbook', 'common']);
-  const { logbook } = useServices();
+interface EditorProps {
+  target: EditorTarget;
+  draft: OpenDraft<EntryDraft>;
+}
+
+function Editor({ target, draft }: EditorProps) {
+  const { clock, sync } = useServices();
   const hasSynced = useLastSyncAt() !== null;
-  const [start, setStart] = useState<Start>({ status: 'loading' });
-  const isLoading = start.status === 'loading';
+  const start = () =>
+    draft.kept
+      ? resumeEntry(draft.kept, clock.now())
+      : blankOf(target, sync.view.getState());
+  const [initial, setInitial] = useState(start);
+  // A link to an entry may be opened before the first sync has brought it.
+  if (!initial && start()) setInitial(start());
 
-  useEffect(() => {
-    if (!isLoading) return;
-    void logbook.findDraft(target).then((kept) => {
-      const draft = kept ?? logbook.newDraft(target);
-      if (draft) setStart({ status: 'ready', draft, isRestored: !!kept });
-      else if (hasSynced) setStart({ status: 'missing' });
-    });
-  }, [logbook, target, hasSynced, isLoading]);
+  if (!initial) return <NoForm target={target} isLoading={!hasSynced} />;
+  return <EntryForm target={target} draft={draft} initial={initial} />;
+}
 
-  async function startAgain() {
-    await logbook.dropDraft(target);
-    setStart({ status: 'loading' });
-  }
-
-  if (start.status === 'ready') {
-    return (
-      <EntryForm
-        target={target}
-        initial={start.draft}
-        onDiscardDraft={start.isRestored ? startAgain : undefined}
-      />
-    );
-  }
+function NoForm(props: { target: EditorTarget; isLoading: boolean }) {
+  const { t } = useTranslation(['logbook', 'common']);
   return (
     <Page
-      title={t(target.entryId ? 'editor.editTitle' : 'editor.newTitle')}
-      loading={isLoading}
+      title={t(props.target.entryId ? 'editor.editTitle' : 'editor.newTitle')}
+      loading={props.isLoading}
     >
-      {start.status === 'missing' && (
+      {!props.isLoading && (
         <EmptyState
           icon={NotebookPen}
           title={t('editor.missing')}

@@ -1,46 +1,58 @@
-import { MAX_ENTRY_LENGTH, MAX_ENTRY_PHOTOS } from '@fault-tracker/contract';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
-import History from 'lucide-react-native/icons/history';
+import {
+  assetIdSchema,
+  entryTextSchema,
+  MAX_ENTRY_LENGTH,
+  MAX_ENTRY_PHOTOS,
+} from '@fault-tracker/contract';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  confirmDiscard,
-  FormTextField,
-  Page,
-} from '@/core/components';
+import { Banner, Button, FormTextField, goBack, Page } from '@/core/components';
+import { DraftNotices, type OpenDraft, useDraftForm } from '@/core/drafts';
 import { useAlarm, useAsset } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
 import { AssetPicker } from '@/features/assets/presentation/asset-picker';
 
-import type { Draft, EditorTarget } from '../../domain/draft';
+import {
+  commandOf,
+  type Content,
+  contentSchema,
+  type EditorTarget,
+  type EntryDraft,
+} from '../../domain/draft';
 import { PhotoField } from '../photo-field';
 import { DeleteButton } from './delete-button';
-import { useEntryForm } from './use-entry-form';
+
+const formSchema = contentSchema.extend({
+  assetId: assetIdSchema,
+  text: entryTextSchema,
+});
 
 interface EntryFormProps {
   target: EditorTarget;
-  initial: Draft;
-  /** Given when the form starts from a draft that was left unsaved. */
-  onDiscardDraft?: () => void;
+  draft: OpenDraft<EntryDraft>;
+  initial: Content;
 }
 
-export function EntryForm({ target, initial, onDiscardDraft }: EntryFormProps) {
+export function EntryForm({ target, draft, initial }: EntryFormProps) {
   const { t } = useTranslation(['logbook', 'common']);
   const format = useFormat();
-  const { control, save, isSaving, isDraftKept } = useEntryForm(
-    target,
+  const { control, submit, isSubmitting, isAtRisk } = useDraftForm({
+    draft,
     initial,
-  );
+    schema: formSchema,
+    commandOf,
+    onSubmitted: goBack,
+  });
   const [isAddingPhotos, setAddingPhotos] = useState(false);
   const [assetId, text] = useWatch({ control, name: ['assetId', 'text'] });
   const asset = useAsset(assetId);
   const alarm = useAlarm(initial.alarmId ?? '');
   const { original } = initial;
-  const choosesAsset = !original && !target.assetId && !alarm;
+  const isTooLate = !!target.entryId && !original;
+  const choosesAsset = !target.entryId && !target.assetId && !alarm;
   const max = format.number(MAX_ENTRY_LENGTH);
 
   return (
@@ -51,19 +63,15 @@ export function EntryForm({ target, initial, onDiscardDraft }: EntryFormProps) {
       footer={
         <Button
           label={t('common:action.save')}
-          busy={isSaving}
+          busy={isSubmitting}
           disabled={isAddingPhotos}
-          onPress={save}
+          onPress={submit}
         />
       }
     >
-      {!isDraftKept && (
-        <Banner
-          alert
-          tone="critical"
-          icon={HardDrive}
-          title={t('editor.draftNotKept')}
-        />
+      <DraftNotices draft={draft} isAtRisk={isAtRisk} />
+      {isTooLate && (
+        <Banner tone="major" icon={Clock} title={t('editor.tooLate')} />
       )}
       {choosesAsset && <AssetPicker control={control} name="assetId" />}
       <FormTextField
@@ -88,21 +96,6 @@ export function EntryForm({ target, initial, onDiscardDraft }: EntryFormProps) {
           />
         )}
       />
-      {onDiscardDraft && (
-        <Banner
-          tone="action"
-          icon={History}
-          title={t('editor.draftRestored')}
-        />
-      )}
-      {onDiscardDraft && (
-        <Button
-          compact
-          variant="plain"
-          label={t('editor.discardDraft')}
-          onPress={async () => (await confirmDiscard()) && onDiscardDraft()}
-        />
-      )}
     </Page>
   );
 }

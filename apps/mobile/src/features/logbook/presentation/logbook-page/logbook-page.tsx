@@ -12,6 +12,7 @@ import { EntryRow } from '../entry-row';
 import { openEditor } from '../open-editor';
 import { useEntries } from '../use-entries';
 import { AuthorChoice } from './author-choice';
+import { LeftDrafts } from './left-drafts';
 import { PartialListNote } from './partial-list-note';
 
 export function LogbookPage() {
@@ -62,6 +63,7 @@ export function LogbookPage() {
         onEndReached={() => failure ?? loadMore()}
         onRefresh={() => refetch()}
         refreshing={false}
+        ListHeaderComponent={<LeftDrafts assetId={asset?.id} />}
         ListEmptyComponent={
           isLoading ? null : (
             <EmptyState

@@ -1,0 +1,3 @@
+export * from './draft-notices';
+export * from './use-draft';
+export * from './use-draft-form';

@@ -1,0 +1,111 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  anAlarm,
+  fakeServer,
+  minutesAgo,
+  openApp,
+  restartApp,
+  tap,
+  type,
+} from './support';
+
+const storedAt = ({ ports }, part) =>
+  [...ports.disk.values]
+    .filter(([key]) => key.includes(part))
+    .map(([, text]) => JSON.parse(text).value);
+
+/** The fake server takes none of these writes, so they stay in the queue. */
+const expectQueuedOnce = (app, command) =>
+  waitFor(() => {
+    expect(storedAt(app, 'queue/')).toMatchObject([{ command }]);
+    expect(storedAt(app, '-draft/')).toEqual([]);
+  });
+
+test('a close survives a restart, and its note a close by someone else', async () => {
+  const alarm = anAlarm({ state: 'acknowledged' });
+  const path = `/alarm/${alarm.id}`;
+  const app = await openApp(path, { server: fakeServer({ alarms: [alarm] }) });
+  await tap('Close alarm');
+  await tap('Adjusted', 'radio');
+  await type('Note (optional)', 'Detection rod');
+
+  await restartApp(path, app);
+  await tap('Close alarm');
+  await screen.findByDisplayValue('Detection rod');
+  expect(screen.getByRole('radio', { name: 'Adjusted' })).toBeChecked();
+  await tap('Cancel');
+
+  const closedAt = minutesAgo(0);
+  app.server.data.alarms = [
+    { ...alarm, state: 'closed', closedAt, updatedAt: closedAt },
+  ];
+  await app.sync();
+  await tap('Save in the logbook');
+  await expectQueuedOnce(app, {
+    kind: 'create_entry',
+    alarmId: alarm.id,
+    text: 'Detection rod',
+  });
+});
+
+test('a report begun from an asset is found again from Alarms', async () => {
+  const app = await openApp('/report-fault?assetId=N41');
+  await tap('Major', 'radio');
+  await type('What is wrong?', 'Lens cracked');
+
+  await restartApp('/report-fault', app);
+  await tap('Send report');
+
+  await expectQueuedOnce(app, {
+    kind: 'report',
+    assetId: 'N41',
+    severity: 'major',
+    description: 'Lens cracked',
+  });
+});
+
+test('feedback survives a restart', async () => {
+  const app = await openApp('/feedback');
+  await tap('Suggestion', 'radio');
+  await type('What happened, or what would help?', 'Larger buttons, please');
+
+  await restartApp('/feedback', app);
+  await tap('Send feedback');
+
+  await expectQueuedOnce(app, {
+    kind: 'feedback',
+    type: 'suggestion',
+    text: 'Larger buttons, please',
+  });
+});
+
+test('an edit left until its 24 hours are over becomes a new entry', async () => {
+  const server = fakeServer();
+  const createdAt = minutesAgo(25 * 60);
+  const entry = {
+    id: crypto.randomUUID(),
+    assetId: 'P214A',
+    alarmId: null,
+    authorId: server.data.user.id,
+    text: 'Rod',
+    photoUrls: [],
+    guidedPath: [],
+    createdAt,
+    updatedAt: createdAt,
+  };
+  server.data.logbook = [entry];
+  const app = await openApp(`/logbook/edit?entryId=${entry.id}`, { server });
+  await type('Note', 'Rod and lock adjusted');
+
+  await restartApp('/logbook', app);
+  await tap(/Rod and lock adjusted/);
+  await screen.findByText(/will be saved as a new one/);
+  await tap('Save');
+
+  await expectQueuedOnce(app, {
+    kind: 'create_entry',
+    assetId: 'P214A',
+    text: 'Rod and lock adjusted',
+  });
+});
