@@ -5,8 +5,6 @@ import {
   type PgQueryResultHKT,
 } from 'drizzle-orm/pg-core';
 
-export const ORM_OPTIONS = { casing: 'snake_case' } as const;
-
 export type Orm = PgDatabase<PgQueryResultHKT>;
 
 /** The database, or one transaction on it; alike on both drivers. */
@@ -36,6 +34,7 @@ export const VALUE_PARSERS: Record<number, (value: string) => unknown> = {
   1184: toIsoTime,
 };
 
-const dialect = new PgDialect(ORM_OPTIONS);
+/** One for all connections, since it remembers the columns' names. */
+export const dialect = new PgDialect({ casing: 'snake_case' });
 
 export const compile = (query: SQL) => dialect.sqlToQuery(query);

@@ -1,10 +1,10 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { NodePgDatabase, NodePgSession } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 import { codeOf, OperatorError } from '../errors';
 import type { Logger } from '../log';
 import {
-  ORM_OPTIONS,
+  dialect,
   VALUE_PARSERS,
   type Connection,
   type Database,
@@ -18,8 +18,9 @@ export const connectionOptions = (url: string): pg.ClientConfig => ({
 });
 
 function connectionOf(client: pg.Pool | pg.PoolClient): Connection {
+  const session = new NodePgSession(client, dialect, undefined);
   return {
-    orm: drizzle(client, ORM_OPTIONS),
+    orm: new NodePgDatabase(dialect, session, undefined),
     async query<Row>(text: string, values?: unknown[]) {
       const results = [await client.query(text, values)].flat();
       return (results.at(-1)?.rows ?? []) as Row[];
@@ -39,6 +40,8 @@ export async function openPostgres(
     ...connectionOptions(url),
     types,
     max: 20,
+    // A statement is sent without waiting for the answer to the last.
+    pipeline: true,
     // A frozen instance must not hold an organisation's write lock for ever.
     idle_in_transaction_session_timeout: 60_000,
   });

@@ -2,6 +2,7 @@ import { ASSET_STATUSES, type AssetStatus } from '@fault-tracker/contract';
 import { type SQL, sql } from 'drizzle-orm';
 
 import { recordsetOf } from '../../core/scope/bulk';
+import { together } from '../../core/scope/together';
 import type { Writer } from '../../core/scope/writer';
 import { assets } from './tables';
 
@@ -15,16 +16,12 @@ export async function changeStatuses(tx: Writer, changes: StatusChange[]) {
   const changed = changes.filter(
     ({ before, after }) => before.status !== after.status,
   );
-  await tx.updateMany(
-    assets,
-    ['id'],
-    changed.map(({ before: { id }, after: { status } }) => ({
-      id,
-      status,
-      statusUpdatedAt: tx.now,
-    })),
-  );
-  await rollUp(tx, changed);
+  const rows = changed.map(({ before: { id }, after: { status } }) => ({
+    id,
+    status,
+    statusUpdatedAt: tx.now,
+  }));
+  await together([tx.updateMany(assets, ['id'], rows), rollUp(tx, changed)]);
 }
 
 /** What an asset adds to the nodes above it. */
