@@ -5,11 +5,23 @@ export class Turns {
     { last: Promise<unknown>; length: number }
   >();
 
-  take<Result>(key: string, task: () => Promise<Result>): Promise<Result> {
+  /** With `rest`, the next task waits for that too; it is told this one's time. */
+  take<Result>(
+    key: string,
+    task: () => Promise<Result>,
+    rest?: (taskMs: number) => Promise<void>,
+  ): Promise<Result> {
     const line = this.#lines.get(key) ?? { last: Promise.resolve(), length: 0 };
     this.#lines.set(key, line);
-    const result = line.last.then(task);
-    const leave = () => void (line.length -= 1);
+    let start = 0;
+    const result = line.last.then(() => {
+      start = performance.now();
+      return task();
+    });
+    const leave = () => {
+      line.length -= 1;
+      return rest?.(performance.now() - start);
+    };
     line.length += 1;
     line.last = result.then(leave, leave);
     return result;

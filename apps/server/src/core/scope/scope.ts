@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { CHANGE_CHANNEL, type Change, type Changes } from '../changes';
 import type { Connection, Database } from '../database/database';
 import type { JobQueue } from '../jobs/job-queue';
 import type { Turns } from '../turns';
+import { letOthersIn } from './let-others-in';
 import { Reader } from './reader';
+import { together } from './together';
 import { Writer } from './writer';
 
 // The row lock puts an organisation's writes in one order. So a reader that
@@ -39,11 +39,12 @@ export class Scope extends Reader {
 
   /** Runs one transaction. Inside it, read through `tx`, never this scope. */
   write<Result>(work: (tx: Writer) => Promise<Result>): Promise<Result> {
-    return this.#storage.writeTurns.take(this.#ordinaryLine, async () => {
-      // Embedded queries never yield, so requests and replies get in only here.
-      await setImmediate();
-      return this.writeUrgently(work);
-    });
+    const { database, writeTurns } = this.#storage;
+    return writeTurns.take(
+      this.#ordinaryLine,
+      () => this.writeUrgently(work),
+      database.embedded ? letOthersIn : undefined,
+    );
   }
 
   /** For what cannot wait, as a person's write: it passes all ordinary ones. */
@@ -101,20 +102,20 @@ export class Scope extends Reader {
     if (tables.length === 0 && tx.jobs.length === 0) return null;
 
     const jobs = await queue.add(connection, tx.jobs);
-    if (tables.length > 0) {
-      const revisions = tables.map((table) => [table, tx.revision]);
-      await connection.query(NOTE_TABLES, [
-        this.orgId,
-        JSON.stringify(Object.fromEntries(revisions)),
-      ]);
-    }
     const change = { orgId: this.orgId, tables, jobs };
-    if (!database.embedded) {
-      await connection.query('select pg_notify($1, $2)', [
-        CHANGE_CHANNEL,
-        changes.payloadOf(change),
-      ]);
-    }
+    const revisions = tables.map((table) => [table, tx.revision]);
+    await together([
+      tables.length > 0 &&
+        connection.query(NOTE_TABLES, [
+          this.orgId,
+          JSON.stringify(Object.fromEntries(revisions)),
+        ]),
+      !database.embedded &&
+        connection.query('select pg_notify($1, $2)', [
+          CHANGE_CHANNEL,
+          changes.payloadOf(change),
+        ]),
+    ]);
     return change;
   }
 }
