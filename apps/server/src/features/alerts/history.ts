@@ -21,16 +21,18 @@ export interface Receipt {
   unlessSince: string;
 }
 
-const historyJob = defineJob<{
+interface History {
   at: string;
   entries: (Receipt & { userCount: number })[];
-}>('alert-history', { timeoutSeconds: 10 });
+}
+
+const historyJob = defineJob<History>('alert-history', { timeoutSeconds: 10 });
 
 /**
- * Rewriting a storm's alarms would hold up the rest of the storm, so the more
- * there are, the later their history is written.
+ * Notes in alarms' histories who was reached. Rewriting a storm's alarms would
+ * hold up the rest of it, so the more there are, the later that is done.
  */
-export function queueHistory(tx: Writer, receipts: Receipt[]) {
+export async function recordReceipts(tx: Writer, receipts: Receipt[]) {
   const pairs = receipts.flatMap((receipt) =>
     receipt.alarmIds.map((alarmId) => ({ alarmId, receipt })),
   );
@@ -51,23 +53,27 @@ export function queueHistory(tx: Writer, receipts: Receipt[]) {
         unlessSince,
       };
     });
-    tx.enqueue(historyJob, { at: tx.now, entries }, { delayMs });
+    const history = { at: tx.now, entries };
+    if (isStorm) tx.enqueue(historyJob, history, { delayMs });
+    else await writeHistory(tx, history);
   }
 }
 
+function writeHistory(tx: Writer, { at, entries }: History) {
+  const entryOf = new Map(
+    entries.flatMap((entry) => entry.alarmIds.map((id) => [id, entry])),
+  );
+  return updateAlarms(tx, entryOf.keys(), (alarm) => {
+    const entry = entryOf.get(alarm.id);
+    const last = alarm.events.findLast(({ kind }) => kind === 'notified');
+    if (!entry || (last && last.at >= entry.unlessSince)) return alarm;
+    const { userIds, userCount } = entry;
+    return withEvent(alarm, { kind: 'notified', userIds, userCount }, at);
+  });
+}
+
 export const historyWorker = worker(historyJob, async ({ scope }, jobs) => {
-  for (const { at, entries } of jobs) {
-    const entryOf = new Map(
-      entries.flatMap((entry) => entry.alarmIds.map((id) => [id, entry])),
-    );
-    await scope.write((tx) =>
-      updateAlarms(tx, entryOf.keys(), (alarm) => {
-        const entry = entryOf.get(alarm.id);
-        const last = alarm.events.findLast(({ kind }) => kind === 'notified');
-        if (!entry || (last && last.at >= entry.unlessSince)) return alarm;
-        const { userIds, userCount } = entry;
-        return withEvent(alarm, { kind: 'notified', userIds, userCount }, at);
-      }),
-    );
+  for (const history of jobs) {
+    await scope.write((tx) => writeHistory(tx, history));
   }
 });

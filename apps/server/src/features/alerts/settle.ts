@@ -4,7 +4,7 @@ import { anyOf } from '../../core/database/columns';
 import { groupBy } from '../../core/group-by';
 import type { Writer } from '../../core/scope/writer';
 import { pushTokens } from '../accounts/tables';
-import { queueHistory, type Receipt } from './history';
+import { type Receipt, recordReceipts } from './history';
 import { alertOutbox } from './outbox';
 import type { Planned } from './plan';
 import type { Delivery, Push } from './push-gateway';
@@ -52,7 +52,10 @@ export async function settleRound(
   const overdue = retried.filter(
     ({ failedRounds }) => failedRounds + 1 === ROUNDS_BEFORE_SAYING_SO,
   );
-  queueHistory(tx, receiptsOf(pushes, [...finished, ...overdue], tx.now));
+  await recordReceipts(
+    tx,
+    receiptsOf(pushes, [...finished, ...overdue], tx.now),
+  );
 }
 
 type SentPush = Planned & { deliveries: PlannedDelivery[] };
