@@ -27,7 +27,6 @@ const SCOPED_FEATURES: Feature[] = [
   assetImportFeature,
   assetsFeature,
   documentsFeature,
-  feedFeature,
   feedbackFeature,
   guidesFeature,
   logbookFeature,
@@ -42,6 +41,7 @@ const SCOPED_FEATURES: Feature[] = [
 export const createFeatures = (runtime: Runtime): Feature[] => [
   healthFeature(runtime),
   accountsFeature(runtime),
+  feedFeature(runtime.services.config),
   routingFeature(runtime.services.config),
   syncFeature(runtime, SCOPED_FEATURES),
   ...SCOPED_FEATURES,

@@ -17,6 +17,7 @@ import { version } from '../../../package.json';
 import type { Services } from '../services';
 import { useContractJson } from './json';
 import { sendProblem } from './send-problem';
+import { MIN_PACKED_BYTES } from './shared-answers';
 import { serveWebApps } from './web-apps';
 
 // The app may be pointed at another server, and manuals may live anywhere.
@@ -53,8 +54,7 @@ export async function createApp({
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
-    // Below this, as in most answers of sync, packing costs more than it saves.
-    threshold: 4096,
+    threshold: MIN_PACKED_BYTES,
   });
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 4096 } });

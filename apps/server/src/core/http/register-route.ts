@@ -12,6 +12,7 @@ import type { Runtime } from '../runtime';
 import type { Authenticator, Caller, FeedCaller } from './caller';
 import { handleOnce } from './idempotency';
 import type { PublicContext, Route } from './route';
+import { sharedBodyOf } from './shared-answers';
 import { readUpload } from './upload';
 
 /** Stricter than the pages' policy, and short enough for a sync of 1 KB. */
@@ -70,7 +71,7 @@ export function registerRoute(
   app: FastifyInstance,
   { services, scopeOf }: Runtime,
   authenticator: Authenticator,
-  { endpoint, maxBytes, handle }: Route,
+  { endpoint, maxBytes, sharesAnswers, handle }: Route,
 ) {
   const { access } = endpoint;
   const callers = new WeakMap<FastifyRequest, Caller | FeedCaller>();
@@ -80,6 +81,7 @@ export function registerRoute(
     url: API_BASE + endpoint.path,
     schema: schemaOf(endpoint),
     bodyLimit: maxBytes,
+    helmet: { contentSecurityPolicy: false },
     // Before the body is read, so that a stranger cannot make us read one.
     async onRequest(request, reply) {
       void reply.headers(API_HEADERS);
@@ -111,9 +113,10 @@ export function registerRoute(
       const scope = scopeOf(caller.orgId);
       const who = access === 'feed' ? { feed: caller } : { user: caller };
       const write = { scope, callerId: caller.id, isUrgent: access !== 'feed' };
-      return handleOnce({ ...context, ...write }, (commit) =>
+      const answer = await handleOnce({ ...context, ...write }, (commit) =>
         handle({ ...context, ...who, scope, commit }),
       );
+      return sharesAnswers ? sharedBodyOf(answer as object, reply) : answer;
     },
   });
 }

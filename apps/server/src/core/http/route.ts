@@ -44,6 +44,8 @@ export interface Route {
   endpoint: Endpoint;
   /** The largest body, or uploaded file, that it takes. */
   maxBytes: number;
+  /** Whether it gives many requests one and the same object. */
+  sharesAnswers: boolean;
   handle(context: object): unknown;
 }
 
@@ -52,5 +54,10 @@ export const route = <Call extends Endpoint>(
   handle: (
     context: RouteContext<Call>,
   ) => ResponseOf<Call> | PromiseLike<ResponseOf<Call>>,
-  { maxBytes = 1024 * 1024 } = {},
-): Route => ({ endpoint, maxBytes, handle: handle as Route['handle'] });
+  { maxBytes = 1024 * 1024, sharesAnswers = false } = {},
+): Route => ({
+  endpoint,
+  maxBytes,
+  sharesAnswers,
+  handle: handle as Route['handle'],
+});

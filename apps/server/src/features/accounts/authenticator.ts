@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { freshReads } from '../../core/fresh-reads';
 import type { Authenticator } from '../../core/http/caller';
-import { lookUpTogether } from '../../core/look-up-together';
 import { ProblemError } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
 import { hashToken } from '../../core/secrets';
@@ -40,10 +40,13 @@ export function createAuthenticator({
     .where(sql`${sessions.id} = any(${sql.placeholder('ids')})`)
     .prepare('callers_of_sessions');
   // After a change, all connected phones call at once.
-  const callerOf = lookUpTogether(async (ids) => {
+  const readCallers = async (ids: string[]) => {
     const callers = await callersOfSessions.execute({ ids });
     return new Map(callers.map((caller) => [caller.sessionId, caller]));
-  });
+  };
+  const fresh = freshReads<Awaited<ReturnType<typeof readCallers>>, string>();
+  const callerOf = async (sessionId: string) =>
+    (await fresh('callers', readCallers, sessionId)).get(sessionId);
 
   return {
     async user(accessToken) {

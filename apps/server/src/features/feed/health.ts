@@ -6,6 +6,9 @@ import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
 import { feedContacts, rejectedEvents } from './tables';
 
+/** Announced when the feed's health changes, other than by waiting. */
+export const FEED_TABLES = [feedContacts, rejectedEvents];
+
 /** A feed that has never called is silent. */
 export async function readFeedHealth(
   scope: Reader,

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { FeedEvent, FeedResult } from '@fault-tracker/contract';
 
 import { groupsByKey } from '../../core/group-by';
+import { together } from '../../core/scope/together';
 import type { Writer } from '../../core/scope/writer';
 import { commitAlarms } from '../alarms/commit-alarms';
 import { iso } from '../alarms/stored-alarm';
@@ -12,7 +13,7 @@ import { assetMonitoring } from '../assets/tables';
 import { applyAssetEvents } from './asset-rules';
 import { type ConditionEvent, inTimeOrder } from './event-times';
 import { storeRejections } from './rejections';
-import { type ParsedBatch, screenBatch } from './screening';
+import { assetIdsOf, type ParsedBatch, screenBatch } from './screening';
 import { withoutRepeats } from './seen-events';
 import { pointsSamples } from './tables';
 import { readTouchedAlarms } from './touched-alarms';
@@ -20,25 +21,34 @@ import { readTouchedAlarms } from './touched-alarms';
 const groupByAsset = <Item extends { assetId: string }>(items: Item[]) =>
   groupsByKey(items, ({ assetId }) => assetId);
 
-/** Applies a batch in a fixed number of statements, however large it is. */
-export async function ingestBatch(
+/** Applies batches as one, in a fixed number of statements however large. */
+export async function ingestBatches(
   tx: Writer,
-  batch: ParsedBatch,
-): Promise<FeedResult> {
-  const ids = new Set(batch.events.map(({ event }) => event.assetId));
-  const assets = await readMonitoredAssets(tx, ids);
-  const { events, rejections } = screenBatch(
-    batch,
-    new Map(assets.map((asset) => [asset.id, asset])),
+  batches: ParsedBatch[],
+): Promise<FeedResult[]> {
+  const ids = batches.flatMap(assetIdsOf);
+  const assets = await readMonitoredAssets(tx, new Set(ids));
+  const assetsById = new Map(assets.map((asset) => [asset.id, asset]));
+  const screened = batches.map((batch) => screenBatch(batch, assetsById));
+  const fresh = await withoutRepeats(
+    tx,
+    screened.flatMap(({ events }) => events),
   );
-  const fresh = await withoutRepeats(tx, events);
   await applyEvents(tx, assets, fresh);
-  await storeRejections(tx, rejections);
-  return {
-    accepted: fresh.length,
-    duplicates: events.length - fresh.length,
-    rejected: rejections,
-  };
+  await storeRejections(
+    tx,
+    screened.flatMap(({ rejections }) => rejections),
+  );
+
+  const isFresh = new Set(fresh);
+  return screened.map(({ events, rejections }) => {
+    const accepted = events.filter((event) => isFresh.has(event)).length;
+    return {
+      accepted,
+      duplicates: events.length - accepted,
+      rejected: rejections,
+    };
+  });
 }
 
 async function applyEvents(
@@ -73,21 +83,24 @@ async function applyConditions(
     return own ? { before, ...applyAssetEvents(before, alarms, own) } : [];
   });
 
-  await commitAlarms(
-    tx,
-    results.flatMap(({ alarms }) => alarms),
-  );
-  await tx.insertMany(
-    assetMonitoring,
-    results.flatMap(({ before, asset: { id, monitoring } }) =>
-      monitoring && !isDeepStrictEqual(monitoring, before.monitoring)
-        ? { assetId: id, monitoring }
-        : [],
+  // The quickest to prepare goes first.
+  await together([
+    changeStatuses(
+      tx,
+      results.map(({ before, asset }) => ({ before, after: asset })),
     ),
-    { onConflict: { key: ['orgId', 'assetId'], update: ['monitoring'] } },
-  );
-  await changeStatuses(
-    tx,
-    results.map(({ before, asset }) => ({ before, after: asset })),
-  );
+    commitAlarms(
+      tx,
+      results.flatMap(({ alarms }) => alarms),
+    ),
+    tx.insertMany(
+      assetMonitoring,
+      results.flatMap(({ before, asset: { id, monitoring } }) =>
+        monitoring && !isDeepStrictEqual(monitoring, before.monitoring)
+          ? { assetId: id, monitoring }
+          : [],
+      ),
+      { onConflict: { key: ['orgId', 'assetId'], update: ['monitoring'] } },
+    ),
+  ]);
 }

@@ -22,6 +22,9 @@ export interface ParsedBatch {
   rejections: Rejection[];
 }
 
+export const assetIdsOf = ({ events }: ParsedBatch) =>
+  events.map(({ event }) => event.assetId);
+
 /** Whatever of a malformed event may help to find it at its source. */
 const cluesSchema = z
   .object({

@@ -37,10 +37,10 @@ export type Position = Pick<z.infer<typeof cursorSchema>, 'since' | 'round'>;
 export type Bookmarks = NonNullable<Position['round']>['after'];
 export type Bookmark = [revision: number, id: string];
 
-/** A cursor holds for one user, until the database is restored. */
-export const ownerOf = (epoch: string, userId: string) =>
+/** A cursor holds for one organisation, until the database is restored. */
+export const ownerOf = (epoch: string, orgId: string) =>
   createHash('sha256')
-    .update(epoch + userId)
+    .update(epoch + orgId)
     .digest('base64url')
     .slice(0, 12);
 

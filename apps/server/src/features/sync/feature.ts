@@ -7,7 +7,7 @@ import { users } from '../accounts/tables';
 import { listColleagues } from '../accounts/users';
 import { alarms } from '../alarms/tables';
 import { assets } from '../assets/tables';
-import { feedContacts, rejectedEvents } from '../feed/tables';
+import { FEED_TABLES } from '../feed/health';
 import { logbookEntries } from '../logbook/tables';
 import { serveLiveSignals } from './live';
 import { PageReader } from './page';
@@ -24,13 +24,15 @@ export function syncFeature(runtime: Runtime, features: Feature[]): Feature {
   ];
   const pages = new PageReader(runtime, sources);
   const tables = [
-    ...[alarms, assets, logbookEntries, feedContacts, rejectedEvents],
+    ...[alarms, assets, logbookEntries, ...FEED_TABLES],
     ...sources.flatMap((source) => source.tables),
   ];
   return {
     routes: [
-      route(syncApi.changes, ({ scope, user, query }) =>
-        pages.read(scope, user.id, query.cursor),
+      route(
+        syncApi.changes,
+        ({ scope, user, query }) => pages.read(scope, user.id, query.cursor),
+        { sharesAnswers: true },
       ),
     ],
     plugin: async (app) => serveLiveSignals(app, runtime, tables),

@@ -2,6 +2,7 @@ import type { FeedHealth, SyncPage } from '@fault-tracker/contract';
 import { getTableName } from 'drizzle-orm';
 
 import type { SyncSource } from '../../core/feature';
+import { freshReads } from '../../core/fresh-reads';
 import type { Runtime } from '../../core/runtime';
 import type { OrgTable, Reader, RowOf } from '../../core/scope/reader';
 import { clocks } from '../../core/tables';
@@ -9,7 +10,7 @@ import { users } from '../accounts/tables';
 import { readUser } from '../accounts/users';
 import { alarms } from '../alarms/tables';
 import { assets } from '../assets/tables';
-import { readFeedHealth } from '../feed/health';
+import { FEED_TABLES, readFeedHealth } from '../feed/health';
 import { logbookEntries } from '../logbook/tables';
 import {
   cursorOf,
@@ -18,7 +19,7 @@ import {
   type Bookmarks,
   type Position,
 } from './cursor';
-import { freshResults, sharedResults } from './shared-reads';
+import { sharedResults } from './shared-reads';
 import {
   readAlarms,
   readAssets,
@@ -31,11 +32,20 @@ import {
 
 type Clock = RowOf<typeof clocks>;
 
-/** One phone's request, and the organisation's clock when it came. */
-interface Pull extends Position {
+/** The organisation as it was just after some requests had come. */
+interface Moment {
+  clock: Clock;
+  feed: FeedHealth;
+  /** By cursor: the pages that hold nothing of any one user's. */
+  commonPages: Map<string | undefined, Promise<SyncPage>>;
+}
+
+/** One phone's request. */
+interface Pull extends Position, Moment {
   scope: Reader;
   userId: string;
-  clock: Clock;
+  owner: string;
+  reset: boolean;
 }
 
 const lastChangeOf = (clock: Clock, table: OrgTable) =>
@@ -44,10 +54,14 @@ const lastChangeOf = (clock: Clock, table: OrgTable) =>
 const hasChanged = ({ since, clock }: Pull, table: OrgTable) =>
   since === 0 || lastChangeOf(clock, table) > since;
 
+const isPersonal = (pull: Pull) =>
+  pull.round !== undefined ||
+  [users, logbookEntries].some((table) => hasChanged(pull, table));
+
 /** Builds the answers of GET /sync, reading only the tables that changed. */
 export class PageReader {
   readonly #shared = sharedResults();
-  readonly #fresh = freshResults<[Clock, FeedHealth]>();
+  readonly #fresh = freshReads<Moment>();
 
   constructor(
     private readonly runtime: Pick<Runtime, 'epoch' | 'services'>,
@@ -59,19 +73,43 @@ export class PageReader {
     userId: string,
     cursor?: string,
   ): Promise<SyncPage> {
-    const { epoch, services } = this.runtime;
-    const [clock, feed] = await this.#fresh(scope.orgId, () =>
-      Promise.all([
-        scope.get(clocks, undefined, 'Organisation'),
-        readFeedHealth(scope, services.config.feedSilenceMs),
-      ]),
+    const moment = await this.#fresh(scope.orgId, () =>
+      this.#readMoment(scope),
     );
-    const owner = ownerOf(epoch, userId);
-    const position = cursor
-      ? positionOf(cursor, owner, clock.revision)
-      : undefined;
-    const pull: Pull = { since: 0, ...position, scope, userId, clock };
+    const known = moment.commonPages.get(cursor);
+    if (known) return known;
 
+    const owner = ownerOf(this.runtime.epoch, scope.orgId);
+    const position = cursor
+      ? positionOf(cursor, owner, moment.clock.revision)
+      : undefined;
+    const reset = Boolean(cursor) && !position;
+    const pull = {
+      since: 0,
+      ...position,
+      ...moment,
+      scope,
+      userId,
+      owner,
+      reset,
+    };
+    const page = this.#readPage(pull);
+    if (!isPersonal(pull)) moment.commonPages.set(cursor, page);
+    return page;
+  }
+
+  async #readMoment(scope: Reader): Promise<Moment> {
+    const clock = await scope.get(clocks, undefined, 'Organisation');
+    const { feedSilenceMs } = this.runtime.services.config;
+    const feed = await this.#shared(
+      [scope.orgId, FEED_TABLES.map((table) => lastChangeOf(clock, table))],
+      () => readFeedHealth(scope, feedSilenceMs),
+    );
+    return { clock, feed, commonPages: new Map() };
+  }
+
+  async #readPage(pull: Pull): Promise<SyncPage> {
+    const { clock, feed, owner, reset } = pull;
     const {
       removedGuides = [],
       guides = [],
@@ -89,7 +127,7 @@ export class PageReader {
           : { since: pull.since, round: { upTo, after } },
       ),
       hasMore: !isOver || upTo < clock.revision,
-      reset: Boolean(cursor) && !position,
+      reset,
       serverTime: new Date().toISOString(),
       feed,
       ...wholeParts,

@@ -13,12 +13,13 @@ export const CHANGED = 'changed';
 /** WebSocket's close code for a policy violation. */
 export const REFUSED = 1008;
 
-// Each signal costs a sync per phone, so more phones get them less often.
+// Each signal costs a sync. Many phones at once would only queue for it.
+const PHONES_AT_ONCE = 100;
 const MIN_GAP_MS = 20;
-const GAP_PER_PHONE_MS = 0.5;
+const GAP_PER_PHONE_MS = 0.6;
 /** More than the feed, an alert and its history need. */
 const BACKLOG_WRITES = 3;
-const MAX_EXTRA_PAUSES = 100;
+const MAX_EXTRA_GAPS = 10;
 
 const pause = (ms: number) => setTimeout(ms, undefined, { ref: false });
 
@@ -26,33 +27,40 @@ const pause = (ms: number) => setTimeout(ms, undefined, { ref: false });
 export class Room {
   /** With the id of each one's session. */
   readonly sockets = new Map<WebSocket, string>();
-  #resting = false;
-  #isDue = false;
+  /** Not yet told of the last change; the longest waiting first. */
+  readonly #untold = new Set<WebSocket>();
+  #isTelling = false;
 
   constructor(private readonly scope: Scope) {}
 
-  /** The first change goes out at once; those just after it, as one. */
+  /** Tells the phones in groups. One that still waits is told only once. */
   signal() {
-    this.#isDue = this.#resting;
-    if (this.#resting) return;
-    for (const socket of this.sockets.keys()) socket.send(CHANGED);
-    void this.#rest();
+    for (const socket of this.sockets.keys()) this.#untold.add(socket);
+    if (!this.#isTelling) void this.#tell();
+  }
+
+  async #tell() {
+    this.#isTelling = true;
+    while (this.#untold.size > 0) {
+      const group = [...this.#untold].slice(0, PHONES_AT_ONCE);
+      for (const socket of group) {
+        this.#untold.delete(socket);
+        socket.send(CHANGED);
+      }
+      await this.#rest(Math.max(MIN_GAP_MS, group.length * GAP_PER_PHONE_MS));
+    }
+    this.#isTelling = false;
   }
 
   /**
-   * Waits out a gap, and up to ten more while writes are behind: the syncs of a
-   * slow server would otherwise leave it no time to store alarms.
+   * Longer while writes are behind: the syncs of a slow server would otherwise
+   * leave it no time to store alarms.
    */
-  async #rest() {
-    this.#resting = true;
-    const gapMs = Math.max(MIN_GAP_MS, this.sockets.size * GAP_PER_PHONE_MS);
-    await pause(gapMs);
-    for (let extra = 0; extra < MAX_EXTRA_PAUSES; extra++) {
-      if (this.scope.pendingWrites <= BACKLOG_WRITES) break;
-      await pause(gapMs / 10);
+  async #rest(gapMs: number) {
+    for (let extra = 0; extra <= MAX_EXTRA_GAPS; extra++) {
+      await pause(gapMs);
+      if (this.scope.pendingWrites <= BACKLOG_WRITES) return;
     }
-    this.#resting = false;
-    if (this.#isDue) this.signal();
   }
 
   /** Closes the sockets of those who are signed out, deactivated or unlicensed. */

@@ -1,5 +1,3 @@
-import { Turns } from '../../core/turns';
-
 // Every change makes all of an organisation's phones ask the same questions.
 
 const KEPT_MS = 1000;
@@ -18,22 +16,6 @@ export function sharedResults() {
     results.set(key, result);
     const forget = () => results.delete(key);
     result.then(() => setTimeout(forget, KEPT_MS).unref(), forget);
-    return result;
-  };
-}
-
-/** Shares a read among callers, each of whom gets one begun after they asked. */
-export function freshResults<Value>() {
-  const turns = new Turns();
-  const waiting = new Map<string, Promise<Value>>();
-  return (key: string, read: () => Promise<Value>): Promise<Value> => {
-    const joined = waiting.get(key);
-    if (joined) return joined;
-    const result = turns.take(key, () => {
-      waiting.delete(key);
-      return read();
-    });
-    waiting.set(key, result);
     return result;
   };
 }

@@ -1,0 +1,66 @@
+import { logbookApi, syncApi } from '@fault-tracker/contract';
+import { eq } from 'drizzle-orm';
+import { expect, test, vi } from 'vitest';
+
+import { users } from '../../src/features/accounts/tables';
+import { Room } from '../../src/features/sync/room';
+import { newOrganisation } from '../support';
+import { addAlarms, addAssets, replicaOf } from './support';
+
+test('of many phones, each is told after the last change, and no more than needed', async () => {
+  const room = new Room({ pendingWrites: 0 });
+  const sockets = Array.from({ length: 250 }, () => ({ send: vi.fn() }));
+  for (const socket of sockets) room.sockets.set(socket, 'session');
+
+  room.signal();
+  const toldOfFirst = sockets.map(({ send }) => send.mock.calls.length);
+  room.signal();
+  expect(toldOfFirst).toContain(0);
+  await expect
+    .poll(() => sockets.map(({ send }) => send.mock.calls.length))
+    .toEqual(toldOfFirst.map((count) => count + 1));
+});
+
+/** Two users who sync at once from one cursor, after a change. */
+async function pagesAfter(change) {
+  const organisation = await newOrganisation();
+  const { scope, maintainer, colleague } = organisation;
+  await addAssets(scope);
+  const { cursor } = await replicaOf(maintainer).sync();
+  await change(organisation);
+  const pages = await Promise.all(
+    [maintainer, colleague].map((user) =>
+      user.call(syncApi.changes, { query: { cursor } }),
+    ),
+  );
+  return { ...organisation, pages };
+}
+
+test('phones that sync at once all get what is common', async () => {
+  const { pages } = await pagesAfter(({ scope }) =>
+    addAlarms(scope, Array(20).fill({})),
+  );
+  expect(pages.map(({ alarms }) => alarms.length)).toEqual([20, 20]);
+});
+
+test("they do not get each other's entries", async () => {
+  const { pages } = await pagesAfter(({ maintainer }) =>
+    maintainer.call(logbookApi.create, {
+      body: { assetId: 'A0', text: 'My own' },
+    }),
+  );
+  expect(pages.map(({ logbook }) => logbook.length)).toEqual([1, 0]);
+});
+
+test("nor each other's profile", async () => {
+  const { pages, maintainer, colleague } = await pagesAfter(
+    ({ scope, maintainer }) =>
+      scope.write((tx) =>
+        tx.update(users, eq(users.id, maintainer.id), { language: 'de' }),
+      ),
+  );
+  expect(pages.map(({ user }) => user.id)).toEqual([
+    maintainer.id,
+    colleague.id,
+  ]);
+});
