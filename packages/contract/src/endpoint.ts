@@ -1,6 +1,10 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 export const API_BASE = '/api';
+
+export const idempotencyKeySchema = z
+  .string()
+  .regex(/^[ -~]{1,255}$/, 'Use 1 to 255 ASCII characters');
 
 /** Who may call: anyone, a kind of signed-in user, or a monitoring feed. */
 export type Access = 'public' | 'user' | 'manager' | 'admin' | 'feed';

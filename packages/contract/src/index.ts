@@ -7,6 +7,7 @@ export * from './alerts/alert';
 export * from './alerts/wording';
 export * from './asset-row';
 export * from './assets';
+export * from './batch';
 export * from './common';
 export * from './documents';
 export * from './endpoint';

@@ -6,6 +6,7 @@ import { alarmsFeature } from './alarms/feature';
 import { alertsFeature } from './alerts/feature';
 import { assetImportFeature } from './asset-import/feature';
 import { assetsFeature } from './assets/feature';
+import { batchFeature } from './batch/feature';
 import { documentsFeature } from './documents/feature';
 import { feedFeature } from './feed/feature';
 import { feedbackFeature } from './feedback/feature';
@@ -26,6 +27,7 @@ const SCOPED_FEATURES: Feature[] = [
   alarmsFeature,
   assetImportFeature,
   assetsFeature,
+  batchFeature,
   documentsFeature,
   feedbackFeature,
   guidesFeature,

@@ -6,12 +6,11 @@ import {
   type ResponseOf,
 } from '@fault-tracker/contract';
 import axios, { type AxiosAdapter, isAxiosError } from 'axios';
-import { err, ok } from 'neverthrow';
 
 import { fail, type Outcome } from '../failures';
 import type { Timing } from '../timing';
 import type { CallOptions } from './api';
-import { failureOfReply } from './reply-failure';
+import { resultOfReply } from './replies';
 
 interface RequestParts {
   params?: Record<string, unknown>;
@@ -54,11 +53,7 @@ export function createTransport(
         timeout: file ? timing.upload : timing.request,
         signal,
       });
-      if (status >= 300) return err(failureOfReply(status, data));
-      const reply = endpoint.response.safeParse(data);
-      return reply.success
-        ? ok(reply.data as ResponseOf<typeof endpoint>)
-        : fail('unexpectedReply');
+      return resultOfReply(endpoint, status, data);
     } catch (error) {
       const timedOut = isAxiosError(error) && error.code === 'ETIMEDOUT';
       return fail(timedOut ? 'timeout' : 'offline');

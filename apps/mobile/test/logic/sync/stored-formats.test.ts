@@ -1,3 +1,4 @@
+import { QUEUED_CALLS } from '@fault-tracker/contract';
 import { expect, test } from 'vitest';
 
 import { requestOf } from '@/core/sync/queue/requests';
@@ -61,6 +62,7 @@ test('its writes make the same calls, so a repeat after an update is still a rep
 
   const calls = phone.waiting.map((write) => {
     const { endpoint, request } = requestOf(write, [], write.occurredAt);
+    expect(Object.values(QUEUED_CALLS)).toContain(endpoint);
     return JSON.stringify([endpoint.method, endpoint.path, request]);
   });
 

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 
+import { idempotencyKeySchema } from '@fault-tracker/contract';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, lt } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
 import { scheduled } from '../jobs/worker';
-import { invalidField, ProblemError } from '../problem';
+import { parseInput, ProblemError } from '../problem';
 import type { Reader } from '../scope/reader';
 import type { Scope } from '../scope/scope';
 import type { Writer } from '../scope/writer';
@@ -15,7 +16,6 @@ import type { ScopedContext } from './route';
 import type { Upload } from './upload';
 
 const KEPT_DAYS = 90;
-const KEY_PATTERN = /^[ -~]{1,255}$/;
 
 type Commit = ScopedContext<unknown>['commit'];
 
@@ -50,13 +50,11 @@ export async function handleOnce(
   const { request, callerId, scope, secrets } = write;
   const transact: Commit = (work) =>
     write.isUrgent ? scope.writeUrgently(work) : scope.write(work);
-  const key = request.headers['idempotency-key'];
-  if (key === undefined || ['GET', 'HEAD'].includes(request.method)) {
+  const header = request.headers['idempotency-key'];
+  if (header === undefined || ['GET', 'HEAD'].includes(request.method)) {
     return handle(transact);
   }
-  if (typeof key !== 'string' || !KEY_PATTERN.test(key)) {
-    throw invalidField('Idempotency-Key', 'Use 1 to 255 ASCII characters');
-  }
+  const key = parseInput(idempotencyKeySchema, header, 'Idempotency-Key');
   const fingerprint = fingerprintOf(write);
   const thisRecord = and(eq(records.callerId, callerId), eq(records.key, key));
   const seal = (answer: unknown) => secrets.encrypt(JSON.stringify({ answer }));

@@ -28,7 +28,7 @@ export interface Reply {
 
 export interface WriteRequest {
   endpoint: Endpoint;
-  request: { params?: object; body: object };
+  request: { params?: Record<string, string>; body: Record<string, unknown> };
   toReply(response: unknown): Reply;
 }
 

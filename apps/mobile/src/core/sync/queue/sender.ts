@@ -1,4 +1,4 @@
-import { mediaApi } from '@fault-tracker/contract';
+import { MAX_BATCH_WRITES, mediaApi } from '@fault-tracker/contract';
 import { err, ok } from 'neverthrow';
 
 import {
@@ -12,6 +12,7 @@ import type { PhotoStore } from '../../media/photo-store';
 import type { Clock } from '../../time/clock';
 import { backoff, type Timing } from '../../timing';
 import { photosOf } from './commands';
+import { deliver } from './delivery';
 import type { QueueStore } from './queue-store';
 import {
   alarmIdOf,
@@ -47,13 +48,14 @@ interface SenderParts {
 
 /** Moves each ready write on by one step at a time: a photo, or the write. */
 export class Sender {
-  private readonly running = new Map<string, Slot>();
+  private readonly running = new Set<string>();
+  private readonly free = { ...SLOTS };
   private readonly setbacks = new Map<string, Setback>();
   private stopped = false;
 
   constructor(private readonly parts: SenderParts) {}
 
-  /** Whether several calls are under way, as when a backlog is being sent. */
+  /** Whether several writes are under way, as when a backlog is being sent. */
   get isBusy() {
     return this.running.size > 1;
   }
@@ -61,18 +63,14 @@ export class Sender {
   /** Starts whatever can go now. */
   wake() {
     if (this.stopped || this.parts.isOffline()) return;
-    const free = { ...SLOTS };
-    for (const slot of this.running.values()) free[slot] -= 1;
-
-    for (const write of readyWrites(this.parts.store.writes)) {
-      const { id } = write;
-      if (this.running.has(id) || this.setbacks.get(id)?.timer) continue;
-      const photo = this.nextPhoto(write);
-      const slot = photo ? 'upload' : alarmIdOf(write) ? 'alarm' : 'other';
-      if (free[slot] <= 0) continue;
-      free[slot] -= 1;
-      this.running.set(id, slot);
-      void this.step(write, photo);
+    const ready = readyWrites(this.parts.store.writes).filter(
+      ({ id }) => !this.running.has(id) && !this.setbacks.get(id)?.timer,
+    );
+    for (const slot of Object.keys(SLOTS) as Slot[]) {
+      const waiting = ready.filter((write) => this.slotOf(write) === slot);
+      while (waiting.length > 0 && this.free[slot] > 0) {
+        void this.run(slot, waiting.splice(0, this.groupSize(slot, waiting)));
+      }
     }
   }
 
@@ -98,19 +96,46 @@ export class Sender {
     return photosOf(command).find((photo) => !this.parts.photos.urlOf(photo));
   }
 
-  private async step(write: QueuedWrite, photo: string | undefined) {
-    const done = await (photo
-      ? this.upload(write, photo)
-      : this.send(write.id));
-    this.running.delete(write.id);
+  private slotOf(write: QueuedWrite): Slot {
+    if (this.nextPhoto(write)) return 'upload';
+    return alarmIdOf(write) ? 'alarm' : 'other';
+  }
+
+  /**
+   * More writes than free slots share calls. One that has failed goes alone:
+   * a weak signal may carry no more.
+   */
+  private groupSize(slot: Slot, waiting: QueuedWrite[]) {
+    if (slot === 'upload') return 1;
+    const share = Math.ceil(waiting.length / this.free[slot]);
+    const group = waiting.slice(0, Math.min(share, MAX_BATCH_WRITES));
+    const failed = group.findIndex(({ id }) => this.setbacks.has(id));
+    return failed === -1 ? group.length : Math.max(1, failed);
+  }
+
+  private async run(slot: Slot, writes: QueuedWrite[]) {
+    const ids = writes.map(({ id }) => id);
+    this.free[slot] -= 1;
+    for (const id of ids) this.running.add(id);
+    const results = await (slot === 'upload'
+      ? Promise.all(writes.map((write) => this.upload(write)))
+      : this.send(ids));
+    this.free[slot] += 1;
+    for (const id of ids) this.running.delete(id);
     if (this.stopped) return;
-    if (done.isErr()) this.rest(write.id, done.error);
-    else if (this.setbacks.delete(write.id)) this.reportSetbacks();
+
+    ids.forEach((id, place) => {
+      const done = results[place];
+      if (done?.isErr()) this.rest(id, done.error);
+      else if (this.setbacks.delete(id)) this.reportSetbacks();
+    });
     this.wake();
   }
 
-  private async upload(write: QueuedWrite, photo: string): Outcome<void> {
+  private async upload(write: QueuedWrite): Outcome<void> {
     const { api, photos, settlement, store } = this.parts;
+    const photo = this.nextPhoto(write);
+    if (!photo) return ok();
     const file = await photos.file(photo);
     const uploaded = file.isOk()
       ? await api.call(
@@ -129,26 +154,41 @@ export class Sender {
     return settlement.refuse(latest, uploaded.error, photo);
   }
 
-  private async send(id: string): Outcome<void> {
-    const { api, clock, photos, settlement } = this.parts;
-    const sealed = await this.seal(id);
-    if (sealed.isErr()) return err(sealed.error);
-    const write = sealed.value;
-    if (!write) return ok();
+  private async send(ids: string[]) {
+    const { api, settlement } = this.parts;
+    const seals = await Promise.all(ids.map((id) => this.seal(id)));
+    const parcels = seals.map((sealed) =>
+      sealed.map((write) => write && this.parcelOf(write)),
+    );
+    const answerTo = deliver(
+      api,
+      parcels.flatMap((parcel) => parcel.unwrapOr(null) ?? []),
+    );
 
-    const { endpoint, request, toReply } = requestOf(
+    return Promise.all(
+      parcels.map(async (parcel): Outcome<void> => {
+        if (parcel.isErr()) return err(parcel.error);
+        if (!parcel.value) return ok();
+        const { write, toReply } = parcel.value;
+        const answer = await answerTo(parcel.value);
+        if (this.stopped) return ok();
+        if (answer.isOk())
+          return settlement.accept(write, toReply(answer.value));
+        return isTemporary(answer.error)
+          ? err(answer.error)
+          : settlement.refuse(write, answer.error);
+      }),
+    );
+  }
+
+  private parcelOf(write: QueuedWrite) {
+    const { clock, photos } = this.parts;
+    const request = requestOf(
       write,
       photosOf(write.command).flatMap((photo) => photos.urlOf(photo) ?? []),
       new Date(clock.steadyNow()).toISOString(),
     );
-    const answer = await api.call(endpoint, request as never, {
-      idempotencyKey: id,
-    });
-    if (this.stopped) return ok();
-    if (answer.isOk()) return settlement.accept(write, toReply(answer.value));
-    return isTemporary(answer.error)
-      ? err(answer.error)
-      : settlement.refuse(write, answer.error);
+    return { ...request, write, idempotencyKey: write.id };
   }
 
   /** Records that the write is going out, after which no edit merges into it. */

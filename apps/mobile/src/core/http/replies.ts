@@ -1,6 +1,12 @@
-import { type ProblemCode, problemSchema } from '@fault-tracker/contract';
+import {
+  type Endpoint,
+  type ProblemCode,
+  problemSchema,
+  type ResponseOf,
+} from '@fault-tracker/contract';
+import { err, ok, type Result } from 'neverthrow';
 
-import type { Failure, FailureKind } from '../failures';
+import { fail, type Failure, type FailureKind } from '../failures';
 
 const KIND_OF_CODE: Partial<Record<string, FailureKind>> = {
   invalid_request: 'invalid',
@@ -24,7 +30,7 @@ const KIND_OF_CODE: Partial<Record<string, FailureKind>> = {
  * The failure that an error reply stands for. Only our server's own problem
  * document can refuse a write or end a session: a proxy's 401 or 404 cannot.
  */
-export function failureOfReply(status: number, body: unknown): Failure {
+function failureOfReply(status: number, body: unknown): Failure {
   const problem = problemSchema.safeParse(body);
   if (!problem.success) {
     return { kind: status === 413 ? 'tooLarge' : 'unexpectedReply' };
@@ -33,4 +39,17 @@ export function failureOfReply(status: number, body: unknown): Failure {
   const mayPass = status >= 500 || status === 408;
   const kind = mayPass ? 'serverError' : (KIND_OF_CODE[code] ?? 'invalid');
   return { kind, code, detail, current, changedBy };
+}
+
+/** A reply's record, checked against the contract, or its failure. */
+export function resultOfReply<Call extends Endpoint>(
+  endpoint: Call,
+  status: number,
+  body: unknown,
+): Result<ResponseOf<Call>, Failure> {
+  if (status >= 300) return err(failureOfReply(status, body));
+  const reply = endpoint.response.safeParse(body);
+  return reply.success
+    ? ok(reply.data as ResponseOf<Call>)
+    : fail('unexpectedReply');
 }

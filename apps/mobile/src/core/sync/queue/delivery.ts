@@ -1,0 +1,36 @@
+import { batchApi, callNameOf } from '@fault-tracker/contract';
+
+import { fail, isTemporary, type Outcome } from '../../failures';
+import type { Api } from '../../http';
+import { resultOfReply } from '../../http/replies';
+import type { WriteRequest } from './requests';
+
+export type Parcel = WriteRequest & { idempotencyKey: string };
+
+/** Sends writes in one call. The result gives the server's answer to each. */
+export function deliver(
+  api: Api,
+  parcels: Parcel[],
+): (parcel: Parcel) => Outcome<unknown> {
+  if (parcels.length < 2) {
+    return ({ endpoint, request, idempotencyKey }) =>
+      api.call(endpoint, request as never, { idempotencyKey });
+  }
+  const writes = parcels.map(({ endpoint, request, idempotencyKey }) => ({
+    call: callNameOf(endpoint),
+    idempotencyKey,
+    ...request,
+  }));
+  const sending = api.call(batchApi.send, { body: { writes } });
+
+  return async (parcel) => {
+    const sent = await sending;
+    // A refusal of the whole, as for its size, refuses none of its writes.
+    if (sent.isErr())
+      return isTemporary(sent.error) ? sent : fail('serverError');
+    const answer = sent.value.answers[parcels.indexOf(parcel)];
+    return answer
+      ? resultOfReply(parcel.endpoint, answer.status, answer.body)
+      : fail('unexpectedReply');
+  };
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+
+import { accountsApi } from './accounts';
+import { alarmsApi } from './alarms/api';
+import { text } from './common';
+import { type Endpoint, idempotencyKeySchema } from './endpoint';
+import { feedbackApi } from './feedback';
+import { guidesApi } from './guides/api';
+import { logbookApi } from './logbook';
+import { workOrdersApi } from './work-orders';
+
+/** Few, since other people's writes wait behind them. */
+export const MAX_BATCH_WRITES = 10;
+
+export const callNameOf = ({ method, path }: Endpoint) => `${method} ${path}`;
+
+/** The calls that a phone queues, by name. */
+export const QUEUED_CALLS: Record<string, Endpoint> = Object.fromEntries(
+  [
+    accountsApi.updateMe,
+    alarmsApi.report,
+    alarmsApi.acknowledge,
+    alarmsApi.start,
+    alarmsApi.assign,
+    alarmsApi.close,
+    alarmsApi.contactSupport,
+    feedbackApi.send,
+    guidesApi.recordOutcome,
+    logbookApi.create,
+    logbookApi.edit,
+    logbookApi.remove,
+    workOrdersApi.retry,
+    workOrdersApi.retryAll,
+  ].map((endpoint) => [callNameOf(endpoint), endpoint]),
+);
+
+const writeSchema = z.object({
+  call: z.enum(Object.keys(QUEUED_CALLS)),
+  params: z.record(z.string(), text(1, 200)).optional(),
+  idempotencyKey: idempotencyKeySchema,
+  body: z.record(z.string(), z.unknown()),
+});
+
+export const batchApi = {
+  send: {
+    method: 'POST',
+    path: '/batch',
+    summary: 'Several unrelated writes, each answered as if sent by itself',
+    access: 'user',
+    body: z.object({
+      writes: z.array(writeSchema).min(1).max(MAX_BATCH_WRITES),
+    }),
+    response: z.object({
+      answers: z.array(z.object({ status: z.number(), body: z.unknown() })),
+    }),
+  },
+} as const satisfies Record<string, Endpoint>;
