@@ -8,11 +8,6 @@ import type { PriorityWriter } from '../../storage/priority-writer';
 import { decode, encode } from '../../storage/versioned';
 import { type QueuedWrite, WRITE_FORMAT } from './queued-write';
 
-interface SharedTurn {
-  works: (() => Promise<unknown>)[];
-  over: Promise<unknown[]>;
-}
-
 const byPosition = (a: QueuedWrite, b: QueuedWrite) =>
   a.position - b.position || a.id.localeCompare(b.id);
 
@@ -30,7 +25,6 @@ export class QueueStore {
   private readonly settled = new Set<string>();
   private readonly inTurn = createInTurn();
   private readonly prefix: string;
-  private nextSharedTurn?: SharedTurn;
 
   constructor(
     account: Account,
@@ -44,22 +38,6 @@ export class QueueStore {
   /** Runs reads and changes with no other change, of any tab, in between. */
   transact<Value>(work: () => Promise<Value>): Promise<Value> {
     return this.inTurn(() => this.ports.tabs.exclusive(KEYS.queue, work));
-  }
-
-  /**
-   * As `transact`, for the steps of writes in flight. No two of those are on
-   * one record, so the steps that are waiting run together, in one turn.
-   */
-  async transactInFlight<Value>(work: () => Promise<Value>): Promise<Value> {
-    const turn: SharedTurn = (this.nextSharedTurn ??= {
-      works: [],
-      over: this.transact(() => {
-        this.nextSharedTurn = undefined;
-        return Promise.all(turn.works.map((each) => each()));
-      }),
-    });
-    const place = turn.works.push(work) - 1;
-    return (await turn.over)[place] as Value;
   }
 
   get(id: string) {

@@ -194,7 +194,7 @@ export class Sender {
   /** Records that the write is going out, after which no edit merges into it. */
   private seal(id: string): Outcome<QueuedWrite | null> {
     const { store } = this.parts;
-    return store.transactInFlight(async () => {
+    return store.transact(async () => {
       const write = await store.reread(id);
       if (!write || write.refusal || this.nextPhoto(write)) return ok(null);
       if (write.attempted) return ok(write);

@@ -21,7 +21,7 @@ export class Settlement {
   ) {}
 
   accept(write: QueuedWrite, reply: Reply): Outcome<void> {
-    return this.store.transactInFlight(async () => {
+    return this.store.transact(async () => {
       if (reply.entry) {
         const passed = await this.passVersionOn(write, reply.entry);
         if (passed.isErr()) return passed;

@@ -38,6 +38,7 @@ function unreliable(random, tally) {
       random.chance(shares[name]),
     );
     if (fault) tally(fault);
+    if (config.url.endsWith('/batch')) tally('sharedCall');
     return fates[fault ?? 'pass'](config, forward);
   };
 }
