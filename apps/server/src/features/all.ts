@@ -5,6 +5,7 @@ import { adminFeature } from './admin/feature';
 import { alarmsFeature } from './alarms/feature';
 import { alertsFeature } from './alerts/feature';
 import { assetImportFeature } from './asset-import/feature';
+import { Directories } from './assets/directory';
 import { assetsFeature } from './assets/feature';
 import { batchFeature } from './batch/feature';
 import { documentsFeature } from './documents/feature';
@@ -22,11 +23,11 @@ import { tracksFeature } from './tracks/feature';
 import { workOrdersFeature } from './work-orders/feature';
 
 /** These see the database only through the scope of a request or job. */
-const SCOPED_FEATURES: Feature[] = [
-  adminFeature,
-  alarmsFeature,
+const scopedFeatures = (directories: Directories): Feature[] => [
+  adminFeature(directories),
+  alarmsFeature(directories),
   assetImportFeature,
-  assetsFeature,
+  assetsFeature(directories),
   batchFeature,
   documentsFeature,
   feedbackFeature,
@@ -40,11 +41,14 @@ const SCOPED_FEATURES: Feature[] = [
   workOrdersFeature,
 ];
 
-export const createFeatures = (runtime: Runtime): Feature[] => [
-  healthFeature(runtime),
-  accountsFeature(runtime),
-  feedFeature(runtime.services.config),
-  routingFeature(runtime.services.config),
-  syncFeature(runtime, SCOPED_FEATURES),
-  ...SCOPED_FEATURES,
-];
+export function createFeatures(runtime: Runtime): Feature[] {
+  const scoped = scopedFeatures(new Directories());
+  return [
+    healthFeature(runtime),
+    accountsFeature(runtime),
+    feedFeature(runtime.services.config),
+    routingFeature(runtime.services.config),
+    syncFeature(runtime, scoped),
+    ...scoped,
+  ];
+}

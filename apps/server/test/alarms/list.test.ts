@@ -13,13 +13,15 @@ const hour = (count) => new Date(Date.UTC(2026, 0, 1, count)).toISOString();
 
 // Enough signals that a search by type or area cannot list them one by one.
 const SIGNALS = Array.from({ length: 1100 }, (_, index) => `L${index}`);
+// Enough that a search for them all does not merge their indexes.
+const RARE_CODES = ['SLOW', '5%_OFF', 'V-1', 'V-2', 'V-3', 'V-4', 'V-5'];
 
 async function railwayWithHistory() {
   const railway = await newRailway();
   const seeds = fc.sample(
     fc.record({
       assetId: fc.constantFrom(...Array(9).fill('P1'), 'P2', 'S1', 'L7'),
-      faultCode: fc.constantFrom(...Array(30).fill('NO-DET'), 'SLOW', '5%_OFF'),
+      faultCode: fc.constantFrom(...Array(30).fill('NO-DET'), ...RARE_CODES),
       severity: fc.constantFrom(...SEVERITIES),
       at: fc.nat(200),
       action: fc.constantFrom(...Array(8).fill('close'), 'start', 'log'),
@@ -84,6 +86,7 @@ test('any filters give the newest matches, page after page', async () => {
   const sometimes = (...values) =>
     fc.constantFrom(...values, ...Array(values.length * 2).fill(undefined));
   const references = history.slice(0, 2).map((a) => a.reference.toLowerCase());
+  const texts = ['slow', 'v-', 'O', 'of l', 'of l7', 'p2', '%', '_', '\\'];
   const filters = fc.record({
     state: sometimes('current', 'historic', 'closed', 'raised', 'in_progress'),
     severity: sometimes(...SEVERITIES),
@@ -92,10 +95,16 @@ test('any filters give the newest matches, page after page', async () => {
     areaId: sometimes('north', 'harbour', 'quarry', 'P2', 'nowhere'),
     from: sometimes(hour(30), hour(190)),
     to: sometimes(hour(40), hour(199)),
-    search: sometimes('slow', 'O', 'of l', 'p2', '%', '_', '\\', ...references),
+    search: sometimes(...texts, ...references),
   });
 
-  for (const drawn of fc.sample(filters, { seed: 2, numRuns: 150 })) {
+  const textsAlone = texts.flatMap((search) => [
+    { search },
+    { search, areaId: 'quarry' },
+  ]);
+  const drawnFilters = fc.sample(filters, { seed: 2, numRuns: 150 });
+
+  for (const drawn of [...textsAlone, ...drawnFilters]) {
     const filter = JSON.parse(JSON.stringify(drawn));
     const list = (cursor) =>
       maintainer.call(alarmsApi.list, {

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
-import { contains } from '../../src/core/database/columns';
+import { contains, matcherOf } from '../../src/core/database/columns';
 import { sharedServer } from '../support/server';
 
 test.each([
@@ -12,9 +12,11 @@ test.each([
   ['%', false],
 ])('in the C locale too, a search for "%s" gives %s', async (text, found) => {
   const { orm } = (await sharedServer()).runtime.database;
-  const name = sql`('ÜBERGANG Öst, Straße (alt)' collate "C")`;
+  const stored = 'ÜBERGANG Öst, Straße (alt)';
+  const name = sql`(${stored}::text collate "C")`;
   const { rows } = await orm.execute(
     sql`select ${contains(name, text)} as found`,
   );
   expect(rows).toEqual([{ found }]);
+  expect(matcherOf(text).test(stored)).toBe(found);
 });

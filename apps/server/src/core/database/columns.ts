@@ -26,17 +26,20 @@ export const anyOf = (column: SQLWrapper, values: Iterable<string | number>) =>
 export const isoText = (time: SQLWrapper) =>
   sql<string>`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** Whether a value holds some text, in any case and on any database locale. */
-export function contains(value: SQLWrapper, text: string) {
-  if (/^[ -~]*$/.test(text)) {
-    return sql`strpos(lower(${value} collate "C"), ${text.toLowerCase()}) > 0`;
-  }
-  // Both cases are spelt out, since the C locale folds only ASCII letters.
-  const pattern = text
+// Both cases are spelt out, since the C locale folds only ASCII letters.
+const patternOf = (text: string) =>
+  text
     .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
     .replace(
       /(?![a-zA-Z])\p{L}/gu,
       (letter) => `(?:${letter.toLowerCase()}|${letter.toUpperCase()})`,
     );
-  return sql`${value} ~* ${pattern}`;
-}
+
+/** Whether a value holds some text, in any case and on any database locale. */
+export const contains = (value: SQLWrapper, text: string) =>
+  /^[ -~]*$/.test(text)
+    ? sql`strpos(lower(${value} collate "C"), ${text.toLowerCase()}) > 0`
+    : sql`${value} ~* ${patternOf(text)}`;
+
+/** Finds what {@link contains} does, one match after another. */
+export const matcherOf = (text: string) => new RegExp(patternOf(text), 'gi');

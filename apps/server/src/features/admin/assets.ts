@@ -3,15 +3,16 @@ import {
   assetAdminApi,
   type AssetDetails,
 } from '@fault-tracker/contract/admin';
-import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { contains } from '../../core/database/columns';
 import { route } from '../../core/http/route';
-import { decodeCursor, toPage } from '../../core/paging';
+import { decodeCursor } from '../../core/paging';
 import { invalidField, ProblemError } from '../../core/problem';
 import type { Writer } from '../../core/scope/writer';
 import { alarmIsOpen, alarms } from '../alarms/tables';
+import type { Directories } from '../assets/directory';
+import { findPage, type TreeOrder } from '../assets/find-page';
 import { readAsset, toAsset } from '../assets/records';
 import { rollUp } from '../assets/rollup';
 import { assets } from '../assets/tables';
@@ -20,6 +21,18 @@ import { readPathNames, toAreas } from './places';
 
 const assetKeySchema = z.tuple([text(0, 500), assetIdSchema]);
 const areaKeySchema = z.tuple([z.int32(), text(0, 500), assetIdSchema]);
+
+const ASSETS_BY_NAME: TreeOrder = {
+  where: sql`level = 'asset'`,
+  columns: sql`name, id`,
+  keyOf: ({ name, id }) => [name, id],
+};
+
+const AREAS_WIDEST_FIRST: TreeOrder = {
+  where: sql`level <> 'asset'`,
+  columns: sql`cardinality(ancestor_ids), name, id`,
+  keyOf: ({ ancestorIds, name, id }) => [ancestorIds.length, name, id],
+};
 
 async function updateAsset(
   tx: Writer,
@@ -60,53 +73,33 @@ async function updateAsset(
   return readAsset(tx, id);
 }
 
-export const assetRoutes = [
+export const assetRoutes = (directories: Directories) => [
   route(assetAdminApi.search, async ({ scope, query }) => {
-    const { search, type, service, limit } = query;
-    const after = decodeCursor(query.cursor, assetKeySchema);
-    const where = and(
-      eq(assets.level, 'asset'),
-      eq(assets.retired, service === 'retired'),
-      type && eq(assets.type, type),
-      or(contains(assets.name, search), contains(assets.id, search)),
-      after && sql`(${assets.name}, ${assets.id}) > ${after}`,
-    );
-    const rows = await scope
-      .select(assets, where)
-      .orderBy(assets.name, assets.id)
-      .limit(limit + 1);
-    const nameOf = await readPathNames(scope, rows);
-    const placed = rows.map((row) => ({
+    const { search, type, limit } = query;
+    const retired = query.service === 'retired';
+    const page = await findPage(scope, directories, {
+      order: ASSETS_BY_NAME,
+      after: decodeCursor(query.cursor, assetKeySchema),
+      limit,
+      filter: { retired, type, partOfNameOrId: search },
+    });
+    const nameOf = await readPathNames(scope, page.items);
+    const items = page.items.map((row) => ({
       ...toAsset(row),
       place: nameOf(row.ancestorIds),
     }));
-    return toPage(placed, limit, ({ name, id }) => [name, id]);
+    return { ...page, items };
   }),
 
-  route(
-    assetAdminApi.areas,
-    async ({ scope, query: { search, cursor, limit } }) => {
-      const { id, name, ancestorIds } = assets;
-      const depth = sql`cardinality(${ancestorIds})`;
-      const after = decodeCursor(cursor, areaKeySchema);
-      const where = and(
-        ne(assets.level, 'asset'),
-        eq(assets.retired, false),
-        contains(name, search),
-        after && sql`(${depth}, ${name}, ${id}) > ${after}`,
-      );
-      const rows = await scope
-        .selectFields({ id, name, ancestorIds }, assets, where)
-        .orderBy(depth, name, id)
-        .limit(limit + 1);
-      const page = toPage(rows, limit, (row) => [
-        row.ancestorIds.length,
-        row.name,
-        row.id,
-      ]);
-      return { ...page, items: await toAreas(scope, page.items) };
-    },
-  ),
+  route(assetAdminApi.areas, async ({ scope, query }) => {
+    const page = await findPage(scope, directories, {
+      order: AREAS_WIDEST_FIRST,
+      after: decodeCursor(query.cursor, areaKeySchema),
+      limit: query.limit,
+      filter: { retired: false, partOfName: query.search },
+    });
+    return { ...page, items: await toAreas(scope, page.items) };
+  }),
 
   route(assetAdminApi.update, ({ commit, params, body }) =>
     commit((tx) => updateAsset(tx, params.id, body)),

@@ -1,4 +1,5 @@
 import type { Feature } from '../../core/feature';
+import type { Directories } from '../assets/directory';
 import { assetRoutes } from './assets';
 import { feedRoutes } from './feed';
 import { feedbackRoute } from './feedback';
@@ -6,13 +7,13 @@ import { passwordLinkRoutes } from './password-links';
 import { settingsRoutes } from './settings';
 import { userRoutes } from './users';
 
-export const adminFeature: Feature = {
+export const adminFeature = (directories: Directories): Feature => ({
   routes: [
     ...userRoutes,
     ...passwordLinkRoutes,
     ...settingsRoutes,
-    ...assetRoutes,
+    ...assetRoutes(directories),
     ...feedRoutes,
     feedbackRoute,
   ],
-};
+});

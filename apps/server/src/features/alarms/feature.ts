@@ -2,15 +2,18 @@ import { alarmsApi } from '@fault-tracker/contract';
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
+import type { Directories } from '../assets/directory';
 import { afterFirstAttempt } from '../work-orders/first-attempt';
 import { actOnAlarm } from './actions';
 import { listAlarmEvents, listAlarms } from './list';
 import { reportFault } from './report';
 import { readAlarm } from './store';
 
-export const alarmsFeature: Feature = {
+export const alarmsFeature = (directories: Directories): Feature => ({
   routes: [
-    route(alarmsApi.list, ({ scope, query }) => listAlarms(scope, query)),
+    route(alarmsApi.list, ({ scope, query }) =>
+      listAlarms(scope, directories, query),
+    ),
     route(alarmsApi.get, ({ scope, params }) => readAlarm(scope, params.id)),
     route(alarmsApi.events, ({ scope, params, query }) =>
       listAlarmEvents(scope, params.id, query),
@@ -43,4 +46,4 @@ export const alarmsFeature: Feature = {
       return afterFirstAttempt(scope, closed);
     }),
   ],
-};
+});

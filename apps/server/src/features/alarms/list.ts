@@ -5,73 +5,42 @@ import {
   type Page,
   type PageQuery,
 } from '@fault-tracker/contract';
-import { and, eq, gte, or, sql } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { anyOf, contains } from '../../core/database/columns';
+import { anyOf } from '../../core/database/columns';
 import { decodeCursor, newestFirst, toPage } from '../../core/paging';
 import type { Reader } from '../../core/scope/reader';
-import { assets } from '../assets/tables';
-import {
-  type AlarmKey,
-  type AlarmSearch,
-  assetConditions,
-  itsAssetMeets,
-  KEY_FIELDS,
-  NEWEST_FIRST,
-  ownConditions,
-} from './list-conditions';
-import { HistorySearch } from './list-history';
+import type { Directories } from '../assets/directory';
+import { wantedAssets } from './list-assets';
+import { findClosed, findOpen } from './list-sources';
 import { hasOverflowed } from './stamp-change';
 import { readStoredAlarm } from './store';
 import { toAlarm } from './stored-alarm';
-import { alarmEvents, alarmIsOpen, alarms } from './tables';
+import { alarmEvents, alarms } from './tables';
 
 export async function listAlarms(
   scope: Reader,
+  directories: Directories,
   { cursor, limit, ...filter }: AlarmFilter & PageQuery,
 ): Promise<Page<Alarm>> {
-  const after = newestFirst(alarms.raisedAt, alarms.id, cursor).where;
-  const query = { ...filter, after, limit: limit + 1 };
+  const { where, order } = newestFirst(alarms.raisedAt, alarms.id, cursor);
+  const query = { ...filter, after: where, limit: limit + 1 };
+  const wanted = await wantedAssets(scope, directories, filter);
   const isHistoric = filter.state === 'closed' || filter.state === 'historic';
 
   // Open ones first: one that is closed meanwhile is then found twice, not never.
-  const found = isHistoric ? [] : await openKeys(scope, query);
+  const ids = isHistoric ? [] : await findOpen(scope, query, wanted);
   if (isHistoric || !filter.state) {
-    found.push(...(await new HistorySearch(scope, query).keys()));
+    ids.push(...(await findClosed(scope, query, wanted)));
   }
-  const keys = [...new Map(found.map((key) => [key.id, key])).values()].sort(
-    (a, b) => (a.raisedAt + a.id < b.raisedAt + b.id ? 1 : -1),
-  );
-  const page = toPage(keys, limit, ({ raisedAt, id }) => [raisedAt, id]);
+  if (ids.length === 0) return { items: [], nextCursor: null };
 
-  const ids = page.items.map(({ id }) => id);
-  const rows = await scope.select(alarms, anyOf(alarms.id, ids));
-  const byId = new Map(rows.map((row) => [row.id, toAlarm(row)]));
-  return { ...page, items: ids.flatMap((id) => byId.get(id) ?? []) };
-}
-
-/** Open alarms are few enough to be tried one by one. */
-function openKeys(scope: Reader, query: AlarmSearch) {
-  const { state, assetId, search } = query;
-  const onAsset = assetConditions(query);
-  const conditions = and(
-    alarmIsOpen,
-    state && state !== 'current' ? sql`state = ${state}` : undefined,
-    assetId ? eq(alarms.assetId, assetId) : undefined,
-    ownConditions(query),
-    onAsset && itsAssetMeets(scope, onAsset),
-    search
-      ? or(
-          eq(alarms.reference, search.toUpperCase()),
-          contains(alarms.faultCode, search),
-          itsAssetMeets(scope, contains(assets.name, search)),
-        )
-      : undefined,
-  );
-  return scope.rows<AlarmKey>(sql`
-    select ${KEY_FIELDS} from ${alarms} where ${scope.owns(alarms, conditions)}
-    ${NEWEST_FIRST} limit ${query.limit}`);
+  const rows = await scope
+    .select(alarms, anyOf(alarms.id, ids))
+    .orderBy(...order)
+    .limit(query.limit);
+  return toPage(rows.map(toAlarm), limit, ({ raisedAt, id }) => [raisedAt, id]);
 }
 
 /** An alarm's whole history, in the order in which it was stored. */
