@@ -69,9 +69,12 @@ export const alarms = pgTable(
       index('alarms_open')
         .on(orgId, raisedAt, id)
         .where(sql`state <> 'closed'`),
-      index('alarms_history').on(orgId, severity, raisedAt, id).where(closed),
+      // With the asset, so that a filter on assets does not read the rows.
+      index('alarms_history')
+        .on(orgId, severity, raisedAt, id, assetId)
+        .where(closed),
       index('alarms_history_of_code')
-        .on(orgId, faultCode, severity, raisedAt, id)
+        .on(orgId, faultCode, severity, raisedAt, id, assetId)
         .where(closed),
       index('alarms_history_of_asset')
         .on(orgId, assetId, faultCode, raisedAt, severity, id)

@@ -59,6 +59,7 @@ export const pointsSamples = pgTable(
     peakCurrentA: doublePrecision().notNull(),
   },
   ({ orgId, assetId, at, id }) => [
+    // A migration includes the other columns, which Drizzle cannot declare.
     primaryKey({ columns: [orgId, assetId, at, id] }),
   ],
 );

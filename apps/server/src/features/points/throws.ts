@@ -3,7 +3,7 @@ import {
   type PointsAnalysis,
   THROW_DIRECTIONS,
 } from '@fault-tracker/contract';
-import { and, count, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, count, eq, gte, lte, sql } from 'drizzle-orm';
 
 import { newestFirst, toPage } from '../../core/paging';
 import type { Reader } from '../../core/scope/reader';
@@ -46,25 +46,28 @@ export async function summariseThrows(
   span: Span,
 ): Promise<Pick<PointsAnalysis, 'movements' | 'series' | 'thinned'>> {
   const where = throwsOf(assetId, span);
-  const limit = MAX_SERIES_POINTS * THROW_DIRECTIONS.length;
-  const oldest = await scope
-    .select(pointsSamples, where)
-    .orderBy(at)
-    .limit(limit + 1);
+  const start = sql`min(${at})`.mapWith(at);
+  const end = sql`max(${at})`.mapWith(at);
+  const [all] = await scope.selectFields(
+    { throws: count(), start, end },
+    pointsSamples,
+    where,
+  );
   const movements = { normal: 0, reverse: 0 };
-  const [first] = oldest;
-  if (!first || oldest.length <= limit) {
-    for (const sample of oldest) movements[sample.direction] += 1;
-    return { movements, series: oldest, thinned: false };
+  if (!all || all.throws <= MAX_SERIES_POINTS * THROW_DIRECTIONS.length) {
+    const series = await scope
+      .selectFields(
+        { at, direction, throwTimeMs, peakCurrentA },
+        pointsSamples,
+        where,
+      )
+      .orderBy(at);
+    for (const sample of series) movements[sample.direction] += 1;
+    return { movements, series, thinned: false };
   }
 
-  const [last = first] = await scope
-    .select(pointsSamples, where)
-    .orderBy(desc(at))
-    .limit(1);
-  const spanMs = Date.parse(last.at) - Date.parse(first.at);
+  const spanMs = Date.parse(all.end) - Date.parse(all.start);
   const interval = `${Math.floor(spanMs / MAX_SERIES_POINTS) + 1} ms`;
-  const start = sql`min(${at})`.mapWith(at);
   const series = await scope
     .selectFields(
       {
@@ -77,7 +80,7 @@ export async function summariseThrows(
       pointsSamples,
       where,
     )
-    .groupBy(direction, sql`date_bin(${interval}, ${at}, ${first.at})`)
+    .groupBy(direction, sql`date_bin(${interval}, ${at}, ${all.start})`)
     .orderBy(start);
   for (const point of series) movements[point.direction] += point.throws;
   return { movements, series, thinned: true };
