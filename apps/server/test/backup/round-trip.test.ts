@@ -24,7 +24,12 @@ import { addAssets, replicaOf } from '../sync/support';
 const file = path.join(tempFolder(), 'railway.backup');
 const arriving = ({ DATA_DIR }) => path.join(DATA_DIR, 'media', 'half-written');
 const job = defineJob('tomorrow');
-let railway, rows, cursor, secret;
+let railway, rows, indexes, cursor, secret;
+
+const indexesOf = ({ runtime }) =>
+  runtime.database.query(
+    `select indexdef from pg_indexes where schemaname = 'public' order by indexname`,
+  );
 
 async function open(settings) {
   const server = await startTestServer(settings);
@@ -48,6 +53,7 @@ beforeAll(async () => {
   secret = source.runtime.services.secrets.encrypt('An API key');
   cursor = (await replicaOf(railway.admin).sync()).cursor;
   rows = await storedRows(source);
+  indexes = await indexesOf(source);
 
   writeFileSync(arriving(source.settings), 'An upload under way');
   await writeBackup(source.runtime, file);
@@ -63,6 +69,7 @@ test('rows, media, jobs and secrets come back, and phones sync afresh', async ()
   const server = await open(settings);
 
   expect(await storedRows(server)).toEqual(rows);
+  expect(await indexesOf(server)).toEqual(indexes);
   expect(existsSync(arriving(settings))).toBe(false);
   expect(server.runtime.services.secrets.decrypt(secret)).toBe('An API key');
   expect(await exportJobs(server.runtime.database)).toContainEqual(

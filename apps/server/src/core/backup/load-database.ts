@@ -7,11 +7,17 @@ import { importJobs } from '../jobs/job-transfer';
 import type { Manifest } from './manifest';
 import { listTables, loadTable } from './table-files';
 
-const FOREIGN_KEYS = `
+// Without foreign keys, tables can be filled in any order. An index is built
+// far sooner at once than row by row.
+const ADDED_AFTER_LOADING = `
   select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
          format('alter table %s add constraint %I %s', conrelid::regclass, conname,
                 pg_get_constraintdef(oid)) as add
-  from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
+  from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
+  union all
+  select format('drop index %s', oid::regclass), pg_get_indexdef(oid)
+  from pg_class where relkind = 'i' and relnamespace = 'public'::regnamespace
+    and oid not in (select conindid from pg_constraint)`;
 
 /** Rebuilds the backup's schema, fills it, and brings it up to date. */
 export async function loadDatabase(
@@ -25,11 +31,10 @@ export async function loadDatabase(
   }
   await migrate(tx, migrations);
 
-  // Without them, tables can be filled in any order.
-  const foreignKeys = await tx.query<{ drop: string; add: string }>(
-    FOREIGN_KEYS,
+  const parts = await tx.query<{ drop: string; add: string }>(
+    ADDED_AFTER_LOADING,
   );
-  for (const key of foreignKeys) await tx.query(key.drop);
+  for (const part of parts) await tx.query(part.drop);
   for (const [table, rows] of Object.entries(manifest.tables)) {
     if ((await loadTable(tx, table, folder)) !== rows) {
       throw new OperatorError(
@@ -37,7 +42,7 @@ export async function loadDatabase(
       );
     }
   }
-  for (const key of foreignKeys) await tx.query(key.add);
+  for (const part of parts) await tx.query(part.add);
 
   await importJobs(tx, manifest.jobs);
   await migrate(tx);
