@@ -54,7 +54,18 @@ interface AnyRequest {
   upload?: Upload;
 }
 
-function toFormData({ file, fields = {} }: Upload) {
+async function toFormData({ file, fields = {} }: Upload) {
+  // A browser refuses a file that was edited after it was chosen, and reports
+  // that as a failure of the network.
+  await file
+    .slice(0, 1)
+    .arrayBuffer()
+    .catch((cause: unknown) => {
+      throw new Error(
+        `${file.name} has changed since you chose it. Choose it again.`,
+        { cause },
+      );
+    });
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     form.append(name, JSON.stringify(value));
@@ -66,12 +77,13 @@ function toFormData({ file, fields = {} }: Upload) {
 async function send(endpoint: Endpoint, request: AnyRequest) {
   const { params, query, body, upload } = request;
   const token = endpoint.access !== 'public' && session.get()?.accessToken;
+  const data = upload ? await toFormData(upload) : body;
   try {
     const response = await axios.request<unknown>({
       method: endpoint.method,
       url: API_BASE + pathOf(endpoint, params),
       params: query,
-      data: upload ? toFormData(upload) : body,
+      data,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
       timeout: endpoint.method === 'GET' ? READ_TIMEOUT_MS : 0,
       onUploadProgress: ({ progress = 0 }) => upload?.onProgress?.(progress),

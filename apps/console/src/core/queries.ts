@@ -6,6 +6,7 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import type * as z from 'zod';
 
 import { call, callAll, callPage, type CallRequest } from './api';
@@ -73,16 +74,21 @@ interface WriteOptions<Output> {
   /** The notice to show once it has worked. */
   done?: string;
   onSuccess?: (output: Output) => void;
-  /** The caller shows `error` itself, in place of the notice. */
+  /** The caller shows `error` itself, for as long as it is on screen. */
   inlineError?: boolean;
 }
 
 /** A change. It counts as finished once what is on screen has been reloaded. */
-export const useWrite = <Output, Input = void>(
+export function useWrite<Output, Input = void>(
   write: (input: Input) => Promise<Output>,
   { done, onSuccess, inlineError }: WriteOptions<Output> = {},
-) =>
-  useMutation({
+) {
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
+  return useMutation({
     mutationFn: write,
     async onSuccess(output) {
       await queryClient.invalidateQueries();
@@ -90,6 +96,7 @@ export const useWrite = <Output, Input = void>(
       onSuccess?.(output);
     },
     onError(error) {
-      if (!inlineError) showFailure(error);
+      if (!inlineError || !isShown.current) showFailure(error);
     },
   });
+}

@@ -74,7 +74,8 @@ export const theme = createTheme({
   fontSizes: { xs: rem(13), sm: rem(15), md: rem(15), lg: rem(17) },
   headings: {
     sizes: {
-      h1: { fontSize: rem(28), lineHeight: rem(34) },
+      // With large text on a phone, a title's words must still fit.
+      h1: { fontSize: `min(${rem(28)}, 10vw)`, lineHeight: '1.2' },
       h2: { fontSize: rem(20), lineHeight: rem(25) },
       h3: { fontSize: rem(17), lineHeight: rem(22) },
     },
@@ -92,10 +93,13 @@ export const theme = createTheme({
     Modal: {
       defaultProps: {
         radius: 'xl',
-        padding: 'lg',
+        padding: 'min(1.5rem, 6vw)',
         closeButtonProps: { 'aria-label': 'Close' },
       },
-      styles: { title: { fontSize: rem(20), fontWeight: 700 } },
+      styles: {
+        content: { overflowWrap: 'anywhere' },
+        title: { fontSize: `min(${rem(20)}, 7vw)`, fontWeight: 700 },
+      },
     },
     NavLink: { styles: { root: { borderRadius: rem(10) } } },
     Table: { defaultProps: { verticalSpacing: 'xs' } },

@@ -4,9 +4,9 @@ import { useClipboard } from '@mantine/hooks';
 export function CopyField({ label, value }: Record<'label' | 'value', string>) {
   const { copy, copied, error } = useClipboard();
   return (
-    <Group align="end" gap="xs" wrap="nowrap">
+    <Group align="end" gap="xs">
       <Textarea
-        flex={1}
+        flex="1 1 14rem"
         readOnly
         autosize
         size="xs"

@@ -1,6 +1,7 @@
-import { Group, Pagination, Table, Text, VisuallyHidden } from '@mantine/core';
+import { Pagination, Table, Text, VisuallyHidden } from '@mantine/core';
 import { type Key, type ReactNode, useState } from 'react';
 
+import classes from './data-table.module.css';
 import { Empty } from './loaded';
 
 interface Props<Row> {
@@ -24,13 +25,8 @@ export function DataTable<Row>(props: Props<Row>) {
   const page = Math.min(chosenPage, pageCount);
   return (
     <>
-      <Table.ScrollContainer
-        minWidth={640}
-        type="native"
-        pos="relative"
-        tabIndex={0}
-      >
-        <Table aria-label={props.label} style={{ overflowWrap: 'break-word' }}>
+      <div className={classes.frame}>
+        <Table aria-label={props.label}>
           <Table.Thead>
             <Table.Tr c="dimmed" fz="xs">
               {Object.keys(columns).map((heading) => (
@@ -49,22 +45,20 @@ export function DataTable<Row>(props: Props<Row>) {
               .map((row, index) => (
                 <Table.Tr key={props.rowKey(row, index)}>
                   {Object.entries(columns).map(([heading, cell]) => (
-                    <Table.Td key={heading} maw={480}>
-                      {cell(row)}
+                    <Table.Td key={heading} data-heading={heading}>
+                      <div>{cell(row)}</div>
                     </Table.Td>
                   ))}
                   {actions && (
                     <Table.Td>
-                      <Group gap={4} justify="end" wrap="nowrap">
-                        {actions(row)}
-                      </Group>
+                      <div className={classes.actions}>{actions(row)}</div>
                     </Table.Td>
                   )}
                 </Table.Tr>
               ))}
           </Table.Tbody>
         </Table>
-      </Table.ScrollContainer>
+      </div>
       <Pagination
         total={pageCount}
         value={page}

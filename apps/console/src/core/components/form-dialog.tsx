@@ -1,6 +1,7 @@
 import { Button, Group, Modal, Stack } from '@mantine/core';
 import type { ComponentProps, ReactNode } from 'react';
 
+import { LeaveGuard } from './leave-guard';
 import { Failure } from './loaded';
 
 interface Props {
@@ -17,21 +18,29 @@ interface Props {
 
 export function FormDialog(props: Props) {
   const { dirty, write, onClose } = props;
+  // Closed during its write, it would lose the answer: an error, or a secret.
+  const holds = dirty === true || write.isPending;
   return (
     <Modal
       opened
       size={props.destructive ? 'md' : 'lg'}
       title={props.title}
       onClose={onClose}
-      closeOnClickOutside={!dirty}
-      closeOnEscape={!dirty}
+      closeOnClickOutside={!holds}
+      closeOnEscape={!holds}
+      closeButtonProps={{ 'aria-label': 'Close', disabled: write.isPending }}
     >
+      {dirty && <LeaveGuard when />}
       <form noValidate onSubmit={props.onSubmit}>
         <Stack>
           {props.children}
           <Failure error={write.error} />
           <Group justify="end" gap="xs">
-            <Button variant="default" onClick={onClose}>
+            <Button
+              variant="default"
+              disabled={write.isPending}
+              onClick={onClose}
+            >
               Cancel
             </Button>
             <Button

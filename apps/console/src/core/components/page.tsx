@@ -44,7 +44,11 @@ export function Page(props: Props & { backTo?: string }) {
             <Title>{title}</Title>
             {description && <Text c="dimmed">{description}</Text>}
           </Box>
-          {actions && <Group gap="xs">{actions}</Group>}
+          {actions && (
+            <Group gap="xs" maw="100%">
+              {actions}
+            </Group>
+          )}
         </Group>
       </Paper>
       {children}

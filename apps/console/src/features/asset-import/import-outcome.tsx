@@ -2,7 +2,7 @@ import {
   assetImportApi,
   type ImportResult,
 } from '@fault-tracker/contract/admin';
-import { Group, Paper, Progress, SimpleGrid, Text } from '@mantine/core';
+import { Group, Paper, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import { DataTable } from '../../core/components/data-table';
@@ -37,10 +37,11 @@ export function ImportOutcome({ title, result, rowCount, children }: Props) {
           `Counted once: ${countOf(repeats, 'repeated row')}, alike in every mapped column.`
         }
       >
-        <SimpleGrid cols={{ base: 2, sm: 4 }}>
+        <Group align="stretch">
           {figures.map(([label, count, tone]) => (
             <Paper
               key={label}
+              flex="1 1 8rem"
               p="md"
               radius="lg"
               c={tone}
@@ -52,7 +53,7 @@ export function ImportOutcome({ title, result, rowCount, children }: Props) {
               {label}
             </Paper>
           ))}
-        </SimpleGrid>
+        </Group>
         <Group gap="xs">{children}</Group>
       </Section>
       {rejected.length > 0 && (

@@ -1,8 +1,7 @@
 import { assetImportApi, IMPORT_LIMITS } from '@fault-tracker/contract/admin';
-import { Button, Group, List, Stepper, Text } from '@mantine/core';
+import { Group, List } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Link } from 'react-router';
 
 import { call } from '../../core/api';
 import { Failure } from '../../core/components/loaded';
@@ -10,23 +9,11 @@ import { Page } from '../../core/components/page';
 import { PickFileButton } from '../../core/components/pick-file-button';
 import { assertFits } from '../../core/files';
 import { countOf, formatMegabytes, formatNumber } from '../../core/format';
-import { useWrite } from '../../core/queries';
-import { ImportOutcome, ImportProgress } from './import-outcome';
-import {
-  fieldsOf,
-  initialMapping,
-  type Inspection,
-  isComplete,
-  type Mapping,
-} from './mapping';
-import { MappingForm } from './mapping-form';
+import { FileImport } from './file-import';
+import { initialMapping, type Mapping } from './mapping';
+import { Steps } from './steps';
 
-interface Chosen {
-  file: File;
-  inspection: Inspection;
-}
-
-async function inspectFile(file: File): Promise<Chosen> {
+async function inspectFile(file: File) {
   assertFits(file, IMPORT_LIMITS.bytes);
   return {
     file,
@@ -37,6 +24,9 @@ async function inspectFile(file: File): Promise<Chosen> {
 export function ImportPage() {
   const inspect = useMutation({ mutationFn: inspectFile });
   const chosen = inspect.data;
+  // By file name and headers, so that a corrected file need not be mapped again.
+  const [mappings, setMappings] = useState<Record<string, Mapping>>({});
+  const key = JSON.stringify([chosen?.file.name, chosen?.inspection.headers]);
   return (
     <Page
       title="Import assets"
@@ -47,7 +37,12 @@ export function ImportPage() {
       }
     >
       {chosen ? (
-        <FileImport {...chosen} onRestart={inspect.reset} />
+        <FileImport
+          {...chosen}
+          mapping={mappings[key] ?? initialMapping(chosen.inspection)}
+          onMapping={(mapping) => setMappings({ ...mappings, [key]: mapping })}
+          onRestart={inspect.reset}
+        />
       ) : (
         <>
           <Steps active={0} />
@@ -78,109 +73,5 @@ export function ImportPage() {
         </>
       )}
     </Page>
-  );
-}
-
-const Steps = ({ active }: { active: number }) => (
-  <Stepper active={active} size="sm">
-    {['File', 'Columns', 'Preview', 'Import'].map((label) => (
-      <Stepper.Step key={label} label={label} />
-    ))}
-  </Stepper>
-);
-
-function FileImport(props: Chosen & { onRestart: () => void }) {
-  const { file, inspection, onRestart } = props;
-  const [mapping, setMapping] = useState<Mapping>(initialMapping(inspection));
-  const [tried, setTried] = useState(false);
-  const send = (dryRun: boolean) =>
-    call(assetImportApi.run, {
-      upload: { file, fields: { ...fieldsOf(mapping), dryRun } },
-    });
-  const preview = useMutation({ mutationFn: () => send(true) });
-  const run = useWrite(() => send(false), { inlineError: true });
-
-  if (run.data) {
-    return (
-      <>
-        <Steps active={4} />
-        <ImportOutcome
-          title="The import is finished"
-          result={run.data}
-          rowCount={inspection.rowCount}
-        >
-          <Button variant="default" onClick={onRestart}>
-            Import another file
-          </Button>
-          <Button component={Link} to="/equipment">
-            Show the assets
-          </Button>
-        </ImportOutcome>
-      </>
-    );
-  }
-  if (run.isPending) {
-    return (
-      <>
-        <Steps active={3} />
-        <ImportProgress />
-      </>
-    );
-  }
-  if (preview.data) {
-    const changes = preview.data.created + preview.data.updated;
-    return (
-      <>
-        <Steps active={2} />
-        <Failure error={run.error} />
-        <ImportOutcome
-          title="Preview: nothing is stored yet"
-          result={preview.data}
-          rowCount={inspection.rowCount}
-        >
-          <Button
-            variant="default"
-            onClick={() => {
-              preview.reset();
-              run.reset();
-            }}
-          >
-            Back to the columns
-          </Button>
-          <Button disabled={changes === 0} onClick={() => run.mutate()}>
-            Import {countOf(changes, 'asset')}
-          </Button>
-        </ImportOutcome>
-      </>
-    );
-  }
-  return (
-    <>
-      <Steps active={1} />
-      <MappingForm
-        inspection={inspection}
-        mapping={mapping}
-        showMistakes={tried}
-        disabled={preview.isPending}
-        onChange={setMapping}
-      />
-      <Failure error={preview.error} />
-      <Group gap="xs">
-        <Button variant="default" onClick={onRestart}>
-          Choose another file
-        </Button>
-        <Button
-          loading={preview.isPending}
-          onClick={() =>
-            isComplete(mapping) ? preview.mutate() : setTried(true)
-          }
-        >
-          Preview
-        </Button>
-        {tried && !isComplete(mapping) && (
-          <Text c="red">Fill in the marked fields first.</Text>
-        )}
-      </Group>
-    </>
   );
 }

@@ -55,7 +55,11 @@ export function DocumentsPage() {
             )}
             rowKey={(row) => row.id}
             pageSize={50}
-            empty="No documents yet. Upload a PDF or a video, or link to one."
+            empty={
+              all.length > 0
+                ? 'No document is for this asset type.'
+                : 'No documents yet. Upload a PDF or a video, or link to one.'
+            }
             columns={{
               Title: ({ title, url }) => (
                 <NameCell

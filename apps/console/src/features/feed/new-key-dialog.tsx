@@ -4,15 +4,7 @@ import {
   feedAdminApi,
   newFeedKeySchema,
 } from '@fault-tracker/contract/admin';
-import {
-  Autocomplete,
-  Button,
-  Modal,
-  SimpleGrid,
-  Stack,
-  Text,
-  TextInput,
-} from '@mantine/core';
+import { Autocomplete, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { useState } from 'react';
 
@@ -20,6 +12,7 @@ import { call } from '../../core/api';
 import { CopyField } from '../../core/components/copy-field';
 import { FormDialog } from '../../core/components/form-dialog';
 import { Section } from '../../core/components/page';
+import { SecretDialog } from '../../core/components/secret-dialog';
 import { useSchemaForm } from '../../core/forms';
 import { usePages, useWrite } from '../../core/queries';
 import { testCommand } from './test-command';
@@ -34,23 +27,11 @@ export function NewKeyDialog({ onClose }: { onClose: () => void }) {
   if (create.data) {
     const { name, secret } = create.data;
     return (
-      <Modal
-        opened
-        size="xl"
-        title={`Key for ${name}`}
-        closeOnClickOutside={false}
-        closeOnEscape={false}
-        onClose={onClose}
-      >
-        <Stack gap="lg">
-          <Text>Copy the key now. It is not shown again.</Text>
-          <CopyField label="Feed key" value={secret} />
-          <TestAlarm secret={secret} />
-          <Button ml="auto" onClick={onClose}>
-            Done
-          </Button>
-        </Stack>
-      </Modal>
+      <SecretDialog title={`Key for ${name}`} onClose={onClose}>
+        <Text>Copy the key now. It is not shown again.</Text>
+        <CopyField label="Feed key" value={secret} />
+        <TestAlarm secret={secret} />
+      </SecretDialog>
     );
   }
   return (

@@ -44,7 +44,11 @@ export function FeedbackPage() {
       <Loaded query={feedback}>
         {(items) =>
           items.length === 0 ? (
-            <Empty>Nothing yet. Users send feedback from the More tab.</Empty>
+            <Empty>
+              {type
+                ? 'No feedback is of this type.'
+                : 'Nothing yet. Users send feedback from the More tab.'}
+            </Empty>
           ) : (
             <Stack gap="sm">
               {items.map((item) => (

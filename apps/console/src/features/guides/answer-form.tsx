@@ -126,9 +126,9 @@ function RangeFields(props: {
   return (
     <SimpleGrid cols={{ base: 1, xs: 2 }}>
       {ENDS.map(({ end, label }) => (
-        <Group key={end} align="end" gap="xs" wrap="nowrap">
+        <Group key={end} align="end" gap="xs">
           <NumberField
-            flex={1}
+            flex="1 1 5rem"
             label={label}
             placeholder="Open"
             value={range[end]}

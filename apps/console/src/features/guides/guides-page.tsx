@@ -33,6 +33,8 @@ export function GuidesPage() {
           <PickFileButton
             variant="default"
             accept=".json"
+            // Without the list, nothing could say which guides a file replaces.
+            disabled={!guides.data}
             loading={read.isPending}
             onPick={read.mutate}
           >

@@ -60,8 +60,9 @@ export function StepForm(props: Props) {
           </>
         )}
       </Group>
-      <Group grow align="start">
+      <Group align="start">
         <NativeSelect
+          flex="1 1 12rem"
           label="Kind of step"
           data={optionsOf(KIND_LABELS)}
           value={kind}
@@ -71,6 +72,7 @@ export function StepForm(props: Props) {
         />
         {kind === 'value' && (
           <TextInput
+            flex="1 1 12rem"
             label="Unit"
             placeholder="Such as V or mA"
             value={node.unit ?? ''}
