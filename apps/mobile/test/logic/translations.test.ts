@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { resources } from '@/core/translations/i18n';
+import { i18n, resources } from '@/core/translations/i18n';
 
 const PLURAL = /_(ordinal_)?(zero|one|two|few|many|other)$/;
 
@@ -47,6 +47,13 @@ describe.each(Object.keys(resources))('%s', (language) => {
       .filter((key) => !texts.has(key));
     expect(missing).toEqual([]);
   });
+});
+
+test('French statuses and severities agree with their count', () => {
+  const t = i18n.getFixedT('fr');
+  expect(t('counted.degraded', { count: 1 })).toBe('Dégradé');
+  expect(t('counted.degraded', { count: 4 })).toBe('Dégradés');
+  expect(t('counted.critical', { count: 2 })).toBe('Critiques');
 });
 
 test('French punctuation never starts a line', () => {

@@ -87,3 +87,10 @@ test('an alarm that is not in the replica is fetched', async () => {
   await tap('Try again');
   expect(await screen.findByText('Adjusted, closed in 47 min')).toBeVisible();
 });
+
+test('a malformed link says so, and leads to the list', async () => {
+  await openApp('/alarm/cut-sho');
+  await screen.findByText('This link leads to no alarm');
+  await tap('Go to Alarms');
+  expect(await screen.findByText('No active alarms')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+export * from './large-text';
 export * from './palettes';
 export * from './scales';
 export * from './styles-for';

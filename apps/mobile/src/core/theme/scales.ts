@@ -70,6 +70,3 @@ export const typography = {
   caption: style(13, 18, fonts.regular),
 };
 export type TextVariant = keyof typeof typography;
-
-/** How far system text size may enlarge text that is large or boxed in. */
-export const TIGHT_FONT_SCALE = 1.3;

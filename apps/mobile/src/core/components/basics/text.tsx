@@ -6,6 +6,7 @@ import {
 
 import {
   fonts,
+  HYPHENATION,
   makeStyles,
   type TextVariant,
   TIGHT_FONT_SCALE,
@@ -40,6 +41,7 @@ export function Text({
   const isLarge = variant === 'display' || variant === 'title';
   return (
     <NativeText
+      android_hyphenationFrequency={HYPHENATION}
       maxFontSizeMultiplier={isLarge ? TIGHT_FONT_SCALE : undefined}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}

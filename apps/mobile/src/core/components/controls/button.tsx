@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });

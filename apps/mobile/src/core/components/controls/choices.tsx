@@ -1,7 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { makeStyles, radii, sizes, spacing, useTheme } from '@/core/theme';
+import {
+  makeStyles,
+  radii,
+  sizes,
+  spacing,
+  TIGHT_FONT_SCALE,
+  useTheme,
+} from '@/core/theme';
 
 import { type Glyph, Icon } from '../basics/icon';
 import { Press, type PressProps } from '../basics/press';
@@ -42,7 +49,13 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isChosen && styles.chosenSegment]}
           >
-            <Text variant="detail" strong centered muted={!isChosen}>
+            <Text
+              variant="detail"
+              strong
+              centered
+              muted={!isChosen}
+              maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Press>

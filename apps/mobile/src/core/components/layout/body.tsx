@@ -23,6 +23,8 @@ export function Body({
     return <View style={[styles.content, styles.fixed]}>{children}</View>;
   return (
     <ScrollView
+      // A keyboard can then scroll a page that has no button in it.
+      tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={

@@ -3,8 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BelowFold, ErrorState, Page } from '@/core/components';
-import { useFailureText } from '@/core/failures/use-failure-text';
+import { BelowFold, Page } from '@/core/components';
 import { useAlarmLookup, useAsset } from '@/core/sync';
 import { usePlace } from '@/features/assets/presentation/use-place';
 import { CorrectiveActions } from '@/features/guides/presentation/corrective-actions';
@@ -14,6 +13,7 @@ import { SupportButton } from '@/features/support/presentation/support-button';
 import { RefusedWrites } from '@/features/unsent/presentation/refused-writes';
 import { WorkOrderCard } from '@/features/work-orders/presentation/work-order-card';
 
+import { AlarmNotOpened } from '../alarm-not-opened';
 import { CloseSheet } from '../close-sheet';
 import { AlarmFacts } from './alarm-facts';
 import { AlarmSummary } from './alarm-summary';
@@ -29,18 +29,13 @@ import { SideActions } from './side-actions';
 
 export function AlarmPage() {
   const { t } = useTranslation('alarms');
-  const failureText = useFailureText();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { alarm, failure, refetch } = useAlarmLookup(id);
   if (alarm) return <AlarmDetail key={id} alarm={alarm} />;
   return (
     <Page title={t('detail.title')} loading={!failure}>
       {failure && (
-        <ErrorState
-          title={t('detail.missing')}
-          message={failureText(failure)}
-          onRetry={refetch}
-        />
+        <AlarmNotOpened id={id} failure={failure} onRetry={refetch} />
       )}
     </Page>
   );

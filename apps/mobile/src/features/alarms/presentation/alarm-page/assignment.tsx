@@ -4,10 +4,10 @@ import UserIcon from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
-  Column,
   EmptyState,
   Icon,
   List,
@@ -34,12 +34,10 @@ export function Assignment({ alarm }: { alarm: Alarm }) {
       : t('detail.assignedTo', { name: nameOf(assigneeId) });
   }
   return (
-    <Row>
-      <Column fill>
-        <Text variant="detail" muted>
-          {describe(alarm.assigneeId)}
-        </Text>
-      </Column>
+    <Row wrap style={styles.row}>
+      <Text variant="detail" muted style={styles.text}>
+        {describe(alarm.assigneeId)}
+      </Text>
       {!refusalOf(alarm, 'assign', user) && (
         <Button
           compact
@@ -115,3 +113,8 @@ function AssignSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between', rowGap: 0 },
+  text: { flexShrink: 1 },
+});

@@ -3,9 +3,9 @@ import { useKeepAwake } from 'expo-keep-awake';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ErrorState, goBack, Page } from '@/core/components';
-import { useFailureText } from '@/core/failures/use-failure-text';
+import { EmptyState, goBack, Page } from '@/core/components';
 import { useAlarmLookup, useGuide } from '@/core/sync';
+import { AlarmNotOpened } from '@/features/alarms/presentation/alarm-not-opened';
 
 import { NoGuide } from '../corrective-actions';
 import { FixFlow } from './fix-flow';
@@ -14,7 +14,6 @@ import { useFixOnScreen } from './use-fix-on-screen';
 export function FixPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation(['guides', 'common']);
-  const failureText = useFailureText();
   const { alarm, failure, refetch } = useAlarmLookup(id);
   const guide = useGuide(alarm?.faultCode ?? '');
   const { fix, isReady } = useFixOnScreen(id, alarm, guide);
@@ -24,11 +23,7 @@ export function FixPage() {
   return (
     <Page title={t('title')} loading={!isReady && !failure}>
       {!alarm && failure && (
-        <ErrorState
-          title={t('noAlarm')}
-          message={failureText(failure)}
-          onRetry={refetch}
-        />
+        <AlarmNotOpened id={id} failure={failure} onRetry={refetch} />
       )}
       {isReady && alarm?.state === 'closed' && (
         <EmptyState

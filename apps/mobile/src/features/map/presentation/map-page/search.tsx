@@ -5,7 +5,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { FrostedPanel, SearchField, Text } from '@/core/components';
 import { useAssetSearch } from '@/core/sync';
-import { radii, spacing } from '@/core/theme';
+import { radii, sizes, spacing } from '@/core/theme';
 
 import { AssetRow } from './asset-row';
 
@@ -52,7 +52,7 @@ export function Search({ onChoose }: { onChoose: (asset: Asset) => void }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexShrink: 1, borderRadius: radii.field },
+  panel: { flexShrink: 1, minHeight: sizes.search, borderRadius: radii.field },
   results: { paddingHorizontal: spacing.gutter },
   none: { paddingVertical: spacing.gutter },
 });

@@ -14,7 +14,7 @@ export function useStatusSummary() {
       ...ASSET_STATUSES.map(
         (status) =>
           counts[status] > 0 &&
-          `${format.number(counts[status])}\u00A0${t(`assetStatus.${status}`)}`,
+          `${format.number(counts[status])}\u00A0${t(`counted.${status}`, { count: counts[status] })}`,
       ),
     );
 }

@@ -28,7 +28,7 @@ export function EquipmentBar() {
   const legend = ASSET_STATUSES.map((assetStatus) => ({
     assetStatus,
     count: format.number(counts[assetStatus]),
-    name: t(`common:assetStatus.${assetStatus}`),
+    name: t(`common:counted.${assetStatus}`, { count: counts[assetStatus] }),
   }));
   const { length } = legend
     .map(({ count, name }) => `${count} ${name}`)

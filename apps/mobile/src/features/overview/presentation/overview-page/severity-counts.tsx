@@ -39,7 +39,7 @@ function Count({ severity, count }: { severity: Severity; count: number }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const figure = useFormat().number(count);
-  const name = t(`severity.${severity}`);
+  const name = t(`counted.${severity}`, { count });
   // Colour is kept for what needs attention.
   const tone = count > 0 ? SEVERITY_LOOKS[severity].tone : 'neutral';
   return (
