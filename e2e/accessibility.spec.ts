@@ -32,6 +32,7 @@ test('the app is accessible in light and dark', async ({ page, server }) => {
   await check(page, 'Unknown');
 
   await openTab(page, 'Alarms');
+  await check(page, 'Historic');
   await press('Filters');
   await check(page, 'Asset type');
 
@@ -54,6 +55,9 @@ test('the app is accessible in light and dark', async ({ page, server }) => {
     await check(page, content);
     await press('Back');
   }
+
+  await press('Sign out');
+  await check(page, 'Sign out?');
 
   await page.goto('/no-such-page');
   await check(page, 'This page does not exist');
@@ -87,4 +91,19 @@ test('the console is accessible in light and dark', async ({ page }) => {
   await button(page, 'Invite a user').click();
   await page.getByRole('combobox', { name: 'Areas' }).click();
   await check(page, 'Coast');
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  for (const [path, opener, content] of [
+    ['documents', 'Add a document', 'Upload a file'],
+    ['equipment', 'Edit', 'Landmark photos'],
+  ]) {
+    await page.goto(`/console/${path}`);
+    // A table's last column is in view without scrolling sideways.
+    const edit = button(page, 'Edit').first();
+    const { x, width } = await edit.boundingBox();
+    expect(x + width).toBeLessThanOrEqual(320);
+    await button(page, opener).first().click();
+    await expect(text(page, content)).toBeVisible();
+    await expectAccessible(page);
+  }
 });

@@ -61,6 +61,7 @@ test('an asset is found by search, and its manual and video open', async ({
   await expect
     .poll(() => page.locator('video').evaluate((video) => video.duration))
     .toBeGreaterThan(5);
+  await expectAccessible(page);
   await button(page.getByRole('dialog'), 'Cancel').click();
 
   await context.setOffline(true);

@@ -22,6 +22,7 @@ test('check 10: with location denied, Navigate explains and offers the settings'
   await button(page, 'Navigate').click();
 
   await expect(text(page, 'Location is needed')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Open settings').click();
   await expect(page.getByText('Allow location in the browser.')).toBeVisible();
 });
@@ -58,6 +59,7 @@ test('from the map by road, off course and back, to the asset on foot', async ({
   await page.getByRole('searchbox').fill(asset.id);
   await page.getByRole('searchbox').press('Enter');
   await expect(text(page, / km away$/)).toBeVisible();
+  await expectAccessible(page);
 
   const first = await routeAfter(() => button(page, 'Navigate').click());
   await expect(text(page, first.steps[0].instruction)).toBeVisible();

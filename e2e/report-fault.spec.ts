@@ -20,6 +20,7 @@ test('a manager reports a fault by hand and assigns it', async ({
   await button(page, 'Report a fault').click();
   await button(page, 'Asset: Choose an asset').click();
   await page.getByLabel('Search by name or ID').fill(asset.id);
+  await expectAccessible(page);
   await page
     .getByRole('dialog')
     .getByRole('button', { name: asset.name })

@@ -37,6 +37,7 @@ async function importAssets(page) {
     Longitude: 'Ost',
   });
   await expect(page.getByRole('row', { name: /^3 .*95/ })).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Import 1 asset').click();
   await link(page, 'Show the assets').click();
   await expect(text(page, 'Points 12')).toBeVisible();
@@ -51,6 +52,7 @@ async function inviteMaintainer(page) {
   await page.getByRole('option', { name: 'Harbour', exact: true }).click();
   await button(page, 'Make invite link').click();
   const address = await field(page, 'One-time link').inputValue();
+  await expectAccessible(page);
   await button(page, 'Done').click();
   return address;
 }
@@ -59,6 +61,7 @@ async function acceptInvite(phone, address) {
   await phone.goto(address);
   await field(phone, 'New password').fill(PASSWORD);
   await field(phone, 'Repeat the password').fill(PASSWORD);
+  await expectAccessible(phone);
   await button(phone, 'Set password').click();
   await link(phone, 'Open the app').click();
   await signInAs(phone, MAINTAINER);
@@ -94,6 +97,7 @@ async function raiseAlarmWithNewKey(page) {
   await button(page, 'Make the key').click();
   const command = field(page, 'Raise a test alarm');
   await expect(command).toHaveValue(/King.*NO-DETECTION/);
+  await expectAccessible(page);
   const { stdout } = await promisify(exec)(await command.inputValue(), {
     env: { PATH: process.env.PATH },
   });
