@@ -38,18 +38,8 @@ export class AlarmSearch {
   ) {}
 
   /** The alarms that pass the filters on their own rows, and `more`. */
-  where(...more: (SQL | undefined)[]) {
-    const { severity, from, to, after } = this.query;
-    const conditions = and(
-      this.state,
-      severity && eq(alarms.severity, severity),
-      from ? gte(alarms.raisedAt, from) : undefined,
-      to ? lte(alarms.raisedAt, to) : undefined,
-      after,
-      ...more,
-    );
-    return sql`select raised_at, id, asset_id from ${alarms}
-      where ${this.scope.owns(alarms, conditions)}`;
+  where(more: SQL | undefined) {
+    return this.#select(and(this.#filters(), more));
   }
 
   /** Each condition should pick a stretch of an index in the order of time. */
@@ -84,10 +74,11 @@ export class AlarmSearch {
       const found = await this.#tryThere(assets, newest, many);
       if (found) return found;
     }
-    // `offset 0` and `is true` keep the planner to one look-up for each asset.
-    const own = this.where(
-      sql`asset_id = wanted.asset`,
-      kind && sql`(${kind}) is true`,
+    // `is true` and `offset 0` keep the planner to the index by asset. For a
+    // short period it would walk that period once for each asset.
+    const passes = and(this.#filters(), kind) ?? sql`true`;
+    const own = this.#select(
+      sql`asset_id = wanted.asset and (${passes}) is true`,
     );
     const all = sql`select own.* from (${listOf(assets)}) as wanted (asset),
       lateral (${own} offset 0) as own`;
@@ -128,6 +119,21 @@ export class AlarmSearch {
       where place = ${count} or asset_id in (${listOf(assets)})
       limit ${this.query.limit}`);
     return ids.every(Boolean) ? ids : undefined;
+  }
+
+  #filters() {
+    const { severity, from, to, after } = this.query;
+    return and(
+      severity && eq(alarms.severity, severity),
+      from ? gte(alarms.raisedAt, from) : undefined,
+      to ? lte(alarms.raisedAt, to) : undefined,
+      after,
+    );
+  }
+
+  #select(condition: SQL | undefined) {
+    return sql`select raised_at, id, asset_id from ${alarms}
+      where ${this.scope.owns(alarms, and(this.state, condition))}`;
   }
 
   async #idsOf(found: SQL) {
