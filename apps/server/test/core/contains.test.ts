@@ -20,3 +20,9 @@ test.each([
   expect(rows).toEqual([{ found }]);
   expect(matcherOf(text).test(stored)).toBe(found);
 });
+
+test('a long text beyond ASCII that fails at its end does not hang the matcher', () => {
+  const name = 'стрелка駅'.repeat(20);
+  expect(matcherOf(`${name}!`).test(name)).toBe(false);
+  expect(matcherOf(`${name}ß`).test(`${name.toUpperCase()}SS`)).toBe(true);
+});
