@@ -89,6 +89,14 @@ export const theme = createTheme({
       defaultProps: { variant: 'light', radius: 'sm', size: 'lg', tt: 'none' },
       styles: { root: { fontWeight: 600, minWidth: 'max-content' } },
     },
+    // With large text a label wraps, where Mantine would cut it off.
+    Button: {
+      styles: {
+        root: { height: 'auto' },
+        inner: { minHeight: 'calc(var(--button-height) - 2px)' },
+        label: { whiteSpace: 'inherit', lineHeight: 1.25 },
+      },
+    },
     Checkbox: { defaultProps: { radius: 4 } },
     Modal: {
       defaultProps: {

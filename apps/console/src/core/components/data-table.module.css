@@ -1,6 +1,7 @@
 .frame {
   container-type: inline-size;
   position: relative;
+  overflow-x: auto;
 }
 
 .frame td {
@@ -58,12 +59,22 @@
 }
 
 @container (width >= 48rem) {
-  .frame td {
-    min-width: 6rem;
+  .frame td:not(:first-child) {
+    overflow-wrap: break-word;
+  }
+
+  .frame td:first-child {
+    min-width: 10rem;
   }
 
   .actions {
-    flex-wrap: nowrap;
     justify-content: end;
+    white-space: nowrap;
+  }
+}
+
+@container (width >= 58rem) {
+  .actions {
+    flex-wrap: nowrap;
   }
 }

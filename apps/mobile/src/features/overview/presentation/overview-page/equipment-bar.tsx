@@ -17,7 +17,7 @@ import { useFormat } from '@/core/translations';
 import { openAlarms } from './open-alarms';
 
 /** The width that a letter of the legend needs, with its share of the gaps. */
-const LETTER_WIDTH = 9;
+const LETTER_WIDTH = 10;
 
 export function EquipmentBar() {
   const { t } = useTranslation(['overview', 'common']);
