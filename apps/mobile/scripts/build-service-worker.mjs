@@ -10,6 +10,9 @@ const { count, warnings } = await generateSW({
   globPatterns: ['**/*'],
   // The default leaves out node_modules, which is where Expo puts the fonts.
   globIgnores: ['**/*.map', 'metadata.json'],
+  // Their names hold a hash. Kept under their own address, scripts are compiled
+  // once at install, as a phone's are at build, and not at every start.
+  dontCacheBustURLsMatching: /^_expo\//,
   maximumFileSizeToCacheInBytes: 30 * 1024 * 1024,
   swDest: path.join(dist, 'service-worker.js'),
   inlineWorkboxRuntime: true,
