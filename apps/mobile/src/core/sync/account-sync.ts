@@ -83,7 +83,7 @@ export class AccountSync {
     this.puller = new Puller({
       link: this.link,
       timing,
-      cursor: () => this.replica.progress.cursor,
+      cursor: () => this.intactReplica().progress.cursor,
       isLive: () => this.live.isLive,
       applyPage: (page) => this.applyPages(this.replica, [page]),
       replaceWith: (pages) =>
@@ -122,7 +122,10 @@ export class AccountSync {
       ),
       ports.tabs.onNews((news) => news === 'queue' && void this.followTab()),
     );
-    void this.syncNow();
+    this.sender.wake();
+    void replica.assets.rows
+      .readGradually()
+      .then(() => this.listeners && this.syncNow());
     photos.sweep().catch(() => undefined);
     return ok();
   }
@@ -179,6 +182,15 @@ export class AccountSync {
     return found;
   }
 
+  /** The cached assets are read late, and only then can their damage show. */
+  private intactReplica() {
+    if (!this.replica.assets.rows.isIntact()) {
+      this.projection = new Projection(new Replica(this.signedIn.user));
+      this.publish();
+    }
+    return this.replica;
+  }
+
   private resume() {
     this.live.disconnect();
     void this.syncNow();
@@ -225,7 +237,7 @@ export class AccountSync {
 
   private async save() {
     // Halfway through a sync, an entry may be here before its alarm.
-    if (this.replica.progress.isComplete) {
+    if (this.intactReplica().progress.isComplete) {
       const inUse = this.store.writes.map(relatedAlarmIdOf);
       const kept = new Set([...this.fetchedAlarms, ...inUse]);
       prune(this.replica, this.parts.clock.now(), kept);

@@ -5,16 +5,19 @@ import {
   fromAssetRow,
 } from '@fault-tracker/contract';
 
-import { Table } from './table';
+import { AssetRows, idOf } from './asset-rows';
 
 /** Where a piece of equipment is. */
 type Place = Pick<Asset, 'id' | 'lat' | 'lng'>;
 
 export type AssetCounts = Readonly<Record<AssetStatus, number>>;
 
-const CHUNK_SIZE = 250;
+/** What the first screens need, saved so that they need not read every asset. */
+export interface AssetSummary {
+  counts: AssetCounts;
+  chunkOf: Record<string, number>;
+}
 
-const idOf = (row: AssetRow) => row[0];
 const parentOf = (row: AssetRow) => row[1];
 const nameOf = (row: AssetRow) => row[3];
 const statusOf = (row: AssetRow) => row[5];
@@ -43,38 +46,53 @@ const searchable = (text: string) =>
  * takes a pass over all of it is worked out only when asked for, and kept.
  */
 export class AssetIndex {
-  readonly table = new Table(idOf, CHUNK_SIZE);
+  readonly rows = new AssetRows();
   /** Rises when an asset is added, moved, renamed or retired, across indexes. */
   layoutVersion = ++lastLayoutVersion;
 
   private readonly assets = new WeakMap<AssetRow, Asset>();
   private readonly sortedChildren = new Map<string | null, Asset[]>();
   private childIds?: Map<string | null, string[]>;
-  private searchTexts?: string[];
+  private searchIndex?: { ids: string[]; texts: string[] };
   private places?: Place[];
   private tally?: AssetCounts;
 
   constructor(private readonly orgId: string) {}
 
+  restore(chunks: string[], summary: AssetSummary | undefined) {
+    this.rows.restore(chunks, summary?.chunkOf);
+    this.tally = summary?.counts;
+  }
+
+  summarise(firstShownIds: string[]): AssetSummary {
+    const table = this.rows.whole();
+    const places = firstShownIds.flatMap((id) => {
+      const chunk = table.chunkOf(id);
+      return chunk === undefined ? [] : [[id, chunk] as const];
+    });
+    return { counts: this.counts(), chunkOf: Object.fromEntries(places) };
+  }
+
   get(id: string): Asset | undefined {
-    const row = this.table.get(id);
+    const row = this.rows.get(id);
     return row && this.assetOf(row);
   }
 
   statusOf(id: string): AssetStatus | undefined {
-    const row = this.table.get(id);
+    const row = this.rows.get(id);
     return row && statusOf(row);
   }
 
   put(row: AssetRow) {
-    const before = this.table.get(idOf(row));
-    this.table.put(row);
+    const table = this.rows.whole();
+    const before = table.get(idOf(row));
+    table.put(row);
     this.sortedChildren.delete(parentOf(row));
     if (before) this.sortedChildren.delete(parentOf(before));
     if (!before || LAYOUT_FIELDS.some((at) => before[at] !== row[at])) {
       this.layoutVersion = ++lastLayoutVersion;
       this.childIds = undefined;
-      this.searchTexts = undefined;
+      this.searchIndex = undefined;
       this.places = undefined;
     }
     this.recount(before, row);
@@ -129,27 +147,32 @@ export class AssetIndex {
     const phrase = searchable(text).trim();
     if (!phrase) return [];
     const words = phrase.split(/\s+/);
-    const places = this.all();
-    // Folding one long text is many times quicker than folding each name.
-    this.searchTexts ??= searchable(
-      this.equipment()
-        .map((row) => ` ${nameOf(row)} ${idOf(row)} `)
-        .join(SEPARATOR),
-    ).split(SEPARATOR);
+    const { ids, texts } = this.prepareSearch();
 
     const wholeWords = ` ${phrase} `;
     const exact: string[] = [];
     const partial: string[] = [];
-    this.searchTexts.some((candidate, at) => {
+    texts.some((candidate, at) => {
       if (!words.every((word) => candidate.includes(word))) return false;
       const group = candidate.includes(wholeWords) ? exact : partial;
-      if (group.length < limit) group.push(places[at]?.id ?? '');
+      if (group.length < limit) group.push(ids[at] ?? '');
       return exact.length === limit;
     });
     return [exact, partial]
-      .flatMap((ids) => this.getEach(ids).sort(byName))
+      .flatMap((group) => this.getEach(group).sort(byName))
       .slice(0, limit)
       .map((asset) => asset.id);
+  }
+
+  /** Does the slow part of a first search. */
+  prepareSearch() {
+    if (this.searchIndex) return this.searchIndex;
+    const rows = this.equipment();
+    // Folding one long text is many times quicker than folding each name.
+    const texts = searchable(
+      rows.map((row) => ` ${nameOf(row)} ${idOf(row)} `).join(SEPARATOR),
+    ).split(SEPARATOR);
+    return (this.searchIndex = { ids: rows.map(idOf), texts });
   }
 
   getEach(ids: readonly string[]): Asset[] {
@@ -157,7 +180,7 @@ export class AssetIndex {
   }
 
   private equipment() {
-    return this.table.all().filter(isEquipment);
+    return this.rows.whole().all().filter(isEquipment);
   }
 
   private assetOf(row: AssetRow): Asset {
@@ -181,7 +204,7 @@ export class AssetIndex {
 
   private groupByParent() {
     const groups = new Map<string | null, string[]>();
-    for (const row of this.table.all()) {
+    for (const row of this.rows.whole().all()) {
       if (isRetired(row)) continue;
       const siblings = groups.get(parentOf(row));
       if (siblings) siblings.push(idOf(row));

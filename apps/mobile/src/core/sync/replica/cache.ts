@@ -6,6 +6,7 @@ import { createInTurn } from '../../storage/in-turn';
 import { type Account, accountKey, KEYS, keysUnder } from '../../storage/keys';
 import { decode, encode } from '../../storage/versioned';
 import {
+  assetSummaryOf,
   type ChunkKeys,
   cutToFit,
   keysIn,
@@ -78,12 +79,15 @@ export class ReplicaCache {
     const keys = keysIn(manifest);
     const texts = await this.ports.storage.getMany(keys);
     const found = new Map(keys.map((key, index) => [key, texts[index]]));
-    // A missing or broken part makes this throw.
-    const parse = (parts: ChunkKeys): unknown =>
-      JSON.parse(parts.map((key) => found.get(key) ?? '\0').join(''));
+    const join = (parts: ChunkKeys) =>
+      parts.map((key) => found.get(key) ?? '\0').join('');
+    const parse = (parts: ChunkKeys): unknown => JSON.parse(join(parts));
 
-    for (const name of TABLE_NAMES) {
-      for (const parts of manifest.tables[name]) {
+    // A missing or broken part makes these throw.
+    const { tables, assetSummary } = manifest;
+    replica.assets.restore(tables.assets.map(join), assetSummary);
+    for (const name of TABLE_NAMES.filter((name) => name !== 'assets')) {
+      for (const parts of tables[name]) {
         tableOf(replica, name).restoreChunk(parse(parts) as unknown[]);
       }
     }
@@ -165,6 +169,7 @@ export class ReplicaCache {
           ? before.manifest.reference
           : add(replica.reference),
       tables: Object.fromEntries(tables) as Manifest['tables'],
+      assetSummary: assetSummaryOf(replica),
     };
     return { manifest, values, undo: () => undos.forEach((undo) => undo()) };
   }

@@ -1,6 +1,7 @@
 import type { Alarm, AlarmFilter, Page } from '@fault-tracker/contract';
 
 import type { Outcome } from '@/core/failures';
+import { newestFirst } from '@/core/sync/replica/alarm-order';
 
 /** The server's alarms, which go back further than the replica's. */
 export interface AlarmHistory {
@@ -11,10 +12,6 @@ export const REPEAT_WINDOW_DAYS = 30;
 const REPEAT_WINDOW = REPEAT_WINDOW_DAYS * 24 * 60 * 60_000;
 
 const raised = (alarm: Alarm) => Date.parse(alarm.raisedAt);
-
-// Times are ISO 8601 in UTC, which sorts as text, and much faster than parsed.
-export const newestFirst = (a: Alarm, b: Alarm) =>
-  Number(a.raisedAt < b.raisedAt) - Number(a.raisedAt > b.raisedAt);
 
 /**
  * One list of the replica's alarms, which are the fresher, and the server's

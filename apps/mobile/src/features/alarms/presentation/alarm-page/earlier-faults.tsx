@@ -11,14 +11,11 @@ import {
   SEVERITY_LOOKS,
   Strong,
 } from '@/core/components';
+import { newestFirst } from '@/core/sync/replica/alarm-order';
 import { dotted, useFormat, useNow } from '@/core/translations';
 import { useServices } from '@/wiring';
 
-import {
-  newestFirst,
-  recurrenceOf,
-  REPEAT_WINDOW_DAYS,
-} from '../../domain/history';
+import { recurrenceOf, REPEAT_WINDOW_DAYS } from '../../domain/history';
 import { openAlarm } from '../alarm-row';
 import { useHistory } from '../use-history';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/core/components';
 import { useCurrentAlarms } from '@/core/sync';
-import { newestFirst } from '@/features/alarms/domain/history';
+import { newestFirst } from '@/core/sync/replica/alarm-order';
 import { AlarmRow } from '@/features/alarms/presentation/alarm-row';
 import { NoActiveAlarms } from '@/features/alarms/presentation/no-active-alarms';
 
