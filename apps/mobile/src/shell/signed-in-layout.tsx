@@ -6,6 +6,7 @@ import { AlertListener } from '@/features/alerts/presentation/alert-listener';
 import { FeedbackShortcut } from '@/features/feedback/presentation/feedback-shortcut';
 import { OfflineBar } from '@/features/unsent/presentation/offline-bar';
 
+import { STACK_OPTIONS } from './covered-screens';
 import { screenLayout } from './screen-layout';
 import { SignedInGuard } from './signed-in-guard';
 
@@ -26,7 +27,7 @@ function Screens() {
       <FeedbackShortcut>
         <Stack
           screenLayout={screenLayout}
-          screenOptions={{ headerShown: false }}
+          screenOptions={{ headerShown: false, ...STACK_OPTIONS }}
         />
       </FeedbackShortcut>
       <AlertListener />

@@ -19,37 +19,48 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const current = state.routes[state.index]?.name;
-  const toneOf = (route: string) => (route === current ? 'action' : 'neutral');
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ route, name, icon }) => {
-          const tone = toneOf(route);
-          return (
-            <Press
-              key={route}
-              role="tab"
-              aria-selected={route === current}
-              onPress={() => navigation.navigate(route)}
-              style={styles.tab}
-            >
-              <Icon icon={icon} tone={tone} />
-              <Text
-                variant="caption"
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-              >
-                {t(`tabs.${name}`)}
-              </Text>
-            </Press>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.route}
+            {...tab}
+            isCurrent={tab.route === current}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
+  );
+}
+
+type TabProps = (typeof TABS)[number] &
+  Pick<BottomTabBarProps, 'navigation'> & { isCurrent: boolean };
+
+function Tab({ route, name, icon, isCurrent, navigation }: TabProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const tone = isCurrent ? 'action' : 'neutral';
+  return (
+    <Press
+      role="tab"
+      aria-selected={isCurrent}
+      onPress={() => navigation.navigate(route)}
+      style={styles.tab}
+    >
+      <Icon icon={icon} tone={tone} />
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+      >
+        {t(`tabs.${name}`)}
+      </Text>
+    </Press>
   );
 }
 

@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+
+import { openApp, tap } from './support';
+
+test('a tab is built in the background, and stays hidden until it is chosen', async () => {
+  await openApp('/');
+
+  await screen.findByLabelText('Filters', { includeHiddenElements: true });
+  expect(screen.queryByLabelText('Filters')).toBeNull();
+
+  await tap('Alarms', 'tab');
+  expect(screen.getByLabelText('Filters')).toBeOnTheScreen();
+});
