@@ -1,8 +1,13 @@
 import type { Asset } from '@fault-tracker/contract';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, Page, SegmentedControl } from '@/core/components';
+import {
+  BelowFold,
+  ErrorState,
+  Page,
+  SegmentedControl,
+} from '@/core/components';
 import { isUnreachable } from '@/core/failures';
 import { useFailureText } from '@/core/failures/use-failure-text';
 import { useServerQuery } from '@/core/sync';
@@ -11,7 +16,8 @@ import { useServices } from '@/wiring';
 
 import { Figures } from './figures';
 import { Prediction } from './prediction';
-import { Throws } from './throws';
+
+const Throws = lazy(() => import('./throws'));
 
 const PERIOD_DAYS = [7, 30, 90, 365];
 
@@ -44,7 +50,12 @@ function PointsAnalysis({ asset }: { asset: Asset }) {
         }))}
       />
       {data && <Figures kpis={data.kpis} />}
-      {data && <Throws {...data} />}
+      {/* Rendered before the data is here, so that its code loads meanwhile. */}
+      <Suspense>
+        <BelowFold>
+          <Throws analysis={data} />
+        </BelowFold>
+      </Suspense>
       {failure && !data && (
         <ErrorState
           title={t(isUnreachable(failure) ? 'common:onlineOnly' : 'failed')}

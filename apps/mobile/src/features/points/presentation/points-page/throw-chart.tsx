@@ -35,7 +35,7 @@ interface ThrowChartProps {
   analysis: PointsAnalysis;
 }
 
-export default function ThrowChart({ measure, analysis }: ThrowChartProps) {
+export function ThrowChart({ measure, analysis }: ThrowChartProps) {
   const { t } = useTranslation('points');
   const format = useFormat();
   const { colors, tones } = useTheme();

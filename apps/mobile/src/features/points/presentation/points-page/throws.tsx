@@ -1,16 +1,20 @@
 import { type PointsAnalysis, THROW_DIRECTIONS } from '@fault-tracker/contract';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Fact, Section, Text } from '@/core/components';
+import { BelowFold, EmptyState, Fact, Section, Text } from '@/core/components';
 import { useFormat } from '@/core/translations';
 
-const ThrowChart = lazy(() => import('./throw-chart'));
+import { ThrowChart } from './throw-chart';
 
-export function Throws(analysis: PointsAnalysis) {
+export default function Throws({
+  analysis,
+}: {
+  analysis: PointsAnalysis | undefined;
+}) {
   const { t } = useTranslation('points');
   const format = useFormat();
+  if (!analysis) return null;
   if (analysis.series.length === 0) {
     return (
       <EmptyState
@@ -22,10 +26,10 @@ export function Throws(analysis: PointsAnalysis) {
   }
   return (
     <>
-      <Suspense>
-        <ThrowChart measure="throwTime" analysis={analysis} />
+      <ThrowChart measure="throwTime" analysis={analysis} />
+      <BelowFold>
         <ThrowChart measure="current" analysis={analysis} />
-      </Suspense>
+      </BelowFold>
       {analysis.thinned && (
         <Text variant="caption" muted>
           {t('chart.thinned')}
