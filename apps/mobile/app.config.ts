@@ -53,6 +53,7 @@ export default {
       backgroundColor: BLUE,
     },
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/logo.png' },
   extra: { hasAndroidMapKey: Boolean(ANDROID_MAPS_API_KEY) },
   plugins: [

@@ -1,4 +1,4 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 export interface Screen {
@@ -9,17 +9,37 @@ export interface Screen {
 /** The screen that a component is part of; null for what is above them all. */
 export const ScreenContext = createContext<Screen | null>(null);
 
+/** However many components read the store, the screen is asked only once. */
 function whileInFront<State>(screen: Screen, store: StoreApi<State>) {
-  function subscribe(listener: (state: State, before: State) => void) {
-    const stops = [
-      store.subscribe((...change) => screen.isFocused() && listener(...change)),
-      screen.addListener('focus', () =>
-        listener(store.getState(), store.getState()),
-      ),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }
+  const listeners = new Set<Parameters<typeof store.subscribe>[0]>();
+  let stops: (() => void)[] = [];
+  const tell = (state = store.getState(), before = state) =>
+    listeners.forEach((listener) => listener(state, before));
+
+  const subscribe: typeof store.subscribe = (listener) => {
+    if (listeners.size === 0) {
+      stops = [
+        store.subscribe((...change) => screen.isFocused() && tell(...change)),
+        screen.addListener('focus', () => tell()),
+      ];
+    }
+    listeners.add(listener);
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size === 0) stops.forEach((stop) => stop());
+    };
+  };
   return { ...store, subscribe };
+}
+
+const sources = new WeakMap<Screen, Map<object, unknown>>();
+
+function sourceFor<State>(screen: Screen, store: StoreApi<State>) {
+  const own = sources.get(screen) ?? new Map<object, unknown>();
+  if (!own.has(store)) {
+    sources.set(screen, own.set(store, whileInFront(screen, store)));
+  }
+  return own.get(store) as StoreApi<State>;
 }
 
 /** As `useStore`, but a screen behind another rests until it returns. */
@@ -28,9 +48,5 @@ export function useScreenStore<State, Value>(
   select: (state: State) => Value,
 ) {
   const screen = use(ScreenContext);
-  const source = useMemo(
-    () => (screen ? whileInFront(screen, store) : store),
-    [screen, store],
-  );
-  return useStore(source, select);
+  return useStore(screen ? sourceFor(screen, store) : store, select);
 }

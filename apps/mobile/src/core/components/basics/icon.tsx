@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   radii,
@@ -28,12 +28,11 @@ export const Icon = memo(function Icon({
 }: IconProps & { color?: string }) {
   const { colors, tones } = useTheme();
   return (
-    <View aria-hidden>
-      <Shape
-        size={sizes.icon[size]}
-        color={color ?? (tone ? tones[tone].text : colors.text)}
-      />
-    </View>
+    <Shape
+      style={styles.icon}
+      size={sizes.icon[size]}
+      color={color ?? (tone ? tones[tone].text : colors.text)}
+    />
   );
 });
 
@@ -45,6 +44,8 @@ export function RoundIcon({ icon, tone = 'neutral', size = 'md' }: IconProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
 
 const discs = stylesFor(sizes.disc, (size) => ({
   width: size,

@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/core/theme';
@@ -38,14 +42,26 @@ export function Body({
   );
 }
 
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** When it changes, the list goes back to its top. A `key` would rebuild it. */
+  subject?: unknown;
+}
+
+/** How far beyond the screen rows are kept ready: a phone's default. */
+const DRAW_DISTANCE = 250;
+
 /** A virtualised list that fills the rest of a body with `scroll={false}`. */
-export function List<Item>(props: FlashListProps<Item>) {
+export function List<Item>({ subject, ...props }: ListProps<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [subject]);
   return (
     <View style={styles.list}>
       <FlashList
+        ref={list}
         keyboardShouldPersistTaps="handled"
         // A row that arrives at the top must be seen, not scrolled past.
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={styles.rows}
         {...props}
       />

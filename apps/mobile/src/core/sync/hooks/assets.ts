@@ -1,3 +1,6 @@
+// The index changes in place, so these name what they depend on by hand.
+'use no memo';
+
 import type { AssetStatus } from '@fault-tracker/contract';
 import { useMemo } from 'react';
 
@@ -52,6 +55,12 @@ export function useAssetIdsOfStatus(status: AssetStatus) {
     () => (counts[status] > 0 ? layout.assets.idsOfStatus(status) : []),
     [layout, counts, status],
   );
+}
+
+/** For a search field's focus: the index is built while the keyboard rises. */
+export function usePrepareSearch() {
+  const assets = useView((view) => view.assets);
+  return () => void setTimeout(() => assets.prepareSearch());
 }
 
 export function useAssetSearch(text: string, limit = 50) {

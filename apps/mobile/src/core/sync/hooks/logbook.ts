@@ -1,16 +1,16 @@
-import {
-  entriesOf,
-  type EntryFilter,
-  markOf,
-  matchesFilter,
-} from '../view/selectors';
+import { useMemo } from 'react';
+
+import { entriesMatching, type EntryFilter, markOf } from '../view/selectors';
 import { useView, useViewList } from './use-view';
 
 /** The entries on this phone, newest first. */
-export const useLogbookEntries = (filter: EntryFilter) =>
-  useViewList(({ logbook }) =>
-    entriesOf(logbook.all()).filter((entry) => matchesFilter(entry, filter)),
+export function useLogbookEntries({ assetId, alarmId, authorId }: EntryFilter) {
+  const pick = useMemo(
+    () => entriesMatching({ assetId, alarmId, authorId }),
+    [assetId, alarmId, authorId],
   );
+  return useViewList(({ logbook }) => pick(logbook.all()));
+}
 
 export const useEntryMark = (id: string) =>
   useView(({ logbook }) => markOf(logbook.writesOn(id)));

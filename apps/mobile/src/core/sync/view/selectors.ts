@@ -1,8 +1,8 @@
 import {
   type Alarm,
-  compareSeverity,
   isCurrent,
   type LogbookEntry,
+  SEVERITIES,
 } from '@fault-tracker/contract';
 
 import {
@@ -27,16 +27,17 @@ function derived<Row>(derive: (rows: readonly Row[]) => Row[]) {
 // Every time here is ISO 8601 in UTC, which sorts as text.
 const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
-export const currentAlarmsOf = derived<Alarm>((alarms) =>
-  alarms
-    .filter(isCurrent)
-    .sort(
-      (a, b) =>
-        compareSeverity(a.severity, b.severity) ||
-        compareText(b.raisedAt, a.raisedAt) ||
-        compareText(a.id, b.id),
-    ),
-);
+export const currentAlarmsOf = derived<Alarm>((alarms) => {
+  const current = alarms.filter(isCurrent);
+  return SEVERITIES.flatMap((severity) =>
+    current
+      .filter((alarm) => alarm.severity === severity)
+      .sort(
+        (a, b) =>
+          compareText(b.raisedAt, a.raisedAt) || compareText(a.id, b.id),
+      ),
+  );
+});
 
 export const closedAlarmsOf = derived<Alarm>((alarms) =>
   alarms
@@ -51,19 +52,23 @@ export const closedAlarmsOf = derived<Alarm>((alarms) =>
 export const newestEntryFirst = (a: LogbookEntry, b: LogbookEntry) =>
   compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id);
 
-export const entriesOf = derived<LogbookEntry>((entries) =>
-  [...entries].sort(newestEntryFirst),
-);
-
 export interface EntryFilter {
   assetId?: string;
   alarmId?: string;
   authorId?: string;
 }
 
-export const matchesFilter = (entry: LogbookEntry, filter: EntryFilter) =>
-  (['assetId', 'alarmId', 'authorId'] as const).every(
-    (field) => filter[field] === undefined || filter[field] === entry[field],
+/** Gives a function that picks these entries, newest first. */
+export const entriesMatching = ({ assetId, alarmId, authorId }: EntryFilter) =>
+  derived<LogbookEntry>((entries) =>
+    entries
+      .filter(
+        (entry) =>
+          (assetId === undefined || entry.assetId === assetId) &&
+          (alarmId === undefined || entry.alarmId === alarmId) &&
+          (authorId === undefined || entry.authorId === authorId),
+      )
+      .sort(newestEntryFirst),
   );
 
 /** How a record with these writes is marked in a list. */

@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { SearchField, SelectField, Sheet } from '@/core/components';
-import { useAsset } from '@/core/sync';
+import { useAsset, usePrepareSearch } from '@/core/sync';
 
 import { AssetMatches } from './asset-matches';
 import { usePlace } from './use-place';
@@ -62,6 +62,7 @@ function AssetSearch({ onPick }: { onPick: (assetId: string) => void }) {
         label={t('picker.search')}
         value={text}
         onChangeText={setText}
+        onFocus={usePrepareSearch()}
       />
       <AssetMatches text={text} onPick={onPick} />
     </>

@@ -21,7 +21,7 @@ import {
 } from '@/core/components';
 import { useAsset, useColleague, useEntryMark, useUser } from '@/core/sync';
 import { makeStyles, spacing } from '@/core/theme';
-import { dotted, useFormat } from '@/core/translations';
+import { dotted, useFormat, useNow } from '@/core/translations';
 import { useServices } from '@/wiring';
 
 import { mayChange, splitStep } from '../domain/entry-rules';
@@ -50,7 +50,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
 function Heading({ entry, namesAsset }: EntryRowProps) {
   const { t } = useTranslation('logbook');
   const format = useFormat();
-  const { clock } = useServices();
+  const now = useNow(useServices().clock);
   const user = useUser();
   const asset = useAsset(entry.assetId);
   const colleague = useColleague(entry.authorId);
@@ -59,7 +59,7 @@ function Heading({ entry, namesAsset }: EntryRowProps) {
     entry.authorId === user.id
       ? t('entry.you')
       : (colleague?.displayName ?? t('entry.colleague'));
-  const time = format.when(entry.createdAt);
+  const time = format.when(entry.createdAt, now);
 
   return (
     <Row gap="md">
@@ -85,7 +85,7 @@ function Heading({ entry, namesAsset }: EntryRowProps) {
           )}
         </Row>
       </Column>
-      {mayChange(entry, user, clock.now()) && (
+      {mayChange(entry, user, now) && (
         <IconButton
           plain
           icon={Pencil}

@@ -46,7 +46,7 @@ export function CurrentList({ filter, onChange }: FilterProps) {
     <List
       {...rows}
       {...useRefresh()}
-      key={JSON.stringify(filter)}
+      subject={JSON.stringify(filter)}
       data={alarms}
       ListHeaderComponent={
         filter.assetStatus && <AssetsLink status={filter.assetStatus} />
@@ -84,7 +84,7 @@ export function HistoricList({ filter, onChange }: FilterProps) {
       )}
       <List
         {...rows}
-        key={JSON.stringify(filter)}
+        subject={JSON.stringify(filter)}
         data={alarms}
         refreshing={false}
         onRefresh={refetch}

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page, SearchField } from '@/core/components';
-import { useAssetCounts } from '@/core/sync';
+import { useAssetCounts, usePrepareSearch } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
 import { AssetMatches } from '../asset-matches';
@@ -52,7 +52,12 @@ function AssetBrowser() {
   );
   return (
     <>
-      <SearchField label={t('search')} value={text} onChangeText={setText} />
+      <SearchField
+        label={t('search')}
+        value={text}
+        onChangeText={setText}
+        onFocus={usePrepareSearch()}
+      />
       {text.trim() ? (
         <AssetMatches text={text} onPick={openAsset} />
       ) : (

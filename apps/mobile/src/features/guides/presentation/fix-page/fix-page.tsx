@@ -16,10 +16,12 @@ export function FixPage() {
   const { t } = useTranslation(['guides', 'common']);
   const { alarm, failure, refetch } = useAlarmLookup(id);
   const guide = useGuide(alarm?.faultCode ?? '');
-  const { fix, isReady } = useFixOnScreen(id, alarm, guide);
+  const { fix, isReady, isBeginning } = useFixOnScreen(id, alarm, guide);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   if (alarm && fix && isReady) return <FixFlow alarm={alarm} fix={fix} />;
+  // The first step follows at once; a page built now would be thrown away.
+  if (isBeginning) return null;
   return (
     <Page title={t('title')} loading={!isReady && !failure}>
       {!alarm && failure && (

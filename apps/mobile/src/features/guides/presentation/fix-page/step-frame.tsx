@@ -12,6 +12,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import {
   type Action,
   Banner,
+  BelowFold,
   Button,
   Column,
   Page,
@@ -129,7 +130,11 @@ export function StepFrame({
         </Column>
         {children}
         {guide.example && <ExampleMark />}
-        {pathBelow && <PathTimeline stops={stops} />}
+        {pathBelow && (
+          <BelowFold>
+            <PathTimeline stops={stops} />
+          </BelowFold>
+        )}
       </Page>
     </View>
   );

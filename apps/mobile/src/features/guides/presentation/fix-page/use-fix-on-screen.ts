@@ -50,5 +50,9 @@ export function useFixOnScreen(
     }, [fixes, canBegin, hasGuide]),
   );
 
-  return { fix: inProgress?.get(alarmId), isReady };
+  return {
+    fix: inProgress?.get(alarmId),
+    isReady,
+    isBeginning: canBegin && !isReady,
+  };
 }

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useAssetLayout, useFeedHealth } from '@/core/sync';
+import { useFeedHealth } from '@/core/sync';
 import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
 
 import type { Viewport } from '../../domain/bounds';
-import { keyOf, pinOf } from '../../domain/pin';
+import { keyOf } from '../../domain/pin';
 import { MapCanvas } from '../canvas/map-canvas';
 import { UserMarker } from '../canvas/symbols';
 import { TrackLayer } from '../canvas/track-layer';
@@ -38,9 +38,7 @@ export function NetworkMap() {
   const { user, locate } = useUserPosition();
   const camera = useCamera(user);
   const { asset, stack } = camera;
-  const pins = usePins(viewport, asset?.id);
-  const { assets } = useAssetLayout();
-  const listed = stack ? [pinOf(stack, assets)] : pins;
+  const { pins, listed } = usePins(viewport, asset?.id, stack);
 
   function measureHead(measured: number) {
     if (measured === 0 || measured === headHeight) return;

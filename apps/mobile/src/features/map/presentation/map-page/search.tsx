@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { FrostedPanel, SearchField, Text } from '@/core/components';
-import { useAssetSearch } from '@/core/sync';
+import { useAssetSearch, usePrepareSearch } from '@/core/sync';
 import { radii, sizes, spacing } from '@/core/theme';
 
 import { AssetRow } from './asset-row';
@@ -30,6 +30,7 @@ export function Search({ onChoose }: { onChoose: (asset: Asset) => void }) {
         label={t('search')}
         value={text}
         onChangeText={setText}
+        onFocus={usePrepareSearch()}
         onSubmitEditing={() => results[0] && choose(results[0])}
       />
       {query !== '' && (

@@ -1,13 +1,20 @@
+// The index changes in place, so these name what they depend on by hand.
+'use no memo';
+
 import { useMemo } from 'react';
 
 import { useAssetCounts, useAssetLayout } from '@/core/sync';
 
 import type { Viewport } from '../../domain/bounds';
 import { createClusterer } from '../../domain/clusters';
-import { pinOf, without } from '../../domain/pin';
+import { type Cluster, pinOf, without } from '../../domain/pin';
 
-/** The pins in view but for the chosen asset. */
-export function usePins(viewport: Viewport | undefined, chosenId?: string) {
+/** The pins in view but for the chosen asset, and those that the panel lists. */
+export function usePins(
+  viewport: Viewport | undefined,
+  chosenId: string | undefined,
+  stack: Cluster | undefined,
+) {
   // New when an asset was added or moved, and when a status changed.
   const layout = useAssetLayout();
   const statuses = useAssetCounts();
@@ -22,6 +29,7 @@ export function usePins(viewport: Viewport | undefined, chosenId?: string) {
   );
   return useMemo(() => {
     const pins = clusters.map((cluster) => pinOf(cluster, layout.assets));
-    return { statuses, pins };
-  }, [layout, clusters, statuses]).pins;
+    const listed = stack ? [pinOf(stack, layout.assets)] : pins;
+    return { statuses, pins, listed };
+  }, [layout, clusters, stack, statuses]);
 }
