@@ -5,12 +5,14 @@ import {
   type Page,
   type PageQuery,
 } from '@fault-tracker/contract';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { anyOf } from '../../core/database/columns';
 import { decodeCursor, newestFirst, toPage } from '../../core/paging';
-import type { Reader } from '../../core/scope/reader';
+import { commaList } from '../../core/scope/bulk';
+import { jsonFieldsOf } from '../../core/scope/json-fields';
+import type { Reader, RowOf } from '../../core/scope/reader';
 import type { Directories } from '../assets/directory';
 import { wantedAssets } from './list-assets';
 import { findClosed, findOpen } from './list-sources';
@@ -18,6 +20,8 @@ import { hasOverflowed } from './stamp-change';
 import { readStoredAlarm } from './store';
 import { toAlarm } from './stored-alarm';
 import { alarmEvents, alarms } from './tables';
+
+const ALARM_FIELDS = jsonFieldsOf(alarms);
 
 export async function listAlarms(
   scope: Reader,
@@ -36,10 +40,10 @@ export async function listAlarms(
   }
   if (ids.length === 0) return { items: [], nextCursor: null };
 
-  const rows = await scope
-    .select(alarms, anyOf(alarms.id, ids))
-    .orderBy(...order)
-    .limit(query.limit);
+  const rows = await scope.rowsAsJson<RowOf<typeof alarms>>(sql`
+    select ${ALARM_FIELDS} from ${alarms}
+    where ${scope.owns(alarms, anyOf(alarms.id, ids))}
+    order by ${commaList(order)} limit ${query.limit}`);
   return toPage(rows.map(toAlarm), limit, ({ raisedAt, id }) => [raisedAt, id]);
 }
 
