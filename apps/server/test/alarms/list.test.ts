@@ -122,6 +122,19 @@ test('any filters give the newest matches, page after page', async () => {
   }
 });
 
+test("an asset's first alarm of a severity is found after earlier searches", async () => {
+  const { raise, alarms, manager } = await railwayWithHistory();
+  const filter = { state: 'historic', assetType: 'signal', severity: 'major' };
+  const before = await alarms(filter);
+  const alarm = await raise({ assetId: 'L900', severity: 'major' });
+  expect(await alarms(filter)).toEqual(before);
+
+  await act(manager, 'close', alarm);
+  expect((await alarms(filter)).map(({ id }) => id)).toEqual(
+    [alarm, ...before].map(({ id }) => id),
+  );
+});
+
 test('a search ignores case beyond ASCII too', async () => {
   const { scope, raise, alarms, manager } = await newRailway();
   await scope.write((tx) =>

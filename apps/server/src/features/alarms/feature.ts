@@ -6,13 +6,17 @@ import type { Directories } from '../assets/directory';
 import { afterFirstAttempt } from '../work-orders/first-attempt';
 import { actOnAlarm } from './actions';
 import { listAlarmEvents, listAlarms } from './list';
+import { PastSeverities } from './past-severities';
 import { reportFault } from './report';
 import { readAlarm } from './store';
 
-export const alarmsFeature = (directories: Directories): Feature => ({
+export const alarmsFeature = (
+  directories: Directories,
+  severities = new PastSeverities(),
+): Feature => ({
   routes: [
     route(alarmsApi.list, ({ scope, query }) =>
-      listAlarms(scope, directories, query),
+      listAlarms(scope, { directories, severities }, query),
     ),
     route(alarmsApi.get, ({ scope, params }) => readAlarm(scope, params.id)),
     route(alarmsApi.events, ({ scope, params, query }) =>

@@ -16,6 +16,7 @@ import type { Reader, RowOf } from '../../core/scope/reader';
 import type { Directories } from '../assets/directory';
 import { wantedAssets } from './list-assets';
 import { findClosed, findOpen } from './list-sources';
+import type { PastSeverities } from './past-severities';
 import { hasOverflowed } from './stamp-change';
 import { readStoredAlarm } from './store';
 import { toAlarm } from './stored-alarm';
@@ -23,9 +24,15 @@ import { alarmEvents, alarms } from './tables';
 
 const ALARM_FIELDS = jsonFieldsOf(alarms);
 
+/** What an instance keeps in memory for finding alarms. */
+interface ListAids {
+  directories: Directories;
+  severities: PastSeverities;
+}
+
 export async function listAlarms(
   scope: Reader,
-  directories: Directories,
+  { directories, severities }: ListAids,
   { cursor, limit, ...filter }: AlarmFilter & PageQuery,
 ): Promise<Page<Alarm>> {
   const { where, order } = newestFirst(alarms.raisedAt, alarms.id, cursor);
@@ -36,7 +43,13 @@ export async function listAlarms(
   // Open ones first: one that is closed meanwhile is then found twice, not never.
   const ids = isHistoric ? [] : await findOpen(scope, query, wanted);
   if (isHistoric || !filter.state) {
-    ids.push(...(await findClosed(scope, query, wanted)));
+    const filtered = await severities.narrow(
+      scope,
+      wanted.filtered,
+      filter.severity,
+    );
+    const named = await severities.narrow(scope, wanted.named, filter.severity);
+    ids.push(...(await findClosed(scope, query, { filtered, named })));
   }
   if (ids.length === 0) return { items: [], nextCursor: null };
 
