@@ -17,6 +17,9 @@ import { useFormat } from '@/core/translations';
 
 import { openAlarms } from './open-alarms';
 
+/** A longer figure needs the whole width of its tile. */
+const DIGITS_BESIDE_ICON = 3;
+
 export function SeverityCounts() {
   const { t } = useTranslation('overview');
   const alarms = useCurrentAlarms();
@@ -52,7 +55,9 @@ function Count({ severity, count }: { severity: Severity; count: number }) {
         <Text variant="title" tone={tone}>
           {figure}
         </Text>
-        <Icon icon={SEVERITY_LOOKS[severity].icon} tone={tone} size="sm" />
+        {figure.length <= DIGITS_BESIDE_ICON && (
+          <Icon icon={SEVERITY_LOOKS[severity].icon} tone={tone} size="sm" />
+        )}
       </Row>
       <Text variant="detail" tone={tone}>
         {name}
