@@ -16,6 +16,7 @@ export async function readTouchedAlarms(
   scope: Reader,
   events: readonly ConditionEvent[],
 ): Promise<StoredAlarm[]> {
+  if (events.length === 0) return [];
   const faults = events.map((event) => ({
     assetId: event.assetId,
     faultCode:
