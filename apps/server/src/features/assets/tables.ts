@@ -60,7 +60,6 @@ export const assets = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.orgId, table.id] }),
-    index().on(table.orgId, table.parentId),
     index().on(table.orgId, table.revision, table.id),
   ],
 );

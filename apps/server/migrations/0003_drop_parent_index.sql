@@ -1,0 +1,1 @@
+DROP INDEX "assets_org_id_parent_id_index";
