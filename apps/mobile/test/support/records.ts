@@ -90,10 +90,11 @@ export function anAlarm(values: Partial<Alarm> = {}): Alarm {
 
 /** Raised `days` ago, then cleared and closed within the hour. */
 export function aClosedAlarm(days: number, values: Partial<Alarm> = {}) {
-  const closedAt = minutesAgo(days * 24 * 60 - 47);
+  const raisedAt = minutesAgo(days * 24 * 60);
+  const closedAt = new Date(Date.parse(raisedAt) + 47 * 60_000).toISOString();
   return anAlarm({
     state: 'closed',
-    raisedAt: minutesAgo(days * 24 * 60),
+    raisedAt,
     clearedAt: closedAt,
     closedAt,
     resolutionCode: 'ADJUSTED',
