@@ -30,6 +30,7 @@ test('the console loses no input, secret or error', async ({ page }, info) => {
     await button(page, 'Choose another file').click();
     await pickFile(page, 'Choose a file', file);
     await button(page, 'Preview').click();
+    await expect(button(page, 'Import 2 assets')).toBeVisible();
   });
 
   await test.step('a failure is shown after its page was left', async () => {
