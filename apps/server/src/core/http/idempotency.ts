@@ -24,8 +24,6 @@ interface Write {
   upload: Upload | undefined;
   callerId: string;
   scope: Scope;
-  /** Whether it goes ahead of the feed's batches and of jobs. */
-  isUrgent: boolean;
   secrets: Secrets;
 }
 
@@ -48,8 +46,7 @@ export async function handleOnce(
   handle: (commit: Commit) => unknown,
 ): Promise<unknown> {
   const { request, callerId, scope, secrets } = write;
-  const transact: Commit = (work) =>
-    write.isUrgent ? scope.writeUrgently(work) : scope.write(work);
+  const transact: Commit = (work) => scope.writeUrgently(work);
   const header = request.headers['idempotency-key'];
   if (header === undefined || ['GET', 'HEAD'].includes(request.method)) {
     return handle(transact);

@@ -112,7 +112,7 @@ export function registerRoute(
       }
       const scope = scopeOf(caller.orgId);
       const who = access === 'feed' ? { feed: caller } : { user: caller };
-      const write = { scope, callerId: caller.id, isUrgent: access !== 'feed' };
+      const write = { scope, callerId: caller.id };
       const answer = await handleOnce({ ...context, ...write }, (commit) =>
         handle({ ...context, ...who, scope, commit }),
       );
