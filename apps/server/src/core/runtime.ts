@@ -10,13 +10,13 @@ import { migrate } from './database/migrations';
 import { openPostgres } from './database/postgres';
 import { OperatorError } from './errors';
 import { JobQueue } from './jobs/job-queue';
+import { KeyedQueue } from './keyed-queue';
 import { createLog, type Logger } from './log';
 import { Scope, type Storage } from './scope/scope';
 import { loadSecretKey, secretKeyFileOf } from './secret-key';
 import { Secrets } from './secrets';
 import type { Services } from './services';
 import { clocks, installation } from './tables';
-import { Turns } from './turns';
 
 /** An open installation, for the server and for commands alike. */
 export interface Runtime extends Storage {
@@ -79,7 +79,7 @@ export async function openRuntime(
     database,
     queue: new JobQueue(database, log),
     changes: new Changes(),
-    writeTurns: new Turns(),
+    writeQueue: new KeyedQueue(),
   };
   const close = async () => {
     await storage.queue.close();

@@ -120,17 +120,34 @@ test('bulk writes keep every text and list as given, shared or not', async () =>
   }
 });
 
-test('an urgent write waits for one ordinary write, not for all', async () => {
+test('waiting writes run by priority, then in the order of asking', async () => {
   const { scope } = await newOrganisation();
   const order = [];
-  let urgent;
-  await Promise.all(
-    ['first', 'second', 'third'].map((name) =>
-      scope.write(async () => {
-        urgent ??= scope.writeUrgently(async () => order.push('urgent'));
-        order.push(name);
-      }),
+  const write = (name, priority) =>
+    scope.write(async () => order.push(name), priority);
+  await Promise.all([
+    write('running'),
+    write('background', 'background'),
+    write('first'),
+    write('second'),
+    write('urgent', 'urgent'),
+  ]);
+  expect(order).toEqual(['running', 'urgent', 'first', 'second', 'background']);
+});
+
+test('raw SQL can write only in the way that tells phones', async () => {
+  const { scope } = await newOrganisation();
+  const rename = sql`update ${users} set display_name = 'Renamed' where ${scope.owns(users)}`;
+  await expect(scope.rows(rename)).rejects.toThrow('syntax error');
+  await expect(
+    scope.write((tx) =>
+      tx.rows(sql`with done as (${rename} returning 1) select * from done`),
     ),
-  );
-  expect(order).toEqual(['first', 'urgent', 'second', 'third']);
+  ).rejects.toThrow('must be at the top level');
+
+  const changed = await scope.write(async (tx) => {
+    await tx.execute(users, rename);
+    return [...tx.changedTables];
+  });
+  expect(changed).toEqual(['users']);
 });

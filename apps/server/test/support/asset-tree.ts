@@ -6,7 +6,9 @@ import { assets } from '../../src/features/assets/tables';
 
 /** Works out ancestors and rollups afresh, for assets inserted directly. */
 export async function refreshAssetTree(tx) {
-  await tx.rows(sql`
+  await tx.execute(
+    assets,
+    sql`
     with recursive paths (id, ancestor_ids) as (
       select id, '{}'::text[] from ${assets}
       where ${tx.owns(assets, sql`parent_id is null`)}
@@ -16,7 +18,8 @@ export async function refreshAssetTree(tx) {
     )
     update ${assets} set ancestor_ids = paths.ancestor_ids from paths
     where ${tx.owns(assets)} and ${assets.id} = paths.id
-      and ${assets.ancestorIds} <> paths.ancestor_ids`);
+      and ${assets.ancestorIds} <> paths.ancestor_ids`,
+  );
 
   const counts = ASSET_STATUSES.map((status) =>
     sql.raw(

@@ -8,7 +8,7 @@ import { newOrganisation } from '../support';
 import { addAlarms, addAssets, replicaOf } from './support';
 
 test('of many phones, each is told after the last change, and no more than needed', async () => {
-  const room = new Room({ pendingWrites: 0 });
+  const room = new Room();
   const sockets = Array.from({ length: 250 }, () => ({ send: vi.fn() }));
   for (const socket of sockets) room.sockets.set(socket, 'session');
 

@@ -46,7 +46,7 @@ export async function handleOnce(
   handle: (commit: Commit) => unknown,
 ): Promise<unknown> {
   const { request, callerId, scope, secrets } = write;
-  const transact: Commit = (work) => scope.writeUrgently(work);
+  const transact: Commit = (work) => scope.write(work, 'urgent');
   const header = request.headers['idempotency-key'];
   if (header === undefined || ['GET', 'HEAD'].includes(request.method)) {
     return handle(transact);

@@ -142,7 +142,7 @@ export class Outbox<Table extends OutboxTable> {
     );
     // Behind a backlog it would come too late, and the rows would be sent twice.
     const renewal = setInterval(() => {
-      scope.writeUrgently(renew).then((isHeld) => isHeld || end(), end);
+      scope.write(renew, 'urgent').then((isHeld) => isHeld || end(), end);
     }, RENEW_MS);
     setMaxListeners(MAX_RUNS, signal);
     signal.addEventListener('abort', end);

@@ -85,24 +85,25 @@ export class Reader {
     return row?.rows ?? 0;
   }
 
-  /** Raw SQL, which is refused unless it binds this organisation's id. */
+  /** A raw query. As a subquery it cannot write; `Writer.execute` can. */
   rows<Row>(query: SQL): Promise<Row[]> {
-    const { sql: text, params } = compile(query);
-    if (!params.includes(this.orgId)) {
-      throw new Error(`SQL is not kept to an organisation: ${text}`);
-    }
-    return this.run(text, params);
+    return this.run(sql`select * from (${query}) as found`);
   }
 
-  /** Quicker for many rows, above all embedded. Times do not come as ours. */
+  /** Quicker for many rows. Select a time with `isoText`, to get ISO 8601. */
   async rowsAsJson<Row>(query: SQL): Promise<Row[]> {
-    const [result] = await this.rows<{ rows: Row[] | null }>(
+    const [result] = await this.run<{ rows: Row[] | null }>(
       sql`select json_agg(found) as rows from (${query}) as found`,
     );
     return result?.rows ?? [];
   }
 
-  protected run<Row>(text: string, params: unknown[]): Promise<Row[]> {
+  /** Refuses SQL that does not bind this organisation's id. */
+  protected run<Row>(statement: SQL): Promise<Row[]> {
+    const { sql: text, params } = compile(statement);
+    if (!params.includes(this.orgId)) {
+      throw new Error(`SQL is not kept to an organisation: ${text}`);
+    }
     return this.connection.query(text, params);
   }
 

@@ -1,8 +1,7 @@
 import { CHANGE_CHANNEL, type Change, type Changes } from '../changes';
 import type { Connection, Database } from '../database/database';
 import type { JobQueue } from '../jobs/job-queue';
-import type { Turns } from '../turns';
-import { letOthersIn } from './let-others-in';
+import type { KeyedQueue } from '../keyed-queue';
 import { Reader } from './reader';
 import { together } from './together';
 import { Writer } from './writer';
@@ -19,52 +18,46 @@ const ADVANCE_CLOCK = `
 const NOTE_TABLES = `
   update clocks set table_revisions = table_revisions || $2::jsonb where org_id = $1`;
 
+/** A person waits for an urgent write, and nobody for one in the background. */
+const PRIORITIES = { urgent: 1, normal: 0, background: -1 };
+
 export interface Storage {
   database: Database;
   queue: JobQueue;
   changes: Changes;
   /** Writes wait here, so that they do not each hold a connection meanwhile. */
-  writeTurns: Turns;
+  writeQueue: KeyedQueue;
 }
 
 /** All that a feature gets of the database: one organisation's part. */
 export class Scope extends Reader {
   readonly #storage: Storage;
-  readonly #ordinaryLine = `${this.orgId} ordinary`;
 
   constructor(storage: Storage, orgId: string) {
     super(storage.database, orgId);
     this.#storage = storage;
   }
 
-  /** Runs one transaction. Inside it, read through `tx`, never this scope. */
-  write<Result>(work: (tx: Writer) => Promise<Result>): Promise<Result> {
-    const { database, writeTurns } = this.#storage;
-    return writeTurns.take(
-      this.#ordinaryLine,
-      () => this.writeUrgently(work),
-      database.embedded ? letOthersIn : undefined,
-    );
-  }
-
-  /** For what cannot wait, as a person's write: it passes all ordinary ones. */
-  async writeUrgently<Result>(
+  /**
+   * Runs one transaction, after the organisation's waiting writes of the same
+   * or a higher priority. Inside it, read through `tx`, never this scope.
+   */
+  async write<Result>(
     work: (tx: Writer) => Promise<Result>,
+    priority: keyof typeof PRIORITIES = 'normal',
   ): Promise<Result> {
-    const { database, changes, writeTurns } = this.#storage;
-    const [result, change] = await writeTurns.take(this.orgId, () =>
-      database.transaction(async (connection) => {
-        const tx = await this.#begin(connection);
-        return [await work(tx), await this.#finish(connection, tx)] as const;
-      }),
+    const { database, changes, writeQueue } = this.#storage;
+    const [result, change] = await writeQueue.add(
+      this.orgId,
+      () =>
+        database.transaction(async (connection) => {
+          const tx = await this.#begin(connection);
+          return [await work(tx), await this.#finish(connection, tx)] as const;
+        }),
+      PRIORITIES[priority],
     );
     if (change) changes.emit('change', change);
     return result;
-  }
-
-  /** The ordinary writes that run or wait on this instance. */
-  get pendingWrites(): number {
-    return this.#storage.writeTurns.count(this.#ordinaryLine);
   }
 
   /** Reads until `done` holds or the time is up; resolves to the last read. */

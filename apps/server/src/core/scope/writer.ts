@@ -1,7 +1,7 @@
 import { getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
-import { compile, type Connection } from '../database/database';
+import type { Connection } from '../database/database';
 import type { Job, QueuedJob } from '../jobs/job';
 import {
   commaList,
@@ -25,8 +25,6 @@ interface BulkInsertOptions<Table extends PgTable, Returned> {
   onConflict?: 'skip' | { key: FieldOf<Table>[]; update?: FieldOf<Table>[] };
   returning?: Returned[];
 }
-
-const WRITTEN_TABLE = /\b(?:insert\s+into|update|delete\s+from)\s+"(\w+)"/gi;
 
 /** One transaction on one organisation. No other of its writes runs meanwhile. */
 export class Writer extends Reader {
@@ -73,7 +71,7 @@ export class Writer extends Reader {
 
   /** Resolves to the number of rows deleted. */
   async delete(table: OrgTable, where: SQL | undefined): Promise<number> {
-    const [result] = await this.#quietly<{ count: number }>(sql`
+    const [result] = await this.run<{ count: number }>(sql`
       with deleted as (delete from ${table} where ${this.owns(table, where)} returning 1)
       select count(*) from deleted`);
     if (result?.count) this.#wrote(table);
@@ -119,8 +117,7 @@ export class Writer extends Reader {
       );
       query.append(sql` returning ${commaList(results)}`);
     }
-    this.#wrote(table);
-    return this.#quietly(query);
+    return this.execute(table, query);
   }
 
   /** Updates rows found by `key`. Every row must have the same fields. */
@@ -142,10 +139,18 @@ export class Writer extends Reader {
     const matches = key.map(
       (field) => sql`${table}.${nameOf(table, field)} = ${givenValue(field)}`,
     );
-    this.#wrote(table);
-    await this.#quietly(sql`
+    await this.execute(
+      table,
+      sql`
       update ${table} set ${commaList(assignments)} from ${source}
-      where ${this.owns(table, sql.join(matches, sql` and `))}`);
+      where ${this.owns(table, sql.join(matches, sql` and `))}`,
+    );
+  }
+
+  /** A raw statement that writes to `table`, and stamps `revision` itself. */
+  execute<Row>(table: OrgTable, statement: SQL): Promise<Row[]> {
+    this.#wrote(table);
+    return this.run(statement);
   }
 
   /** Queues a job, which exists only if this transaction commits. */
@@ -156,18 +161,6 @@ export class Writer extends Reader {
   /** Makes phones sync although no row of this table has a revision. */
   announce(table: OrgTable): void {
     this.changedTables.add(getTableName(table));
-  }
-
-  protected override run<Row>(text: string, params: unknown[]): Promise<Row[]> {
-    for (const [, name = ''] of text.matchAll(WRITTEN_TABLE)) {
-      this.changedTables.add(name);
-    }
-    return super.run(text, params);
-  }
-
-  #quietly<Row>(query: SQL): Promise<Row[]> {
-    const { sql: text, params } = compile(query);
-    return this.connection.query(text, params);
   }
 
   #stamp(table: OrgTable) {

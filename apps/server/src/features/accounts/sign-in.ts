@@ -4,9 +4,9 @@ import { eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 
 import { route } from '../../core/http/route';
+import { KeyedQueue } from '../../core/keyed-queue';
 import { ProblemError } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
-import { Turns } from '../../core/turns';
 import { assertActive } from './authenticator';
 import { startSession } from './sessions';
 import { countAttempt } from './sign-in-limit';
@@ -47,16 +47,17 @@ async function checkCredentials(
 /** Without a licence this still answers, so that the app can say why. */
 export function signInRoute(runtime: Runtime) {
   // An attempt counts as failed while it is checked, so an account's take turns.
-  const turns = new Turns();
+  const attempts = new KeyedQueue();
   return route(
     accountsApi.signIn,
     async ({ body, reply, secrets, scopeOf }) => {
-      const user = await turns.take(body.email, () =>
+      const user = await attempts.add(body.email, () =>
         checkCredentials(runtime, body, reply),
       );
       assertActive(user);
-      return scopeOf(user.orgId).write((tx) =>
-        startSession(tx, secrets, user.id),
+      return scopeOf(user.orgId).write(
+        (tx) => startSession(tx, secrets, user.id),
+        'urgent',
       );
     },
   );

@@ -4,7 +4,6 @@ import { groupBy } from '../../core/group-by';
 import { defineJob } from '../../core/jobs/job';
 import { worker } from '../../core/jobs/worker';
 import type { Writer } from '../../core/scope/writer';
-import { waitUntil } from '../../core/wait-until';
 import { updateAlarms } from '../alarms/store';
 import { withEvent } from '../alarms/stored-alarm';
 
@@ -13,7 +12,6 @@ const NAMED_USERS = { usually: 20, inStorm: 3 };
 const ALARMS_PER_WRITE = 250;
 const MAX_DELAY_MS = 5000;
 const DELAY_PER_ALARM_MS = 10;
-const MAX_WAIT_FOR_LULL_MS = 5000;
 
 /** Who was reached about some alarms; it may be nobody. */
 export interface Receipt {
@@ -76,7 +74,6 @@ function writeHistory(tx: Writer, { at, entries }: History) {
 
 export const historyWorker = worker(historyJob, async ({ scope }, jobs) => {
   for (const history of jobs) {
-    await waitUntil(() => scope.pendingWrites === 0, MAX_WAIT_FOR_LULL_MS);
-    await scope.write((tx) => writeHistory(tx, history));
+    await scope.write((tx) => writeHistory(tx, history), 'background');
   }
 });

@@ -87,12 +87,15 @@ const IS_EMPTY = sql.raw(`(${ASSET_STATUSES.map(countOf).join(' + ')} = 0)`);
  * retirement changed.
  */
 export async function shiftCounts(tx: Writer, given: SQL) {
-  await tx.rows(sql`
+  await tx.execute(
+    assets,
+    sql`
     update ${assets} set ${sql.raw(COUNTS.join(', '))},
       status = ${ROLLUP}, retired = ${IS_EMPTY},
       status_updated_at = case when status = ${ROLLUP}
         then status_updated_at else ${tx.now} end,
       revision = case when status = ${ROLLUP} and retired = ${IS_EMPTY}
         then revision else ${tx.revision} end
-    from ${given} where ${tx.owns(assets)} and ${assets.id} = given.id`);
+    from ${given} where ${tx.owns(assets)} and ${assets.id} = given.id`,
+  );
 }

@@ -17,9 +17,6 @@ export const REFUSED = 1008;
 const PHONES_AT_ONCE = 100;
 const MIN_GAP_MS = 20;
 const GAP_PER_PHONE_MS = 0.6;
-/** More than the feed, an alert and its history need. */
-const BACKLOG_WRITES = 3;
-const MAX_EXTRA_GAPS = 10;
 
 const pause = (ms: number) => setTimeout(ms, undefined, { ref: false });
 
@@ -47,20 +44,9 @@ export class Room {
         this.#untold.delete(socket);
         socket.send(CHANGED);
       }
-      await this.#rest(Math.max(MIN_GAP_MS, group.length * GAP_PER_PHONE_MS));
+      await pause(Math.max(MIN_GAP_MS, group.length * GAP_PER_PHONE_MS));
     }
     this.#isTelling = false;
-  }
-
-  /**
-   * Longer while writes are behind: the syncs of a slow server would otherwise
-   * leave it no time to store alarms.
-   */
-  async #rest(gapMs: number) {
-    for (let extra = 0; extra <= MAX_EXTRA_GAPS; extra++) {
-      await pause(gapMs);
-      if (this.scope.pendingWrites <= BACKLOG_WRITES) return;
-    }
   }
 
   /** Closes the sockets of those who are signed out, deactivated or unlicensed. */
