@@ -1,4 +1,14 @@
-const feature = '^apps/mobile/src/features/[^/]+';
+const features = '^apps/mobile/src/features/';
+const feature = `${features}[^/]+`;
+
+// A feature of the app may import only those in the rows above its own.
+const FEATURE_LAYERS = [
+  ['assets', 'auth', 'documents', 'location', 'support', 'unsent'],
+  ['alarms', 'logbook', 'points'],
+  ['alerts', 'asset-detail', 'feedback', 'guides', 'map', 'work-orders'],
+  ['alarm-detail', 'more', 'navigation', 'overview'],
+];
+const anyOf = (names) => `${features}(${names.join('|')})/`;
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 
@@ -25,6 +35,21 @@ module.exports = {
       'features-know-no-demo',
       { path: '^apps/server/src/features/' },
       { path: '^apps/server/src/demo/' },
+    ),
+    ...FEATURE_LAYERS.map((layer, index) =>
+      forbid(
+        'features-import-one-way',
+        { path: anyOf(layer) },
+        {
+          path: features,
+          pathNot: anyOf(['$1', ...FEATURE_LAYERS.slice(0, index).flat()]),
+        },
+      ),
+    ),
+    forbid(
+      'feature-has-a-layer',
+      { path: features, pathNot: anyOf(FEATURE_LAYERS.flat()) },
+      {},
     ),
     forbid(
       'domain-knows-no-other-layer',

@@ -11,7 +11,7 @@ import { secretStore } from '@/core/ports/secret-store';
 import { tabs } from '@/core/ports/tabs';
 import { formattersFor, i18n } from '@/core/translations';
 import { notifier, push } from '@/features/alerts/data/device-push';
-import { deviceLocation } from '@/features/navigation/data/device-location';
+import { deviceLocation } from '@/features/location/data/device-location';
 
 import type { AppPorts } from './services';
 

@@ -10,7 +10,7 @@ import { createFixRepository } from '@/features/guides/data/fix-repository';
 import { GuidedFixes } from '@/features/guides/domain/guided-fixes';
 import { createTrackRepository } from '@/features/map/data/track-repository';
 import { createRouteRepository } from '@/features/navigation/data/route-repository';
-import type { LocationPort } from '@/features/navigation/domain/location';
+import type { LocationPort } from '@/features/location/domain/location';
 import { createPointsRepository } from '@/features/points/data/points-repository';
 import { createLogbookRepository } from '@/features/logbook/data/logbook-repository';
 import { createUnsentOrders } from '@/features/work-orders/data/unsent-orders';

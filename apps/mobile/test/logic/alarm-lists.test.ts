@@ -5,7 +5,7 @@ import {
   filterAlarms,
   parseListFilter,
 } from '@/features/alarms/domain/list-filter';
-import { nextStepOf } from '@/features/alarms/domain/next-step';
+import { nextStepOf } from '@/features/alarm-detail/domain/next-step';
 
 import { aClosedAlarm, anAlarm, smallRailway } from '../support/records';
 

@@ -1,6 +1,6 @@
 import { watchPositionAsync } from 'expo-location';
 
-import { deviceLocation } from '@/features/navigation/data/device-location';
+import { deviceLocation } from '@/features/location/data/device-location';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},

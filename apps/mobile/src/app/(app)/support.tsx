@@ -1,1 +1,1 @@
-export { SupportPage as default } from '@/features/support/presentation/support-page';
+export { SupportRoute as default } from '@/features/guides/presentation/support-route';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { sight } from '@/features/navigation/domain/sighting';
+import { sight } from '@/features/location/domain/sighting';
 
 import { at } from '../../support/routes';
 

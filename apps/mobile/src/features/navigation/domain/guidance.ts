@@ -7,9 +7,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Failure, Outcome } from '@/core/failures';
 
-import type { Fix } from './location';
+import type { Fix } from '@/features/location/domain/location';
 import { followRoute, type Progress } from './progress';
-import { metresBetween } from './sighting';
+import { metresBetween } from '@/features/location/domain/sighting';
 
 export type GuidanceState =
   | { status: 'routing' }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, EmptyState } from '@/core/components';
 
-import { openLocationSettings } from './open-location-settings';
-import type { Location } from './use-location';
+import { openLocationSettings } from '@/features/location/presentation/open-location-settings';
+import type { Location } from '@/features/location/presentation/use-location';
 
 /** Says why the position is missing or old; nothing while it is live. */
 export function LocationNotice({ status, fix, request }: Location) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Sighting } from '../domain/sighting';
+import type { Sighting } from '@/features/location/domain/sighting';
 
 /** "north-east (47°)". */
 export function useBearingText() {

@@ -26,11 +26,17 @@ import { mailLinkOf, summaryText } from '../domain/mail-link';
 import { phoneLinkOf } from '../domain/phone-link';
 import { useSupportSummary } from './use-support-summary';
 
+interface SupportContactProps {
+  alarm: Alarm | undefined;
+  /** The steps of a guide that were already tried. */
+  steps: string[];
+}
+
 /** How to reach support, and what to tell them. */
-export function SupportContact({ alarm }: { alarm: Alarm | undefined }) {
+export function SupportContact({ alarm, steps }: SupportContactProps) {
   const { t } = useTranslation('support');
   const config = useOrgConfig();
-  const summary = useSupportSummary(alarm);
+  const summary = useSupportSummary(alarm, steps);
   const copy = useCopy();
   const { supportPhone = '', supportEmail = '' } = config ?? {};
   const omissionNote = (count: number) => t('summary.omitted', { count });

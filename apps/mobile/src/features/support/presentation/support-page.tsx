@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/core/components';
@@ -7,8 +6,13 @@ import { dotted } from '@/core/translations';
 
 import { SupportContact } from './support-contact';
 
-export function SupportPage() {
-  const { alarmId = '' } = useLocalSearchParams<{ alarmId?: string }>();
+export function SupportPage({
+  alarmId,
+  steps,
+}: {
+  alarmId: string;
+  steps: string[];
+}) {
   const { t } = useTranslation('support');
   const alarm = useAlarm(alarmId);
   const asset = useAsset(alarm?.assetId ?? '');
@@ -18,7 +22,7 @@ export function SupportPage() {
       title={t('title')}
       subtitle={alarm ? dotted(asset?.name, alarm.faultCode) : config?.name}
     >
-      <SupportContact alarm={alarm} />
+      <SupportContact alarm={alarm} steps={steps} />
     </Page>
   );
 }

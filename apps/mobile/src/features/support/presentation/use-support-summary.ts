@@ -5,24 +5,23 @@ import { APP_VERSION } from '@/core/app-version';
 import {
   useAsset,
   useAssetAncestors,
-  useLogbookEntries,
   useOrgConfig,
   useUser,
 } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
-import { describeFix } from '@/features/guides/domain/fix-path';
-import { useFix } from '@/features/guides/presentation/use-fix';
 
 import type { SupportSummary } from '../domain/mail-link';
 
-export function useSupportSummary(alarm: Alarm | undefined): SupportSummary {
+export function useSupportSummary(
+  alarm: Alarm | undefined,
+  steps: string[],
+): SupportSummary {
   const { t } = useTranslation(['support', 'common']);
   const format = useFormat();
   const user = useUser();
   const organisation = useOrgConfig()?.name;
   const asset = useAsset(alarm?.assetId ?? '');
   const ancestors = useAssetAncestors(alarm?.assetId ?? '');
-  const steps = useStepsTried(alarm);
 
   const place = dotted(
     ...ancestors
@@ -53,16 +52,4 @@ export function useSupportSummary(alarm: Alarm | undefined): SupportSummary {
     stepsHeading: t('summary.steps'),
     steps: steps.map((line, index) => `${index + 1}. ${line}`),
   };
-}
-
-/** The fix in progress, or else the last that anyone logged on the alarm. */
-function useStepsTried(alarm: Alarm | undefined): string[] {
-  const { language } = useTranslation().i18n;
-  const fix = useFix(alarm?.id);
-  const entries = useLogbookEntries({ alarmId: alarm?.id ?? '' });
-  if (!alarm) return [];
-  if (fix?.moves.length) return describeFix(fix, language).guidedPath;
-  return (
-    entries.find(({ guidedPath }) => guidedPath.length > 0)?.guidedPath ?? []
-  );
 }

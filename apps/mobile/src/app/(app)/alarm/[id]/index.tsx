@@ -1,1 +1,1 @@
-export { AlarmPage as default } from '@/features/alarms/presentation/alarm-page/alarm-page';
+export { AlarmPage as default } from '@/features/alarm-detail/presentation/alarm-page';

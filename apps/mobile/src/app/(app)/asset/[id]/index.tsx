@@ -1,1 +1,1 @@
-export { AssetPage as default } from '@/features/assets/presentation/asset-page/asset-page';
+export { AssetPage as default } from '@/features/asset-detail/presentation/asset-page';

@@ -9,6 +9,7 @@ import { CloseSheet } from '@/features/alarms/presentation/close-sheet';
 import { SupportContact } from '@/features/support/presentation/support-contact';
 
 import { useFixResolution } from '../use-fix';
+import { useStepsTried } from '../use-steps-tried';
 import { StepFrame, type Walk } from './step-frame';
 
 const backToAlarm = (id: string) =>
@@ -63,6 +64,7 @@ export function FixedStep({
 
 export function EscalationStep({ walk }: { walk: Walk }) {
   const { t } = useTranslation('guides');
+  const steps = useStepsTried(walk.alarm.id);
   const end = async () => {
     const question = {
       title: t('end.title'),
@@ -80,7 +82,7 @@ export function EscalationStep({ walk }: { walk: Walk }) {
       detail={t('escalation.message')}
       wayOut={{ label: t('end.button'), onPress: () => void end() }}
     >
-      <SupportContact alarm={walk.alarm} />
+      <SupportContact alarm={walk.alarm} steps={steps} />
     </StepFrame>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { showNotice } from '@/core/components';
-import { openLocationSettings } from '@/features/navigation/presentation/open-location-settings';
-import { useLocation } from '@/features/navigation/presentation/use-location';
+import { openLocationSettings } from '@/features/location/presentation/open-location-settings';
+import { useLocation } from '@/features/location/presentation/use-location';
 
 /** The map works without a position, so it asks for one only on `locate`. */
 export function useUserPosition() {

@@ -9,8 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Fact, Page } from '@/core/components';
 import { AssetRoute } from '@/features/assets/presentation/asset-route';
 
+import { placesToShow } from '../../domain/places-to-show';
 import { LocationNotice } from '../location-notice';
-import { useLocation } from '../use-location';
+import { useLocation } from '@/features/location/presentation/use-location';
 import { NextStep, StepsAhead } from './directions';
 import { StraightLine } from './straight-line';
 import { useGuidance } from './use-guidance';
@@ -64,7 +65,12 @@ function Navigate({ asset }: { asset: Asset }) {
       )}
       {fix && (
         <Suspense>
-          <RouteMap {...{ asset, state, fix, destination }} />
+          <RouteMap
+            asset={asset}
+            route={'route' in state ? state.route : undefined}
+            fix={fix}
+            places={placesToShow(state, destination)}
+          />
         </Suspense>
       )}
       {fix && 'progress' in state && <StepsAhead {...state.progress} />}

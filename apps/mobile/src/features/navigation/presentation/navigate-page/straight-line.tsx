@@ -8,7 +8,7 @@ import { type Failure, isUnreachable } from '@/core/failures';
 import { useFormat } from '@/core/translations';
 
 import type { GuidanceState } from '../../domain/guidance';
-import { sight } from '../../domain/sighting';
+import { sight } from '@/features/location/domain/sighting';
 import { useBearingText } from '../use-bearing-text';
 
 /** Asking again from the same place would get the same answer. */

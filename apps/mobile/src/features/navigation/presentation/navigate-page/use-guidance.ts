@@ -7,7 +7,7 @@ import { useIsOnline } from '@/core/sync';
 import { useServices } from '@/wiring';
 
 import { createGuidance } from '../../domain/guidance';
-import type { Fix } from '../../domain/location';
+import type { Fix } from '@/features/location/domain/location';
 
 export function useGuidance(asset: Asset, fix: Fix | undefined) {
   const { routes } = useServices();

@@ -8,8 +8,8 @@ import { Card, Column, Text } from '@/core/components';
 import { makeStyles, radii, sizes, spacing, useTheme } from '@/core/theme';
 import { useFormat } from '@/core/translations';
 
-import type { Fix } from '../../domain/location';
-import { sight } from '../../domain/sighting';
+import type { Fix } from '@/features/location/domain/location';
+import { sight } from '@/features/location/domain/sighting';
 import { useBearingText } from '../use-bearing-text';
 
 /** No receiver is trusted to be better than this. */

@@ -7,7 +7,7 @@ import { useFormat } from '@/core/translations';
 import { AssetRoute } from '@/features/assets/presentation/asset-route';
 
 import { LocationNotice } from '../location-notice';
-import { useLocation } from '../use-location';
+import { useLocation } from '@/features/location/presentation/use-location';
 import { BearingCard } from './bearing-card';
 import { Landmarks } from './landmarks';
 

@@ -13,7 +13,7 @@ import {
 } from '@/core/components';
 import { useFormat } from '@/core/translations';
 
-import { WriteMark } from '../write-mark';
+import { WriteMark } from '@/features/alarms/presentation/write-mark';
 import { Assignment } from './assignment';
 
 export function AlarmSummary({ alarm }: { alarm: Alarm }) {

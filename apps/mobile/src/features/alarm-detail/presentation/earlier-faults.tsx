@@ -15,9 +15,12 @@ import { newestFirst } from '@/core/sync/replica/alarm-order';
 import { dotted, useFormat, useNow } from '@/core/translations';
 import { useServices } from '@/wiring';
 
-import { recurrenceOf, REPEAT_WINDOW_DAYS } from '../../domain/history';
-import { openAlarm } from '../alarm-row';
-import { useHistory } from '../use-history';
+import {
+  recurrenceOf,
+  REPEAT_WINDOW_DAYS,
+} from '@/features/alarms/domain/history';
+import { openAlarm } from '@/features/alarms/presentation/alarm-row';
+import { useHistory } from '@/features/alarms/presentation/use-history';
 
 const SHOWN_FIRST = 3;
 const SHOWN_NEXT = 10;

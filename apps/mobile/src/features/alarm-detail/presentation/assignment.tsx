@@ -19,7 +19,7 @@ import {
 } from '@/core/components';
 import { useColleagues, useUser } from '@/core/sync';
 
-import { useAlarmCommand } from '../use-alarm-command';
+import { useAlarmCommand } from '@/features/alarms/presentation/use-alarm-command';
 import { usePersonName } from './use-person-name';
 
 export function Assignment({ alarm }: { alarm: Alarm }) {

@@ -13,8 +13,8 @@ import {
   awaitsAcknowledgement,
   type NextStep,
   nextStepOf,
-} from '../../domain/next-step';
-import { useAlarmCommand } from '../use-alarm-command';
+} from '../domain/next-step';
+import { useAlarmCommand } from '@/features/alarms/presentation/use-alarm-command';
 
 /** A fix under way comes first, even if its alarm cleared or its guide went. */
 export function useNextStep(alarm: Alarm) {

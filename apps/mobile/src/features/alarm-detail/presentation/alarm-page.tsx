@@ -13,8 +13,8 @@ import { SupportButton } from '@/features/support/presentation/support-button';
 import { RefusedWrites } from '@/features/unsent/presentation/refused-writes';
 import { WorkOrderCard } from '@/features/work-orders/presentation/work-order-card';
 
-import { AlarmNotOpened } from '../alarm-not-opened';
-import { CloseSheet } from '../close-sheet';
+import { AlarmNotOpened } from '@/features/alarms/presentation/alarm-not-opened';
+import { CloseSheet } from '@/features/alarms/presentation/close-sheet';
 import { AlarmFacts } from './alarm-facts';
 import { AlarmSummary } from './alarm-summary';
 import { AlarmTimeline } from './alarm-timeline';

@@ -1,4 +1,4 @@
-import { type Asset, type Position, toPosition } from '@fault-tracker/contract';
+import type { Asset, Position, RoadRoute } from '@fault-tracker/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,24 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, RoundIcon } from '@/core/components';
 import { radii, sizes, spacing, useTheme } from '@/core/theme';
-import {
-  boundsOf,
-  padBounds,
-  type Viewport,
-} from '@/features/map/domain/bounds';
-import {
-  MapCanvas,
-  MapLine,
-  MapMarker,
-} from '@/features/map/presentation/canvas/map-canvas';
-import {
-  LAYERS,
-  PinSymbol,
-  UserMarker,
-} from '@/features/map/presentation/canvas/symbols';
-import { TrackLayer } from '@/features/map/presentation/canvas/track-layer';
-
-import type { GuidanceState } from '../../domain/guidance';
+import { boundsOf, padBounds, type Viewport } from '../domain/bounds';
+import { MapCanvas, MapLine, MapMarker } from './canvas/map-canvas';
+import { LAYERS, PinSymbol, UserMarker } from './canvas/symbols';
+import { TrackLayer } from './canvas/track-layer';
 
 const MARGIN_M = 60;
 const INSET = {
@@ -35,29 +21,19 @@ const INSET = {
 
 interface RouteMapProps {
   asset: Asset;
-  state: GuidanceState;
+  route: RoadRoute | undefined;
   fix: Position;
-  destination: Position;
+  /** The map keeps these in view, with the user's position. */
+  places: Position[];
 }
 
-/** The whole trip before setting off, and after that the way to the next turn. */
-function placesToShow(state: GuidanceState, destination: Position) {
-  if (!('progress' in state)) return [destination];
-  const points = state.route.geometry.coordinates;
-  const [next] = state.progress.stepsAhead;
-  const turn = next && next.maneuver !== 'depart' && points[next.pointIndex];
-  return turn ? [toPosition(turn)] : [destination, ...points.map(toPosition)];
-}
-
-export function RouteMap(props: RouteMapProps) {
-  const { asset, state, fix, destination } = props;
+export function RouteMap({ asset, route, fix, places }: RouteMapProps) {
   const { t } = useTranslation('navigation');
   const { tones } = useTheme();
   const [viewport, setViewport] = useState<Viewport>();
   const focus = useMemo(
-    () =>
-      padBounds(boundsOf([fix, ...placesToShow(state, destination)]), MARGIN_M),
-    [fix, state, destination],
+    () => padBounds(boundsOf([fix, ...places]), MARGIN_M),
+    [fix, places],
   );
   return (
     <View style={styles.frame}>
@@ -68,9 +44,9 @@ export function RouteMap(props: RouteMapProps) {
         onViewportChange={setViewport}
       >
         {viewport && <TrackLayer viewport={viewport} />}
-        {'route' in state && (
+        {route && (
           <MapLine
-            points={state.route.geometry.coordinates}
+            points={route.geometry.coordinates}
             color={tones.action.fill}
             width={sizes.line.route}
             layer={1}

@@ -12,9 +12,9 @@ import {
 } from '@/core/components';
 import { LogbookSection } from '@/features/logbook/presentation/logbook-section';
 
-import { AssetRoute } from '../asset-route';
-import { navigateTo } from '../open-asset';
-import { usePlace } from '../use-place';
+import { AssetRoute } from '@/features/assets/presentation/asset-route';
+import { navigateTo } from '@/features/assets/presentation/open-asset';
+import { usePlace } from '@/features/assets/presentation/use-place';
 import { AssetActions } from './asset-actions';
 import { ActiveAlarms, AlarmHistory } from './asset-alarms';
 import { AssetDocuments } from './asset-documents';
