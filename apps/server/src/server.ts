@@ -1,3 +1,4 @@
+import type { Clock } from './core/clock';
 import type { Config } from './core/config';
 import type { Feature } from './core/feature';
 import { openRuntime, type Runtime } from './core/runtime';
@@ -9,6 +10,8 @@ import { openControlChannel } from './operations/control-channel';
 export interface ServerExtras {
   /** Keeps nothing: the database is in memory, media in a temporary folder. */
   memory?: boolean;
+  /** The system's, unless a test or the demo gives another. */
+  clock?: Clock;
   features?: Feature[];
   /** Runs once the database is ready, before any request or job. */
   prepare?: (runtime: Runtime) => Promise<void>;

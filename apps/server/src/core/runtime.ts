@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { Changes } from './changes';
+import { type Clock, systemClock } from './clock';
 import { mediaDirOf, type Config } from './config';
 import type { Database } from './database/database';
 import { openEmbeddedDatabase, openMemoryDatabase } from './database/embedded';
@@ -61,7 +62,10 @@ async function joinInstallation(
 /** With `memory`, nothing outlives {@link Runtime.close}. */
 export async function openRuntime(
   settings: Config,
-  { memory = false } = {},
+  {
+    memory = false,
+    clock = systemClock,
+  }: { memory?: boolean; clock?: Clock } = {},
 ): Promise<Runtime> {
   const config = memory
     ? {
@@ -77,6 +81,7 @@ export async function openRuntime(
     : openDatabase(config, log));
   const storage = {
     database,
+    clock,
     queue: new JobQueue(database, log),
     changes: new Changes(),
     writeQueue: new KeyedQueue(),
@@ -91,7 +96,7 @@ export async function openRuntime(
   try {
     await database.transaction((tx) => migrate(tx));
     const secrets = new Secrets(loadSecretKey(config));
-    const services = { config, secrets, log };
+    const services = { config, clock, secrets, log };
     return {
       ...storage,
       services,

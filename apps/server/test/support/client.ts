@@ -20,13 +20,20 @@ export function formOf(file, fields = {}, filename = 'upload') {
   return form;
 }
 
-/** Calls a server over HTTP, with an access token or a feed key. */
-export function clientOf(url: string, token?: string) {
-  const request = (path: string, init: RequestInit = {}) =>
+/**
+ * Calls a server over HTTP, with an access token or a feed key. `renew` gives
+ * a new token for each call.
+ */
+export function clientOf(
+  url: string,
+  token?: string,
+  renew?: () => Promise<string>,
+) {
+  const request = async (path: string, init: RequestInit = {}) =>
     fetch(url + path, {
       ...init,
       headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
+        ...(token && { authorization: `Bearer ${(await renew?.()) ?? token}` }),
         ...init.headers,
       },
     });

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { hashSync } from '@node-rs/argon2';
 
+import { AdjustableClock } from '../../src/core/adjustable-clock';
+import { issueAccessToken } from '../../src/features/accounts/access-token';
 import { startSession } from '../../src/features/accounts/sessions';
 import { createUser, type NewUser } from '../../src/features/accounts/users';
 import {
@@ -24,6 +26,8 @@ export async function newOrganisation(
   const orgId = randomUUID();
   const scope = server.runtime.scopeOf(orgId);
 
+  const { clock, secrets } = server.runtime.services;
+
   const addUser = (user: Partial<NewUser> = {}) =>
     scope.write(async (tx) => {
       const { id } = await createUser(tx, {
@@ -33,12 +37,18 @@ export async function newOrganisation(
         passwordHash,
         ...user,
       });
-      const session = await startSession(
-        tx,
-        server.runtime.services.secrets,
+      const session = await startSession(tx, secrets, id);
+      const [sessionId] = session.refreshToken.split('.');
+      // Users stay signed in however far a test winds the clock.
+      const renew =
+        clock instanceof AdjustableClock
+          ? () => issueAccessToken(secrets, sessionId, clock.now())
+          : undefined;
+      return {
         id,
-      );
-      return { id, ...session, ...clientOf(server.url, session.accessToken) };
+        ...session,
+        ...clientOf(server.url, session.accessToken, renew),
+      };
     });
 
   const feedKey = await scope.write(async (tx) => {

@@ -1,3 +1,6 @@
+import { onTestFinished } from 'vitest';
+
+import { AdjustableClock } from '../../src/core/adjustable-clock';
 import { loadConfig } from '../../src/core/config';
 import { startServer, type ServerExtras } from '../../src/server';
 import { newInstallation, type Settings } from './settings';
@@ -14,6 +17,17 @@ export async function startTestServer(
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** A server for one test, with a clock that the test can set and wind. */
+export async function startTimedServer(
+  overrides?: Settings,
+  extras?: ServerExtras,
+) {
+  const clock = new AdjustableClock();
+  const server = await startTestServer(overrides, { ...extras, clock });
+  onTestFinished(server.close);
+  return { server, clock };
+}
 
 let shared: Promise<TestServer> | undefined;
 

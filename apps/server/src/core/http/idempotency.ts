@@ -100,7 +100,7 @@ export const forgetOldKeys = scheduled(
   'forget-idempotency-keys',
   '40 3 * * *',
   async ({ scope }) => {
-    const cutoff = subDays(Date.now(), KEPT_DAYS).toISOString();
+    const cutoff = subDays(scope.now, KEPT_DAYS).toISOString();
     await scope.write((tx) =>
       tx.delete(records, lt(records.createdAt, cutoff)),
     );

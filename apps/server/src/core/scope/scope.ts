@@ -1,4 +1,5 @@
 import { CHANGE_CHANNEL, type Change, type Changes } from '../changes';
+import { type Clock, iso } from '../clock';
 import type { Connection, Database } from '../database/database';
 import type { JobQueue } from '../jobs/job-queue';
 import type { KeyedQueue } from '../keyed-queue';
@@ -12,8 +13,8 @@ const ADVANCE_CLOCK = `
   insert into clocks (org_id, revision, written_at) values ($1, 1, $2)
   on conflict (org_id) do update set
     revision = clocks.revision + 1,
-    written_at = greatest(excluded.written_at, clocks.written_at + interval '1 ms')
-  returning revision, written_at as now`;
+    written_at = excluded.written_at
+  returning revision`;
 
 const NOTE_TABLES = `
   update clocks set table_revisions = table_revisions || $2::jsonb where org_id = $1`;
@@ -23,6 +24,7 @@ const PRIORITIES = { urgent: 1, normal: 0, background: -1 };
 
 export interface Storage {
   database: Database;
+  clock: Clock;
   queue: JobQueue;
   changes: Changes;
   /** Writes wait here, so that they do not each hold a connection meanwhile. */
@@ -36,6 +38,11 @@ export class Scope extends Reader {
   constructor(storage: Storage, orgId: string) {
     super(storage.database, orgId);
     this.#storage = storage;
+  }
+
+  /** The time now, as `tx.now` is inside a transaction. */
+  get now(): string {
+    return iso(this.#storage.clock.now());
   }
 
   /**
@@ -82,11 +89,11 @@ export class Scope extends Reader {
   }
 
   async #begin(connection: Connection): Promise<Writer> {
-    const [{ revision, now }] = (await connection.query(ADVANCE_CLOCK, [
+    const [{ revision }] = (await connection.query(ADVANCE_CLOCK, [
       this.orgId,
-      new Date().toISOString(),
-    ])) as [{ revision: number; now: string }];
-    return new Writer(connection, this.orgId, revision, now);
+      this.now,
+    ])) as [{ revision: number }];
+    return new Writer(connection, this.orgId, revision, this.now);
   }
 
   async #finish(connection: Connection, tx: Writer): Promise<Change | null> {

@@ -37,7 +37,7 @@ export class Writer extends Reader {
     orgId: string,
     /** Counts the organisation's transactions, in the order of their commits. */
     readonly revision: number,
-    /** Later than that of any earlier transaction of the organisation. */
+    /** The clock's time. It may repeat or step back; `revision` gives the order. */
     readonly now: string,
   ) {
     super(connection, orgId);

@@ -1,16 +1,20 @@
 import { jwtVerify, SignJWT } from 'jose';
 
 import type { Secrets } from '../../core/secrets';
+import type { Services } from '../../core/services';
 
-const LIFETIME = '15 minutes';
+const LIFETIME_SECONDS = 15 * 60;
 const REMEMBERED_TOKENS = 5000;
 const PURPOSE = 'access-token';
 
-export const issueAccessToken = (secrets: Secrets, sessionId: string) =>
+export const issueAccessToken = (
+  secrets: Secrets,
+  sessionId: string,
+  now: number,
+) =>
   new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
-    .setIssuedAt()
-    .setExpirationTime(LIFETIME)
+    .setExpirationTime(Math.floor(now / 1000) + LIFETIME_SECONDS)
     .sign(secrets.keyFor(PURPOSE));
 
 interface Claims {
@@ -23,12 +27,13 @@ interface Claims {
  * is not ours or has expired. It remembers good signatures, since checking one
  * costs as much as the rest of a sync.
  */
-export function accessTokenReader(secrets: Secrets) {
+export function accessTokenReader({ secrets, clock }: Services) {
   const verified = new Map<string, Claims>();
 
   async function verify(token: string) {
     const result = await jwtVerify<Claims>(token, secrets.keyFor(PURPOSE), {
       algorithms: ['HS256'],
+      currentDate: new Date(clock.now()),
     }).catch(() => undefined);
     if (verified.size >= REMEMBERED_TOKENS) verified.clear();
     if (result) verified.set(token, result.payload);
@@ -37,6 +42,6 @@ export function accessTokenReader(secrets: Secrets) {
 
   return async (token: string) => {
     const claims = verified.get(token) ?? (await verify(token));
-    return claims && Date.now() < claims.exp * 1000 ? claims.sid : undefined;
+    return claims && clock.now() < claims.exp * 1000 ? claims.sid : undefined;
   };
 }

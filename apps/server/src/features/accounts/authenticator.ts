@@ -31,7 +31,7 @@ export function createAuthenticator({
   database,
   services,
 }: Runtime): Authenticator {
-  const sessionIdOf = accessTokenReader(services.secrets);
+  const sessionIdOf = accessTokenReader(services);
   const callersOfSessions = database.orm
     .select({ ...profileFields, active: users.active, sessionId: sessions.id })
     .from(sessions)

@@ -26,11 +26,11 @@ const rejected = () =>
 // A refresh token follows from its number, so a lost one can be given again.
 async function tokensOf(
   secrets: Secrets,
-  { id, salt, generation }: SessionRow,
+  { id, salt, generation, refreshedAt }: SessionRow,
 ) {
   const signature = secrets.sign(PURPOSE, `${salt}.${generation}`);
   return {
-    accessToken: await issueAccessToken(secrets, id),
+    accessToken: await issueAccessToken(secrets, id, Date.parse(refreshedAt)),
     refreshToken: `${id}.${generation}.${signature}`,
   };
 }
@@ -89,6 +89,7 @@ export async function refreshSession(
     const tokens = await tokensOf(runtime.services.secrets, {
       ...session,
       generation,
+      refreshedAt: tx.now,
     });
     return { ...tokens, user };
   });
@@ -106,7 +107,7 @@ export const endIdleSessions = scheduled(
   'end-idle-sessions',
   '50 3 * * *',
   async ({ scope }) => {
-    const cutoff = subDays(Date.now(), IDLE_DAYS).toISOString();
+    const cutoff = subDays(scope.now, IDLE_DAYS).toISOString();
     await scope.write((tx) =>
       tx.delete(sessions, lt(sessions.refreshedAt, cutoff)),
     );

@@ -27,7 +27,7 @@ export async function countAttempt(
   { email, address }: { email: string; address: string },
   reply: FastifyReply,
 ): Promise<() => Promise<void>> {
-  const now = Date.now();
+  const now = services.clock.now();
   const expiresAt = new Date(now + WINDOW_MS).toISOString();
   await database.orm
     .delete(attempts)

@@ -1,8 +1,9 @@
 import type { AlarmEvent } from '@fault-tracker/contract';
 
+import { nextUpdatedAt } from '../../core/clock';
 import { addedEvents, type AlarmNews, newsOf } from './news';
 import { compactSignals, type Spell } from './spells';
-import { type AlarmChange, iso, type StoredAlarm } from './stored-alarm';
+import { type AlarmChange, type StoredAlarm } from './stored-alarm';
 
 /** Kinds that can repeat without end. Conflicts need only the last of each. */
 const REPEATING_KINDS: ReadonlySet<AlarmEvent['kind']> = new Set([
@@ -23,10 +24,6 @@ export interface StampedChange {
   overflow: { position: number; event: AlarmEvent }[];
   settledSpells: Spell[];
 }
-
-/** The next `updatedAt`: now, and later than the last even if clocks differ. */
-const nextUpdatedAt = (last: string | undefined, now: number) =>
-  iso(last === undefined ? now : Math.max(now, Date.parse(last) + 1));
 
 /** Dates a change, counts it if it is news, and bounds the alarm's row. */
 export function stampChange(change: AlarmChange, now: number): StampedChange {

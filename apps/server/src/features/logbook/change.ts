@@ -8,6 +8,7 @@ import {
 } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
 
+import { nextUpdatedAt } from '../../core/clock';
 import { correctedTime } from '../../core/corrected-time';
 import { ProblemError } from '../../core/problem';
 import type { RowOf } from '../../core/scope/reader';
@@ -31,7 +32,8 @@ export async function editEntry(
   const { text, photoUrls = row.photoUrls, guidedPath = row.guidedPath } = edit;
   await requireOwnMedia(tx, 'photoUrls', photoUrls);
 
-  const values = { text, photoUrls, guidedPath, updatedAt: tx.now };
+  const updatedAt = nextUpdatedAt(row.updatedAt, Date.parse(tx.now));
+  const values = { text, photoUrls, guidedPath, updatedAt };
   await tx.update(entries, eq(entries.id, id), values);
   return { ...toLogbookEntry(row), ...values };
 }
@@ -51,7 +53,7 @@ export async function deleteEntry(
     text: '',
     photoUrls: [],
     guidedPath: [],
-    updatedAt: tx.now,
+    updatedAt: nextUpdatedAt(row.updatedAt, Date.parse(tx.now)),
   });
 }
 
