@@ -28,6 +28,7 @@ export const QUEUED_CALLS: Record<string, Endpoint> = Object.fromEntries(
     guidesApi.recordOutcome,
     logbookApi.create,
     logbookApi.edit,
+    logbookApi.recordFix,
     logbookApi.remove,
     workOrdersApi.retry,
     workOrdersApi.retryAll,

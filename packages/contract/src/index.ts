@@ -26,6 +26,7 @@ export * from './kpis';
 export * from './logbook';
 export * from './media';
 export * from './organisation';
+export * from './phone-link';
 export * from './points';
 export * from './problems';
 export * from './push';

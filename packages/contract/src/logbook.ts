@@ -3,7 +3,9 @@ import * as z from 'zod';
 import {
   assetIdSchema,
   doneSchema,
+  faultCodeSchema,
   guidedPathSchema,
+  MAX_PATH_LINES,
   pageOf,
   pageQuerySchema,
   queuedWriteSchema,
@@ -19,14 +21,40 @@ export const MAX_ENTRY_LENGTH = 4000;
 export const MAX_ENTRY_PHOTOS = 5;
 const EDIT_WINDOW_MS = 24 * 60 * 60 * 1000;
 
+/** What a line of a guided path stands for. */
+export const PATH_LINE_KINDS = [
+  'safety',
+  'refused',
+  'answer',
+  'reading',
+  'unexpected',
+  'action',
+  'failed',
+  'fixed',
+  'break',
+  'escalated',
+] as const;
+export type PathLineKind = (typeof PATH_LINE_KINDS)[number];
+
+/** What a guided fix records beside its path. No person edits it. */
+export const guidedFixSchema = z.object({
+  faultCode: faultCodeSchema,
+  result: z.enum(['open', 'not_fixed', 'fixed', 'escalated']),
+  /** One for each line of the path. */
+  lineKinds: z.array(z.enum(PATH_LINE_KINDS)).max(MAX_PATH_LINES),
+});
+export type GuidedFix = z.infer<typeof guidedFixSchema>;
+
 export const logbookEntrySchema = z.object({
   id: z.string(),
   assetId: z.string(),
   alarmId: z.string().nullable(),
   authorId: z.string(),
+  /** The author's own words. Empty on a guided fix that has no note. */
   text: z.string(),
   photoUrls: z.array(z.string()),
   guidedPath: z.array(z.string()),
+  guidedFix: guidedFixSchema.nullish(),
   createdAt: z.string(),
   updatedAt: z.string(),
 });
@@ -46,6 +74,22 @@ const entryContentSchema = queuedWriteSchema.extend({
   /** An edit without it keeps the entry's path. */
   guidedPath: guidedPathSchema.optional(),
 });
+
+export const fixRecordSchema = z.object({
+  assetId: assetIdSchema,
+  alarmId: uuidSchema,
+  guidedPath: guidedPathSchema,
+  guidedFix: guidedFixSchema,
+  /** A headline that the fix once wrote as the entry's text, to be removed. */
+  formerHeadline: entryTextSchema.optional(),
+});
+export type FixRecord = z.infer<typeof fixRecordSchema>;
+
+/** An entry's content with a fix's latest record. The author's words stay. */
+export const withFixRecord = (
+  { text }: Pick<LogbookEntry, 'text'>,
+  { guidedPath, guidedFix, formerHeadline }: FixRecord,
+) => ({ text: text === formerHeadline ? '' : text, guidedPath, guidedFix });
 
 export const logbookApi = {
   list: {
@@ -78,8 +122,21 @@ export const logbookApi = {
     summary: 'Edit an own entry, within 24 hours',
     access: 'user',
     params: uuidParamsSchema,
-    body: entryContentSchema.extend({ updatedAt: timestampSchema }),
+    body: entryContentSchema.extend({
+      /** It may be empty only on the entry of a guided fix. */
+      text: text(0, MAX_ENTRY_LENGTH),
+      updatedAt: timestampSchema,
+    }),
     response: logbookEntrySchema,
+  },
+  recordFix: {
+    method: 'PUT',
+    path: '/logbook/:id/guided-fix',
+    summary: "Write or update a guided fix's record; a deleted entry stays deleted",
+    access: 'user',
+    params: uuidParamsSchema,
+    body: queuedWriteSchema.extend(fixRecordSchema.shape),
+    response: z.object({ entry: logbookEntrySchema.nullable() }),
   },
   remove: {
     method: 'DELETE',

@@ -16,12 +16,17 @@ export const DEFAULT_RESOLUTION_CODES = [
 export const mmsTypeSchema = z.enum(['none', 'adapterA', 'adapterB']);
 export type MmsType = z.infer<typeof mmsTypeSchema>;
 
+/** A further number to call, such as the signaller's. */
+export const contactSchema = z.object({ label: z.string(), phone: z.string() });
+export type Contact = z.infer<typeof contactSchema>;
+
 export const orgConfigSchema = z.object({
   orgId: z.string(),
   name: z.string(),
   /** Empty until an administrator sets it, as is `supportEmail`. */
   supportPhone: z.string(),
   supportEmail: z.string(),
+  contacts: z.array(contactSchema),
   mmsType: mmsTypeSchema,
   languages: z.array(z.string()),
   resolutionCodes: z.array(z.string()),

@@ -1,4 +1,4 @@
-import { settingsApi } from '@fault-tracker/contract/admin';
+import { settingsApi, userAdminApi } from '@fault-tracker/contract/admin';
 import { expect, test } from 'vitest';
 
 import { newOrganisation } from '../support';
@@ -22,6 +22,7 @@ test('changed settings reach phones, and the others stay', async () => {
 test.each([
   { supportPhone: 'ask the signaller' },
   { supportEmail: 'help@example.test?bcc=other@example.test' },
+  { contacts: [{ label: 'Signaller', phone: '' }] },
   { languages: [] },
   { languages: ['German'] },
   { resolutionCodes: ['FIXED', 'FIXED'] },
@@ -52,4 +53,32 @@ test('the checklist follows what is stored', async () => {
     'feedKey',
     'firstAlarm',
   ]);
+});
+
+test('further numbers reach phones, with an extension too', async () => {
+  const { admin, maintainer } = await newOrganisation();
+  const phone = await phoneOf(maintainer);
+  const body = {
+    supportPhone: '020 7946 0018 ext. 12',
+    contacts: [{ label: 'Signaller', phone: '+44 (0)20 7946 0019' }],
+  };
+  await admin.call(settingsApi.update, { body });
+  expect((await phone()).orgConfig).toMatchObject(body);
+});
+
+test("a change from an older page does not undo a colleague's", async () => {
+  const { admin, maintainer } = await newOrganisation();
+  const save = (body) => admin.send(settingsApi.update, { body });
+  await save({ supportPhone: '111' });
+  const expected = { supportPhone: '' };
+  expect(await save({ supportPhone: '222', expected })).toMatchObject({
+    status: 409,
+    body: { current: { supportPhone: '111' } },
+  });
+  expect(await save({ supportPhone: '111', expected })).toMatchObject({ status: 200 });
+
+  const change = (body) =>
+    admin.send(userAdminApi.update, { params: { id: maintainer.user.id }, body });
+  await change({ language: 'de' });
+  expect(await change({ language: 'fr', expected: { language: 'en' } })).toMatchObject({ status: 409 });
 });

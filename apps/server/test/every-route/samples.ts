@@ -26,6 +26,7 @@ const valuesOf = (records) => ({
   assetId: records.assetId,
   assigneeId: records.user.id,
   authorId: records.user.id,
+  contacts: [{ label: 'Signaller', phone: '020 7946 0018' }],
   events: [],
   faultCode: records.faultCode,
   guide: guideOf(records.mark),

@@ -34,7 +34,7 @@ test('an unsound guide is refused with the name of its node', async () => {
   const { status, body } = await save({ guide });
 
   expect(status).toBe(400);
-  expect(body.detail).toContain('Node "intact" leads back to "intact"');
+  expect(body.detail).toContain('Step "intact" leads back to "intact"');
   expect((await maintainer.call(guidesApi.get, { params })).version).toBe(1);
 });
 

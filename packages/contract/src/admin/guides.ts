@@ -38,7 +38,25 @@ export const guideFileSchema = z.object({
 });
 export type GuideFile = z.output<typeof guideFileSchema>;
 
+/** Fault codes without a guide are looked for in this many of the newest alarms. */
+export const ALARMS_SEARCHED_FOR_CODES = 20_000;
+
+export const missingGuideSchema = z.object({
+  faultCode: z.string(),
+  alarms: z.number(),
+  /** Of one of those alarms. */
+  description: z.string(),
+});
+export type MissingGuide = z.output<typeof missingGuideSchema>;
+
 export const adminGuidesApi = {
+  missing: {
+    method: 'GET',
+    path: '/admin/missing-guides',
+    summary: 'The fault codes of recent alarms that have no guide, the most frequent first',
+    access: 'admin',
+    response: z.array(missingGuideSchema),
+  },
   list: {
     method: 'GET',
     path: '/admin/guides',

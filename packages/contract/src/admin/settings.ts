@@ -2,22 +2,23 @@ import * as z from 'zod';
 
 import { emailSchema } from '../accounts';
 import { resolutionCodeSchema } from '../alarms/api';
-import { languageSchema } from '../common';
+import { languageSchema, text } from '../common';
 import type { Endpoint } from '../endpoint';
+import { phoneLinkOf } from '../phone-link';
+import { changesOf } from './changes';
 
 const distinct = (values: string[]) => new Set(values).size === values.length;
 
-const phoneSchema = z
-  .string()
-  .trim()
-  .max(30)
-  .regex(
-    /^(\+?[ ()./-]*(\d[ ()./-]*){3,})?$/,
-    'Not a phone number such as +44 20 7946 0000',
+export const MAX_CONTACTS = 6;
+
+const phoneSchema = (minLength: number) =>
+  text(minLength, 40).refine(
+    (written) => written === '' || phoneLinkOf(written) !== null,
+    'Not one phone number, such as +44 20 7946 0000 or 020 7946 0018 ext. 12',
   );
 
 export const orgSettingsSchema = z.object({
-  supportPhone: phoneSchema,
+  supportPhone: phoneSchema(0),
   supportEmail: z
     .string()
     .trim()
@@ -25,6 +26,7 @@ export const orgSettingsSchema = z.object({
       (value) => value === '' || emailSchema.safeParse(value).success,
       'Not an e-mail address',
     ),
+  contacts: z.array(z.object({ label: text(1, 40), phone: phoneSchema(1) })).max(MAX_CONTACTS),
   languages: z
     .array(languageSchema)
     .min(1, 'Keep at least one language')
@@ -62,7 +64,7 @@ export const settingsApi = {
     path: '/admin/settings',
     summary: 'Change some of the settings',
     access: 'admin',
-    body: orgSettingsSchema.partial().strict(),
+    body: changesOf(orgSettingsSchema),
     response: orgSettingsSchema,
   },
   setup: {

@@ -16,6 +16,7 @@ import {
   uuidParamsSchema,
 } from '../common';
 import type { Endpoint } from '../endpoint';
+import { changesOf } from './changes';
 
 export const PASSWORD_LINK_HOURS = { invite: 7 * 24, reset: 24 } as const;
 export const MAX_AREAS = 500;
@@ -86,7 +87,7 @@ export const userAdminApi = {
     summary: 'Change, deactivate or reactivate a user',
     access: 'admin',
     params: uuidParamsSchema,
-    body: userProfileSchema.extend({ active: z.boolean() }).partial().strict(),
+    body: changesOf(userProfileSchema.extend({ active: z.boolean() })),
     response: managedUserSchema,
   },
   resetPassword: {

@@ -16,7 +16,8 @@ export const actionOutcomeSchema = z.object({
   id: uuidSchema,
   alarmId: uuidSchema,
   actionId: guidePartIdSchema,
-  fixed: z.boolean(),
+  /** Null takes the result back. */
+  fixed: z.boolean().nullable(),
 });
 export type ActionOutcome = z.infer<typeof actionOutcomeSchema>;
 

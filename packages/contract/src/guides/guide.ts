@@ -21,9 +21,12 @@ export const guidePartIdSchema = text(1, 64);
 const optional = <Schema extends z.ZodType>(schema: Schema) =>
   schema.nullable().default(null);
 
-/** By language tag. A text that is left out falls back to the English one. */
+/**
+ * By language tag. A text that is left out falls back to the English one, and
+ * so does an `outdated` translation, whose English has changed since.
+ */
 const translationsOf = <Shape extends z.ZodRawShape>(texts: Shape) =>
-  z.record(languageSchema, z.object(texts).partial()).default({});
+  z.record(languageSchema, z.object({ ...texts, outdated: z.boolean() }).partial()).default({});
 
 const guideMediaUrlSchema = text(1, 2000).refine(
   (url) => mediaIdOf(url) !== undefined || /^https?:\/\/[^\s/]\S*$/i.test(url),

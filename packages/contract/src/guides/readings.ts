@@ -66,7 +66,8 @@ export function findRangeFault(ranges: ReadingRange[]): RangeFault | null {
     } else if (min > previous.max) {
       return gap(`between ${previous.max} and ${min}`);
     } else if (min < previous.max) {
-      return overlap(`near ${Math.min(previous.max, span.max)}`);
+      const end = [Math.min(previous.max, span.max), min].find(Number.isFinite);
+      return overlap(end === undefined ? 'of any size' : `near ${end}`);
     } else if (span.minIncluded === previous.maxIncluded) {
       return (span.minIncluded ? overlap : gap)(`of exactly ${min}`);
     }

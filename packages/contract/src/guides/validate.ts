@@ -36,7 +36,7 @@ export function validateGuide(guide: GuideDraft): GuideMistake[] {
   }
   const { order, loops } = traverseGuide(guide);
   if (order.length === 0) {
-    const message = `The first node "${guide.firstNodeId}" does not exist.`;
+    const message = `The first step "${guide.firstNodeId}" does not exist.`;
     return [{ code: 'unknown_id', path: ['firstNodeId'], message }];
   }
 
@@ -61,10 +61,10 @@ export function validateGuide(guide: GuideDraft): GuideMistake[] {
       if (parts.findIndex(({ id }) => id === part.id) < index) {
         faults.push({ code: 'repeated_id', text: 'has an id already in use' });
       } else if (!reached[list].has(part.id)) {
-        const text = 'cannot be reached from the first node';
+        const text = 'cannot be reached from the first step';
         faults.push({ code: 'unreachable', text });
       }
-      const name = `${list === 'nodes' ? 'Node' : 'Action'} "${part.id}"`;
+      const name = `${list === 'nodes' ? 'Step' : 'Action'} "${part.id}"`;
       return faults.map(({ code, text }) => ({
         code,
         path: [list, index],
@@ -90,10 +90,10 @@ function* targetFaults(
 ): Iterable<Fault> {
   for (const { label, nextId, actionId } of node.answers) {
     if (nextId !== null && actionId !== null) {
-      const text = `sends "${label}" to both a node and an action`;
+      const text = `sends "${label}" to both a step and an action`;
       yield { code: 'two_targets', text };
     } else if (nextId !== null && !ids.nodes.has(nextId)) {
-      const text = `sends "${label}" to the unknown node "${nextId}"`;
+      const text = `sends "${label}" to the unknown step "${nextId}"`;
       yield { code: 'unknown_id', text };
     } else if (actionId !== null && !ids.actions.has(actionId)) {
       const text = `sends "${label}" to the unknown action "${actionId}"`;
@@ -109,7 +109,7 @@ function* answerFaults({ kind, answers, unit }: NodeDraft): Iterable<Fault> {
   if (answers.length === 0) {
     yield { code: 'dead_end', text: 'has no answer, so it is a dead end' };
   } else if (kind !== 'value') {
-    if (ranges.length > 0) yield wrong('has a range but is not a value node');
+    if (ranges.length > 0) yield wrong('has a range but does not ask for a value');
     if (kind === 'safety' && answers.length > 1) {
       yield wrong('is a safety step, whose only answer is the confirmation');
     }
@@ -129,9 +129,9 @@ function* answerFaults({ kind, answers, unit }: NodeDraft): Iterable<Fault> {
 }
 
 function* translationFaults(action: ActionDraft): Iterable<Fault> {
-  for (const [language, { steps }] of Object.entries(action.translations)) {
-    if (steps && steps.length !== action.steps.length) {
-      const text = `has ${action.steps.length} steps, but ${steps.length} in "${language}"`;
+  for (const [language, { steps, outdated }] of Object.entries(action.translations)) {
+    if (steps && !outdated && steps.length !== action.steps.length) {
+      const text = `has ${action.steps.length} instructions, but ${steps.length} in "${language}"`;
       yield { code: 'incomplete_translation', text };
     }
   }

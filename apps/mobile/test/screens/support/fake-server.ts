@@ -46,6 +46,7 @@ export function fakeServer(given = {}) {
       orgId: 'org',
       name: 'Test Railway',
       supportPhone: '+44 20 7946 0018',
+      contacts: [],
       supportEmail: 'support@example.test',
       mmsType: 'none',
       languages: ['en', 'de', 'fr'],

@@ -9,6 +9,7 @@ import { assets } from '../assets/tables';
 import { guides } from '../guides/tables';
 import { readOrgConfig } from '../organisations/organisations';
 import { feedKeys, organisations } from '../organisations/tables';
+import { requireExpectedValues } from './expected-values';
 import { canSignIn } from './users';
 
 async function readSetup(scope: Reader): Promise<Setup> {
@@ -34,9 +35,10 @@ async function readSetup(scope: Reader): Promise<Setup> {
 
 export const settingsRoutes = [
   route(settingsApi.get, ({ scope }) => readOrgConfig(scope)),
-  route(settingsApi.update, ({ commit, body }) =>
+  route(settingsApi.update, ({ commit, body: { expected, ...changes } }) =>
     commit(async (tx) => {
-      await tx.update(organisations, undefined, body);
+      requireExpectedValues(await readOrgConfig(tx), changes, expected);
+      await tx.update(organisations, undefined, changes);
       return readOrgConfig(tx);
     }),
   ),

@@ -1,10 +1,9 @@
-import { text } from '@fault-tracker/contract';
+import { type ParsedRequestOf, text } from '@fault-tracker/contract';
 import {
   type ManagedUser,
   PASSWORD_LINK_HOURS,
   type PasswordLink,
   userAdminApi,
-  type UserProfile,
 } from '@fault-tracker/contract/admin';
 import { and, eq, gt, isNotNull, type SQL, sql } from 'drizzle-orm';
 
@@ -22,6 +21,7 @@ import {
   refusingTakenEmail,
 } from '../accounts/users';
 import { organisations } from '../organisations/tables';
+import { requireExpectedValues } from './expected-values';
 import { dropPasswordLink, issuePasswordLink } from './password-links';
 import { readAreas } from './places';
 import { passwordLinks } from './tables';
@@ -93,9 +93,10 @@ async function linkFor(
 async function updateUser(
   tx: Writer,
   id: string,
-  changes: Partial<UserProfile & { active: boolean }>,
+  { expected, ...changes }: ParsedRequestOf<typeof userAdminApi.update>['body'],
 ) {
   const before = await tx.get(users, eq(users.id, id), 'User');
+  requireExpectedValues(before, changes, expected);
   const { email = before.email, active = before.active } = changes;
   const areaIds = changes.areaIds && (await knownAreas(tx, changes.areaIds));
   await refusingTakenEmail(

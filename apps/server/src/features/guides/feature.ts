@@ -6,6 +6,7 @@ import {
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
+import { listMissingGuides } from './missing-guides';
 import { recordOutcome } from './outcomes';
 import {
   getGuide,
@@ -28,6 +29,7 @@ export const guidesFeature: Feature = {
       }),
     ),
     route(adminGuidesApi.list, ({ scope, query }) => listGuides(scope, query)),
+    route(adminGuidesApi.missing, ({ scope }) => listMissingGuides(scope)),
     route(adminGuidesApi.save, ({ commit, body }) =>
       commit((tx) => saveGuide(tx, body.guide, body.version)),
     ),

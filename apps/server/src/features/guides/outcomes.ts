@@ -27,15 +27,16 @@ const countedFor = (faultCode: string, actionIds: string[]) =>
  */
 export async function recordOutcome(
   tx: Writer,
-  faultCode: string,
+  writtenCode: string,
   outcome: ActionOutcome & QueuedWriteTimes,
 ) {
   const { id, alarmId, actionId, fixed } = outcome;
   await tx.get(alarms, eq(alarms.id, alarmId), 'Alarm');
   if (await tx.find(actionOutcomes, eq(actionOutcomes.id, id))) return;
 
-  const stored = await findGuide(tx, faultCode);
-  const counted = !!stored?.guide.actions.some(
+  const stored = await findGuide(tx, writtenCode);
+  const faultCode = stored?.guide.faultCode ?? writtenCode;
+  const isKnown = !!stored?.guide.actions.some(
     (action) => action.id === actionId,
   );
   const [replaced] = await tx.update(
@@ -49,15 +50,15 @@ export async function recordOutcome(
     actionId,
     alarmId,
     fixed,
-    counted,
+    counted: isKnown && fixed !== null,
     occurredAt: correctedTime(outcome, tx.now),
   });
-  if (!stored || !counted) return;
+  if (!stored || !isKnown) return;
 
   const before = stored.tallies.find((tally) => tally.actionId === actionId);
   const after = {
     actionId,
-    count: (before?.count ?? 0) + (replaced ? 0 : 1),
+    count: (before?.count ?? 0) + Number(fixed !== null) - Number(!!replaced),
     fixed: (before?.fixed ?? 0) + Number(fixed) - Number(replaced?.fixed ?? 0),
   };
   await tx.update(guides, eq(guides.faultCode, faultCode), {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type GuideDraft, mediaIdOf } from '@fault-tracker/contract';
+import { type GuideDraft, markOutdatedTranslations, mediaIdOf } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
 
 import { anyOf } from '../../core/database/columns';
@@ -24,9 +24,10 @@ export async function storeGuides(tx: Writer, drafts: GuideDraft[]) {
   const counts = { created: 0, updated: 0, unchanged: 0 };
   const changed = [];
 
-  for (const draft of drafts) {
-    const { faultCode } = draft;
+  for (const written of drafts) {
+    const { faultCode } = written;
     const before = byFaultCode.get(faultCode);
+    const draft = markOutdatedTranslations(written, before?.draft);
     if (isDeepStrictEqual(before?.draft, draft)) {
       counts.unchanged += 1;
       continue;

@@ -7,20 +7,21 @@ import {
   type User,
 } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
 
 import { nextUpdatedAt } from '../../core/clock';
 import { correctedTime } from '../../core/corrected-time';
-import { ProblemError } from '../../core/problem';
+import { invalidField, ProblemError } from '../../core/problem';
 import type { RowOf } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
-import { requireOwnMedia } from '../media/store';
+import { attachPhotos, removeUnusedPhotos } from './photos';
 import { toLogbookEntry } from './records';
 import { logbookEntries as entries } from './tables';
 
-type Author = Pick<User, 'id' | 'displayName'>;
+export type Author = Pick<User, 'id' | 'displayName'>;
 type EntryWrite = QueuedWriteTimes & { updatedAt?: string };
 
-/** Photos and a guided path that the edit leaves out are kept. */
+/** What the edit leaves out is kept, and so is the record of a guided fix. */
 export async function editEntry(
   tx: Writer,
   author: Author,
@@ -29,12 +30,15 @@ export async function editEntry(
 ): Promise<LogbookEntry> {
   const row = await readOwnEntry(tx, author, id);
   requireChangeable(row, author, edit, tx.now);
-  const { text, photoUrls = row.photoUrls, guidedPath = row.guidedPath } = edit;
-  await requireOwnMedia(tx, 'photoUrls', photoUrls);
+  const { text, photoUrls = row.photoUrls } = edit;
+  const guidedPath = (!row.guidedFix && edit.guidedPath) || row.guidedPath;
+  if (text === '' && !row.guidedFix) throw invalidField('text', 'Required');
+  await attachPhotos(tx, photoUrls);
 
   const updatedAt = nextUpdatedAt(row.updatedAt, Date.parse(tx.now));
   const values = { text, photoUrls, guidedPath, updatedAt };
-  await tx.update(entries, eq(entries.id, id), values);
+  await tx.update(entries, eq(entries.id, id), { ...values, editedAt: updatedAt });
+  await removeUnusedPhotos(tx, difference(row.photoUrls, photoUrls));
   return { ...toLogbookEntry(row), ...values };
 }
 
@@ -53,11 +57,13 @@ export async function deleteEntry(
     text: '',
     photoUrls: [],
     guidedPath: [],
+    guidedFix: null,
     updatedAt: nextUpdatedAt(row.updatedAt, Date.parse(tx.now)),
   });
+  await removeUnusedPhotos(tx, row.photoUrls);
 }
 
-async function readOwnEntry(tx: Writer, author: Author, id: string) {
+export async function readOwnEntry(tx: Writer, author: Author, id: string) {
   const row = await tx.get(entries, eq(entries.id, id), 'Logbook entry');
   if (row.authorId !== author.id) {
     throw new ProblemError('forbidden', 'Only its author may change an entry');
@@ -72,14 +78,16 @@ function requireChangeable(
   now: string,
 ) {
   const known = Date.parse(write.updatedAt ?? row.updatedAt);
-  if (row.deleted || known < Date.parse(row.updatedAt)) {
+  // A guided fix's own progress is no change by its author.
+  const changedAt = row.guidedFix ? row.editedAt : row.updatedAt;
+  if (changedAt && (row.deleted || known < Date.parse(changedAt))) {
     const kind = row.deleted ? 'deleted' : 'edited';
     throw new ProblemError(
       'conflict',
       `The entry was ${kind} on another device`,
       {
         current: row.deleted ? null : toLogbookEntry(row),
-        changedBy: { kind, userId, displayName, at: row.updatedAt },
+        changedBy: { kind, userId, displayName, at: changedAt },
       },
     );
   }

@@ -15,11 +15,11 @@ import { commitAlarm } from '../alarms/commit-alarms';
 import { readStoredAlarm } from '../alarms/store';
 import { withCommand } from '../alarms/stored-alarm';
 import { readAsset } from '../assets/records';
-import { requireOwnMedia } from '../media/store';
+import { attachPhotos } from './photos';
 import { toLogbookEntry } from './records';
 import { logbookEntries } from './tables';
 
-type NewEntry = ParsedRequestOf<typeof logbookApi.create>['body'];
+type NewEntry = ParsedRequestOf<typeof logbookApi.create>['body'] & Pick<LogbookEntry, 'guidedFix'>;
 
 /** Writes an entry. Repeating its `id` changes nothing, even once deleted. */
 export async function createEntry(
@@ -47,7 +47,7 @@ export async function createEntry(
   }
 
   await readAsset(tx, assetId);
-  await requireOwnMedia(tx, 'photoUrls', photoUrls);
+  await attachPhotos(tx, photoUrls);
   const createdAt = alarmId
     ? await logOnAlarm(tx, author, { ...entry, id, alarmId })
     : correctedTime(entry, tx.now);
@@ -60,6 +60,7 @@ export async function createEntry(
       text,
       photoUrls,
       guidedPath,
+      guidedFix: entry.guidedFix,
       createdAt,
       updatedAt: tx.now,
     }),

@@ -5,6 +5,7 @@ import { route } from '../../core/http/route';
 import { deleteEntry, editEntry } from './change';
 import { createEntry } from './create';
 import { listEntries } from './list';
+import { recordFix } from './record-fix';
 
 export const logbookFeature: Feature = {
   routes: [
@@ -16,6 +17,9 @@ export const logbookFeature: Feature = {
     ),
     route(logbookApi.edit, ({ commit, user, params, body }) =>
       commit((tx) => editEntry(tx, user, params.id, body)),
+    ),
+    route(logbookApi.recordFix, ({ commit, user, params, body }) =>
+      commit(async (tx) => ({ entry: await recordFix(tx, user, params.id, body) })),
     ),
     route(logbookApi.remove, ({ commit, user, params, body }) =>
       commit(async (tx) => {

@@ -6,6 +6,6 @@ import type { logbookEntries } from './tables';
 export function toLogbookEntry(
   row: RowOf<typeof logbookEntries>,
 ): LogbookEntry {
-  const { orgId, revision, deleted, ...entry } = row;
+  const { orgId, revision, deleted, editedAt, ...entry } = row;
   return entry;
 }

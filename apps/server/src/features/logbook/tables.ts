@@ -1,6 +1,8 @@
+import type { GuidedFix } from '@fault-tracker/contract';
 import {
   boolean,
   index,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -24,8 +26,11 @@ export const logbookEntries = pgTable(
     text: text().notNull(),
     photoUrls: text().array().notNull(),
     guidedPath: text().array().notNull(),
+    guidedFix: jsonb().$type<GuidedFix>(),
     createdAt: timeColumn().notNull(),
     updatedAt: timeColumn().notNull(),
+    /** When its author last changed the text or photos. */
+    editedAt: timeColumn(),
     /** A deleted entry stays, emptied, so that phones learn of the deletion. */
     deleted: boolean().notNull().default(false),
     revision: revisionColumn(),

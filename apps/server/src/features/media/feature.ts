@@ -1,5 +1,5 @@
 import { MAX_PHOTO_BYTES, mediaApi } from '@fault-tracker/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { mediaDirOf } from '../../core/config';
 import type { Feature } from '../../core/feature';
@@ -17,7 +17,7 @@ const FILE_HEADERS = {
 };
 
 const readMedia = (scope: Reader, id: string) =>
-  scope.get(media, eq(media.id, id), 'File');
+  scope.get(media, and(eq(media.id, id), eq(media.removed, false)), 'File');
 
 export const mediaFeature: Feature = {
   routes: [

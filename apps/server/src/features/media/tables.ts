@@ -1,4 +1,4 @@
-import { pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { idColumn, orgIdColumn, timeColumn } from '../../core/database/columns';
 
@@ -7,5 +7,7 @@ export const media = pgTable('media', {
   id: idColumn(),
   orgId: orgIdColumn(),
   contentType: text().notNull(),
+  /** A photo that its logbook entry no longer has. It is not served. */
+  removed: boolean().notNull().default(false),
   createdAt: timeColumn().notNull(),
 });

@@ -2,6 +2,7 @@ import {
   APP_LANGUAGES,
   DEFAULT_RESOLUTION_CODES,
   type OrgConfig,
+  orgConfigSchema,
 } from '@fault-tracker/contract';
 
 import type { Reader } from '../../core/scope/reader';
@@ -22,26 +23,10 @@ export const createOrganisation = (tx: Writer, values: NewOrganisation) =>
     ...values,
   });
 
-export async function readOrgConfig(scope: Reader): Promise<OrgConfig> {
-  const {
-    orgId,
-    name,
-    supportPhone,
-    supportEmail,
-    mmsType,
-    languages,
-    resolutionCodes,
-  } = await scope.get(organisations, undefined, 'Organisation');
-  return {
-    orgId,
-    name,
-    supportPhone,
-    supportEmail,
-    mmsType,
-    languages,
-    resolutionCodes,
-  };
-}
+export const readOrgConfig = async (scope: Reader): Promise<OrgConfig> =>
+  orgConfigSchema.parse(
+    await scope.get(organisations, undefined, 'Organisation'),
+  );
 
 /** Only a hash is stored, so the key in the result cannot be shown again. */
 export async function createFeedKey(

@@ -1,6 +1,6 @@
-import type { MmsType } from '@fault-tracker/contract';
+import type { Contact, MmsType } from '@fault-tracker/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
 import {
   idColumn,
@@ -19,6 +19,7 @@ export const organisations = pgTable(
     demo: boolean().notNull().default(false),
     supportPhone: text().notNull().default(''),
     supportEmail: text().notNull().default(''),
+    contacts: jsonb().$type<Contact[]>().notNull().default([]),
     mmsType: text().$type<MmsType>().notNull().default('none'),
     languages: text().array().notNull(),
     resolutionCodes: text().array().notNull(),

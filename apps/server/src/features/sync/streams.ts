@@ -111,10 +111,11 @@ export async function readLogbook(scope: Reader, start: Start, userId: string) {
   const onOpenAlarm = sql`${alarmId} = any(array(
     select id from ${alarms} where ${scope.owns(alarms, alarmIsOpen)}))`;
   // An entry may change after its alarm has closed, while a phone still has it.
+  // Any deletion is sent, since a screen may show an entry that it fetched.
   const wanted =
     start.since === 0
       ? and(eq(deleted, false), or(own, onOpenAlarm))
-      : or(own, isNotNull(alarmId));
+      : or(own, isNotNull(alarmId), eq(deleted, true));
   const rows = await scope
     .select(logbookEntries, and(wanted, from(order, start)))
     .orderBy(order.revision, logbookEntries.id)

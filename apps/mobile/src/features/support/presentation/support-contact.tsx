@@ -1,4 +1,4 @@
-import type { Alarm, SupportChannel } from '@fault-tracker/contract';
+import { type Alarm, phoneLinkOf, type SupportChannel } from '@fault-tracker/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import Copy from 'lucide-react-native/icons/copy';
@@ -23,7 +23,6 @@ import { useOrgConfig } from '@/core/sync';
 import { useServices } from '@/wiring';
 
 import { mailLinkOf, summaryText } from '../domain/mail-link';
-import { phoneLinkOf } from '../domain/phone-link';
 import { useSupportSummary } from './use-support-summary';
 
 interface SupportContactProps {

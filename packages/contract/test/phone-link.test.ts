@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { phoneLinkOf } from '@/features/support/domain/phone-link';
+import { phoneLinkOf } from '../src';
 
 test.each([
   ['+44 (0)20 7946 0018', 'tel:+442079460018'],
