@@ -25,6 +25,8 @@ test('a guide is checked, kept until saved, exported and imported', async ({
   await field(answer(2), 'From').fill('11');
   await field(answer(2), 'To').fill('13');
   await field(answer(3), 'From').fill('13');
+  await field(page, 'Kind of step').selectOption('Choice');
+  await field(page, 'Kind of step').selectOption('Measured value');
   await field(page, 'Texts in').selectOption('German');
   await field(page, 'Question').fill('Versorgung messen');
 
@@ -66,4 +68,19 @@ test('a guide is checked, kept until saved, exported and imported', async ({
   await button(page, 'Import').click();
   await expect(text(page, '0 new, 1 updated, 0 unchanged.')).toBeVisible();
   expect((await stored()).nodes).toMatchObject([{ unit: 'V' }]);
+
+  await test.step('changed English outdates its translation, in a duplicate too', async () => {
+    await link(page, 'Duplicate').click();
+    await field(page, 'Fault code').fill('COPY');
+    await field(page, 'Question').fill('Measure the supply at F7');
+    await button(page, 'Save guide').click();
+    await expect(text(page, 'German outdated')).toBeVisible();
+
+    await link(page.getByRole('row', { name: 'COPY' }), 'Edit').click();
+    await field(page, 'Texts in').selectOption('German');
+    await button(page, 'Confirm German').click();
+    await button(page, 'Save guide').click();
+    await expect(link(page, 'Edit')).toHaveCount(2);
+    await expect(text(page, 'German outdated')).toBeHidden();
+  });
 });

@@ -21,6 +21,8 @@ export class ApiError extends Error {
     message: string,
     readonly code: string,
     readonly status: number,
+    /** Someone else has saved a newer version. */
+    readonly isOvertaken = false,
   ) {
     super(message);
   }
@@ -30,7 +32,7 @@ function toApiError(error: unknown): ApiError {
   const response = isAxiosError(error) ? error.response : undefined;
   const problem = problemSchema.safeParse(response?.data).data;
   if (problem)
-    return new ApiError(problem.detail, problem.code, problem.status);
+    return new ApiError(problem.detail, problem.code, problem.status, !!problem.current);
   const message = response
     ? `The server answered with status ${response.status}.`
     : 'The server cannot be reached. Check the connection and try again.';

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { guidesApi, syncApi } from '@fault-tracker/contract';
+import { guidesApi, syncApi, translateGuide } from '@fault-tracker/contract';
 import { adminGuidesApi } from '@fault-tracker/contract/admin';
 import { expect, test } from 'vitest';
 
 import { newOrganisation } from '../support';
+import { newRailway } from '../support/railway';
 import { fuseGuide, organisationWithGuide } from './fuse-guide';
 
 test('a saved guide is read by its fault code, in its organisation only', async () => {
@@ -110,4 +111,35 @@ test('what is listed imports again unchanged, and a bad file changes nothing', a
     updated: 1,
     unchanged: 2,
   });
+});
+
+test('a translation gives way to changed English until it is confirmed', async () => {
+  const { maintainer, guide, save, params } = await organisationWithGuide();
+  const shownAfter = async (step, german) => {
+    const action = { ...guide.actions[0], steps: [step], translations: { de: german } };
+    await save({ guide: { ...guide, actions: [action] } });
+    const stored = await maintainer.call(guidesApi.get, { params });
+    return translateGuide(stored, 'de').actions[0].steps[0];
+  };
+  const f1 = { steps: ['F1 tauschen'] };
+  const f7 = { steps: ['F7 tauschen'] };
+  expect(await shownAfter('Replace F1', f1)).toBe('F1 tauschen');
+  expect(await shownAfter('Replace F7', f1)).toBe('Replace F7');
+  expect(await shownAfter('Replace F7', f1)).toBe('Replace F7');
+  expect(await shownAfter('Replace F7', f7)).toBe('F7 tauschen');
+  expect(await shownAfter('Change F7', { ...f7, outdated: false })).toBe('F7 tauschen');
+  expect(await shownAfter('Change F9', f7)).toBe('Change F9');
+});
+
+test('fault codes that have no guide are listed, the most frequent first', async () => {
+  const { admin, raise } = await newRailway();
+  await admin.call(adminGuidesApi.save, { body: { guide: fuseGuide('LAMP') } });
+  await raise({ faultCode: 'lamp' });
+  await raise({ faultCode: 'A' });
+  await raise({ faultCode: 'B' });
+  await raise({ faultCode: 'B', assetId: 'S1' });
+  expect(await admin.call(adminGuidesApi.missing)).toMatchObject([
+    { faultCode: 'B', alarms: 2 },
+    { faultCode: 'A', alarms: 1 },
+  ]);
 });

@@ -88,3 +88,11 @@ test("an outcome on another organisation's alarm is not found", async () => {
     (await maintainer.send(guidesApi.recordOutcome, { params, body })).status,
   ).toBe(404);
 });
+
+test('a result that is taken back counts nowhere', async () => {
+  const { outcome, record, rate } = await setUp();
+  await record(outcome(0, true));
+  await record(outcome(0, null));
+  await record(outcome(0, null));
+  expect(await rate()).toEqual([0, 0.8]);
+});

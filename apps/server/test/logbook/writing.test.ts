@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { logbookApi } from '@fault-tracker/contract';
+import { logbookApi, syncApi } from '@fault-tracker/contract';
 import { expect, test } from 'vitest';
 
 import { uploadPhoto } from '../media/photos';
@@ -111,4 +111,55 @@ test('a change on another device wins', async () => {
     current: null,
     changedBy: { kind: 'deleted' },
   });
+});
+
+test("a fix's record and its author's words never overwrite each other", async () => {
+  const { raise, maintainer, colleague } = await newRailway();
+  const { id: alarmId } = await raise();
+  const params = { id: randomUUID() };
+  const record = (line, user = maintainer) =>
+    user.send(logbookApi.recordFix, {
+      params,
+      body: {
+        assetId: 'P1',
+        alarmId,
+        guidedPath: [line],
+        guidedFix: { faultCode: 'F', result: 'open', lineKinds: ['answer'] },
+      },
+    });
+  const { entry: first } = (await record('One')).body;
+  await record('Two');
+  expect((await record('Theirs', colleague)).status).toBe(403);
+
+  const noted = await change(maintainer, 'edit', first, { guidedPath: ['Forged'] });
+  expect(noted.body).toMatchObject({ text: 'Corrected', guidedPath: ['Two'] });
+  const { entry: latest } = (await record('Three')).body;
+  expect(latest).toMatchObject({ text: 'Corrected', guidedPath: ['Three'] });
+  expect((await change(maintainer, 'edit', first)).status).toBe(409);
+
+  const emptied = await change(maintainer, 'edit', noted.body, { text: '' });
+  await change(maintainer, 'remove', emptied.body);
+  expect((await record('Four')).body).toEqual({ entry: null });
+  expect(await entriesOf(maintainer)).toEqual([]);
+
+  const { body: plain } = await write(maintainer);
+  expect((await change(maintainer, 'edit', plain, { text: '' })).status).toBe(400);
+});
+
+test("a deletion reaches a colleague's phone, and ends access to its photos", async () => {
+  const { maintainer, colleague } = await newRailway();
+  const photoUrls = [await uploadPhoto(maintainer), await uploadPhoto(maintainer)];
+  const statuses = () =>
+    Promise.all(photoUrls.map(async (url) => (await colleague.request(url)).status));
+  const { body: entry } = await write(maintainer, { photoUrls });
+  const { body: other } = await write(maintainer, { photoUrls: photoUrls.slice(1) });
+  const { cursor } = await colleague.call(syncApi.changes);
+
+  await change(maintainer, 'remove', entry);
+  const { removed } = await colleague.call(syncApi.changes, { query: { cursor } });
+  expect(removed.logbook).toEqual([entry.id]);
+  expect(await statuses()).toEqual([404, 200]);
+
+  await change(maintainer, 'edit', other, { photoUrls: photoUrls.slice(0, 1) });
+  expect(await statuses()).toEqual([200, 404]);
 });

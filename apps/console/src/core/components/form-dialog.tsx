@@ -2,7 +2,7 @@ import { Button, Group, Modal, Stack } from '@mantine/core';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { LeaveGuard } from './leave-guard';
-import { Failure } from './loaded';
+import { SaveFailure } from './save-failure';
 
 interface Props {
   title: string;
@@ -13,6 +13,7 @@ interface Props {
   write: { isPending: boolean; error: Error | null };
   onSubmit: ComponentProps<'form'>['onSubmit'];
   onClose: () => void;
+  onReplace?: () => void;
   children: ReactNode;
 }
 
@@ -34,7 +35,7 @@ export function FormDialog(props: Props) {
       <form noValidate onSubmit={props.onSubmit}>
         <Stack>
           {props.children}
-          <Failure error={write.error} />
+          <SaveFailure error={write.error} onReplace={props.onReplace} />
           <Group justify="end" gap="xs">
             <Button
               variant="default"

@@ -18,6 +18,7 @@ import { ConfirmButton } from '../../core/components/confirm-button';
 import { NumberField } from '../../core/components/number-field';
 import { countOf } from '../../core/format';
 import { useCall } from '../../core/queries';
+import { OutdatedNote } from './outdated-note';
 import { type PartFormProps, textField } from './part-form';
 
 const percentOf = (rate: number) => Math.round(rate * 100);
@@ -45,6 +46,7 @@ export function ActionForm(props: Props) {
           action={props.onRemove}
         />
       </Group>
+      <OutdatedNote part={action} {...props} />
       <TextInput label="Title" {...textField(action, 'title', props)} />
       <Textarea
         label="Instructions"

@@ -18,6 +18,7 @@ import {
 import { NumberField } from '../../core/components/number-field';
 import { BLOCK } from '../../core/theme';
 import type { Part } from './mistakes';
+import { OutdatedNote } from './outdated-note';
 import { type PartFormProps, textField } from './part-form';
 
 interface Props extends PartFormProps<GuideAnswer> {
@@ -38,7 +39,8 @@ export function AnswerForm(props: Props) {
             <TextInput label="Text" {...textField(answer, 'label', props)} />
             <TargetSelect {...props} />
           </SimpleGrid>
-          {answer.range && (
+          <OutdatedNote part={answer} {...props} />
+{props.node.kind === 'value' && answer.range && (
             <>
               <RangeFields
                 range={answer.range}

@@ -1,11 +1,14 @@
-import type {
-  ActionDraft,
-  GuideAnswer,
-  GuideDraft,
-  NodeDraft,
-  NodeKind,
-  ReadingRange,
+import {
+  type ActionDraft,
+  type GuideAnswer,
+  type GuideDraft,
+  type NodeDraft,
+  type NodeKind,
+  partsOf,
+  type ReadingRange,
+  type TranslatedPart,
 } from '@fault-tracker/contract';
+import { isEqual, pickBy } from 'es-toolkit';
 
 /** The language of a guide's own texts; all others are translations. */
 export const BASE_LANGUAGE = 'en';
@@ -80,25 +83,26 @@ export const NEW_GUIDE: GuideDraft = {
   actions: [],
 };
 
-/** Answers that the writer has worded stay; the usual ones are exchanged. */
+/**
+ * Answers that the writer has worked on stay; the usual ones are exchanged.
+ * Ranges and the unit stay too, unseen, until {@link tidy} leaves them out.
+ */
 export function withKind(node: NodeDraft, kind: NodeKind): NodeDraft {
-  const usual = USUAL_ANSWERS[node.kind].map(({ label }) => label);
-  const worded = node.answers.some(
-    ({ label, translations }) =>
-      !usual.includes(label) || Object.keys(translations).length > 0,
-  );
-  const answers = worded
-    ? node.answers.map((answer) => ({
-        ...answer,
-        range: kind === 'value' ? OPEN_RANGE : null,
-        expected: false,
-      }))
-    : USUAL_ANSWERS[kind].map((answer, index) => ({
+  const isUsual = (answer: GuideAnswer) =>
+    USUAL_ANSWERS[node.kind].some((usual) =>
+      isEqual(usual, { ...answer, nextId: null, actionId: null }),
+    );
+  const answers = node.answers.every(isUsual)
+    ? USUAL_ANSWERS[kind].map((answer, index) => ({
         ...answer,
         nextId: node.answers[index]?.nextId ?? null,
         actionId: node.answers[index]?.actionId ?? null,
+      }))
+    : node.answers.map((answer) => ({
+        ...answer,
+        range: answer.range ?? (kind === 'value' ? OPEN_RANGE : null),
       }));
-  return { ...node, kind, answers, unit: null };
+  return { ...node, kind, answers };
 }
 
 /**
@@ -125,19 +129,20 @@ export function freeId(
 }
 
 type Texts = Record<string, string | string[] | undefined>;
+type Translation = TranslatedPart['translations'][string];
 
 /** Without blank lines and blank texts, which the contract refuses. */
-function tidyTranslations<Kind extends Texts>(
+function tidyTranslations<Kind extends Translation>(
   translations: Record<string, Kind>,
 ) {
-  const tidied = Object.entries(translations).flatMap(([language, texts]) => {
-    const written = Object.entries(texts)
+  const tidied = Object.entries(translations).flatMap(([language, { outdated, ...texts }]) => {
+    const written = Object.entries(texts as Texts)
       .map(
         ([name, text = '']) =>
           [name, Array.isArray(text) ? linesOf(text) : text.trim()] as const,
       )
       .filter(([, text]) => text.length > 0);
-    return written.length > 0 ? [[language, Object.fromEntries(written)]] : [];
+    return written.length > 0 ? [[language, { ...Object.fromEntries(written), outdated }]] : [];
   });
   return Object.fromEntries(tidied) as Record<string, Kind>;
 }
@@ -153,10 +158,11 @@ export const tidy = (guide: GuideDraft): GuideDraft => ({
     detail: orNull(node.detail),
     summary: orNull(node.summary),
     mediaUrl: orNull(node.mediaUrl),
-    unit: orNull(node.unit),
+    unit: node.kind === 'value' ? orNull(node.unit) : null,
     translations: tidyTranslations(node.translations),
     answers: node.answers.map((answer) => ({
       ...answer,
+      ...(node.kind !== 'value' && { range: null, expected: false }),
       translations: tidyTranslations(answer.translations),
     })),
   })),
@@ -167,10 +173,15 @@ export const tidy = (guide: GuideDraft): GuideDraft => ({
   })),
 });
 
-export const translatedLanguages = ({ nodes, actions }: GuideDraft) => [
+export const translatedLanguages = (guide: GuideDraft) => [
+  ...new Set(partsOf(guide).flatMap(({ translations }) => Object.keys(translations))),
+];
+
+/** The languages in which one of these parts has an outdated translation. */
+export const outdatedLanguages = (parts: TranslatedPart[]) => [
   ...new Set(
-    [...nodes, ...nodes.flatMap(({ answers }) => answers), ...actions].flatMap(
-      ({ translations }) => Object.keys(translations),
+    parts.flatMap(({ translations }) =>
+      Object.keys(pickBy(translations, ({ outdated }) => !!outdated)),
     ),
   ),
 ];

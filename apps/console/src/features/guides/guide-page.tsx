@@ -1,3 +1,4 @@
+import type { GuideDraft } from '@fault-tracker/contract';
 import {
   adminGuidesApi,
   type StoredGuide,
@@ -6,36 +7,52 @@ import { Alert, Anchor, Button, Fieldset, List } from '@mantine/core';
 import { useState } from 'react';
 import { useNavigate, useSearchParams } from 'react-router';
 
-import { ApiError, call } from '../../core/api';
+import { call } from '../../core/api';
 import { ConfirmButton } from '../../core/components/confirm-button';
-import { Failure, Loaded } from '../../core/components/loaded';
+import { Loaded } from '../../core/components/loaded';
 import { Page } from '../../core/components/page';
+import { SaveFailure } from '../../core/components/save-failure';
 import { useAll, useWrite } from '../../core/queries';
-import { BASE_LANGUAGE, tidy } from './editing';
+import { BASE_LANGUAGE, NEW_GUIDE, tidy } from './editing';
 import { GuideForm, type View } from './guide-form';
 import { type Mistake, mistakesIn } from './mistakes';
 import { useWorkingCopy } from './use-working-copy';
 
 export function GuidePage() {
-  const faultCode = useSearchParams()[0].get('faultCode') ?? '';
+  const [search] = useSearchParams();
+  const faultCode = search.get('faultCode') ?? '';
+  const copyOf = search.get('copyOf');
   const guides = useAll(adminGuidesApi.list);
   return (
     <Loaded query={guides}>
-      {(all) => (
-        <GuideEditor
-          key={faultCode}
-          faultCode={faultCode}
-          stored={all.find(({ guide }) => guide.faultCode === faultCode)}
-        />
-      )}
+      {(all) => {
+        const find = (code: string | null) =>
+          all.find(({ guide }) => guide.faultCode === code);
+        const copyKey = copyOf === null ? faultCode : `copy of ${copyOf}`;
+        return (
+          <GuideEditor
+            key={copyKey}
+            copyKey={copyKey}
+            stored={find(faultCode)}
+            blank={{ ...(find(copyOf)?.guide ?? NEW_GUIDE), faultCode }}
+          />
+        );
+      }}
     </Loaded>
   );
 }
 
-function GuideEditor(props: { faultCode: string; stored?: StoredGuide }) {
-  const { faultCode, stored } = props;
+interface EditorProps {
+  /** The name under which the browser keeps unsaved changes. */
+  copyKey: string;
+  stored: StoredGuide | undefined;
+  /** What a guide that is not stored yet begins as. */
+  blank: GuideDraft;
+}
+
+function GuideEditor({ copyKey, stored, blank }: EditorProps) {
   const navigate = useNavigate();
-  const copy = useWorkingCopy(faultCode, stored);
+  const copy = useWorkingCopy(copyKey, stored ?? { guide: blank, version: 0 });
   const [view, setView] = useState<View>({
     part: { list: 'nodes', index: 0 },
     language: BASE_LANGUAGE,
@@ -63,7 +80,7 @@ function GuideEditor(props: { faultCode: string; stored?: StoredGuide }) {
 
   return (
     <Page
-      title={stored ? faultCode : 'New guide'}
+      title={stored?.guide.faultCode ?? 'New guide'}
       description={
         copy.dirty
           ? 'Not saved yet. This browser keeps your changes until you save or discard them.'
@@ -94,15 +111,7 @@ function GuideEditor(props: { faultCode: string; stored?: StoredGuide }) {
         </>
       }
     >
-      {save.error instanceof ApiError && save.error.code === 'conflict' ? (
-        <Alert color="orange" title={save.error.message}>
-          <Button variant="default" onClick={() => submit({})}>
-            Replace it with mine
-          </Button>
-        </Alert>
-      ) : (
-        <Failure error={save.error} />
-      )}
+      <SaveFailure error={save.error} onReplace={() => submit({})} />
       <MistakeList
         mistakes={mistakes}
         onShow={({ part = view.part, language }) => setView({ part, language })}

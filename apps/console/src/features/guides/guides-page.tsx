@@ -1,3 +1,4 @@
+import { partsOf } from '@fault-tracker/contract';
 import {
   adminGuidesApi,
   type StoredGuide,
@@ -15,9 +16,10 @@ import { Page } from '../../core/components/page';
 import { PickFileButton } from '../../core/components/pick-file-button';
 import { languageName } from '../../core/format';
 import { useAll } from '../../core/queries';
-import { translatedLanguages } from './editing';
+import { outdatedLanguages, translatedLanguages } from './editing';
 import { exportGuides, readGuideFile } from './guide-file';
 import { ImportDialog } from './import-dialog';
+import { MissingGuides } from './missing-guides';
 import { unsaved } from './unsaved';
 
 export function GuidesPage() {
@@ -60,6 +62,7 @@ export function GuidesPage() {
     >
       <Failure error={read.error} />
       <Loaded query={guides}>{(rows) => <GuideTable guides={rows} />}</Loaded>
+      <MissingGuides />
       {read.data && (
         <ImportDialog file={read.data} stored={all} onClose={read.reset} />
       )}
@@ -105,8 +108,14 @@ function GuideTable({ guides }: { guides: StoredGuide[] }) {
           ),
           Steps: (guide) => guide.nodes.length,
           'Corrective actions': (guide) => guide.actions.length,
-          Translations: (guide) =>
-            translatedLanguages(guide).map(languageName).join(', '),
+          Translations: (guide) => (
+            <Group gap="xs">
+              {translatedLanguages(guide).map(languageName).join(', ')}
+              {outdatedLanguages(partsOf(guide)).map((language) => (
+                <Badge key={language} color="orange">{languageName(language)} outdated</Badge>
+              ))}
+            </Group>
+          ),
         }}
         actions={(guide) => (
           <>
@@ -117,6 +126,9 @@ function GuideTable({ guides }: { guides: StoredGuide[] }) {
               size="xs"
             >
               Edit
+            </Button>
+            <Button component={Link} to={`edit?${new URLSearchParams({ copyOf: guide.faultCode })}`} variant="subtle" size="xs">
+              Duplicate
             </Button>
             <Button
               variant="subtle"

@@ -1,7 +1,7 @@
 import { GUIDE_LIMITS, type GuideDraft } from '@fault-tracker/contract';
 import { Badge, Button, NavLink, Stack, Title } from '@mantine/core';
 
-import { KIND_LABELS } from './editing';
+import { KIND_LABELS, outdatedLanguages } from './editing';
 import type { Mistake, Part } from './mistakes';
 
 interface Props {
@@ -18,7 +18,8 @@ export function Outline({ guide, mistakes, selected, onSelect, onAdd }: Props) {
       list: 'nodes' as const,
       heading: 'Steps',
       add: 'Add a step',
-      entries: guide.nodes.map(({ id, kind, question }) => ({
+      entries: guide.nodes.map(({ id, kind, question, answers, translations }) => ({
+        parts: [{ translations }, ...answers],
         label: question || 'New step',
         description: [
           id,
@@ -33,7 +34,8 @@ export function Outline({ guide, mistakes, selected, onSelect, onAdd }: Props) {
       list: 'actions' as const,
       heading: 'Corrective actions',
       add: 'Add an action',
-      entries: guide.actions.map(({ id, title }) => ({
+      entries: guide.actions.map(({ id, title, translations }) => ({
+        parts: [{ translations }],
         label: title || 'New action',
         description: id,
       })),
@@ -53,7 +55,7 @@ export function Outline({ guide, mistakes, selected, onSelect, onAdd }: Props) {
           <Title order={2} size="h3">
             {heading}
           </Title>
-          {entries.map((entry, index) => {
+          {entries.map(({ parts, ...entry }, index) => {
             const isHere = (part?: Part) =>
               part?.list === list && part.index === index;
             return (
@@ -64,9 +66,9 @@ export function Outline({ guide, mistakes, selected, onSelect, onAdd }: Props) {
                 noWrap
                 active={isHere(selected)}
                 rightSection={
-                  mistakes.some(({ part }) => isHere(part)) && (
+                  mistakes.some(({ part }) => isHere(part)) ? (
                     <Badge color="red">Check</Badge>
-                  )
+                  ) : outdatedLanguages(parts).length > 0 && <Badge color="orange">Outdated</Badge>
                 }
                 onClick={() => onSelect({ list, index })}
               />

@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit';
+
 import { BASE_LANGUAGE } from './editing';
 import type { ErrorAt } from './mistakes';
 
@@ -16,7 +18,8 @@ const shown = (text: Text) =>
 
 /**
  * Input properties for a text in the chosen language. A translation has the
- * English text above it; a list is edited as one entry on each line.
+ * English text above it; a list is edited as one entry on each line. A change
+ * of the English makes the part's translations outdated.
  */
 export function textField<
   Name extends string,
@@ -41,11 +44,10 @@ export function textField<
       const field = {
         [name]: Array.isArray(original) ? value.split('\n') : value,
       };
-      const translations = {
-        ...part.translations,
-        [language]: { ...texts, ...field },
-      };
-      onChange((translating ? { translations } : field) as Partial<Part>);
+      const translations = translating
+        ? { ...part.translations, [language]: { ...texts, ...field } }
+        : mapValues(part.translations, (each) => ({ ...each, outdated: true }));
+      onChange({ ...(!translating && field), translations } as Partial<Part>);
     },
   };
 }

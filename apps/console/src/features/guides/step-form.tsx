@@ -20,6 +20,7 @@ import { optionsOf } from '../../core/format';
 import { AnswerForm } from './answer-form';
 import { KIND_LABELS, newAnswer, OPEN_RANGE, withKind } from './editing';
 import { below, type Part } from './mistakes';
+import { OutdatedNote } from './outdated-note';
 import { type PartFormProps, textField } from './part-form';
 import { StepMedia } from './step-media';
 
@@ -81,6 +82,7 @@ export function StepForm(props: Props) {
           />
         )}
       </Group>
+      <OutdatedNote part={node} {...props} />
       <Textarea
         label="Question"
         autosize

@@ -1,21 +1,18 @@
 import type { GuideDraft } from '@fault-tracker/contract';
-import type { StoredGuide } from '@fault-tracker/contract/admin';
 import { useEffect, useState } from 'react';
 
-import { NEW_GUIDE } from './editing';
-import { unsaved } from './unsaved';
+import { unsaved, type WorkingCopy } from './unsaved';
 
 /** The stored guide, or the edits to it that this browser holds. */
 export function useWorkingCopy(
-  faultCode: string,
-  stored: StoredGuide | undefined,
+  key: string,
+  saved: WorkingCopy,
 ) {
-  const [edited, setEdited] = useState(() => unsaved.read(faultCode));
-  const saved = stored ?? { guide: { ...NEW_GUIDE, faultCode }, version: 0 };
+  const [edited, setEdited] = useState(() => unsaved.read(key));
 
   useEffect(() => {
-    if (edited) unsaved.write(faultCode, edited);
-  }, [faultCode, edited]);
+    if (edited) unsaved.write(key, edited);
+  }, [key, edited]);
 
   const { guide, version } = edited ?? saved;
   return {
@@ -28,7 +25,7 @@ export function useWorkingCopy(
         guide: update((before ?? saved).guide),
       })),
     discard() {
-      unsaved.drop(faultCode);
+      unsaved.drop(key);
       setEdited(null);
     },
   };

@@ -6,22 +6,27 @@ import {
 import { Button, Stack, TagsInput, TextInput } from '@mantine/core';
 
 import { call } from '../../core/api';
+import { changesBetween } from '../../core/changes';
 import { LeaveGuard } from '../../core/components/leave-guard';
-import { Failure, Loaded } from '../../core/components/loaded';
+import { Loaded } from '../../core/components/loaded';
 import { Page, Section } from '../../core/components/page';
+import { SaveFailure } from '../../core/components/save-failure';
 import { useSchemaForm } from '../../core/forms';
 import { useCall, useWrite } from '../../core/queries';
+import { ContactFields } from './contact-fields';
+
+const PAGE = {
+  title: 'Settings',
+  description: 'Changes reach phones with their next sync.',
+};
 
 export function SettingsPage() {
   const settings = useCall(settingsApi.get, {}, { gcTime: 0 });
-  return (
-    <Page
-      title="Settings"
-      description="Changes reach phones with their next sync."
-    >
-      <Loaded query={settings}>
-        {(stored) => <SettingsForm stored={stored} />}
-      </Loaded>
+  return settings.data ? (
+    <SettingsForm stored={settings.data} />
+  ) : (
+    <Page {...PAGE}>
+      <Loaded query={settings}>{() => null}</Loaded>
     </Page>
   );
 }
@@ -29,20 +34,32 @@ export function SettingsPage() {
 function SettingsForm({ stored }: { stored: OrgSettings }) {
   const form = useSchemaForm(orgSettingsSchema, stored);
   const save = useWrite(
-    (body: OrgSettings) => call(settingsApi.update, { body }),
+    (overrides: { expected?: undefined }) => {
+      const changes = changesBetween(form.getInitialValues(), form.getValues());
+      return call(settingsApi.update, { body: { ...changes, ...overrides } });
+    },
     {
       done: 'The settings are saved.',
       inlineError: true,
       onSuccess(saved) {
-        form.setValues(saved);
-        form.resetDirty(saved);
+        form.setInitialValues(saved);
+        form.reset();
       },
     },
   );
+  // It stands above the form: a half-typed code becomes a tag when the mouse
+  // goes down, which would move a button below it from under the pointer.
+  const saveButton = (
+    <Button type="submit" loading={save.isPending}>
+      Save settings
+    </Button>
+  );
 
   return (
-    <form noValidate onSubmit={form.onSubmit((values) => save.mutate(values))}>
+    <form noValidate onSubmit={form.onSubmit(() => save.mutate({}))}>
       <LeaveGuard when={form.isDirty()} />
+      <Page {...PAGE} actions={saveButton}>
+      <SaveFailure error={save.error} onReplace={() => save.mutate({ expected: undefined })} />
       <Stack gap="lg" maw={640}>
         <Section
           title="Support contact"
@@ -59,6 +76,7 @@ function SettingsForm({ stored }: { stored: OrgSettings }) {
             {...form.getInputProps('supportEmail')}
           />
         </Section>
+        <ContactFields form={form} />
         <Section title="In the app">
           <TagsInput
             label="Languages"
@@ -73,11 +91,8 @@ function SettingsForm({ stored }: { stored: OrgSettings }) {
             {...form.getInputProps('resolutionCodes')}
           />
         </Section>
-        <Failure error={save.error} />
-        <Button type="submit" mr="auto" loading={save.isPending}>
-          Save settings
-        </Button>
       </Stack>
+</Page>
     </form>
   );
 }

@@ -9,6 +9,7 @@ import {
 import { Checkbox, NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
 
 import { call } from '../../core/api';
+import { changesBetween } from '../../core/changes';
 import { FormDialog } from '../../core/components/form-dialog';
 import { optionsOf } from '../../core/format';
 import { useSchemaForm } from '../../core/forms';
@@ -39,8 +40,10 @@ export function UserDialog({ user, onLink, onClose }: Props) {
     areaIds: user?.areas.map(({ id }) => id) ?? [],
   });
   const save = useWrite(
-    async (body: UserProfile) => {
-      if (!user) return call(userAdminApi.invite, { body });
+    async (overrides: { expected?: undefined }) => {
+      const values = form.getValues();
+      if (!user) return call(userAdminApi.invite, { body: values });
+      const body = { ...changesBetween(form.getInitialValues(), values), ...overrides };
       await call(userAdminApi.update, { params: { id: user.id }, body });
       return undefined;
     },
@@ -59,7 +62,8 @@ export function UserDialog({ user, onLink, onClose }: Props) {
       submitLabel={user ? 'Save' : 'Make invite link'}
       dirty={form.isDirty()}
       write={save}
-      onSubmit={form.onSubmit((values) => save.mutate(values))}
+      onSubmit={form.onSubmit(() => save.mutate({}))}
+      onReplace={() => save.mutate({ expected: undefined })}
       onClose={onClose}
     >
       <SimpleGrid cols={{ base: 1, xs: 2 }}>

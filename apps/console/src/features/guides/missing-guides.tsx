@@ -1,0 +1,41 @@
+import { adminGuidesApi, ALARMS_SEARCHED_FOR_CODES } from '@fault-tracker/contract/admin';
+import { Button } from '@mantine/core';
+import { Link } from 'react-router';
+
+import { DataTable } from '../../core/components/data-table';
+import { Loaded } from '../../core/components/loaded';
+import { Section } from '../../core/components/page';
+import { formatNumber } from '../../core/format';
+import { useCall } from '../../core/queries';
+
+export function MissingGuides() {
+  const missing = useCall(adminGuidesApi.missing, {});
+  return (
+    <Section
+      title="Fault codes without a guide"
+      description={`Seen in the latest ${formatNumber(ALARMS_SEARCHED_FOR_CODES)} alarms, the most frequent first.`}
+    >
+      <Loaded query={missing}>
+        {(rows) => (
+          <DataTable
+            label="Fault codes without a guide"
+            rows={rows}
+            rowKey={(row) => row.faultCode}
+            pageSize={20}
+            empty="No alarm lacks a guide."
+            columns={{
+              'Fault code': (row) => row.faultCode,
+              Description: (row) => row.description,
+              Alarms: (row) => formatNumber(row.alarms),
+            }}
+            actions={({ faultCode }) => (
+              <Button component={Link} to={`edit?${new URLSearchParams({ faultCode })}`} variant="subtle" size="xs">
+                Write a guide
+              </Button>
+            )}
+          />
+        )}
+      </Loaded>
+    </Section>
+  );
+}
