@@ -3,7 +3,11 @@ import { settingsApi, userAdminApi } from '@fault-tracker/contract/admin';
 import { button, expect, expectAccessible } from '../support';
 import { apiAs, field, link, test } from './support';
 
-test("a save from an older page keeps a colleague's changes", async ({ page, baseURL, adminEmail }) => {
+test("a save from an older page keeps a colleague's changes", async ({
+  page,
+  baseURL,
+  adminEmail,
+}) => {
   const colleague = await apiAs(baseURL, adminEmail);
   const settings = () => colleague.call(settingsApi.get);
 
@@ -30,16 +34,27 @@ test("a save from an older page keeps a colleague's changes", async ({ page, bas
   await button(page, 'Replace it with mine').click();
   await expect.poll(settings).toMatchObject({ supportPhone: '333' });
 
-  const profile = { displayName: 'Second', role: 'manager', admin: true, language: 'en', areaIds: [] };
+  const profile = {
+    displayName: 'Second',
+    role: 'manager',
+    admin: true,
+    language: 'en',
+    areaIds: [],
+  };
   const { user } = await colleague.call(userAdminApi.invite, {
     body: { ...profile, email: `second-${adminEmail}` },
   });
   await link(page, 'Users').click();
   await button(page.getByRole('row', { name: 'Second' }), 'Edit').click();
-  await colleague.call(userAdminApi.update, { params: { id: user.id }, body: { admin: false } });
+  await colleague.call(userAdminApi.update, {
+    params: { id: user.id },
+    body: { admin: false },
+  });
   await field(page, 'Name').fill('Renamed');
   await button(page, 'Save').click();
   await expect
     .poll(async () => (await colleague.call(userAdminApi.list)).items)
-    .toContainEqual(expect.objectContaining({ displayName: 'Renamed', admin: false }));
+    .toContainEqual(
+      expect.objectContaining({ displayName: 'Renamed', admin: false }),
+    );
 });

@@ -132,7 +132,8 @@ export const logbookApi = {
   recordFix: {
     method: 'PUT',
     path: '/logbook/:id/guided-fix',
-    summary: "Write or update a guided fix's record; a deleted entry stays deleted",
+    summary:
+      "Write or update a guided fix's record; a deleted entry stays deleted",
     access: 'user',
     params: uuidParamsSchema,
     body: queuedWriteSchema.extend(fixRecordSchema.shape),

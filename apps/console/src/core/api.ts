@@ -32,7 +32,12 @@ function toApiError(error: unknown): ApiError {
   const response = isAxiosError(error) ? error.response : undefined;
   const problem = problemSchema.safeParse(response?.data).data;
   if (problem)
-    return new ApiError(problem.detail, problem.code, problem.status, !!problem.current);
+    return new ApiError(
+      problem.detail,
+      problem.code,
+      problem.status,
+      !!problem.current,
+    );
   const message = response
     ? `The server answered with status ${response.status}.`
     : 'The server cannot be reached. Check the connection and try again.';

@@ -75,10 +75,17 @@ test("a change from an older page does not undo a colleague's", async () => {
     status: 409,
     body: { current: { supportPhone: '111' } },
   });
-  expect(await save({ supportPhone: '111', expected })).toMatchObject({ status: 200 });
+  expect(await save({ supportPhone: '111', expected })).toMatchObject({
+    status: 200,
+  });
 
   const change = (body) =>
-    admin.send(userAdminApi.update, { params: { id: maintainer.user.id }, body });
+    admin.send(userAdminApi.update, {
+      params: { id: maintainer.user.id },
+      body,
+    });
   await change({ language: 'de' });
-  expect(await change({ language: 'fr', expected: { language: 'en' } })).toMatchObject({ status: 409 });
+  expect(
+    await change({ language: 'fr', expected: { language: 'en' } }),
+  ).toMatchObject({ status: 409 });
 });

@@ -116,7 +116,11 @@ test('what is listed imports again unchanged, and a bad file changes nothing', a
 test('a translation gives way to changed English until it is confirmed', async () => {
   const { maintainer, guide, save, params } = await organisationWithGuide();
   const shownAfter = async (step, german) => {
-    const action = { ...guide.actions[0], steps: [step], translations: { de: german } };
+    const action = {
+      ...guide.actions[0],
+      steps: [step],
+      translations: { de: german },
+    };
     await save({ guide: { ...guide, actions: [action] } });
     const stored = await maintainer.call(guidesApi.get, { params });
     return translateGuide(stored, 'de').actions[0].steps[0];
@@ -127,7 +131,9 @@ test('a translation gives way to changed English until it is confirmed', async (
   expect(await shownAfter('Replace F7', f1)).toBe('Replace F7');
   expect(await shownAfter('Replace F7', f1)).toBe('Replace F7');
   expect(await shownAfter('Replace F7', f7)).toBe('F7 tauschen');
-  expect(await shownAfter('Change F7', { ...f7, outdated: false })).toBe('F7 tauschen');
+  expect(await shownAfter('Change F7', { ...f7, outdated: false })).toBe(
+    'F7 tauschen',
+  );
   expect(await shownAfter('Change F9', f7)).toBe('Change F9');
 });
 

@@ -131,7 +131,9 @@ test("a fix's record and its author's words never overwrite each other", async (
   await record('Two');
   expect((await record('Theirs', colleague)).status).toBe(403);
 
-  const noted = await change(maintainer, 'edit', first, { guidedPath: ['Forged'] });
+  const noted = await change(maintainer, 'edit', first, {
+    guidedPath: ['Forged'],
+  });
   expect(noted.body).toMatchObject({ text: 'Corrected', guidedPath: ['Two'] });
   const { entry: latest } = (await record('Three')).body;
   expect(latest).toMatchObject({ text: 'Corrected', guidedPath: ['Three'] });
@@ -143,20 +145,31 @@ test("a fix's record and its author's words never overwrite each other", async (
   expect(await entriesOf(maintainer)).toEqual([]);
 
   const { body: plain } = await write(maintainer);
-  expect((await change(maintainer, 'edit', plain, { text: '' })).status).toBe(400);
+  expect((await change(maintainer, 'edit', plain, { text: '' })).status).toBe(
+    400,
+  );
 });
 
 test("a deletion reaches a colleague's phone, and ends access to its photos", async () => {
   const { maintainer, colleague } = await newRailway();
-  const photoUrls = [await uploadPhoto(maintainer), await uploadPhoto(maintainer)];
+  const photoUrls = [
+    await uploadPhoto(maintainer),
+    await uploadPhoto(maintainer),
+  ];
   const statuses = () =>
-    Promise.all(photoUrls.map(async (url) => (await colleague.request(url)).status));
+    Promise.all(
+      photoUrls.map(async (url) => (await colleague.request(url)).status),
+    );
   const { body: entry } = await write(maintainer, { photoUrls });
-  const { body: other } = await write(maintainer, { photoUrls: photoUrls.slice(1) });
+  const { body: other } = await write(maintainer, {
+    photoUrls: photoUrls.slice(1),
+  });
   const { cursor } = await colleague.call(syncApi.changes);
 
   await change(maintainer, 'remove', entry);
-  const { removed } = await colleague.call(syncApi.changes, { query: { cursor } });
+  const { removed } = await colleague.call(syncApi.changes, {
+    query: { cursor },
+  });
   expect(removed.logbook).toEqual([entry.id]);
   expect(await statuses()).toEqual([404, 200]);
 

@@ -53,7 +53,8 @@ export const adminGuidesApi = {
   missing: {
     method: 'GET',
     path: '/admin/missing-guides',
-    summary: 'The fault codes of recent alarms that have no guide, the most frequent first',
+    summary:
+      'The fault codes of recent alarms that have no guide, the most frequent first',
     access: 'admin',
     response: z.array(missingGuideSchema),
   },

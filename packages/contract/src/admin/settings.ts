@@ -26,7 +26,9 @@ export const orgSettingsSchema = z.object({
       (value) => value === '' || emailSchema.safeParse(value).success,
       'Not an e-mail address',
     ),
-  contacts: z.array(z.object({ label: text(1, 40), phone: phoneSchema(1) })).max(MAX_CONTACTS),
+  contacts: z
+    .array(z.object({ label: text(1, 40), phone: phoneSchema(1) }))
+    .max(MAX_CONTACTS),
   languages: z
     .array(languageSchema)
     .min(1, 'Keep at least one language')

@@ -26,7 +26,12 @@ const optional = <Schema extends z.ZodType>(schema: Schema) =>
  * so does an `outdated` translation, whose English has changed since.
  */
 const translationsOf = <Shape extends z.ZodRawShape>(texts: Shape) =>
-  z.record(languageSchema, z.object({ ...texts, outdated: z.boolean() }).partial()).default({});
+  z
+    .record(
+      languageSchema,
+      z.object({ ...texts, outdated: z.boolean() }).partial(),
+    )
+    .default({});
 
 const guideMediaUrlSchema = text(1, 2000).refine(
   (url) => mediaIdOf(url) !== undefined || /^https?:\/\/[^\s/]\S*$/i.test(url),

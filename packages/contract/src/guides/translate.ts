@@ -65,7 +65,9 @@ export function markOutdatedTranslations(
   earlier: GuideDraft | null | undefined,
 ): GuideDraft {
   const before = (earlier ? partsOf(earlier) : []).flatMap((part) =>
-    Object.keys(part.translations).flatMap((language) => sentencesOf(part, language)),
+    Object.keys(part.translations).flatMap((language) =>
+      sentencesOf(part, language),
+    ),
   );
   const known = new Set(before.map(({ translated }) => translated));
   const confirmed = new Set(
@@ -74,13 +76,17 @@ export function markOutdatedTranslations(
 
   return mapParts(guide, (part) => ({
     ...part,
-    translations: mapValues(part.translations, ({ outdated, ...texts }, language) => {
-      const isOutdated =
-        outdated ??
-        sentencesOf(part, language).some(
-          ({ translated, pair }) => known.has(translated) && !confirmed.has(pair),
-        );
-      return isOutdated ? { ...texts, outdated: true } : texts;
-    }),
+    translations: mapValues(
+      part.translations,
+      ({ outdated, ...texts }, language) => {
+        const isOutdated =
+          outdated ??
+          sentencesOf(part, language).some(
+            ({ translated, pair }) =>
+              known.has(translated) && !confirmed.has(pair),
+          );
+        return isOutdated ? { ...texts, outdated: true } : texts;
+      },
+    ),
   }));
 }

@@ -109,7 +109,8 @@ function* answerFaults({ kind, answers, unit }: NodeDraft): Iterable<Fault> {
   if (answers.length === 0) {
     yield { code: 'dead_end', text: 'has no answer, so it is a dead end' };
   } else if (kind !== 'value') {
-    if (ranges.length > 0) yield wrong('has a range but does not ask for a value');
+    if (ranges.length > 0)
+      yield wrong('has a range but does not ask for a value');
     if (kind === 'safety' && answers.length > 1) {
       yield wrong('is a safety step, whose only answer is the confirmation');
     }
@@ -129,7 +130,9 @@ function* answerFaults({ kind, answers, unit }: NodeDraft): Iterable<Fault> {
 }
 
 function* translationFaults(action: ActionDraft): Iterable<Fault> {
-  for (const [language, { steps, outdated }] of Object.entries(action.translations)) {
+  for (const [language, { steps, outdated }] of Object.entries(
+    action.translations,
+  )) {
     if (steps && !outdated && steps.length !== action.steps.length) {
       const text = `has ${action.steps.length} instructions, but ${steps.length} in "${language}"`;
       yield { code: 'incomplete_translation', text };

@@ -14,7 +14,10 @@ import { sampleDraft } from './sample';
 /** Every place in a JSON value, as its parent and its key. */
 const placesIn = (value) =>
   value && typeof value === 'object'
-    ? Object.keys(value).flatMap((key) => [[value, key], ...placesIn(value[key])])
+    ? Object.keys(value).flatMap((key) => [
+        [value, key],
+        ...placesIn(value[key]),
+      ])
     : [];
 
 const REMOVE = Symbol('remove');
@@ -22,8 +25,23 @@ const damage = fc.record({
   place: fc.nat(),
   value: fc.oneof(
     fc.constantFrom(REMOVE, null, true, false, 0, 45, 55, -1, 1e308),
-    fc.constantFrom('', 'protect', 'volts', 'rod', 'value', 'safety', '__proto__', '\0'),
-    fc.constantFrom([], {}, { min: 45 }, { de: { steps: [] } }, { de: { question: 'Ja?' } }),
+    fc.constantFrom(
+      '',
+      'protect',
+      'volts',
+      'rod',
+      'value',
+      'safety',
+      '__proto__',
+      '\0',
+    ),
+    fc.constantFrom(
+      [],
+      {},
+      { min: 45 },
+      { de: { steps: [] } },
+      { de: { question: 'Ja?' } },
+    ),
     fc.jsonValue({ maxDepth: 2 }),
   ),
 });
@@ -54,7 +72,9 @@ test('a damaged guide file is either refused clearly, or can be walked to its en
         if (value === REMOVE) delete parent[key];
         else parent[key] = structuredClone(value);
       }
-      const { data, error } = guideFileSchema.safeParse(JSON.parse(JSON.stringify(file)));
+      const { data, error } = guideFileSchema.safeParse(
+        JSON.parse(JSON.stringify(file)),
+      );
       counts[data ? 'taken' : 'refused'] += 1;
 
       for (const { path, message } of error?.issues ?? []) {
@@ -63,7 +83,9 @@ test('a damaged guide file is either refused clearly, or can be walked to its en
       }
       for (const draft of data?.guides ?? []) {
         const stored = markOutdatedTranslations(draft, sampleDraft());
-        for (const end of endsOf(translateGuide(publishGuide(stored, 1), 'de'))) {
+        for (const end of endsOf(
+          translateGuide(publishGuide(stored, 1), 'de'),
+        )) {
           expect(['action', 'escalation']).toContain(end);
         }
       }

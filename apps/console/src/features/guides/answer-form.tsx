@@ -40,7 +40,7 @@ export function AnswerForm(props: Props) {
             <TargetSelect {...props} />
           </SimpleGrid>
           <OutdatedNote part={answer} {...props} />
-{props.node.kind === 'value' && answer.range && (
+          {props.node.kind === 'value' && answer.range && (
             <>
               <RangeFields
                 range={answer.range}

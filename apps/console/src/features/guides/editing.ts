@@ -135,15 +135,19 @@ type Translation = TranslatedPart['translations'][string];
 function tidyTranslations<Kind extends Translation>(
   translations: Record<string, Kind>,
 ) {
-  const tidied = Object.entries(translations).flatMap(([language, { outdated, ...texts }]) => {
-    const written = Object.entries(texts as Texts)
-      .map(
-        ([name, text = '']) =>
-          [name, Array.isArray(text) ? linesOf(text) : text.trim()] as const,
-      )
-      .filter(([, text]) => text.length > 0);
-    return written.length > 0 ? [[language, { ...Object.fromEntries(written), outdated }]] : [];
-  });
+  const tidied = Object.entries(translations).flatMap(
+    ([language, { outdated, ...texts }]) => {
+      const written = Object.entries(texts as Texts)
+        .map(
+          ([name, text = '']) =>
+            [name, Array.isArray(text) ? linesOf(text) : text.trim()] as const,
+        )
+        .filter(([, text]) => text.length > 0);
+      return written.length > 0
+        ? [[language, { ...Object.fromEntries(written), outdated }]]
+        : [];
+    },
+  );
   return Object.fromEntries(tidied) as Record<string, Kind>;
 }
 
@@ -174,7 +178,9 @@ export const tidy = (guide: GuideDraft): GuideDraft => ({
 });
 
 export const translatedLanguages = (guide: GuideDraft) => [
-  ...new Set(partsOf(guide).flatMap(({ translations }) => Object.keys(translations))),
+  ...new Set(
+    partsOf(guide).flatMap(({ translations }) => Object.keys(translations)),
+  ),
 ];
 
 /** The languages in which one of these parts has an outdated translation. */

@@ -112,7 +112,9 @@ function GuideTable({ guides }: { guides: StoredGuide[] }) {
             <Group gap="xs">
               {translatedLanguages(guide).map(languageName).join(', ')}
               {outdatedLanguages(partsOf(guide)).map((language) => (
-                <Badge key={language} color="orange">{languageName(language)} outdated</Badge>
+                <Badge key={language} color="orange">
+                  {languageName(language)} outdated
+                </Badge>
               ))}
             </Group>
           ),
@@ -127,7 +129,12 @@ function GuideTable({ guides }: { guides: StoredGuide[] }) {
             >
               Edit
             </Button>
-            <Button component={Link} to={`edit?${new URLSearchParams({ copyOf: guide.faultCode })}`} variant="subtle" size="xs">
+            <Button
+              component={Link}
+              to={`edit?${new URLSearchParams({ copyOf: guide.faultCode })}`}
+              variant="subtle"
+              size="xs"
+            >
               Duplicate
             </Button>
             <Button

@@ -1,4 +1,7 @@
-import { adminGuidesApi, ALARMS_SEARCHED_FOR_CODES } from '@fault-tracker/contract/admin';
+import {
+  adminGuidesApi,
+  ALARMS_SEARCHED_FOR_CODES,
+} from '@fault-tracker/contract/admin';
 import { Button } from '@mantine/core';
 import { Link } from 'react-router';
 
@@ -29,7 +32,12 @@ export function MissingGuides() {
               Alarms: (row) => formatNumber(row.alarms),
             }}
             actions={({ faultCode }) => (
-              <Button component={Link} to={`edit?${new URLSearchParams({ faultCode })}`} variant="subtle" size="xs">
+              <Button
+                component={Link}
+                to={`edit?${new URLSearchParams({ faultCode })}`}
+                variant="subtle"
+                size="xs"
+              >
                 Write a guide
               </Button>
             )}

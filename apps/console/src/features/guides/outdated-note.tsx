@@ -19,9 +19,14 @@ export function OutdatedNote<Part extends TranslatedPart>({
     onChange({ translations } as Partial<Part>);
   };
   return (
-    <Alert color="orange" role="status" title={`Outdated: ${outdated.map(languageName).join(', ')}`}>
+    <Alert
+      color="orange"
+      role="status"
+      title={`Outdated: ${outdated.map(languageName).join(', ')}`}
+    >
       <Group justify="space-between">
-        The English has changed. The app shows English here until you choose the language under “Texts in”, check the translation and confirm it.
+        The English has changed. The app shows English here until you choose the
+        language under “Texts in”, check the translation and confirm it.
         {outdated.includes(language) && (
           <Button variant="default" onClick={confirm}>
             Confirm {languageName(language)}

@@ -18,17 +18,19 @@ export function Outline({ guide, mistakes, selected, onSelect, onAdd }: Props) {
       list: 'nodes' as const,
       heading: 'Steps',
       add: 'Add a step',
-      entries: guide.nodes.map(({ id, kind, question, answers, translations }) => ({
-        parts: [{ translations }, ...answers],
-        label: question || 'New step',
-        description: [
-          id,
-          KIND_LABELS[kind],
-          id === guide.firstNodeId && 'First',
-        ]
-          .filter(Boolean)
-          .join(' · '),
-      })),
+      entries: guide.nodes.map(
+        ({ id, kind, question, answers, translations }) => ({
+          parts: [{ translations }, ...answers],
+          label: question || 'New step',
+          description: [
+            id,
+            KIND_LABELS[kind],
+            id === guide.firstNodeId && 'First',
+          ]
+            .filter(Boolean)
+            .join(' · '),
+        }),
+      ),
     },
     {
       list: 'actions' as const,
@@ -68,7 +70,11 @@ export function Outline({ guide, mistakes, selected, onSelect, onAdd }: Props) {
                 rightSection={
                   mistakes.some(({ part }) => isHere(part)) ? (
                     <Badge color="red">Check</Badge>
-                  ) : outdatedLanguages(parts).length > 0 && <Badge color="orange">Outdated</Badge>
+                  ) : (
+                    outdatedLanguages(parts).length > 0 && (
+                      <Badge color="orange">Outdated</Badge>
+                    )
+                  )
                 }
                 onClick={() => onSelect({ list, index })}
               />

@@ -4,10 +4,7 @@ import { useEffect, useState } from 'react';
 import { unsaved, type WorkingCopy } from './unsaved';
 
 /** The stored guide, or the edits to it that this browser holds. */
-export function useWorkingCopy(
-  key: string,
-  saved: WorkingCopy,
-) {
+export function useWorkingCopy(key: string, saved: WorkingCopy) {
   const [edited, setEdited] = useState(() => unsaved.read(key));
 
   useEffect(() => {

@@ -4,7 +4,11 @@ import type { UseFormReturnType } from '@mantine/form';
 
 import { Section } from '../../core/components/page';
 
-export function ContactFields({ form }: { form: UseFormReturnType<OrgSettings> }) {
+export function ContactFields({
+  form,
+}: {
+  form: UseFormReturnType<OrgSettings>;
+}) {
   const { contacts } = form.getValues();
   return (
     <Section
@@ -12,7 +16,13 @@ export function ContactFields({ form }: { form: UseFormReturnType<OrgSettings> }
       description="Whom else a guide says to call. The app offers them beside the support contact, also offline."
     >
       {contacts.map((_, index) => (
-        <Group key={index} role="group" aria-label={`Number ${index + 1}`} align="start" gap="xs">
+        <Group
+          key={index}
+          role="group"
+          aria-label={`Number ${index + 1}`}
+          align="start"
+          gap="xs"
+        >
           <TextInput
             flex="1 1 10rem"
             label="Name"
@@ -36,7 +46,9 @@ export function ContactFields({ form }: { form: UseFormReturnType<OrgSettings> }
         <Button
           variant="default"
           mr="auto"
-          onClick={() => form.insertListItem('contacts', { label: '', phone: '' })}
+          onClick={() =>
+            form.insertListItem('contacts', { label: '', phone: '' })
+          }
         >
           Add a number
         </Button>

@@ -59,40 +59,43 @@ function SettingsForm({ stored }: { stored: OrgSettings }) {
     <form noValidate onSubmit={form.onSubmit(() => save.mutate({}))}>
       <LeaveGuard when={form.isDirty()} />
       <Page {...PAGE} actions={saveButton}>
-      <SaveFailure error={save.error} onReplace={() => save.mutate({ expected: undefined })} />
-      <Stack gap="lg" maw={640}>
-        <Section
-          title="Support contact"
-          description="The app offers it on every alarm and every step of a guide."
-        >
-          <TextInput
-            label="Support phone"
-            type="tel"
-            {...form.getInputProps('supportPhone')}
-          />
-          <TextInput
-            label="Support e-mail"
-            type="email"
-            {...form.getInputProps('supportEmail')}
-          />
-        </Section>
-        <ContactFields form={form} />
-        <Section title="In the app">
-          <TagsInput
-            label="Languages"
-            description="Tags such as en or fr-CH, for users, guides and documents. The app's own texts are in English, German and French."
-            placeholder="Add a tag"
-            {...form.getInputProps('languages')}
-          />
-          <TagsInput
-            label="Resolution codes"
-            description="A maintainer chooses one to close an alarm. Closed alarms keep a code that is removed."
-            placeholder="Add a code"
-            {...form.getInputProps('resolutionCodes')}
-          />
-        </Section>
-      </Stack>
-</Page>
+        <SaveFailure
+          error={save.error}
+          onReplace={() => save.mutate({ expected: undefined })}
+        />
+        <Stack gap="lg" maw={640}>
+          <Section
+            title="Support contact"
+            description="The app offers it on every alarm and every step of a guide."
+          >
+            <TextInput
+              label="Support phone"
+              type="tel"
+              {...form.getInputProps('supportPhone')}
+            />
+            <TextInput
+              label="Support e-mail"
+              type="email"
+              {...form.getInputProps('supportEmail')}
+            />
+          </Section>
+          <ContactFields form={form} />
+          <Section title="In the app">
+            <TagsInput
+              label="Languages"
+              description="Tags such as en or fr-CH, for users, guides and documents. The app's own texts are in English, German and French."
+              placeholder="Add a tag"
+              {...form.getInputProps('languages')}
+            />
+            <TagsInput
+              label="Resolution codes"
+              description="A maintainer chooses one to close an alarm. Closed alarms keep a code that is removed."
+              placeholder="Add a code"
+              {...form.getInputProps('resolutionCodes')}
+            />
+          </Section>
+        </Stack>
+      </Page>
     </form>
   );
 }

@@ -43,7 +43,10 @@ export function UserDialog({ user, onLink, onClose }: Props) {
     async (overrides: { expected?: undefined }) => {
       const values = form.getValues();
       if (!user) return call(userAdminApi.invite, { body: values });
-      const body = { ...changesBetween(form.getInitialValues(), values), ...overrides };
+      const body = {
+        ...changesBetween(form.getInitialValues(), values),
+        ...overrides,
+      };
       await call(userAdminApi.update, { params: { id: user.id }, body });
       return undefined;
     },

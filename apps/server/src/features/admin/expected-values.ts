@@ -26,6 +26,10 @@ export function requireExpectedValues(
   throw new ProblemError(
     'conflict',
     `Nothing was saved, as someone else made a change meanwhile: ${lines.join('; ')}`,
-    { current: Object.fromEntries(overtaken.map((field) => [field, current[field]])) },
+    {
+      current: Object.fromEntries(
+        overtaken.map((field) => [field, current[field]]),
+      ),
+    },
   );
 }

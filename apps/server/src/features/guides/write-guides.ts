@@ -1,6 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type GuideDraft, markOutdatedTranslations, mediaIdOf } from '@fault-tracker/contract';
+import {
+  type GuideDraft,
+  markOutdatedTranslations,
+  mediaIdOf,
+} from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
 
 import { anyOf } from '../../core/database/columns';

@@ -37,7 +37,10 @@ export async function editEntry(
 
   const updatedAt = nextUpdatedAt(row.updatedAt, Date.parse(tx.now));
   const values = { text, photoUrls, guidedPath, updatedAt };
-  await tx.update(entries, eq(entries.id, id), { ...values, editedAt: updatedAt });
+  await tx.update(entries, eq(entries.id, id), {
+    ...values,
+    editedAt: updatedAt,
+  });
   await removeUnusedPhotos(tx, difference(row.photoUrls, photoUrls));
   return { ...toLogbookEntry(row), ...values };
 }

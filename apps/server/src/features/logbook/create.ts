@@ -19,7 +19,8 @@ import { attachPhotos } from './photos';
 import { toLogbookEntry } from './records';
 import { logbookEntries } from './tables';
 
-type NewEntry = ParsedRequestOf<typeof logbookApi.create>['body'] & Pick<LogbookEntry, 'guidedFix'>;
+type NewEntry = ParsedRequestOf<typeof logbookApi.create>['body'] &
+  Pick<LogbookEntry, 'guidedFix'>;
 
 /** Writes an entry. Repeating its `id` changes nothing, even once deleted. */
 export async function createEntry(

@@ -19,7 +19,9 @@ export const logbookFeature: Feature = {
       commit((tx) => editEntry(tx, user, params.id, body)),
     ),
     route(logbookApi.recordFix, ({ commit, user, params, body }) =>
-      commit(async (tx) => ({ entry: await recordFix(tx, user, params.id, body) })),
+      commit(async (tx) => ({
+        entry: await recordFix(tx, user, params.id, body),
+      })),
     ),
     route(logbookApi.remove, ({ commit, user, params, body }) =>
       commit(async (tx) => {

@@ -31,7 +31,10 @@ export async function removeUnusedPhotos(tx: Writer, urls: string[]) {
 }
 
 const isInUse = async (scope: Reader, url: string) =>
-  (await scope.find(logbookEntries, arrayContains(logbookEntries.photoUrls, [url]))) ??
+  (await scope.find(
+    logbookEntries,
+    arrayContains(logbookEntries.photoUrls, [url]),
+  )) ??
   (await scope.find(guides, sql`strpos(${guides.draft}::text, ${url}) > 0`)) ??
   (await scope.find(documents, eq(documents.url, url))) ??
   (await scope.find(feedback, eq(feedback.screenshotUrl, url))) ??

@@ -33,7 +33,10 @@ export async function recordFix(
     throw invalidField('alarmId', 'This entry is about another alarm');
   }
   if (row.deleted) return null;
-  const values = { ...withFixRecord(row, record), updatedAt: nextUpdatedAt(row.updatedAt, Date.parse(tx.now)) };
+  const values = {
+    ...withFixRecord(row, record),
+    updatedAt: nextUpdatedAt(row.updatedAt, Date.parse(tx.now)),
+  };
   await tx.update(entries, eq(entries.id, id), values);
   return { ...toLogbookEntry(row), ...values };
 }

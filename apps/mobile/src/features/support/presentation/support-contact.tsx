@@ -1,4 +1,8 @@
-import { type Alarm, phoneLinkOf, type SupportChannel } from '@fault-tracker/contract';
+import {
+  type Alarm,
+  phoneLinkOf,
+  type SupportChannel,
+} from '@fault-tracker/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import Copy from 'lucide-react-native/icons/copy';
