@@ -18,6 +18,11 @@ export const uuidSchema = z.uuid().toLowerCase();
 export const assetIdSchema = text(1, 100);
 export const faultCodeSchema = text(1, 64);
 
+/** Fault codes are compared without regard to letter case, by this key. */
+export const faultKey = (faultCode: string) => faultCode.toUpperCase();
+export const isSameFaultCode = (a: string, b: string) =>
+  a === b || faultKey(a) === faultKey(b);
+
 // A query string turns the plus of an offset into a space, unless it is escaped.
 const WRITTEN_TIME =
   /^(.{10})[T ](\d\d:\d\d)(:\d\d(?:[.,]\d+)?)? ?(?:Z|([+ -]\d\d):?(\d\d)?)$/;

@@ -41,12 +41,21 @@ const event = <Kind extends string, Shape extends z.ZodRawShape>(
     ...shape,
   });
 
+const raiseFlagsSchema = z.object({
+  /** Monitoring's date was not believed, so the event is dated at its arrival. */
+  doubtfulTime: z.boolean().optional(),
+  /** The fault had been over for an hour when it arrived. It alerts nobody. */
+  historic: z.boolean().optional(),
+});
+export type RaiseFlags = z.infer<typeof raiseFlagsSchema>;
+const raiseFlags = raiseFlagsSchema.shape;
+
 export const alarmEventSchema = z.discriminatedUnion('kind', [
-  event('raised', { severity: severitySchema }),
-  event('worsened', { severity: severitySchema }),
+  event('raised', { severity: severitySchema, ...raiseFlags }),
+  event('worsened', { severity: severitySchema, ...raiseFlags }),
   event('cleared', {}),
   /** The fault came back after a clear; chatter alerts nobody. */
-  event('returned', { chatter: z.boolean() }),
+  event('returned', { chatter: z.boolean(), ...raiseFlags }),
   /** With `userCount` 0, nobody could be notified. */
   event('notified', { userIds: z.array(z.string()), userCount: z.number() }),
   /** `assigneeId` is set when acknowledging made the actor the assignee. */

@@ -32,7 +32,7 @@ export function alertReasonOf(
   switch (event.kind) {
     case 'raised':
     case 'worsened':
-      return isSerious(severity) ? event.kind : undefined;
+      return isSerious(severity) && !event.historic ? event.kind : undefined;
     case 'returned':
       return isSerious(severity) && !event.chatter ? event.kind : undefined;
     case 'assigned':
