@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { accountsApi } from './accounts';
 import { alarmsApi } from './alarms/api';
+import { alarmCommandsApi } from './alarms/commands/endpoints';
 import { text } from './common';
 import { type Endpoint, idempotencyKeySchema } from './endpoint';
 import { feedbackApi } from './feedback';
@@ -14,25 +15,26 @@ export const MAX_BATCH_WRITES = 10;
 
 export const callNameOf = ({ method, path }: Endpoint) => `${method} ${path}`;
 
+const QUEUED_ENDPOINTS = [
+  ...Object.values(alarmCommandsApi),
+  accountsApi.updateMe,
+  alarmsApi.report,
+  feedbackApi.send,
+  guidesApi.recordOutcome,
+  logbookApi.create,
+  logbookApi.edit,
+  logbookApi.recordFix,
+  logbookApi.remove,
+  workOrdersApi.retry,
+  workOrdersApi.retryAll,
+];
+
+/** A call that a batch takes. The phone's queue can make no other. */
+export type QueuedEndpoint = (typeof QUEUED_ENDPOINTS)[number];
+
 /** The calls that a phone queues, by name. */
 export const QUEUED_CALLS: Record<string, Endpoint> = Object.fromEntries(
-  [
-    accountsApi.updateMe,
-    alarmsApi.report,
-    alarmsApi.acknowledge,
-    alarmsApi.start,
-    alarmsApi.assign,
-    alarmsApi.close,
-    alarmsApi.contactSupport,
-    feedbackApi.send,
-    guidesApi.recordOutcome,
-    logbookApi.create,
-    logbookApi.edit,
-    logbookApi.recordFix,
-    logbookApi.remove,
-    workOrdersApi.retry,
-    workOrdersApi.retryAll,
-  ].map((endpoint) => [callNameOf(endpoint), endpoint]),
+  QUEUED_ENDPOINTS.map((endpoint) => [callNameOf(endpoint), endpoint]),
 );
 
 const writeSchema = z.object({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { severitySchema } from './alarms/alarm';
-import { alarmDescriptionSchema } from './alarms/api';
+import { alarmDescriptionSchema } from './alarms/fields';
 import { assetStatusSchema } from './assets';
 import {
   assetIdSchema,

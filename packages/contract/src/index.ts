@@ -2,7 +2,16 @@ export * from './accounts';
 export * from './alarms/alarm';
 export * from './alarms/api';
 export * from './alarms/commands';
-export * from './alarms/conflicts';
+export {
+  type Actor,
+  type AlarmEventDetail,
+  COMMAND_REFUSALS,
+  type CommandContext,
+  type CommandRefusal,
+} from './alarms/commands/define';
+export * from './alarms/fields';
+export * from './alarms/handovers';
+export * from './alarms/standing';
 export * from './alerts/alert';
 export * from './alerts/wording';
 export * from './asset-row';

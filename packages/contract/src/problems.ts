@@ -36,6 +36,8 @@ export const problemSchema = z.object({
   detail: z.string(),
   /** With a 409: the record as the server has it. */
   current: z.unknown().optional(),
+  /** With an impossible transition: why, as a key of `COMMAND_REFUSALS`. */
+  reason: z.string().optional(),
   /** With a conflict: what overtook the write, who did it and when. */
   changedBy: z
     .object({

@@ -278,7 +278,7 @@ test('with no guide support is offered, and with no dialler the number to copy',
   await screen.findByText('This device cannot dial the number');
   await tap('Copy');
   expect(setStringAsync).toHaveBeenLastCalledWith('+44 20 7946 0018');
-  expect(server.callsTo(alarmsApi.contactSupport)).toEqual([]);
+  expect(server.callsTo(alarmsApi.contact_support)).toEqual([]);
 });
 
 test('with no contact set, support says who can set one', async () => {

@@ -6,7 +6,7 @@ export class ProblemError extends Error {
   constructor(
     readonly code: ProblemCode,
     detail: string,
-    readonly extras: Pick<Problem, 'current' | 'changedBy'> = {},
+    readonly extras: Pick<Problem, 'current' | 'changedBy' | 'reason'> = {},
   ) {
     super(detail);
   }

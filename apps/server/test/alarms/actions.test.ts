@@ -12,7 +12,7 @@ test('an alarm goes from raised to closed, with its history', async () => {
   const replies = [
     await act(maintainer, 'acknowledge', raised),
     await act(maintainer, 'start', raised),
-    await act(maintainer, 'contactSupport', raised, { channel: 'call' }),
+    await act(maintainer, 'contact_support', raised, { channel: 'call' }),
     await act(maintainer, 'close', raised, {
       resolutionNote: 'New fuse',
       guidedPath: ['Fuse intact? No'],

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { emailSchema } from '../accounts';
-import { resolutionCodeSchema } from '../alarms/api';
+import { resolutionCodeSchema } from '../alarms/fields';
 import { languageSchema, text } from '../common';
 import type { Endpoint } from '../endpoint';
 import { phoneLinkOf } from '../phone-link';

@@ -60,8 +60,26 @@ export const alarmEventSchema = z.discriminatedUnion('kind', [
   event('notified', { userIds: z.array(z.string()), userCount: z.number() }),
   /** `assigneeId` is set when acknowledging made the actor the assignee. */
   event('acknowledged', { assigneeId: z.string().nullable() }),
-  event('assigned', { assigneeId: z.string() }),
-  event('started', {}),
+  event('assigned', {
+    assigneeId: z.string(),
+    previousAssigneeId: z.string().nullish(),
+  }),
+  event('taken', {
+    assigneeId: z.string(),
+    previousAssigneeId: z.string().nullable(),
+    note: z.string().nullable(),
+  }),
+  event('released', {
+    previousAssigneeId: z.string().nullable(),
+    note: z.string().nullable(),
+  }),
+  event('held', { reason: z.string(), until: z.string() }),
+  event('started', {
+    /** Set when starting made the actor the assignee. */
+    assigneeId: z.string().optional(),
+    /** Set when the alarm is a colleague's. */
+    sharedWithId: z.string().optional(),
+  }),
   event('logged', { entryId: z.string(), guidedSteps: z.number() }),
   event('support_contacted', { channel: supportChannelSchema }),
   event('closed', {

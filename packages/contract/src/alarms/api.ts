@@ -3,8 +3,6 @@ import * as z from 'zod';
 import { assetTypeSchema } from '../assets';
 import {
   assetIdSchema,
-  faultCodeSchema,
-  guidedPathSchema,
   pageOf,
   pageQuerySchema,
   queuedWriteSchema,
@@ -19,29 +17,9 @@ import {
   alarmEventSchema,
   alarmSchema,
   severitySchema,
-  supportChannelSchema,
 } from './alarm';
-
-/** The fault code of a report that names none. */
-export const REPORTED_FAULT_CODE = 'REPORTED';
-
-export const alarmDescriptionSchema = text(1, 1000);
-export const resolutionCodeSchema = text(1, 40);
-
-export const faultReportSchema = z.object({
-  assetId: assetIdSchema,
-  faultCode: faultCodeSchema.optional(),
-  severity: severitySchema,
-  description: alarmDescriptionSchema,
-});
-export type FaultReport = z.infer<typeof faultReportSchema>;
-
-export const resolutionSchema = z.object({
-  resolutionCode: resolutionCodeSchema,
-  resolutionNote: text(0, 2000).optional(),
-  guidedPath: guidedPathSchema.optional(),
-});
-export type Resolution = z.infer<typeof resolutionSchema>;
+import { alarmCommandsApi } from './commands/endpoints';
+import { faultReportSchema } from './fields';
 
 export const alarmFilterSchema = z.object({
   state: z.enum([...ALARM_STATES, 'current', 'historic']).optional(),
@@ -56,26 +34,6 @@ export const alarmFilterSchema = z.object({
   search: text(1, 100).optional(),
 });
 export type AlarmFilter = z.infer<typeof alarmFilterSchema>;
-
-/** A write made from the alarm as it was at `updatedAt`. */
-const alarmWriteSchema = queuedWriteSchema.extend({
-  updatedAt: timestampSchema,
-});
-
-const action = <Body extends z.ZodType>(
-  name: string,
-  summary: string,
-  body: Body,
-) =>
-  ({
-    method: 'POST',
-    path: `/alarms/:id/${name}`,
-    summary,
-    access: 'user',
-    params: uuidParamsSchema,
-    body,
-    response: alarmSchema,
-  }) as const;
 
 export const alarmsApi = {
   list: {
@@ -114,24 +72,5 @@ export const alarmsApi = {
     }),
     response: alarmSchema,
   },
-  acknowledge: action('acknowledge', 'Acknowledge an alarm', alarmWriteSchema),
-  start: action('start', 'Start work on an alarm', alarmWriteSchema),
-  assign: {
-    ...action(
-      'assign',
-      'Assign an alarm',
-      alarmWriteSchema.extend({ assigneeId: uuidSchema }),
-    ),
-    access: 'manager',
-  },
-  close: action(
-    'close',
-    'Close an alarm and order its work order',
-    alarmWriteSchema.extend(resolutionSchema.shape),
-  ),
-  contactSupport: action(
-    'support-contact',
-    'Note a call or e-mail to support in the history',
-    queuedWriteSchema.extend({ channel: supportChannelSchema }),
-  ),
+  ...alarmCommandsApi,
 } as const satisfies Record<string, Endpoint>;

@@ -1,55 +1,49 @@
-import { type Alarm, type AlarmEvent, isStillFailing } from './alarm';
-import type { AlarmCommand } from './commands';
+import type { Alarm, AlarmEvent } from './alarm';
+import { assigneeAfter, isHandover } from './handovers';
 
 /**
- * The event that overtook a write made from the alarm at `knownUpdatedAt`, if
- * any. The writer's own events, a clear, a note and work-order progress never
- * do: otherwise every repair made without signal would end in a conflict.
+ * What others did to an alarm after the version that a writer saw. The
+ * writer's own events are never among it.
  */
-export function findConflict(
+export interface UnseenChanges {
+  last(...kinds: AlarmEvent['kind'][]): AlarmEvent | undefined;
+  /** The alarm's latest change of hands, if the writer did not know of it. */
+  handover: AlarmEvent | undefined;
+  /** The same, unless it gave the alarm to the writer. */
+  handoverAway: AlarmEvent | undefined;
+  /** The same, if someone now has the alarm whom the writer did not know of. */
+  handoverToAnother: AlarmEvent | undefined;
+}
+
+/**
+ * The event that overtakes a write, if any. A clear, a note and work-order
+ * progress must not: every repair made without signal would end in a conflict.
+ */
+export type ConflictRule = (
+  unseen: UnseenChanges,
   alarm: Alarm,
-  write: {
-    kind: AlarmCommand['kind'];
-    actorId: string;
-    knownUpdatedAt: string;
-  },
-): AlarmEvent | undefined {
-  const known = Date.parse(write.knownUpdatedAt);
-  const unseen = alarm.events.filter(
-    (event) =>
-      Date.parse(event.recordedAt) > known && event.actorId !== write.actorId,
-  );
-  const last = (kind: AlarmEvent['kind']) =>
-    unseen.findLast((event) => event.kind === kind);
+) => AlarmEvent | undefined;
 
-  switch (write.kind) {
-    case 'acknowledge':
-      return last('closed') ?? last('acknowledged');
-    case 'start':
-      return last('closed');
-    case 'assign':
-      return last('closed') ?? last('assigned');
-    case 'close':
-      return (
-        last('closed') ??
-        handedToAnother(alarm, unseen, write.actorId) ??
-        (isStillFailing(alarm) ? last('returned') : undefined)
-      );
-    case 'log':
-    case 'contact_support':
-      return undefined;
-  }
+export function unseenChanges(
+  { events, assigneeId }: Alarm,
+  write: { actorId: string; knownUpdatedAt: string },
+): UnseenChanges {
+  const knownAt = Date.parse(write.knownUpdatedAt);
+  const isUnseen = (event: AlarmEvent) =>
+    Date.parse(event.recordedAt) > knownAt && event.actorId !== write.actorId;
+
+  const handovers = events.filter(isHandover);
+  const handover = handovers.slice(-1).find(isUnseen);
+  const handoverAway = assigneeId === write.actorId ? undefined : handover;
+  const known = handovers.findLast((event) => !isUnseen(event));
+  const hasNewAssignee =
+    assigneeId !== null && assigneeId !== (known && assigneeAfter(known));
+
+  return {
+    last: (...kinds) =>
+      events.findLast((event) => kinds.includes(event.kind) && isUnseen(event)),
+    handover,
+    handoverAway,
+    handoverToAnother: hasNewAssignee ? handoverAway : undefined,
+  };
 }
-
-/** The event that gave the alarm to a third person, unknown to the writer. */
-function handedToAnother(alarm: Alarm, unseen: AlarmEvent[], actorId: string) {
-  if (alarm.assigneeId === actorId) return undefined;
-  const handovers = alarm.events.filter((event) => assigneeOf(event) !== null);
-  const known = handovers.findLast((event) => !unseen.includes(event));
-  return known && assigneeOf(known) === alarm.assigneeId
-    ? undefined
-    : handovers.at(-1);
-}
-
-const assigneeOf = (event: AlarmEvent) =>
-  'assigneeId' in event ? event.assigneeId : null;

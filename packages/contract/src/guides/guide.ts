@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { resolutionCodeSchema } from '../alarms/api';
+import { resolutionCodeSchema } from '../alarms/fields';
 import { faultCodeSchema, languageSchema, text } from '../common';
 import { mediaIdOf } from '../media';
 

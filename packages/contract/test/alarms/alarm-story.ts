@@ -6,6 +6,7 @@ export const manager = { id: 'manager', role: 'manager' };
 export const otherManager = { id: 'other-manager', role: 'manager' };
 
 const START = '2026-03-01T00:00:00.000Z';
+export const HOLD_END = '2026-03-02T00:00:00.000Z';
 const next = (alarm) =>
   new Date(Date.parse(alarm.updatedAt) + 1000).toISOString();
 
@@ -26,7 +27,7 @@ export const by =
   (alarm) =>
     applyAlarmCommand(
       alarm,
-      { kind, resolutionCode: 'REPAIRED', ...fields },
+      { kind, resolutionCode: 'REPAIRED', until: HOLD_END, ...fields },
       { actor, at: next(alarm), recordedAt: next(alarm) },
     );
 
@@ -49,6 +50,7 @@ export const returns = byServer('returned', () => ({
   acknowledgedAt: null,
   clearedAt: null,
 }));
+export const worsens = byServer('worsened', () => ({}));
 export const notifies = byServer('notified', () => ({}));
 
 export const after = (steps, alarm = raised) =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { findConflict } from '../../src';
+import { ALARM_COMMAND_KINDS, findConflict } from '../../src';
 import {
   after,
   assigns,
@@ -14,6 +14,7 @@ import {
   otherManager,
   raised,
   returns,
+  worsens,
 } from './alarm-story';
 
 /** What overtakes a write made from `known` once `steps` have happened. */
@@ -26,17 +27,41 @@ const overtaking = (actor, kind, steps, known = raised) =>
 
 const closed = by(otherManager, 'close');
 const acknowledged = by(colleague, 'acknowledge');
+const started = by(colleague, 'start');
+const taken = by(colleague, 'take');
+const released = by(colleague, 'release');
 const handedOver = assigns(otherManager, colleague);
 
 test.each([
   ['acknowledge', [acknowledged], 'acknowledged'],
   ['acknowledge', [acknowledged, closed], 'closed'],
-  ['acknowledge', [handedOver], undefined],
+  ['acknowledge', [handedOver], 'assigned'],
+  ['acknowledge', [assigns(otherManager, manager)], undefined],
+  ['acknowledge', [handedOver, released], undefined],
   ['start', [closed], 'closed'],
   ['start', [acknowledged, handedOver], undefined],
   ['assign', [handedOver], 'assigned'],
   ['assign', [closed], 'closed'],
-  ['assign', [acknowledged], undefined],
+  ['assign', [acknowledged], 'acknowledged'],
+  ['assign', [by(otherManager, 'acknowledge')], undefined],
+  ['assign', [by(otherManager, 'acknowledge'), started], 'started'],
+  ['take', [acknowledged], 'acknowledged'],
+  ['take', [taken], 'taken'],
+  ['take', [taken, released], 'released'],
+  ['take', [closed], 'closed'],
+  ['take', [assigns(otherManager, manager)], undefined],
+  ['take', [worsens], undefined],
+  ['release', [taken], 'taken'],
+  ['release', [closed], 'closed'],
+  ['release', [taken, by(manager, 'take')], undefined],
+  ['hold', [taken], 'taken'],
+  ['hold', [closed], 'closed'],
+  ['hold', [worsens], 'worsened'],
+  ['hold', [clears, returns], undefined],
+  ['close', [taken], 'taken'],
+  ['close', [taken, released], undefined],
+  ['close', [worsens], 'worsened'],
+  ['close', [worsens, clears], undefined],
   ['close', [closed], 'closed'],
   ['close', [handedOver], 'assigned'],
   ['close', [acknowledged], 'acknowledged'],
@@ -58,7 +83,7 @@ test('a close is not overtaken by an assignee whom the writer knew of', () => {
   }
 });
 
-const write = fc.constantFrom('acknowledge', 'start', 'assign', 'close');
+const write = fc.constantFrom(...ALARM_COMMAND_KINDS);
 const options = { seed: 1, numRuns: 300 };
 
 test('own writes, clears, notes and alerts never conflict', () => {

@@ -5,7 +5,7 @@ export * from './hooks/reference';
 export * from './hooks/server-reads';
 export * from './hooks/status';
 export * from './hooks/use-refresh';
-export { type Command, photosOf } from './queue/commands';
+export { type Command, photosOf, typedTextOf } from './queue/commands';
 export {
   isWaiting,
   type QueuedWrite,

@@ -1,5 +1,6 @@
 import {
   accountsApi,
+  ALARM_COMMAND_KINDS,
   alarmsApi,
   API_BASE,
   applyAlarmCommand,
@@ -122,14 +123,8 @@ export function fakeServer(given = {}) {
     removed: { guides: [], logbook: [] },
   }));
 
-  for (const [kind, endpoint] of Object.entries({
-    acknowledge: alarmsApi.acknowledge,
-    start: alarmsApi.start,
-    assign: alarmsApi.assign,
-    close: alarmsApi.close,
-    contact_support: alarmsApi.contactSupport,
-  })) {
-    server.on(endpoint, ({ params, body }) => {
+  for (const kind of ALARM_COMMAND_KINDS) {
+    server.on(alarmsApi[kind], ({ params, body }) => {
       const at = new Date().toISOString();
       const alarm = data.alarms.find(({ id }) => id === params.id);
       const context = { actor: data.user, at, recordedAt: at };

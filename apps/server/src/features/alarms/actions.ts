@@ -4,18 +4,14 @@ import {
   type AlarmCommand,
   type QueuedWriteTimes,
 } from '@fault-tracker/contract';
-import { and, eq } from 'drizzle-orm';
 
 import { correctedTime } from '../../core/corrected-time';
-import { invalidField } from '../../core/problem';
 import type { Writer } from '../../core/scope/writer';
-import { users } from '../accounts/tables';
-import { isAdmitted } from '../accounts/users';
 import { readOrgConfig } from '../organisations/organisations';
 import { queueWorkOrders } from '../work-orders/outbox';
 import { refreshAssetStatus } from './asset-status';
 import { commitAlarm } from './commit-alarms';
-import { requirePossible } from './refusals';
+import { requirePossible, requireValidFields } from './refusals';
 import { readStoredAlarm } from './store';
 import { type StoredAlarm, toAlarm, withCommand } from './stored-alarm';
 
@@ -55,40 +51,31 @@ export async function actOnAlarm(
     actor,
     knownUpdatedAt: write.updatedAt ?? before.updatedAt,
   });
-  if (command.kind === 'assign') await requireAssignee(tx, command.assigneeId);
-
   const at = timeOfAction(before, actor, write, tx.now);
-  const after = withCommand(before, command, actor, at);
-  return toAlarm(
-    command.kind === 'close'
-      ? await commitClose(tx, before, after, command.resolutionCode)
-      : await commitAlarm(tx, { before, after }),
-  );
-}
+  await requireValidFields(tx, command, at);
 
-async function requireAssignee(tx: Writer, id: string) {
-  if (!(await tx.find(users, and(eq(users.id, id), isAdmitted)))) {
-    throw invalidField('assigneeId', 'No active, licensed user has this id');
+  const after = withCommand(before, command, actor, at);
+  const stored =
+    command.kind === 'close'
+      ? await commitClose(tx, before, after)
+      : await commitAlarm(tx, { before, after });
+  if (stored.clearedAt !== before.clearedAt) {
+    await refreshAssetStatus(tx, stored.assetId);
   }
+  return toAlarm(stored);
 }
 
 async function commitClose(
   tx: Writer,
   before: StoredAlarm,
   after: StoredAlarm,
-  resolutionCode: string,
 ) {
-  const { resolutionCodes, mmsType } = await readOrgConfig(tx);
-  if (!resolutionCodes.includes(resolutionCode)) {
-    const known = resolutionCodes.join(', ');
-    throw invalidField('resolutionCode', `Use one of ${known}`);
-  }
+  const { mmsType } = await readOrgConfig(tx);
   const workOrderSync = mmsType === 'none' ? 'none' : 'pending';
   const closed = await commitAlarm(tx, {
     before,
     after: { ...after, workOrderSync },
   });
   if (workOrderSync === 'pending') await queueWorkOrders(tx, [closed.id]);
-  if (closed.source === 'manual') await refreshAssetStatus(tx, closed.assetId);
   return closed;
 }

@@ -1,4 +1,8 @@
-import { alarmsApi } from '@fault-tracker/contract';
+import {
+  ALARM_COMMAND_KINDS,
+  type AlarmCommand,
+  alarmsApi,
+} from '@fault-tracker/contract';
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
@@ -26,28 +30,15 @@ export const alarmsFeature = (
       commit((tx) => reportFault(tx, user.id, body)),
     ),
 
-    ...(['acknowledge', 'start'] as const).map((kind) =>
-      route(alarmsApi[kind], ({ commit, user, params, body }) =>
-        commit((tx) => actOnAlarm(tx, user, params.id, { kind }, body)),
-      ),
+    ...ALARM_COMMAND_KINDS.map((kind) =>
+      route(alarmsApi[kind], async ({ commit, scope, user, params, body }) => {
+        // The endpoint of this kind has checked that the body has its fields.
+        const command = { ...body, kind } as AlarmCommand;
+        const alarm = await commit((tx) =>
+          actOnAlarm(tx, user, params.id, command, body),
+        );
+        return kind === 'close' ? afterFirstAttempt(scope, alarm) : alarm;
+      }),
     ),
-    route(alarmsApi.assign, ({ commit, user, params, body }) => {
-      const command = { kind: 'assign', assigneeId: body.assigneeId } as const;
-      return commit((tx) => actOnAlarm(tx, user, params.id, command, body));
-    }),
-    route(alarmsApi.contactSupport, ({ commit, user, params, body }) => {
-      const command = {
-        kind: 'contact_support',
-        channel: body.channel,
-      } as const;
-      return commit((tx) => actOnAlarm(tx, user, params.id, command, body));
-    }),
-    route(alarmsApi.close, async ({ commit, scope, user, params, body }) => {
-      const command = { ...body, kind: 'close' } as const;
-      const closed = await commit((tx) =>
-        actOnAlarm(tx, user, params.id, command, body),
-      );
-      return afterFirstAttempt(scope, closed);
-    }),
   ],
 });

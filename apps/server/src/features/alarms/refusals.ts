@@ -1,23 +1,20 @@
 import {
   type Actor,
   type AlarmCommand,
-  type CommandRefusal,
+  COMMAND_REFUSALS,
   findConflict,
+  MAX_HOLD_MS,
   refusalOf,
 } from '@fault-tracker/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
-import { ProblemError } from '../../core/problem';
+import { invalidField, ProblemError } from '../../core/problem';
 import type { Reader } from '../../core/scope/reader';
+import type { Writer } from '../../core/scope/writer';
 import { users } from '../accounts/tables';
+import { isAdmitted } from '../accounts/users';
+import { readOrgConfig } from '../organisations/organisations';
 import { type StoredAlarm, toAlarm } from './stored-alarm';
-
-const REFUSAL_DETAIL: Record<CommandRefusal, string> = {
-  closed: 'The alarm is closed',
-  already_acknowledged: 'Someone else has acknowledged the alarm',
-  not_acknowledged: 'Acknowledge the alarm before closing it',
-  managers_only: 'Only a manager may do this',
-};
 
 /** Throws the 409 for a write that the alarm has overtaken or cannot take. */
 export async function requirePossible(
@@ -33,16 +30,41 @@ export async function requirePossible(
     const displayName = user?.displayName ?? null;
     throw new ProblemError(
       'conflict',
-      displayName
-        ? `${displayName} ${kind} the alarm meanwhile`
-        : 'The fault came back meanwhile',
+      `The alarm has changed meanwhile: ${kind}, by ${displayName ?? 'monitoring'}`,
       { current, changedBy: { kind, userId, displayName, at } },
     );
   }
 
-  const refusal = refusalOf(current, write.kind, write.actor);
-  if (refusal) {
-    const detail = REFUSAL_DETAIL[refusal];
-    throw new ProblemError('impossible_transition', detail, { current });
+  const reason = refusalOf(current, write.kind, write.actor);
+  if (reason) {
+    const code =
+      reason === 'not_assignee' ? 'forbidden' : 'impossible_transition';
+    throw new ProblemError(code, COMMAND_REFUSALS[reason], { current, reason });
+  }
+}
+
+/** Checks the fields that only the server can judge, for a command done `at`. */
+export async function requireValidFields(
+  tx: Writer,
+  command: AlarmCommand,
+  at: string,
+) {
+  if (command.kind === 'assign') {
+    const isAssignee = and(eq(users.id, command.assigneeId), isAdmitted);
+    if (!(await tx.find(users, isAssignee))) {
+      throw invalidField('assigneeId', 'No active, licensed user has this id');
+    }
+  } else if (command.kind === 'close') {
+    const { resolutionCodes } = await readOrgConfig(tx);
+    if (!resolutionCodes.includes(command.resolutionCode)) {
+      const known = resolutionCodes.join(', ');
+      throw invalidField('resolutionCode', `Use one of ${known}`);
+    }
+  } else if (command.kind === 'hold') {
+    // A hold that ran out while it was queued is still part of the history.
+    const until = Date.parse(command.until);
+    if (until <= Date.parse(at) || until > Date.parse(tx.now) + MAX_HOLD_MS) {
+      throw invalidField('until', 'A hold must end within the next 7 days');
+    }
   }
 }

@@ -1,9 +1,13 @@
 import {
+  ALARM_COMMAND_KINDS,
+  ALARM_COMMANDS,
+  type AlarmCommand,
+  type AlarmCommandKind,
   FEEDBACK_TYPES,
   logbookEntrySchema,
   notificationSettingsSchema,
+  type SeenVersion,
   severitySchema,
-  supportChannelSchema,
 } from '@fault-tracker/contract';
 import * as z from 'zod';
 
@@ -14,32 +18,25 @@ const command = <Kind extends string, Shape extends z.ZodRawShape>(
 
 const lines = z.array(z.string());
 
-/** The alarm, and its `updatedAt` as the user saw it. */
-const seenAlarm = { alarmId: z.string(), updatedAt: z.string() };
+/** One of the contract's alarm commands, on the alarm as the user saw it. */
+export type QueuedAlarmCommand<
+  Kind extends AlarmCommandKind = AlarmCommandKind,
+> = Kind extends Kind
+  ? AlarmCommand<Kind> & SeenVersion<Kind> & { alarmId: string }
+  : never;
 
-/**
- * Everything a user can change, as it is stored. It sets no limits of length,
- * so that a later version with stricter ones still reads what was typed.
- */
-export const commandSchema = z.discriminatedUnion('kind', [
+// Its fields were checked against the contract when it was queued.
+const alarmCommandSchema = z.looseObject({
+  kind: z.enum(ALARM_COMMAND_KINDS),
+  alarmId: z.string(),
+}) as unknown as z.ZodType<QueuedAlarmCommand>;
+
+const otherCommandSchema = z.discriminatedUnion('kind', [
   command('report', {
     assetId: z.string(),
     severity: severitySchema,
     description: z.string(),
     faultCode: z.string().optional(),
-  }),
-  command('acknowledge', seenAlarm),
-  command('start', seenAlarm),
-  command('assign', { ...seenAlarm, assigneeId: z.string() }),
-  command('close', {
-    ...seenAlarm,
-    resolutionCode: z.string(),
-    resolutionNote: z.string().optional(),
-    guidedPath: lines.optional(),
-  }),
-  command('contact_support', {
-    alarmId: z.string(),
-    channel: supportChannelSchema,
   }),
   command('retry_work_order', { alarmId: z.string() }),
   command('retry_all_work_orders', {}),
@@ -78,11 +75,32 @@ export const commandSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
+/**
+ * Everything a user can change, as it is stored. It sets no limits of length,
+ * so that a later version with stricter ones still reads what was typed.
+ */
+export const commandSchema = z.union([alarmCommandSchema, otherCommandSchema]);
+
 export type Command = z.infer<typeof commandSchema>;
 export type CommandOf<Kind extends Command['kind']> = Extract<
   Command,
   { kind: Kind }
 >;
+
+export const isAlarmCommand = (
+  command: Command,
+): command is QueuedAlarmCommand => command.kind in ALARM_COMMANDS;
+
+/** What the user typed into a write, if anything. */
+export function typedTextOf(command: Command): string | undefined {
+  if (isAlarmCommand(command)) {
+    const { typedField } = ALARM_COMMANDS[command.kind];
+    const fields: Record<string, unknown> = command;
+    return typedField ? (fields[typedField] as string | undefined) : undefined;
+  }
+  if (command.kind === 'report') return command.description;
+  return 'text' in command ? command.text : undefined;
+}
 
 /** An unsent write's content with a later edit taken in. */
 export function withEdit<

@@ -8,6 +8,7 @@ import {
   logbookApi,
   type LogbookEntry,
   mediaUrlOf,
+  type QueuedEndpoint,
   type RequestOf,
   type ResponseOf,
   type User,
@@ -15,7 +16,7 @@ import {
 } from '@fault-tracker/contract';
 
 import type { Failure } from '../../failures';
-import { photosOf } from './commands';
+import { isAlarmCommand, photosOf } from './commands';
 import type { QueuedWrite } from './queued-write';
 
 /** The records that the server's answer to a write brings. */
@@ -32,7 +33,7 @@ export interface WriteRequest {
   toReply(response: unknown): Reply;
 }
 
-const post = <Call extends Endpoint>(
+const post = <Call extends QueuedEndpoint>(
   endpoint: Call,
   request: RequestOf<Call>,
   toReply: (response: ResponseOf<Call>) => Reply = () => ({}),
@@ -54,16 +55,12 @@ export function requestOf(
     ...fields
   }: Fields) => ({ params: { id: alarmId }, body: { ...fields, ...times } });
 
+  if (isAlarmCommand(command)) {
+    // The call and the command come from one declaration, so they fit.
+    const request = onAlarm(command) as never;
+    return post(alarmsApi[command.kind], request, asAlarm);
+  }
   switch (command.kind) {
-    case 'acknowledge':
-    case 'start':
-      return post(alarmsApi[command.kind], onAlarm(command), asAlarm);
-    case 'assign':
-      return post(alarmsApi.assign, onAlarm(command), asAlarm);
-    case 'close':
-      return post(alarmsApi.close, onAlarm(command), asAlarm);
-    case 'contact_support':
-      return post(alarmsApi.contactSupport, onAlarm(command), asAlarm);
     case 'retry_work_order':
       return post(workOrdersApi.retry, onAlarm(command), asAlarm);
     case 'retry_all_work_orders':

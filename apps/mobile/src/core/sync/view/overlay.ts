@@ -4,14 +4,16 @@ import {
   type AlarmCommand,
   type AlarmEvent,
   applyAlarmCommand,
+  assigneeAfter,
   JUST_RAISED,
   type LogbookEntry,
   refusalOf,
   REPORTED_FAULT_CODE,
   type User,
 } from '@fault-tracker/contract';
+import { omitBy } from 'es-toolkit/object/omitBy';
 
-import type { CommandOf } from '../queue/commands';
+import { type CommandOf, isAlarmCommand } from '../queue/commands';
 import {
   isWaiting,
   NEVER_SYNCED,
@@ -48,51 +50,45 @@ function applyWrite(alarm: Alarm, write: QueuedWrite, actor: Actor): Alarm {
   }
   const command = alarmCommandOf(write);
   if (!command || refusalOf(alarm, command.kind, actor)) return alarm;
-  const hasArrived =
-    write.attempted &&
-    alarm.events.some(
-      (event) => event.actorId === actor.id && isRecordOf(write, event),
-    );
-  if (hasArrived) return alarm;
-  return applyAlarmCommand(alarm, command, {
+  const applied = applyAlarmCommand(alarm, command, {
     actor,
     at: write.madeAt,
     recordedAt: alarm.updatedAt,
   });
+  // A sync can bring a write's event while the write still lacks its answer.
+  const expected = applied.events.at(-1);
+  const hasArrived =
+    write.attempted &&
+    expected &&
+    alarm.events.some((event) => isRecordOf(write, expected, event));
+  return hasArrived ? alarm : applied;
 }
 
 function alarmCommandOf({ id, command }: QueuedWrite): AlarmCommand | null {
-  switch (command.kind) {
-    case 'acknowledge':
-    case 'start':
-    case 'assign':
-    case 'close':
-    case 'contact_support':
-      return command;
-    case 'create_entry': {
-      const guidedSteps = command.guidedPath?.length ?? 0;
-      return { kind: 'log', entryId: id, guidedSteps };
-    }
-    default:
-      return null;
-  }
+  if (isAlarmCommand(command)) return command;
+  if (command.kind !== 'create_entry') return null;
+  const guidedSteps = command.guidedPath?.length ?? 0;
+  return { kind: 'log', entryId: id, guidedSteps };
 }
 
-/** A sync can bring a write's event while the write still lacks its answer. */
-function isRecordOf({ id, command, madeAt }: QueuedWrite, event: AlarmEvent) {
+/** Whether `event` is the server's record of the event that a write makes. */
+function isRecordOf(
+  { id, command }: QueuedWrite,
+  expected: AlarmEvent,
+  event: AlarmEvent,
+) {
+  if (event.kind !== expected.kind || event.actorId !== expected.actorId) {
+    return false;
+  }
   if (event.kind === 'logged') return event.entryId === id;
   if ('updatedAt' in command && event.recordedAt <= command.updatedAt) {
     return false;
   }
-  const isSameKind =
-    (command.kind === 'start' && event.kind === 'started') ||
-    (command.kind === 'contact_support' &&
-      event.kind === 'support_contacted') ||
-    (command.kind === 'assign' &&
-      event.kind === 'assigned' &&
-      event.assigneeId === command.assigneeId);
-  const apart = Math.abs(Date.parse(event.at) - Date.parse(madeAt));
-  return isSameKind && apart < SAME_MOMENT_MS;
+  const apart = Math.abs(Date.parse(event.at) - Date.parse(expected.at));
+  return (
+    apart < SAME_MOMENT_MS &&
+    (event.kind !== 'assigned' || event.assigneeId === assigneeAfter(expected))
+  );
 }
 
 function reportedAlarm(
@@ -150,12 +146,13 @@ export function entryWithWrites(
   return entry;
 }
 
+/** The user with each setting that a waiting write changes. */
 export function userWithWrites(user: User, writes: readonly QueuedWrite[]) {
-  let { language, notifications } = user;
+  let changed = user;
   for (const { command, refusal } of writes) {
     if (command.kind !== 'update_settings' || refusal) continue;
-    language = command.language ?? language;
-    notifications = command.notifications ?? notifications;
+    const { kind, ...settings } = command;
+    changed = { ...changed, ...omitBy(settings, (one) => one === undefined) };
   }
-  return { ...user, language, notifications };
+  return changed;
 }

@@ -5,12 +5,14 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import Mail from 'lucide-react-native/icons/mail';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pause from 'lucide-react-native/icons/pause';
 import Phone from 'lucide-react-native/icons/phone';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Send from 'lucide-react-native/icons/send';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import User from 'lucide-react-native/icons/user';
+import UserX from 'lucide-react-native/icons/user-x';
 
 import { ALARM_STATE_LOOKS, type Glyph, type Look } from '@/core/components';
 import type { Tone } from '@/core/theme';
@@ -74,6 +76,12 @@ export function describeEvent(
         t('event.assigned'),
         t('event.assignee', { name: nameOf(event.assigneeId) }),
       );
+    case 'taken':
+      return stop(User, 'action', t('event.taken'), event.note ?? undefined);
+    case 'released':
+      return stop(UserX, 'major', t('event.released'), event.note ?? undefined);
+    case 'held':
+      return stop(Pause, 'neutral', t('event.held'), event.reason);
     case 'logged': {
       if (event.guidedSteps === 0)
         return stop(NotebookPen, 'action', t('event.logged'));

@@ -8,7 +8,11 @@ const OVERTAKING_EVENTS = [
   'acknowledged',
   'assigned',
   'closed',
+  'released',
   'returned',
+  'started',
+  'taken',
+  'worsened',
 ] as const;
 
 /** Why the server refused a write: for a conflict, who did what and when. */

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, confirm, Row } from '@/core/components';
 import { useFailureNotice } from '@/core/failures/use-failure-notice';
-import { type QueuedWrite, useRemedy } from '@/core/sync';
+import { type QueuedWrite, typedTextOf, useRemedy } from '@/core/sync';
 import { useServices } from '@/wiring';
-
-import { typedTextOf } from '../domain/typed-content';
 
 export function WriteActions({ write }: { write: QueuedWrite }) {
   const { t } = useTranslation(['sync', 'common']);

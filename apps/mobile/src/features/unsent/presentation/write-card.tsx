@@ -9,6 +9,7 @@ import {
   photosOf,
   type QueuedWrite,
   relatedAlarmIdOf,
+  typedTextOf,
   useAlarm,
   useAsset,
   useColleague,
@@ -17,7 +18,7 @@ import {
 } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
 
-import { assetIdOf, typedTextOf } from '../domain/typed-content';
+import { assetIdOf } from '../domain/asset-of-command';
 import { useRefusalText } from './use-refusal-text';
 import { WriteActions } from './write-actions';
 

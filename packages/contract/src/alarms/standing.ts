@@ -1,0 +1,64 @@
+import { type Alarm, type AlarmEvent, compareSeverity } from './alarm';
+
+/** Whether the fault is live and nobody has answered, or it was released. */
+export const isUntaken = (alarm: Pick<Alarm, 'state'>) =>
+  alarm.state === 'raised';
+
+export type Hold = Extract<AlarmEvent, { kind: 'held' }>;
+
+const ENDS_A_HOLD: ReadonlySet<AlarmEvent['kind']> = new Set([
+  'taken',
+  'started',
+  'released',
+  'worsened',
+  'closed',
+]);
+
+/** The hold that no later event has ended. Its time may have run out. */
+export function lastHoldOf({ events }: Pick<Alarm, 'events'>): Hold | null {
+  const last = events.findLast(
+    ({ kind }) => kind === 'held' || ENDS_A_HOLD.has(kind),
+  );
+  return last?.kind === 'held' ? last : null;
+}
+
+/** The hold that the alarm is on at that time, or null. */
+export function holdOf(alarm: Pick<Alarm, 'events'>, nowMs: number) {
+  const hold = lastHoldOf(alarm);
+  return hold && Date.parse(hold.until) > nowMs ? hold : null;
+}
+
+/** The groups of current alarms, in the order in which they are listed. */
+const STANDINGS = ['untaken', 'taken', 'waiting', 'cleared'] as const;
+export type Standing = (typeof STANDINGS)[number];
+
+export interface StandingContext {
+  nowMs: number;
+  isUnderPlannedWork: (alarm: Alarm) => boolean;
+}
+
+/** A current alarm is `waiting` while it is on hold or under planned work. */
+export function standingOf(
+  alarm: Alarm,
+  { nowMs, isUnderPlannedWork }: StandingContext,
+): Standing {
+  if (alarm.state === 'cleared') return 'cleared';
+  if (holdOf(alarm, nowMs) || isUnderPlannedWork(alarm)) return 'waiting';
+  return isUntaken(alarm) ? 'untaken' : 'taken';
+}
+
+/** Current alarms by standing, then worst first. Equals keep their order. */
+export const sortCurrentAlarms = (
+  alarms: readonly Alarm[],
+  context: StandingContext,
+): Alarm[] =>
+  alarms
+    .map((alarm) => ({
+      alarm,
+      rank: STANDINGS.indexOf(standingOf(alarm, context)),
+    }))
+    .sort(
+      (a, b) =>
+        a.rank - b.rank || compareSeverity(a.alarm.severity, b.alarm.severity),
+    )
+    .map(({ alarm }) => alarm);
