@@ -1,6 +1,12 @@
 import * as z from 'zod';
 
-import { doneSchema, languageSchema, queuedWriteSchema, text } from './common';
+import {
+  doneSchema,
+  languageSchema,
+  queuedWriteSchema,
+  text,
+  timestampSchema,
+} from './common';
 import type { Endpoint } from './endpoint';
 
 export const ROLES = ['maintainer', 'manager'] as const;
@@ -30,12 +36,21 @@ export const userSchema = z.object({
   contractActive: z.boolean(),
   pushTokens: z.array(z.string()),
   notifications: notificationSettingsSchema,
+  /** Until then the user is alerted only for alarms assigned to them. */
+  offDutyUntil: z.string().nullish(),
 });
 export type User = z.infer<typeof userSchema>;
 
+export const MAX_OFF_DUTY_DAYS = 31;
+
+export const isOffDuty = (
+  { offDutyUntil }: Pick<User, 'offDutyUntil'>,
+  now: number,
+) => !!offDutyUntil && Date.parse(offDutyUntil) > now;
+
 /** What everyone in an organisation may know of a user. */
 export const colleagueSchema = userSchema
-  .pick({ id: true, displayName: true, role: true })
+  .pick({ id: true, displayName: true, role: true, offDutyUntil: true })
   .extend({ active: z.boolean() });
 export type Colleague = z.infer<typeof colleagueSchema>;
 
@@ -88,11 +103,13 @@ export const accountsApi = {
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change the language or the notification settings',
+    summary: 'Change the language, the notification settings or time off duty',
     access: 'user',
     body: queuedWriteSchema.extend({
       language: languageSchema.optional(),
       notifications: notificationSettingsSchema.optional(),
+      /** Null puts the user back on duty. */
+      offDutyUntil: timestampSchema.nullish(),
     }),
     response: userSchema,
   },

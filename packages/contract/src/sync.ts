@@ -2,6 +2,8 @@ import * as z from 'zod';
 
 import { colleagueSchema, userSchema } from './accounts';
 import { alarmSchema } from './alarms/alarm';
+import { messageSchema } from './alerts/message';
+import { rosterEntrySchema } from './alerts/roster';
 import type { AssetRow } from './asset-row';
 import { text } from './common';
 import { equipmentDocumentSchema } from './documents';
@@ -10,6 +12,7 @@ import { feedHealthSchema } from './feed';
 import { guideSchema } from './guides/guide';
 import { logbookEntrySchema } from './logbook';
 import { orgConfigSchema } from './organisation';
+import { plannedWorkSchema } from './planned-work';
 
 /** A phone keeps closed alarms this long, and at most this many of them. */
 export const RECENTLY_CLOSED = { days: 30, count: 1000 } as const;
@@ -37,6 +40,10 @@ export const syncPageSchema = z.object({
   orgConfig: orgConfigSchema.optional(),
   colleagues: z.array(colleagueSchema).optional(),
   documents: z.array(equipmentDocumentSchema).optional(),
+  plannedWork: z.array(plannedWorkSchema).optional(),
+  roster: z.array(rosterEntrySchema).optional(),
+  /** The latest messages. */
+  messages: z.array(messageSchema).optional(),
   /** Changes whenever the track lines do. */
   tracksVersion: z.string().optional(),
 

@@ -18,7 +18,14 @@ export interface SyncSource {
     Partial<
       Pick<
         SyncPage,
-        'orgConfig' | 'colleagues' | 'documents' | 'tracksVersion' | 'guides'
+        | 'orgConfig'
+        | 'colleagues'
+        | 'documents'
+        | 'tracksVersion'
+        | 'guides'
+        | 'plannedWork'
+        | 'roster'
+        | 'messages'
       >
     > & { removedGuides?: string[] }
   >;

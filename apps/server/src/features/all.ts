@@ -16,6 +16,7 @@ import { healthFeature } from './health/feature';
 import { logbookFeature } from './logbook/feature';
 import { mediaFeature } from './media/feature';
 import { organisationsFeature } from './organisations/feature';
+import { plannedWorkFeature } from './planned-work/feature';
 import { pointsFeature } from './points/feature';
 import { routingFeature } from './routing/feature';
 import { syncFeature } from './sync/feature';
@@ -35,14 +36,17 @@ const scopedFeatures = (directories: Directories): Feature[] => [
   logbookFeature,
   mediaFeature,
   organisationsFeature,
+  plannedWorkFeature,
   pointsFeature,
   tracksFeature,
-  alertsFeature,
   workOrdersFeature,
 ];
 
 export function createFeatures(runtime: Runtime): Feature[] {
-  const scoped = scopedFeatures(new Directories());
+  const scoped = [
+    ...scopedFeatures(new Directories()),
+    alertsFeature(runtime.services.config),
+  ];
   return [
     healthFeature(runtime),
     accountsFeature(runtime),

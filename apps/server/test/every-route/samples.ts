@@ -14,6 +14,7 @@ const idsOf = (records) => ({
   keys: records.feedKey.id,
   logbook: records.entry.id,
   media: mediaIdOf(records.photoUrl),
+  'planned-work': records.plannedWork.id,
   users: records.user.id,
 });
 
@@ -34,12 +35,14 @@ const valuesOf = (records) => ({
   guides: [guideOf(records.mark)],
   language: 'de',
   languages: ['en'],
+  nodeId: records.assetId,
   photoUrls: [records.photoUrl],
   resolutionCode: 'REPAIRED',
   resolutionCodes: ['REPAIRED'],
   screenshotUrl: records.photoUrl,
   supportEmail: 'support@example.test',
   supportPhone: '+44 20 7946 0000',
+  until: new Date(Date.now() + 3_600_000).toISOString(),
   updatedAt: records.entry.updatedAt,
   url: 'https://manuals.example.test/points.pdf',
   version: 1,
@@ -91,7 +94,7 @@ function fileFor({ path }, mark) {
 /** A request made from a route's own schemas that names the given records. */
 export function sampleRequest(endpoint, records) {
   const values = valuesOf(records);
-  const id = idsOf(records)[/(\w+)\/:id/.exec(endpoint.path)?.[1]];
+  const id = idsOf(records)[/([\w-]+)\/:id/.exec(endpoint.path)?.[1]];
   const request = {};
   if (endpoint.params)
     request.params = sampleOf(jsonSchemaOf(endpoint.params), { ...values, id });

@@ -6,6 +6,7 @@ import {
   feedbackApi,
   logbookApi,
   mediaApi,
+  plannedWorkApi,
   pushApi,
 } from '@fault-tracker/contract';
 import {
@@ -19,7 +20,7 @@ import sharp from 'sharp';
 import { feedKeys } from '../../src/features/organisations/tables';
 import { formOf } from './client';
 import { newOrganisation } from './organisation';
-import { eventOf } from './railway';
+import { eventOf, minutesAgo } from './railway';
 
 export const PHOTO = await sharp({
   create: { width: 8, height: 8, channels: 3, background: 'red' },
@@ -125,6 +126,9 @@ export async function usedRailway(mark: string, server?) {
 
   const user = await organisation.addUser({ displayName: `${mark} user` });
   const [feedKey] = await scope.select(feedKeys);
+  const plannedWork = await admin.call(plannedWorkApi.create, {
+    body: { nodeId: assetId, reason: `${mark} work`, until: minutesAgo(-60) },
+  });
   const records = {
     mark,
     assetId,
@@ -133,6 +137,7 @@ export async function usedRailway(mark: string, server?) {
     document,
     user,
     feedKey,
+    plannedWork,
     ...(await addWork()),
   };
   return { ...organisation, records, addWork };

@@ -1,11 +1,7 @@
 import type { Severity } from '../alarms/alarm';
 import { type AppLanguage, appLanguageOf } from '../common';
 import type { Alert, AlertReason } from './alert';
-
-export interface NotificationText {
-  title: string;
-  body: string;
-}
+import type { NotificationText } from './message';
 
 /** What is wrong and where. */
 export interface AlertSubject {

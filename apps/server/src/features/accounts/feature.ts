@@ -1,8 +1,15 @@
-import { accountsApi, pushApi } from '@fault-tracker/contract';
+import {
+  accountsApi,
+  MAX_OFF_DUTY_DAYS,
+  pushApi,
+} from '@fault-tracker/contract';
+import { addDays } from 'date-fns/addDays';
+import { isAfter } from 'date-fns/isAfter';
 import { eq } from 'drizzle-orm';
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
+import { invalidField } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
 import { endIdleSessions, endSession, refreshSession } from './sessions';
 import { signInRoute } from './sign-in';
@@ -22,10 +29,18 @@ export const accountsFeature = (runtime: Runtime): Feature => ({
     route(accountsApi.me, ({ scope, user }) => readUser(scope, user.id)),
     route(accountsApi.updateMe, ({ commit, user, body }) =>
       commit(async (tx) => {
-        const { language, notifications } = body;
+        const { language, notifications, offDutyUntil } = body;
+        if (
+          offDutyUntil &&
+          isAfter(offDutyUntil, addDays(tx.now, MAX_OFF_DUTY_DAYS))
+        ) {
+          const detail = `Must be at most ${MAX_OFF_DUTY_DAYS} days ahead`;
+          throw invalidField('offDutyUntil', detail);
+        }
         await tx.update(users, eq(users.id, user.id), {
           language,
           notifications,
+          offDutyUntil,
         });
         return readUser(tx, user.id);
       }),

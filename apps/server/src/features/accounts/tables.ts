@@ -39,6 +39,7 @@ export const users = pgTable(
       .$type<NotificationSettings>()
       .notNull()
       .default({ critical: true, major: true, assigned: true }),
+    offDutyUntil: timeColumn(),
     /** Null until an invitation is accepted. */
     passwordHash: text(),
     createdAt: timeColumn().notNull(),

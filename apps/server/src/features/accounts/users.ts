@@ -53,6 +53,7 @@ export const profileFields = {
   language: users.language,
   areaIds: users.areaIds,
   notifications: users.notifications,
+  offDutyUntil: users.offDutyUntil,
   contractActive: sql<boolean>`${users.contractActive} and ${organisations.contractActive}`,
 };
 
@@ -75,9 +76,9 @@ export async function readUser(scope: Reader, id: string): Promise<User> {
 }
 
 export async function listColleagues(scope: Reader): Promise<Colleague[]> {
-  const { id, displayName, role } = users;
+  const { id, displayName, role, offDutyUntil } = users;
   const active = sql<boolean>`${isAdmitted}`;
   return scope
-    .selectFields({ id, displayName, role, active }, users)
+    .selectFields({ id, displayName, role, offDutyUntil, active }, users)
     .orderBy(displayName, id);
 }

@@ -11,7 +11,7 @@ import { assets } from '../assets/tables';
 import { organisations } from '../organisations/tables';
 
 /** A push may weigh 4 KB, and a lock screen shows less than this. */
-const MAX_TEXT_LENGTH = 200;
+export const MAX_TEXT_LENGTH = 200;
 
 /** The phones of those who may use the app. */
 export const readPhones = (scope: Reader, where?: SQL) =>

@@ -1,7 +1,19 @@
-import type { Alert } from '@fault-tracker/contract';
-import { index, integer, json, pgTable, primaryKey } from 'drizzle-orm/pg-core';
+import type { Alert, Message, Severity } from '@fault-tracker/contract';
+import {
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
-import { timeColumn } from '../../core/database/columns';
+import {
+  orgIdColumn,
+  revisionColumn,
+  timeColumn,
+} from '../../core/database/columns';
 import { outboxColumns } from '../../core/jobs/outbox';
 
 export interface QueuedAlert extends Alert {
@@ -31,3 +43,20 @@ export const alertBatches = pgTable(
 );
 
 export type AlertBatch = typeof alertBatches.$inferSelect;
+
+/** What people were told lately, for their open apps to fetch. */
+export const messages = pgTable(
+  'messages',
+  {
+    orgId: orgIdColumn(),
+    id: uuid().notNull(),
+    sentAt: timeColumn().notNull(),
+    userIds: text().array().notNull(),
+    severity: text().$type<Severity>().notNull(),
+    alarmId: uuid(),
+    notice: integer().notNull(),
+    texts: json().$type<Message['texts']>().notNull(),
+    revision: revisionColumn(),
+  },
+  ({ orgId, id }) => [primaryKey({ columns: [orgId, id] })],
+);

@@ -142,6 +142,11 @@ export class AssetIndex {
     return chain;
   }
 
+  /** The ids of the nodes above an asset, from the region down, and its own. */
+  placeIds(id: string): string[] {
+    return [...this.ancestors(id).map((node) => node.id), id];
+  }
+
   /** The ids of equipment whose name or id has every word, best first. */
   search(text: string, limit: number): string[] {
     const phrase = searchable(text).trim();

@@ -93,9 +93,10 @@ export class ReplicaCache {
     }
     const reference = parse(manifest.reference) as Reference;
     if (reference.user.id !== user.id) return new Replica(user);
-    replica.reference = reference;
+    // A part that the stored copy lacks stays empty until the server sends it.
+    replica.reference = { ...replica.reference, ...reference };
     replica.progress = manifest.progress;
-    this.saved = { manifest, of: replica, reference };
+    this.saved = { manifest, of: replica, reference: replica.reference };
     return replica;
   }
 

@@ -5,7 +5,10 @@ import type {
   FeedHealth,
   Guide,
   LogbookEntry,
+  Message,
   OrgConfig,
+  PlannedWork,
+  RosterEntry,
   SyncPage,
   User,
 } from '@fault-tracker/contract';
@@ -23,6 +26,9 @@ export interface Reference {
   colleagues: Colleague[];
   documents: EquipmentDocument[];
   tracksVersion: string | null;
+  plannedWork: PlannedWork[];
+  roster: RosterEntry[];
+  messages: Message[];
   /** So that the repeated answer to an old write cannot bring one back. */
   removedEntryIds: string[];
 }
@@ -73,6 +79,9 @@ export class Replica {
       colleagues: [],
       documents: [],
       tracksVersion: null,
+      plannedWork: [],
+      roster: [],
+      messages: [],
       removedEntryIds: [],
     };
   }
@@ -80,6 +89,8 @@ export class Replica {
   applyPage(page: SyncPage) {
     const { user, orgConfig, colleagues, documents, tracksVersion } = page;
     this.refer({ user, orgConfig, colleagues, documents, tracksVersion });
+    const { plannedWork, roster, messages } = page;
+    this.refer({ plannedWork, roster, messages });
     for (const row of page.assets) this.assets.put(row);
     for (const alarm of page.alarms) putIfNewer(this.alarms, alarm);
     for (const faultCode of page.removed.guides) this.guides.remove(faultCode);
@@ -102,8 +113,9 @@ export class Replica {
     if (removedEntryId) this.removeEntries([removedEntryId]);
     if (user) {
       // A repeated answer is old, and must not undo a change of role.
-      const { language, notifications } = user;
-      this.refer({ user: { ...this.reference.user, language, notifications } });
+      const { language, notifications, offDutyUntil } = user;
+      const settings = { language, notifications, offDutyUntil };
+      this.refer({ user: { ...this.reference.user, ...settings } });
     }
   }
 
