@@ -10,8 +10,11 @@ const { dependencies } = JSON.parse(
 
 await build({
   absWorkingDir: server,
-  entryPoints: ['src/cli/main.ts'],
-  outfile: 'dist/cli/main.js',
+  entryPoints: {
+    main: 'src/cli/main.ts',
+    'pglite-worker': 'src/core/database/embedded/worker.ts',
+  },
+  outdir: 'dist/cli',
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -1,5 +1,5 @@
 import { loadConfig } from '../core/config';
-import { FolderInUseError } from '../core/database/folder-lock';
+import { FolderInUseError } from '../core/database/embedded/folder-lock';
 import { openRuntime } from '../core/runtime';
 import { perform, performOnServer } from '../operations/control-channel';
 import type { InputOf, OperationName } from '../operations/operations';

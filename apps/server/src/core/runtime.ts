@@ -6,7 +6,10 @@ import { Changes } from './changes';
 import { type Clock, systemClock } from './clock';
 import { mediaDirOf, type Config } from './config';
 import type { Database } from './database/database';
-import { openEmbeddedDatabase, openMemoryDatabase } from './database/embedded';
+import {
+  openEmbeddedDatabase,
+  openMemoryDatabase,
+} from './database/embedded/open-embedded';
 import { migrate } from './database/migrations';
 import { openPostgres } from './database/postgres';
 import { OperatorError } from './errors';

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
 import type { Config } from '../core/config';
-import { holderFileOf } from '../core/database/folder-lock';
+import { holderFileOf } from '../core/database/embedded/folder-lock';
 import { OperatorError } from '../core/errors';
 import type { Runtime } from '../core/runtime';
 import { hashToken, randomToken } from '../core/secrets';

@@ -16,7 +16,6 @@ import { BACKUP_FORMAT, ENTRIES, type Manifest } from './manifest';
 import { dumpTable, listTables } from './table-files';
 
 async function dumpDatabase(tx: Connection, folder: string): Promise<Manifest> {
-  await tx.query('set transaction isolation level repeatable read, read only');
   await fs.mkdir(folder);
   const tables: Manifest['tables'] = {};
   for (const table of await listTables(tx)) {
@@ -59,11 +58,12 @@ export async function writeBackup(
   });
   const staged = (name: string) => path.join(staging, name);
   try {
-    const { manifest, media } = await runtime.database.transaction(
+    const { manifest, media } = await runtime.database.snapshot(
       async (tx) => ({
         manifest: await dumpDatabase(tx, staged(ENTRIES.tables)),
         media: await storedMedia(tx, mediaDirOf(config)),
       }),
+      staged('snapshot'),
     );
     await fs.writeFile(staged(ENTRIES.manifest), JSON.stringify(manifest));
     await fs.writeFile(staged(ENTRIES.secretKey), loadSecretKey(config), {

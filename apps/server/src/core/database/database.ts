@@ -17,12 +17,30 @@ export interface Connection {
 export interface Database extends Connection {
   /** Embedded means that no other process has it open. */
   embedded: boolean;
-  /** Inside, use only the given connection: the outer one would wait forever. */
+  /**
+   * Inside, use only the given connection: the outer one would wait forever.
+   * After `timeoutMs`, a connection to PostgreSQL is taken to be lost.
+   */
   transaction<Result>(
     work: (connection: Connection) => Promise<Result>,
+    timeoutMs?: number,
   ): Promise<Result>;
-
+  /**
+   * Reads the data as of one moment, for as long as it takes, while others
+   * write. `scratch` names a new folder that may hold a copy meanwhile.
+   */
+  snapshot<Result>(
+    read: (connection: Connection) => Promise<Result>,
+    scratch: string,
+  ): Promise<Result>;
+  /** Resolves if only a restart can help. Call it once migrations are over. */
+  watch(): Promise<Error>;
   close(): Promise<void>;
+}
+
+/** A transaction's work went on after one of its statements had failed. */
+export class RolledBackError extends Error {
+  override message = 'A statement failed, so the transaction was rolled back';
 }
 
 export const toIsoTime = (value: string) => new Date(value).toISOString();

@@ -1,20 +1,26 @@
 import { NodePgDatabase, NodePgSession } from 'drizzle-orm/node-postgres';
+import { withTimeout } from 'es-toolkit';
 import pg from 'pg';
 
 import { codeOf, OperatorError } from '../errors';
 import type { Logger } from '../log';
 import {
   dialect,
+  RolledBackError,
   VALUE_PARSERS,
   type Connection,
   type Database,
 } from './database';
+
+/** No transaction waits for anything but the database, so this is generous. */
+const FROZEN_AFTER_MS = 5000;
 
 export const connectionOptions = (url: string): pg.ClientConfig => ({
   connectionString: url,
   application_name: 'fault-tracker',
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
 });
 
 function connectionOf(client: pg.Pool | pg.PoolClient): Connection {
@@ -42,8 +48,10 @@ export async function openPostgres(
     max: 20,
     // A statement is sent without waiting for the answer to the last.
     pipeline: true,
-    // A frozen instance must not hold an organisation's write lock for ever.
-    idle_in_transaction_session_timeout: 60_000,
+    // PostgreSQL takes an organisation's write lock from a frozen instance,
+    // whether that has stopped sending statements or reading their rows.
+    idle_in_transaction_session_timeout: FROZEN_AFTER_MS,
+    options: `-c tcp_user_timeout=${FROZEN_AFTER_MS}`,
   });
   const onLost = (err: Error) => log.warn({ err }, 'Database connection lost');
   pool.on('connect', (client) => client.on('error', onLost));
@@ -57,24 +65,46 @@ export async function openPostgres(
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${reason}`);
   }
 
+  const transaction: Database['transaction'] = async (work, timeoutMs) => {
+    const client = await pool.connect();
+    let hasEnded = false;
+    const end = async (statement: string) => {
+      const { command } = await client.query(statement);
+      hasEnded = true;
+      return command;
+    };
+    const run = async () => {
+      await client.query('begin');
+      const result = await work(connectionOf(client)).catch(
+        async (error: unknown) => {
+          await end('rollback').catch(() => undefined);
+          throw error;
+        },
+      );
+      if ((await end('commit')) === 'ROLLBACK') throw new RolledBackError();
+      return result;
+    };
+    try {
+      return await (timeoutMs ? withTimeout(run, timeoutMs) : run());
+    } finally {
+      // A connection in the midst of a transaction is closed, not reused.
+      client.release(!hasEnded);
+    }
+  };
+
   return {
     ...connectionOf(pool),
     embedded: false,
-    async transaction(work) {
-      const client = await pool.connect();
-      let broken = false;
-      try {
-        await client.query('begin');
-        const result = await work(connectionOf(client));
-        await client.query('commit');
-        return result;
-      } catch (error) {
-        await client.query('rollback').catch(() => (broken = true));
-        throw error;
-      } finally {
-        client.release(broken);
-      }
-    },
+    transaction,
+    snapshot: (read) =>
+      transaction(async (tx) => {
+        await tx.query(`
+          set transaction isolation level repeatable read, read only;
+          set local idle_in_transaction_session_timeout = '1h'`);
+        return read(tx);
+      }),
+    // The pool reconnects by itself.
+    watch: () => new Promise(() => undefined),
     close: () => pool.end(),
   };
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { tryLock } from 'fs-native-extensions';
 
-import { OperatorError } from '../errors';
+import { OperatorError } from '../../errors';
 
 export class FolderInUseError extends OperatorError {}
 
