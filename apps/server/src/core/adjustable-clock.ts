@@ -30,14 +30,15 @@ export class AdjustableClock implements Clock {
         [...this.timedWork].map((work) => work.nextDueAt()),
       );
       const untilNextMs = Math.max(0, Math.min(...times) - this.now());
-      await this.jump(Math.min(untilNextMs, finalOffsetMs - this.#offsetMs));
+      await this.#move(Math.min(untilNextMs, finalOffsetMs - this.#offsetMs));
     }
   }
 
   /** Moves the clock at once, forward or back, and runs what is then due. */
-  jump(ms: number): Promise<void> {
-    this.#offsetMs += ms;
-    return this.settle();
+  async jump(ms: number): Promise<void> {
+    // A job that is running would lose its lease.
+    await this.settle();
+    await this.#move(ms);
   }
 
   /** Jumps to a time. */
@@ -51,5 +52,10 @@ export class AdjustableClock implements Clock {
     do {
       ran = await Promise.all([...this.timedWork].map((work) => work.runDue()));
     } while (ran.includes(true));
+  }
+
+  #move(ms: number) {
+    this.#offsetMs += ms;
+    return this.settle();
   }
 }

@@ -14,10 +14,8 @@ const RECONNECT_MS = 500;
 /** What one committed transaction did. */
 export interface Change {
   orgId: string;
-  /** The replicated tables that it wrote. */
+  /** The replicated tables that it wrote, and `jobs` if it queued any. */
   tables: string[];
-  /** The jobs that it queued, with the time until each is due. */
-  jobs: [name: string, delayMs: number][];
 }
 
 /** Tells this instance of every commit, its own and those of others. */

@@ -13,7 +13,7 @@ import {
 import { migrate } from './database/migrations';
 import { openPostgres } from './database/postgres';
 import { OperatorError } from './errors';
-import { JobQueue } from './jobs/job-queue';
+import { INSTALLATION_ID } from './jobs/job';
 import { KeyedQueue } from './keyed-queue';
 import { createLog, type Logger } from './log';
 import { Scope, type Storage } from './scope/scope';
@@ -85,12 +85,10 @@ export async function openRuntime(
   const storage = {
     database,
     clock,
-    queue: new JobQueue(database, log),
     changes: new Changes(),
     writeQueue: new KeyedQueue(),
   };
   const close = async () => {
-    await storage.queue.close();
     await storage.changes.close();
     await database.close();
     if (memory) rmSync(config.dataDir, { recursive: true });
@@ -106,9 +104,9 @@ export async function openRuntime(
       epoch: await joinInstallation(database, services),
       scopeOf: (orgId) => new Scope(storage, orgId),
       organisationIds: async () =>
-        (await database.orm.select({ orgId: clocks.orgId }).from(clocks)).map(
-          ({ orgId }) => orgId,
-        ),
+        (await database.orm.select({ orgId: clocks.orgId }).from(clocks))
+          .map(({ orgId }) => orgId)
+          .filter((orgId) => orgId !== INSTALLATION_ID),
       close,
     };
   } catch (error) {

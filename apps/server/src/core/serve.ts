@@ -9,7 +9,7 @@ import { createApp } from './http/app';
 import type { Authenticator } from './http/caller';
 import { forgetOldKeys } from './http/idempotency';
 import { registerRoute } from './http/register-route';
-import { Runner } from './jobs/runner';
+import { planRecurringJobs, Runner } from './jobs/runner';
 import type { Runtime } from './runtime';
 
 /** How long a shutdown waits for requests that are under way. */
@@ -44,10 +44,7 @@ export async function serve(
     ...features.flatMap((feature) => feature.workers ?? []),
   ];
 
-  await runtime.queue.open(workers.map(({ job }) => job.name));
-  for (const { job, schedule } of workers) {
-    if (schedule) await runtime.queue.schedule(job, schedule);
-  }
+  await planRecurringJobs(runtime, workers);
   if (config.databaseUrl) await runtime.changes.listen(config.databaseUrl, log);
   await prepare?.(runtime);
 
@@ -58,9 +55,9 @@ export async function serve(
     await app.close();
     throw error;
   });
-  const runners = workers.map((worker) => new Runner(runtime, worker));
+  const runner = new Runner(runtime, workers);
   const stops = [
-    ...runners.map((runner) => () => runner.stop()),
+    () => runner.stop(),
     ...features.flatMap((feature) => feature.start?.(runtime) ?? []),
   ];
 

@@ -24,7 +24,6 @@ export const installation = pgTable('installation', {
 export const clocks = pgTable('clocks', {
   orgId: orgIdColumn().primaryKey(),
   revision: revisionColumn(),
-  writtenAt: timeColumn().notNull(),
   /** The revision at which each replicated table last changed. */
   tableRevisions: jsonb()
     .$type<Record<string, number>>()

@@ -9,7 +9,6 @@ import type { Connection } from '../database/database';
 import { appliedMigrations, MIGRATIONS_TABLE } from '../database/migrations';
 import { syncToDisk } from '../disk';
 import { OperatorError } from '../errors';
-import { exportJobs } from '../jobs/job-transfer';
 import type { Runtime } from '../runtime';
 import { loadSecretKey } from '../secret-key';
 import { BACKUP_FORMAT, ENTRIES, type Manifest } from './manifest';
@@ -27,7 +26,6 @@ async function dumpDatabase(tx: Connection, folder: string): Promise<Manifest> {
     createdAt: new Date().toISOString(),
     migrations: await appliedMigrations(tx),
     tables,
-    jobs: await exportJobs(tx),
   };
 }
 

@@ -3,7 +3,6 @@ import pg from 'pg';
 import type { Connection } from '../database/database';
 import { migrate, migrationsOf } from '../database/migrations';
 import { OperatorError } from '../errors';
-import { importJobs } from '../jobs/job-transfer';
 import type { Manifest } from './manifest';
 import { listTables, loadTable } from './table-files';
 
@@ -19,6 +18,17 @@ const ADDED_AFTER_LOADING = `
   from pg_class where relkind = 'i' and relnamespace = 'public'::regnamespace
     and oid not in (select conindid from pg_constraint)`;
 
+/** Puts them where 0.1.0 kept them, for a migration to carry over. */
+async function loadFormat1Jobs(tx: Connection, jobs: object[]) {
+  await tx.query(`create schema pgboss;
+    create table pgboss.job (id uuid, name text, data jsonb, start_after timestamptz, state text default 'created')`);
+  await tx.query(
+    `insert into pgboss.job select id, name, data, start_after
+     from json_populate_recordset(null::pgboss.job, $1::json)`,
+    [JSON.stringify(jobs)],
+  );
+}
+
 /** Rebuilds the backup's schema, fills it, and brings it up to date. */
 export async function loadDatabase(
   tx: Connection,
@@ -29,6 +39,7 @@ export async function loadDatabase(
   for (const table of await listTables(tx)) {
     await tx.query(`drop table ${pg.escapeIdentifier(table)} cascade`);
   }
+  await tx.query('drop schema if exists pgboss cascade');
   await migrate(tx, migrations);
 
   const parts = await tx.query<{ drop: string; add: string }>(
@@ -44,7 +55,7 @@ export async function loadDatabase(
   }
   for (const part of parts) await tx.query(part.add);
 
-  await importJobs(tx, manifest.jobs);
+  if (manifest.jobs) await loadFormat1Jobs(tx, manifest.jobs);
   await migrate(tx);
   await tx.query('update installation set epoch = default');
   await tx.query('analyze');

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const BACKUP_FORMAT = 1;
+export const BACKUP_FORMAT = 2;
 
 /** The entries of a backup, which is a tar archive. */
 export const ENTRIES = {
@@ -17,7 +17,7 @@ export const manifestSchema = z.object({
   migrations: z.array(z.string()),
   /** Rows by table. */
   tables: z.record(z.string(), z.number()),
-  /** Background jobs that had not finished, as the queue exports them. */
-  jobs: z.array(z.looseObject({ name: z.string() })),
+  /** Format 1 kept its unfinished jobs here, as pg-boss's rows. */
+  jobs: z.array(z.looseObject({ name: z.string() })).optional(),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -8,7 +8,7 @@ import { mediaDirOf, type Config } from '../config';
 import type { Database } from '../database/database';
 import { syncFolderToDisk, syncToDisk } from '../disk';
 import { OperatorError } from '../errors';
-import { JobQueue } from '../jobs/job-queue';
+import { INSTALLATION_ID } from '../jobs/job';
 import { createLog } from '../log';
 import { openDatabase } from '../runtime';
 import { secretKeyFileOf } from '../secret-key';
@@ -24,7 +24,11 @@ import { listTables } from './table-files';
 async function holdsData(database: Database): Promise<boolean> {
   const tables = await listTables(database);
   return tables.includes('clocks')
-    ? (await database.query('select from clocks limit 1')).length > 0
+    ? (
+        await database.query('select from clocks where org_id <> $1', [
+          INSTALLATION_ID,
+        ])
+      ).length > 0
     : tables.length > 0;
 }
 
@@ -107,9 +111,6 @@ export async function restoreBackup(
       );
     }
 
-    const queue = new JobQueue(database, log);
-    await queue.open(new Set(manifest.jobs.map(({ name }) => name)));
-    await queue.close();
     const removeOtherMedia = await addMedia(
       staged(ENTRIES.media),
       mediaDirOf(config),

@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
 
 import { idempotencyKeySchema } from '@fault-tracker/contract';
-import { subDays } from 'date-fns/subDays';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
-import { scheduled } from '../jobs/worker';
+import { purge } from '../jobs/purge';
 import { parseInput, ProblemError } from '../problem';
 import type { Reader } from '../scope/reader';
 import type { Scope } from '../scope/scope';
@@ -96,13 +95,9 @@ export async function handleOnce(
   return answer;
 }
 
-export const forgetOldKeys = scheduled(
+export const forgetOldKeys = purge(
   'forget-idempotency-keys',
-  '40 3 * * *',
-  async ({ scope }) => {
-    const cutoff = subDays(scope.now, KEPT_DAYS).toISOString();
-    await scope.write((tx) =>
-      tx.delete(records, lt(records.createdAt, cutoff)),
-    );
-  },
+  records,
+  records.createdAt,
+  KEPT_DAYS,
 );

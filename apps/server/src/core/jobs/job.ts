@@ -1,30 +1,28 @@
 /** A kind of background work. It runs at least once, so make it repeatable. */
 export interface Job<Data = unknown> {
   name: string;
-  /** How often it runs again after its handler threw or its server died. */
-  retries: number;
-  /** The first wait after a failure; it doubles each time. */
-  retryDelaySeconds: number;
-  /** After this long, a run counts as dead. */
-  timeoutSeconds: number;
   /** Never set; it carries the type of the job's data. */
   data?: Data;
 }
 
-export interface QueuedJob {
-  job: Job;
-  orgId: string;
-  data: unknown;
-  delayMs: number;
+export const defineJob = <Data>(name: string): Job<Data> => ({ name });
+
+export interface JobOptions {
+  /** Names the job for cancelling. A job with the same key is replaced. */
+  key?: string;
+  /** A wait, which keeps its length when a fast clock is corrected. */
+  delayMs?: number;
+  /** A fixed time, in place of a wait. */
+  at?: string;
 }
 
-export const defineJob = <Data>(
-  name: string,
-  options: Partial<Omit<Job, 'name' | 'data'>> = {},
-): Job<Data> => ({
-  name,
-  retries: 8,
-  retryDelaySeconds: 1,
-  timeoutSeconds: 60,
-  ...options,
-});
+/** What a transaction does to one job. Without `options`, it cancels it. */
+export interface JobChange {
+  name: string;
+  key: string;
+  data?: unknown;
+  options?: JobOptions;
+}
+
+/** Owns the recurring jobs, which serve every organisation. */
+export const INSTALLATION_ID = '00000000-0000-0000-0000-000000000000';

@@ -56,13 +56,13 @@ export class Outbox<Table extends OutboxTable> {
     table: Table,
     private readonly limits: { lanes: number; rowsPerLease: number },
   ) {
-    this.#wake = defineJob(name, { timeoutSeconds: LEASE_MS / 1000 });
+    this.#wake = defineJob(name);
     this.#table = table;
   }
 
   /** The values that make `rows` rows due after a delay. */
   dueIn(tx: Writer, delayMs: number, rows = 1) {
-    const dueAt = iso(Date.now() + delayMs);
+    const dueAt = iso(Date.parse(tx.now) + delayMs);
     for (let lane = 0; lane < Math.min(rows, this.limits.lanes); lane += 1) {
       tx.enqueue(this.#wake, { dueAt }, { delayMs });
     }
@@ -78,7 +78,7 @@ export class Outbox<Table extends OutboxTable> {
       ),
       // For rows that lost their job, as in a long outage of the database.
       scheduled(`${this.#wake.name}-sweep`, '* * * * *', async ({ scope }) => {
-        const due = lte(this.#table.dueAt, iso(Date.now()));
+        const due = lte(this.#table.dueAt, scope.now);
         const rows = await scope.count(this.#table, due);
         if (rows > 0) await scope.write(async (tx) => this.dueIn(tx, 0, rows));
       }),
@@ -88,7 +88,7 @@ export class Outbox<Table extends OutboxTable> {
   async #drain(context: JobContext, dueAt: string, handle: Handler<Table>) {
     const { scope, signal } = context;
     // The database's clock, which started this job, may be ahead of ours.
-    const now = () => [dueAt, iso(Date.now())].sort()[1] as string;
+    const now = () => [dueAt, scope.now].sort()[1] as string;
     while (!signal.aborted && (await this.#free(scope, now())).length > 0) {
       const leaseId = randomUUID();
       const rows = await scope.write(async (tx) => {

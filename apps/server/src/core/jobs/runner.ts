@@ -1,102 +1,138 @@
+import { getTableName } from 'drizzle-orm';
+import PQueue from 'p-queue';
+
+import { AdjustableClock, type TimedWork } from '../adjustable-clock';
 import type { Change } from '../changes';
+import { iso } from '../clock';
 import type { Runtime } from '../runtime';
+import { INSTALLATION_ID } from './job';
+import { readDueTimes, takeLeases } from './leases';
+import { runLease } from './run-lease';
+import { jobs } from './tables';
 import type { Worker } from './worker';
 
-/** Commits wake a runner; polling finds retries and scheduled jobs. */
+/** Commits and timers wake the runner; polling notices a clock that has moved. */
 const POLL_MS = 1000;
 
-/**
- * Feeds one worker. pg-boss's own loop runs one batch at a time, sleeps after
- * a full one, and leaves a rejection unhandled when the database restarts.
- */
-export class Runner {
-  readonly #runs = new Set<Promise<void>>();
-  readonly #stop = new AbortController();
-  readonly #poll: NodeJS.Timeout;
-  #fetching?: Promise<void>;
-  #mayHaveJobs = false;
+/** Stores the first run of each recurring job that has none yet. */
+export function planRecurringJobs(runtime: Runtime, workers: Worker[]) {
+  return runtime.scopeOf(INSTALLATION_ID).write((tx) => {
+    const rows = workers
+      .filter((worker) => 'nextAfter' in worker)
+      .map(({ job: { name }, nextAfter }) => ({
+        name,
+        key: name,
+        dueAt: iso(nextAfter(Date.parse(tx.now))),
+        delayedAt: tx.now,
+      }));
+    return tx.insertMany(jobs, rows, { onConflict: 'skip' });
+  });
+}
+
+/** Runs this instance's share of the jobs as they fall due. */
+export class Runner implements TimedWork {
+  readonly #workers: Map<string, Worker>;
+  readonly #checks = new PQueue({ concurrency: 1 });
+  /** The takes and runs that are under way. */
+  readonly #tasks = new PQueue();
+  readonly #taking = new Set<string>();
+  readonly #runs = new Set<AbortController>();
+  #timer?: NodeJS.Timeout;
+  #started = 0;
+  #isStopped = false;
 
   constructor(
     private readonly runtime: Runtime,
-    private readonly worker: Worker,
+    workers: Worker[],
   ) {
-    this.#poll = setInterval(this.#wake, worker.schedule ? 30_000 : POLL_MS);
+    this.#workers = new Map(workers.map((worker) => [worker.job.name, worker]));
+    const { clock } = runtime.services;
+    if (clock instanceof AdjustableClock) clock.timedWork.add(this);
     runtime.changes.on('change', this.#onChange);
     this.#wake();
   }
 
   async stop(): Promise<void> {
-    this.#stop.abort();
-    clearInterval(this.#poll);
+    const { clock } = this.runtime.services;
+    if (clock instanceof AdjustableClock) clock.timedWork.delete(this);
     this.runtime.changes.off('change', this.#onChange);
-    await this.#fetching;
-    await Promise.all(this.#runs);
+    this.#isStopped = true;
+    for (const run of this.#runs) run.abort();
+    await this.#checks.onIdle();
+    clearTimeout(this.#timer);
+    await this.#tasks.onIdle();
   }
 
-  readonly #onChange = ({ jobs }: Change) => {
-    const [, delayMs] =
-      jobs.find(([name]) => name === this.worker.job.name) ?? [];
-    if (delayMs !== undefined)
-      setTimeout(this.#wake, delayMs && delayMs + 2).unref();
+  async runDue(): Promise<boolean> {
+    const ended = this.#started - this.#tasks.pending;
+    await this.#checks.add(() => this.#check());
+    await this.#tasks.onIdle();
+    return this.#started > ended;
+  }
+
+  async nextDueAt(): Promise<number> {
+    return Math.min(...(await this.#dueTimes()).map(({ dueAt }) => dueAt));
+  }
+
+  #dueTimes() {
+    const { database, services } = this.runtime;
+    return readDueTimes(database, this.#workers, services.clock.now());
+  }
+
+  readonly #onChange = ({ tables }: Change) => {
+    if (tables.includes(getTableName(jobs))) this.#wake();
   };
 
   readonly #wake = () => {
-    this.#mayHaveJobs = true;
-    this.#fetchIfFree();
+    if (this.#checks.size > 0) return;
+    this.#checks.add(() => this.#check()).catch(this.#report);
   };
 
-  #fetchIfFree() {
-    const busy = this.#fetching || this.#runs.size >= this.worker.concurrency;
-    if (busy || !this.#mayHaveJobs || this.#stop.signal.aborted) return;
-    this.#mayHaveJobs = false;
-    this.#fetching = this.#fetch().finally(() => {
-      this.#fetching = undefined;
-      // Embedded queries never yield, so a backlog would starve requests.
-      setImmediate(() => this.#fetchIfFree());
+  /** Starts what is due, and sets the timer for what is next. */
+  async #check() {
+    if (this.#isStopped) return;
+    let waitMs = POLL_MS;
+    try {
+      for (const { orgId, worker, dueAt } of await this.#dueTimes()) {
+        const leftMs = dueAt - this.runtime.services.clock.now();
+        if (leftMs > 0) waitMs = Math.min(waitMs, leftMs);
+        else this.#take(orgId, worker);
+      }
+    } finally {
+      clearTimeout(this.#timer);
+      this.#timer = setTimeout(this.#wake, waitMs);
+    }
+  }
+
+  #take(orgId: string, worker: Worker) {
+    const queue = `${orgId} ${worker.job.name}`;
+    if (this.#taking.has(queue)) return;
+    this.#taking.add(queue);
+    this.#start(async () => {
+      const scope = this.runtime.scopeOf(orgId);
+      const leases = await scope
+        .write((tx) => takeLeases(tx, worker))
+        .finally(() => this.#taking.delete(queue));
+      for (const lease of leases) {
+        const stop = new AbortController();
+        if (this.#isStopped) stop.abort();
+        this.#runs.add(stop);
+        this.#start(() =>
+          runLease(this.runtime, scope, worker, lease, stop).finally(() =>
+            this.#runs.delete(stop),
+          ),
+        );
+      }
     });
   }
 
-  async #fetch() {
-    const { job, batchSize } = this.worker;
-    const taken = await this.runtime.queue.take(job, batchSize);
-    if (taken.length === batchSize) this.#mayHaveJobs = true;
-
-    for (const orgId of new Set(taken.map(({ data }) => data?.orgId))) {
-      const own = taken.filter(({ data }) => data?.orgId === orgId);
-      const ids = own.map(({ id }) => id);
-      const run = this.#run(
-        orgId,
-        own.map(({ data }) => data?.data),
-      )
-        .then(
-          () => this.runtime.queue.finish(job, ids),
-          (error: unknown) => {
-            this.#report(error);
-            return this.runtime.queue.fail(job, ids);
-          },
-        )
-        .catch((error: unknown) => this.#report(error))
-        .finally(() => {
-          this.#runs.delete(run);
-          setImmediate(() => this.#fetchIfFree());
-        });
-      this.#runs.add(run);
-    }
+  /** After a failure it waits for the next poll, so an outage is no busy loop. */
+  #start(task: () => Promise<void>) {
+    this.#started += 1;
+    this.#tasks.add(task).then(this.#wake, this.#report);
   }
 
-  async #run(onlyOrgId: string | undefined, items: unknown[]) {
-    const { services, scopeOf, organisationIds } = this.runtime;
-    for (const orgId of onlyOrgId ? [onlyOrgId] : await organisationIds()) {
-      const { signal } = this.#stop;
-      await this.worker.run(
-        { ...services, scope: scopeOf(orgId), signal },
-        items,
-      );
-    }
-  }
-
-  #report(err: unknown) {
-    const job = this.worker.job.name;
-    this.runtime.services.log.error({ err, job }, 'Job failed');
-  }
+  readonly #report = (err: unknown) => {
+    this.runtime.services.log.error({ err }, 'Cannot run jobs');
+  };
 }

@@ -1,7 +1,7 @@
 import { CHANGE_CHANNEL, type Change, type Changes } from '../changes';
 import { type Clock, iso } from '../clock';
 import type { Connection, Database } from '../database/database';
-import type { JobQueue } from '../jobs/job-queue';
+import { storeJobs } from '../jobs/store-jobs';
 import type { KeyedQueue } from '../keyed-queue';
 import { Reader } from './reader';
 import { together } from './together';
@@ -10,10 +10,8 @@ import { Writer } from './writer';
 // The row lock puts an organisation's writes in one order. So a reader that
 // has seen a revision has seen every earlier one, however late it committed.
 const ADVANCE_CLOCK = `
-  insert into clocks (org_id, revision, written_at) values ($1, 1, $2)
-  on conflict (org_id) do update set
-    revision = clocks.revision + 1,
-    written_at = excluded.written_at
+  insert into clocks (org_id, revision) values ($1, 1)
+  on conflict (org_id) do update set revision = clocks.revision + 1
   returning revision`;
 
 const NOTE_TABLES = `
@@ -25,7 +23,6 @@ const PRIORITIES = { urgent: 1, normal: 0, background: -1 };
 export interface Storage {
   database: Database;
   clock: Clock;
-  queue: JobQueue;
   changes: Changes;
   /** Writes wait here, so that they do not each hold a connection meanwhile. */
   writeQueue: KeyedQueue;
@@ -91,18 +88,17 @@ export class Scope extends Reader {
   async #begin(connection: Connection): Promise<Writer> {
     const [{ revision }] = (await connection.query(ADVANCE_CLOCK, [
       this.orgId,
-      this.now,
     ])) as [{ revision: number }];
     return new Writer(connection, this.orgId, revision, this.now);
   }
 
   async #finish(connection: Connection, tx: Writer): Promise<Change | null> {
-    const { database, queue, changes } = this.#storage;
+    const { database, changes } = this.#storage;
+    await storeJobs(tx);
     const tables = [...tx.changedTables];
-    if (tables.length === 0 && tx.jobs.length === 0) return null;
+    if (tables.length === 0) return null;
 
-    const jobs = await queue.add(connection, tx.jobs);
-    const change = { orgId: this.orgId, tables, jobs };
+    const change = { orgId: this.orgId, tables };
     const revisions = tables.map((table) => [table, tx.revision]);
     await together([
       tables.length > 0 &&

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import type { Connection } from '../database/database';
-import type { Job, QueuedJob } from '../jobs/job';
+import type { Job, JobChange, JobOptions } from '../jobs/job';
 import {
   commaList,
   givenOrDefault,
@@ -30,7 +32,8 @@ interface BulkInsertOptions<Table extends PgTable, Returned> {
 export class Writer extends Reader {
   /** What phones have to sync once this is committed. */
   readonly changedTables = new Set<string>();
-  readonly jobs: QueuedJob[] = [];
+  /** The last change to each job, stored as the transaction ends. */
+  readonly jobChanges = new Map<string, JobChange>();
 
   constructor(
     connection: Connection,
@@ -154,8 +157,18 @@ export class Writer extends Reader {
   }
 
   /** Queues a job, which exists only if this transaction commits. */
-  enqueue<Data>(job: Job<Data>, data: Data, { delayMs = 0 } = {}): void {
-    this.jobs.push({ job, orgId: this.orgId, data, delayMs });
+  enqueue<Data>(
+    { name }: Job<Data>,
+    data: Data,
+    options: JobOptions = {},
+  ): void {
+    const key = options.key ?? randomUUID();
+    this.jobChanges.set(`${name} ${key}`, { name, key, data, options });
+  }
+
+  /** Cancels the job with this key, if there is one. */
+  cancel({ name }: Job, key: string): void {
+    this.jobChanges.set(`${name} ${key}`, { name, key });
   }
 
   /** Makes phones sync although no row of this table has a revision. */

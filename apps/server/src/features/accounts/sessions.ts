@@ -1,8 +1,7 @@
 import type { Session } from '@fault-tracker/contract';
-import { subDays } from 'date-fns/subDays';
-import { eq, lt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { scheduled } from '../../core/jobs/worker';
+import { purge } from '../../core/jobs/purge';
 import { ProblemError } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
 import type { RowOf } from '../../core/scope/reader';
@@ -103,13 +102,9 @@ export async function endSession(runtime: Runtime, token: string) {
     .write((tx) => tx.delete(sessions, eq(sessions.id, given.id)));
 }
 
-export const endIdleSessions = scheduled(
+export const endIdleSessions = purge(
   'end-idle-sessions',
-  '50 3 * * *',
-  async ({ scope }) => {
-    const cutoff = subDays(scope.now, IDLE_DAYS).toISOString();
-    await scope.write((tx) =>
-      tx.delete(sessions, lt(sessions.refreshedAt, cutoff)),
-    );
-  },
+  sessions,
+  sessions.refreshedAt,
+  IDLE_DAYS,
 );

@@ -26,7 +26,7 @@ interface History {
   entries: (Receipt & { userCount: number })[];
 }
 
-const historyJob = defineJob<History>('alert-history', { timeoutSeconds: 10 });
+const historyJob = defineJob<History>('alert-history');
 
 /**
  * Notes in alarms' histories who was reached. Rewriting a storm's alarms would

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import type { Lease } from '../../core/jobs/outbox';
-import type { JobContext } from '../../core/jobs/worker';
+import { iso } from '../../core/clock';
+import type { RunContext } from '../../core/jobs/worker';
 import { connect, readConnection } from './connection';
 import { recordFailure, recordSent, waitOutHold } from './outcomes';
 import { readWorkOrder } from './read-order';
@@ -13,34 +13,34 @@ import { unsentOrders } from './tables';
  * and no earlier create can still turn up.
  */
 export async function attemptWorkOrder(
-  context: JobContext,
-  row: typeof unsentOrders.$inferSelect,
-  lease: Lease,
+  context: RunContext<string>,
+  [id]: [string, ...string[]],
 ): Promise<void> {
-  const { scope, config, log } = context;
-  const { id } = row;
+  const { scope, config, clock, log, signal } = context;
+  const row = await scope.find(unsentOrders, eq(unsentOrders.id, id));
+  if (!row) return;
   const backoffMs = config.workOrderBackoffMs;
-  const newHold = () =>
-    new Date(Date.now() + Math.max(...backoffMs)).toISOString();
+  const newHold = () => iso(clock.now() + Math.max(...backoffMs));
 
-  // `creating` is still set if the last attempt was cut off in its create.
-  let holdUntil = row.creating ? newHold() : row.holdUntil;
+  let { holdUntil } = row;
   // Judged before the search: one that began during the hold proves nothing.
   const hold =
-    holdUntil && Date.parse(holdUntil) > Date.now() ? holdUntil : null;
+    holdUntil && Date.parse(holdUntil) > clock.now() ? holdUntil : null;
   let createWentOut = false;
 
   try {
     const order = await readWorkOrder(scope, id);
-    const system = connect(await readConnection(scope), context, lease.signal);
+    const system = connect(await readConnection(scope), context, signal);
     let number = await system.find(order.reference);
     if (number === null) {
       if (hold) {
-        await lease.write((tx) => waitOutHold(tx, id, hold));
+        await context.finish((tx) => waitOutHold(tx, id, hold));
         return;
       }
-      createWentOut = await lease.write((tx) =>
-        tx.update(unsentOrders, eq(unsentOrders.id, id), { creating: true }),
+      createWentOut = await context.write((tx) =>
+        tx.update(unsentOrders, eq(unsentOrders.id, id), {
+          holdUntil: iso(Date.parse(newHold()) + config.mmsTimeoutMs),
+        }),
       );
       if (!createWentOut) return;
       number = await system.create(order);
@@ -48,12 +48,12 @@ export async function attemptWorkOrder(
     // The number is true whoever holds the lease by now.
     await scope.write((tx) => recordSent(tx, id, number));
   } catch (error) {
-    if (lease.signal.aborted) return;
+    if (signal.aborted) return;
     const failure = failureOf(error);
     if (createWentOut && failure.leavesOutcomeUnknown) holdUntil = newHold();
     const { code, detail } = failure;
     log.warn({ alarmId: id, code, detail }, 'Work order not sent');
-    await lease.write((tx) =>
+    await context.finish((tx) =>
       recordFailure(tx, id, { failure, holdUntil, backoffMs }),
     );
   }

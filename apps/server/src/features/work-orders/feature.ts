@@ -2,9 +2,10 @@ import { workOrdersApi } from '@fault-tracker/contract';
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
+import { worker } from '../../core/jobs/worker';
 import { attemptWorkOrder } from './attempt';
 import { afterFirstAttempt } from './first-attempt';
-import { workOrderOutbox } from './outbox';
+import { sendOrderJob } from './outbox';
 import { countUnsent, retryAllWorkOrders, retryWorkOrder } from './retry';
 import { settingsRoutes } from './settings-routes';
 
@@ -34,7 +35,5 @@ export const workOrdersFeature: Feature = {
 
     ...settingsRoutes,
   ],
-  workers: workOrderOutbox.workers(async (context, [row], lease) => {
-    if (row) await attemptWorkOrder(context, row, lease);
-  }),
+  workers: [worker(sendOrderJob, attemptWorkOrder, { concurrency: 8 })],
 };

@@ -4,13 +4,19 @@ import {
 } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
 
+import { iso } from '../../core/clock';
 import type { Writer } from '../../core/scope/writer';
 import { readStoredAlarm, updateAlarms } from '../alarms/store';
 import { withEvent } from '../alarms/stored-alarm';
-import { workOrderOutbox } from './outbox';
+import { sendOrderJob } from './outbox';
 import { unsentOrders } from './tables';
 
 const RETRIES = 3;
+
+function retryIn(tx: Writer, id: string, delayMs: number) {
+  tx.enqueue(sendOrderJob, id, { key: id, delayMs });
+  return iso(Date.parse(tx.now) + delayMs);
+}
 
 export async function recordSent(tx: Writer, id: string, workOrderId: string) {
   if ((await tx.delete(unsentOrders, eq(unsentOrders.id, id))) === 0) return;
@@ -43,14 +49,9 @@ export async function recordFailure(
   const { failure, holdUntil, backoffMs } = outcome;
   const attempts = (await readStoredAlarm(tx, id)).workOrderAttempts + 1;
   const delayMs = backoffMs[attempts - 1] ?? Math.max(...backoffMs);
-  const next =
-    attempts <= RETRIES
-      ? workOrderOutbox.dueIn(tx, delayMs)
-      : { dueAt: null, leaseId: null };
+  const retryAt = attempts <= RETRIES ? retryIn(tx, id, delayMs) : null;
 
   await tx.update(unsentOrders, eq(unsentOrders.id, id), {
-    ...next,
-    creating: false,
     holdUntil,
   });
   await updateAlarms(tx, [id], (alarm) => {
@@ -58,10 +59,10 @@ export async function recordFailure(
       ...alarm,
       workOrderSync: 'failed' as const,
       workOrderAttempts: attempts,
-      workOrderRetryAt: next.dueAt,
+      workOrderRetryAt: retryAt,
       workOrderError: formatWorkOrderError(failure),
     };
-    return next.dueAt
+    return retryAt
       ? failed
       : withEvent(failed, { kind: 'work_order_failed', attempts }, tx.now);
   });
@@ -69,14 +70,9 @@ export async function recordFailure(
 
 /** Puts the attempt off until a create is safe. That uses up no retry. */
 export async function waitOutHold(tx: Writer, id: string, holdUntil: string) {
-  const delayMs = Math.max(0, Date.parse(holdUntil) - Date.now());
-  const next = workOrderOutbox.dueIn(tx, delayMs);
-  await tx.update(unsentOrders, eq(unsentOrders.id, id), {
-    ...next,
-    creating: false,
-    holdUntil,
-  });
+  const delayMs = Math.max(0, Date.parse(holdUntil) - Date.parse(tx.now));
+  const retryAt = retryIn(tx, id, delayMs);
   await updateAlarms(tx, [id], (alarm) =>
-    alarm.workOrderRetryAt ? { ...alarm, workOrderRetryAt: next.dueAt } : alarm,
+    alarm.workOrderRetryAt ? { ...alarm, workOrderRetryAt: retryAt } : alarm,
   );
 }
