@@ -6,6 +6,8 @@ import { version } from './package.json';
 const APP_ID = process.env.APP_ID ?? 'org.faulttracker.app';
 const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const ANDROID_MAPS_API_KEY = process.env.ANDROID_MAPS_API_KEY;
+// Apple grants this entitlement on request; without it, signing would fail.
+const IOS_CRITICAL_ALERTS = process.env.IOS_CRITICAL_ALERTS === 'true';
 
 const LANGUAGES = ['en', 'de', 'fr'];
 const BLUE = '#0562E0';
@@ -30,6 +32,9 @@ export default {
     supportsTablet: true,
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
+      ...(IOS_CRITICAL_ALERTS && {
+        'com.apple.developer.usernotifications.critical-alerts': true,
+      }),
     },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
@@ -55,9 +60,18 @@ export default {
   },
   experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/logo.png' },
-  extra: { hasAndroidMapKey: Boolean(ANDROID_MAPS_API_KEY) },
+  extra: {
+    hasAndroidMapKey: Boolean(ANDROID_MAPS_API_KEY),
+    hasIosCriticalAlerts: IOS_CRITICAL_ALERTS,
+  },
   plugins: [
     './plugins/with-storage-size',
+    [
+      './plugins/with-certificate-authority',
+      { file: process.env.ANDROID_CA_FILE },
+    ],
+    // An app built with the iOS 27 SDK does not launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@react-native-community/datetimepicker',
     'expo-router',
     'expo-video',
@@ -78,7 +92,8 @@ export default {
           permissions.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The App Store refuses expo-location's code without this text.
+        motionUsagePermission: permissions.NSMotionUsageDescription,
       },
     ],
     [
@@ -86,6 +101,7 @@ export default {
       {
         icon: './assets/notification-icon.png',
         color: BLUE,
+        sounds: ['./assets/sounds/critical_alarm.wav'],
         defaultChannel: 'alarms',
       },
     ],

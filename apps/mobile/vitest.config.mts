@@ -6,7 +6,7 @@ export default defineProject({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
     name: 'mobile',
-    include: ['test/logic/**/*.test.ts'],
+    include: ['test/{logic,native}/**/*.test.ts'],
     // The files share one real server per worker, as the server's own tests do.
     isolate: false,
     globalSetup: '../server/test/support/global-setup.ts',
