@@ -3,7 +3,7 @@ import '@/features/map/presentation/maps';
 import '@/features/points/presentation/points-page/throw-chart';
 
 import { pointsApi, routingApi, tracksApi } from '@fault-tracker/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
@@ -59,12 +59,14 @@ describe('Map', () => {
   test('a live failure recolours its pin, whose card shows the alarm', async () => {
     const { server, sync } = await openApp('/map', { server: railway() });
     await showMap();
-    await screen.findByLabelText('Points 214A, OK');
+    const { picture } = (await screen.findByLabelText('Points 214A, OK')).props;
 
     server.data.assets.find(({ id }) => id === 'P214A').status = 'failed';
     server.data.alarms.push(anAlarm());
     await sync();
     const pin = await screen.findByLabelText('Points 214A, Failed');
+    // The first marker is drawn again; a new one would have another picture.
+    await waitFor(() => expect(picture.current).toBe('Points 214A, Failed'));
     await act(async () => fireEvent.press(pin));
 
     await screen.findByText('Failed · km 12.480');

@@ -1,4 +1,4 @@
-import { useImperativeHandle } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 
 /** A map that is ready once it has a size, and shows exactly what it is told to. */
@@ -23,5 +23,13 @@ export default function MapView({ ref, onLayout, children, ...props }) {
   );
 }
 
-export const Marker = (props) => <Pressable {...props} />;
+/** Like Android's, it keeps the picture from its mounting or last `redraw`. */
+export function Marker({ ref, ...props }) {
+  const picture = useRef(props.accessibilityLabel);
+  useImperativeHandle(ref, () => ({
+    redraw: () => (picture.current = props.accessibilityLabel),
+  }));
+  return <Pressable {...props} {...{ picture }} />;
+}
+
 export const Polyline = (props) => <View testID="map-line" {...props} />;

@@ -64,7 +64,7 @@ export function RouteMap({ asset, route, fix, places }: RouteMapProps) {
           </MapMarker>
         )}
         <MapMarker
-          key={asset.status}
+          status={asset.status}
           lat={asset.lat}
           lng={asset.lng}
           label={asset.name}

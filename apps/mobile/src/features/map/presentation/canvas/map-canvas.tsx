@@ -3,7 +3,12 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { Marker, Polyline, type Region } from 'react-native-maps';
+import MapView, {
+  type MapMarker as NativeMarker,
+  Marker,
+  Polyline,
+  type Region,
+} from 'react-native-maps';
 
 import { EmptyState } from '@/core/components';
 import { sizes, useTheme } from '@/core/theme';
@@ -85,8 +90,17 @@ export function MapCanvas(props: MapCanvasProps) {
 }
 
 export function MapMarker(props: MapMarkerProps) {
+  const { scheme } = useTheme();
+  const marker = useRef<NativeMarker>(null);
+  // Android shows a picture of the children, and misses a change of colour.
+  // The next frame comes after the changed views are mounted.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => marker.current?.redraw());
+    return () => cancelAnimationFrame(frame);
+  }, [props.status, scheme]);
   return (
     <Marker
+      ref={marker}
       accessibilityLabel={props.label}
       coordinate={{ latitude: props.lat, longitude: props.lng }}
       anchor={CENTRE}

@@ -1,4 +1,4 @@
-import type { LngLat, Position } from '@fault-tracker/contract';
+import type { AssetStatus, LngLat, Position } from '@fault-tracker/contract';
 import type { ReactNode } from 'react';
 
 import type { Bounds, Viewport } from '../../domain/bounds';
@@ -25,7 +25,8 @@ export interface MapMarkerProps extends Position {
   /** Higher ones are drawn on top. */
   layer: number;
   onPress?: (() => void) | undefined;
-  /** Native maps draw it once: give the marker a new key to change it. */
+  /** What the children show; the marker is drawn again when it changes. */
+  status?: AssetStatus;
   children: ReactNode;
 }
 

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAssetLookup } from '@/core/sync';
-import { useTheme } from '@/core/theme';
 import { useFormat } from '@/core/translations';
 
 import { type Cluster, keyOf, type Pin } from '../../domain/pin';
@@ -23,7 +22,6 @@ const PinMarker = memo(function PinMarker(props: PinMarkerProps) {
   const { lat, lng, label, status, assetIds, chosen = false, onOpen } = props;
   const { t } = useTranslation('map');
   const format = useFormat();
-  const { scheme } = useTheme();
   const size = assetIds.length;
   const count =
     size < 1000
@@ -31,8 +29,7 @@ const PinMarker = memo(function PinMarker(props: PinMarkerProps) {
       : t('thousands', { value: Math.floor(size / 1000) });
   return (
     <MapMarker
-      key={`${status} ${scheme}`}
-      {...{ lat, lng, label }}
+      {...{ lat, lng, label, status }}
       layer={LAYERS[chosen ? 'chosen' : status]}
       onPress={onOpen && (() => onOpen({ lat, lng, assetIds }))}
     >
