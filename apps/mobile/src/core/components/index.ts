@@ -17,6 +17,7 @@ export * from './controls/choices';
 export * from './controls/icon-button';
 export * from './controls/switch-row';
 export * from './forms/field-frame';
+export { FormScrollView } from './forms/form-scroll-view';
 export * from './forms/form-text-field';
 export * from './forms/search-field';
 export * from './forms/select-field';

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import {
@@ -12,6 +12,7 @@ import {
 } from '@/core/theme';
 
 import { FieldFrame, type FieldFrameProps } from './field-frame';
+import { useKeepInView } from './form-scroll-view';
 
 export interface TextFieldProps
   extends FieldFrameProps, Omit<TextInputProps, 'style'> {
@@ -41,40 +42,45 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const frame = useRef<View>(null);
+  const onFrameLayout = useKeepInView(frame, isFocused);
   return (
-    <FieldFrame label={label} hint={hint} error={error} hideLabel={hideLabel}>
-      <View
-        style={[
-          styles.box,
-          clear && styles.clear,
-          isFocused && styles.focused,
-          !!error && styles.invalid,
-        ]}
-      >
-        {leading}
-        <TextInput
-          aria-label={label}
-          aria-invalid={!!error}
-          placeholderTextColor={colors.muted}
-          keyboardAppearance={scheme}
-          {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+    <View ref={frame} onLayout={onFrameLayout}>
+      {' '}
+      <FieldFrame label={label} hint={hint} error={error} hideLabel={hideLabel}>
+        <View
           style={[
-            styles.input,
-            large && styles.large,
-            input.multiline && styles.multiline,
+            styles.box,
+            clear && styles.clear,
+            isFocused && styles.focused,
+            !!error && styles.invalid,
           ]}
-        />
-        {trailing}
-      </View>
-    </FieldFrame>
+        >
+          {leading}
+          <TextInput
+            aria-label={label}
+            aria-invalid={!!error}
+            placeholderTextColor={colors.muted}
+            keyboardAppearance={scheme}
+            {...input}
+            onFocus={(event) => {
+              setFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setFocused(false);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              large && styles.large,
+              input.multiline && styles.multiline,
+            ]}
+          />
+          {trailing}
+        </View>
+      </FieldFrame>
+    </View>
   );
 }
 
@@ -106,5 +112,10 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     outlineWidth: 0,
   },
   large: { fontSize: typography.display.fontSize },
-  multiline: { minHeight: 2 * sizes.mainAction, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 2 * sizes.mainAction,
+    // Longer text scrolls inside, so that the field fits above a keyboard.
+    maxHeight: 3 * sizes.mainAction,
+    textAlignVertical: 'top',
+  },
 }));

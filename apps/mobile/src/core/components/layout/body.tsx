@@ -4,9 +4,11 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/core/theme';
+
+import { FormScrollView } from '../forms/form-scroll-view';
 
 export interface BodyProps {
   /** False where the children hold a `List`, which scrolls by itself. */
@@ -26,10 +28,9 @@ export function Body({
   if (!scroll)
     return <View style={[styles.content, styles.fixed]}>{children}</View>;
   return (
-    <ScrollView
+    <FormScrollView
       // A keyboard can then scroll a page that has no button in it.
       tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={
         onRefresh && (
@@ -38,7 +39,7 @@ export function Body({
       }
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

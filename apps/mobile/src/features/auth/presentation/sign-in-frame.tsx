@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
-import { Column, Text } from '@/core/components';
+import { Column, FormScrollView, Text } from '@/core/components';
 import { radii, sizes, spacing } from '@/core/theme';
 
 import logo from '../../../../assets/logo.png';
@@ -10,10 +10,7 @@ import logo from '../../../../assets/logo.png';
 export function SignInFrame({ children }: { children: ReactNode }) {
   const { t } = useTranslation(['auth', 'common']);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.page}
-    >
+    <FormScrollView contentContainerStyle={styles.page}>
       <Column gap="gutter" style={styles.form}>
         <Image aria-hidden source={logo} style={styles.logo} />
         <Column gap="xs" style={styles.heading}>
@@ -24,7 +21,7 @@ export function SignInFrame({ children }: { children: ReactNode }) {
         </Column>
         {children}
       </Column>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
