@@ -63,7 +63,11 @@ async function acceptInvite(phone, address) {
   await field(phone, 'Repeat the password').fill(PASSWORD);
   await expectAccessible(phone);
   await button(phone, 'Set password').click();
-  await link(phone, 'Open the app').click();
+  await expect(link(phone, 'Open the phone app')).toHaveAttribute(
+    'href',
+    /^faulttracker:\/\/sign-in\?server=http%3A%2F%2F127.+&email=.+%40/,
+  );
+  await link(phone, 'Open the app in this browser').click();
   await signInAs(phone, MAINTAINER);
   await expect(phone.getByText(/^Synced /)).toBeVisible();
 }

@@ -54,3 +54,15 @@ test('each way to fail says why, and keeps what was typed', async () => {
     'maintainer@example.test',
   );
 });
+
+test("an invitation's link fills in the server, for the user to check", async () => {
+  await openApp(
+    '/sign-in?server=https%3A%2F%2Ffaults.rail.test&email=new%2B1%40rail.test',
+    { signedIn: false },
+  );
+  expect(screen.getByLabelText('Server address')).toHaveDisplayValue(
+    'https://faults.rail.test',
+  );
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('new+1@rail.test');
+  await screen.findByText(/This address came from the link/);
+});

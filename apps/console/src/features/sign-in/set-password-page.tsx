@@ -18,6 +18,10 @@ const formSchema = z
     error: 'The two passwords differ',
   });
 
+/** Opens the installed app's Sign-in with this server and user filled in. */
+const phoneAppLink = (email: string) =>
+  `faulttracker://sign-in?${new URLSearchParams({ server: location.origin, email })}`;
+
 export function SetPasswordPage() {
   // The token is in the fragment, which no server or proxy logs.
   const token = useLocation().hash.slice(1) || 'missing';
@@ -51,11 +55,13 @@ function PasswordForm(props: { token: string; email: string; admin: boolean }) {
     return (
       <Stack>
         <Alert color="green" title="Your password is set">
-          Sign in as {email}. On a phone, the server address is{' '}
-          {location.origin}
+          Sign in as {email}. The server address is {location.origin}
         </Alert>
-        <Button component="a" href="/" size="md">
-          Open the app
+        <Button component="a" href={phoneAppLink(email)} size="md">
+          Open the phone app
+        </Button>
+        <Button component="a" href="/" size="md" variant="default">
+          Open the app in this browser
         </Button>
         {admin && (
           <Button component={Link} to="/" size="md" variant="default">

@@ -26,17 +26,27 @@ const formSchema = credentialsSchema.extend({
   serverUrl: z.string().trim().min(1),
 });
 
-/** `reason` says why the server ended the last session, if it did. */
-export function SignInForm({ reason }: { reason: Failure | null }) {
+interface SignInFormProps {
+  /** Why the server ended the last session, if it did. */
+  reason: Failure | null;
+  /** What an invitation's link fills in. */
+  invitation: { serverUrl: string; email: string } | undefined;
+}
+
+export function SignInForm({ reason, invitation }: SignInFormProps) {
   const { t } = useTranslation('auth');
   const { session } = useServices();
   const serverUrl = useServerUrl();
   const [failure, setFailure] = useState(reason);
   const [showsPassword, setShowsPassword] = useState(false);
-  const [editsServer, setEditsServer] = useState(!serverUrl);
+  // Anyone can write a link, so its server is shown for the user to check.
+  const isServerFromLink = !!invitation && invitation.serverUrl !== serverUrl;
+  const [editsServer, setEditsServer] = useState(
+    !serverUrl || isServerFromLink,
+  );
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { serverUrl, email: '', password: '' },
+    defaultValues: { serverUrl, email: '', password: '', ...invitation },
   });
 
   const submit = handleSubmit(async (values) => {
@@ -89,7 +99,7 @@ export function SignInForm({ reason }: { reason: Failure | null }) {
           control={control}
           name="serverUrl"
           label={t('server')}
-          hint={t('serverHint')}
+          hint={t(isServerFromLink ? 'serverFromLink' : 'serverHint')}
           invalidMessage={t('serverInvalid')}
           inputMode="url"
           autoCapitalize="none"

@@ -10,13 +10,28 @@ const OWN_PAGE = /^\/(?!sign-in)[a-z]/;
 /** After signing in it opens `next`, the link that led here, or Overview. */
 export function SignInPage() {
   const session = useSession();
-  const { next = '' } = useLocalSearchParams<{ next?: string }>();
+  const {
+    next = '',
+    server,
+    email,
+  } = useLocalSearchParams<{
+    next?: string;
+    server?: string;
+    email?: string;
+  }>();
   if (session.status === 'signedIn')
     return (
       <Redirect withAnchor href={OWN_PAGE.test(next) ? String(next) : '/'} />
     );
   return (
     <SignInForm
+      // A link can arrive while the form is open.
+      key={`${server} ${email}`}
+      invitation={
+        server
+          ? { serverUrl: String(server), email: String(email ?? '') }
+          : undefined
+      }
       reason={session.status === 'signedOut' ? session.reason : null}
     />
   );
