@@ -43,6 +43,7 @@ export * from './points';
 export * from './problems';
 export * from './push';
 export * from './routing';
+export * from './search';
 export * from './sync';
 export * from './tracks';
 export * from './work-orders';

@@ -5,6 +5,7 @@ import type { Route } from './http/route';
 import type { Worker } from './jobs/worker';
 import type { Runtime } from './runtime';
 import type { OrgTable, Reader } from './scope/reader';
+import type { Scope } from './scope/scope';
 
 /** A small part of the phones' replica, sent without paging. */
 export interface SyncSource {
@@ -40,6 +41,8 @@ export interface Feature {
   routes?: Route[];
   workers?: Worker[];
   syncSources?: SyncSource[];
+  /** Completes an organisation's migrated data, before the first request. */
+  prepare?: (scope: Scope) => Promise<void>;
   /** Starts work of its own once the server listens; returns how to stop it. */
   start?: (background: Background) => () => Promise<void>;
   /** For what is not a call of the contract, such as a WebSocket. */

@@ -46,6 +46,10 @@ export async function serve(
 
   await planRecurringJobs(runtime, workers);
   if (config.databaseUrl) await runtime.changes.listen(config.databaseUrl, log);
+  for (const orgId of await runtime.organisationIds()) {
+    for (const feature of features)
+      await feature.prepare?.(runtime.scopeOf(orgId));
+  }
   await prepare?.(runtime);
 
   const app = await createApp(runtime.services);

@@ -5,7 +5,6 @@ import { adminFeature } from './admin/feature';
 import { alarmsFeature } from './alarms/feature';
 import { alertsFeature } from './alerts/feature';
 import { assetImportFeature } from './asset-import/feature';
-import { Directories } from './assets/directory';
 import { assetsFeature } from './assets/feature';
 import { batchFeature } from './batch/feature';
 import { documentsFeature } from './documents/feature';
@@ -24,11 +23,11 @@ import { tracksFeature } from './tracks/feature';
 import { workOrdersFeature } from './work-orders/feature';
 
 /** These see the database only through the scope of a request or job. */
-const scopedFeatures = (directories: Directories): Feature[] => [
-  adminFeature(directories),
-  alarmsFeature(directories),
+const scopedFeatures: Feature[] = [
+  adminFeature,
+  alarmsFeature,
   assetImportFeature,
-  assetsFeature(directories),
+  assetsFeature,
   batchFeature,
   documentsFeature,
   feedbackFeature,
@@ -43,10 +42,7 @@ const scopedFeatures = (directories: Directories): Feature[] => [
 ];
 
 export function createFeatures(runtime: Runtime): Feature[] {
-  const scoped = [
-    ...scopedFeatures(new Directories()),
-    alertsFeature(runtime.services.config),
-  ];
+  const scoped = [...scopedFeatures, alertsFeature(runtime.services.config)];
   return [
     healthFeature(runtime),
     accountsFeature(runtime),

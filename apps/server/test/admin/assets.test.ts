@@ -13,14 +13,14 @@ const change = (admin, id, body) =>
 const idsOf = async (admin, query) =>
   (await admin.call(assetAdminApi.search, { query })).items.map(({ id }) => id);
 
-test('a search matches part of a name or id, and takes wildcards as text', async () => {
+test('a search matches part of a name or id, and ignores punctuation', async () => {
   const { admin } = await newRailway();
   await change(admin, 'S1', { name: 'Übergang 100%' });
   expect(await idsOf(admin, { search: 'OF P' })).toEqual(['P1', 'P2']);
   expect(await idsOf(admin, { search: 'p2' })).toEqual(['P2']);
   expect(await idsOf(admin, { search: 'übergang' })).toEqual(['S1']);
-  expect(await idsOf(admin, { search: '%' })).toEqual(['S1']);
-  for (const search of ['_', '.', '***:', '(?i)[\\']) {
+  expect(await idsOf(admin, { search: '%über_gang' })).toEqual(['S1']);
+  for (const search of ['p_p', 'p%2p', '(?x)[\\']) {
     expect(await idsOf(admin, { search })).toEqual([]);
   }
   expect(await idsOf(admin, { type: 'signal' })).toEqual(['S1']);

@@ -49,6 +49,12 @@ test.each([...new Set([...older, `${version}.backup`])])(
       { resolutionCode: 'REPAIRED' },
     ]);
     const [current] = await alarmsIn('current');
+    const statuses = new Map(page.assets.map((row) => [row[0], row[5]]));
+    expect(statuses.get(current.assetId)).toBe('degraded');
+    const found = await admin.call(alarmsApi.list, {
+      query: { state: 'current', search: current.assetId },
+    });
+    expect(found.items).toContainEqual(current);
     expect((await act(admin, 'close', current)).body).toMatchObject({
       state: 'closed',
     });

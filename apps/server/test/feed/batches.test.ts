@@ -2,7 +2,7 @@ import { feedApi } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
-import { assets } from '../../src/features/assets/tables';
+import { assets, assetStatuses } from '../../src/features/assets/tables';
 import { readFeedHealth } from '../../src/features/feed/health';
 import { forgetOldEvents } from '../../src/features/feed/seen-events';
 import {
@@ -109,9 +109,10 @@ test('an empty batch is a heartbeat', async () => {
 test('a repeated status sends phones nothing', async () => {
   const { post, scope } = await newRailway();
   await post(eventOf('status', { status: 'ok', at: minutesAgo(1) }));
-  const before = await scope.select(assets).orderBy(assets.id);
+  const statuses = () => scope.select(assetStatuses).orderBy(assetStatuses.id);
+  const before = await statuses();
   await post(eventOf('status', { status: 'ok' }));
-  expect(await scope.select(assets).orderBy(assets.id)).toEqual(before);
+  expect(await statuses()).toEqual(before);
 });
 
 test('event ids are forgotten after 30 days', async () => {

@@ -5,7 +5,7 @@ import {
   newAlarm,
   withCommand,
 } from '../../src/features/alarms/stored-alarm';
-import { assets } from '../../src/features/assets/tables';
+import { addNodes } from '../../src/features/assets/register';
 import { pointsSamples } from '../../src/features/feed/tables';
 import { newOrganisation } from '../support';
 
@@ -20,8 +20,8 @@ export async function newMachine(assetId = 'P 1/A') {
 
   const addMachines = (ids) =>
     scope.write((tx) =>
-      tx.insertMany(
-        assets,
+      addNodes(
+        tx,
         ids.map((id) => ({
           id,
           name: id,
@@ -29,7 +29,6 @@ export async function newMachine(assetId = 'P 1/A') {
           type: 'points',
           lat: 50,
           lng: 8,
-          statusUpdatedAt: tx.now,
         })),
       ),
     );

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { alarmsApi, assetsApi, feedApi } from '@fault-tracker/contract';
 
-import { assets } from '../../src/features/assets/tables';
-import { refreshAssetTree } from './asset-tree';
+import { addToTree } from './asset-tree';
 import { newOrganisation } from './organisation';
 
 const TREE = [
@@ -44,8 +43,8 @@ export async function newRailway(...args: Parameters<typeof newOrganisation>) {
   const organisation = await newOrganisation(...args);
   const { scope, feed, manager } = organisation;
   await scope.write(async (tx) => {
-    await tx.insertMany(
-      assets,
+    await addToTree(
+      tx,
       TREE.map(([id, parentId, level, type]) => ({
         id,
         parentId,
@@ -54,10 +53,8 @@ export async function newRailway(...args: Parameters<typeof newOrganisation>) {
         name: `Name of ${id}`,
         lat: 60,
         lng: 25,
-        statusUpdatedAt: tx.now,
       })),
     );
-    await refreshAssetTree(tx);
   });
 
   const post = (...events) => feed.call(feedApi.events, { body: { events } });

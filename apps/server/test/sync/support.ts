@@ -6,19 +6,18 @@ import { WebSocket } from 'ws';
 
 import { saveAlarms } from '../../src/features/alarms/store';
 import { newAlarm } from '../../src/features/alarms/stored-alarm';
-import { assets } from '../../src/features/assets/tables';
+import { addNodes } from '../../src/features/assets/register';
 
 export const addAssets = (scope, count = 1, values = {}) =>
   scope.write((tx) =>
-    tx.insertMany(
-      assets,
+    addNodes(
+      tx,
       Array.from({ length: count }, (_, index) => ({
         id: `A${index}`,
         level: 'asset',
         name: `Signal ${index}`,
         lat: 60.17,
         lng: 24.94,
-        statusUpdatedAt: tx.now,
         ...values,
       })),
     ),

@@ -40,7 +40,7 @@ export const assetAdminApi = {
   search: {
     method: 'GET',
     path: '/admin/assets',
-    summary: 'Find assets by part of their name or id',
+    summary: 'Find assets by name, id or place',
     access: 'admin',
     query: pageQuerySchema.extend({
       search: searchSchema,
@@ -52,7 +52,7 @@ export const assetAdminApi = {
   areas: {
     method: 'GET',
     path: '/admin/areas',
-    summary: 'Find nodes above the assets by part of their name, widest first',
+    summary: 'Find nodes above the assets by name or place, widest first',
     access: 'admin',
     query: pageQuerySchema.extend({ search: searchSchema }),
     response: pageOf(areaSchema),

@@ -27,13 +27,26 @@ export const alarmFilterSchema = z.object({
   assetId: assetIdSchema.optional(),
   assetType: assetTypeSchema.optional(),
   areaId: assetIdSchema.optional(),
+  assigneeId: uuidSchema.optional(),
+  workOrderSync: alarmSchema.shape.workOrderSync.optional(),
   /** With `to`, a range of `raisedAt`; both ends count. */
   from: timestampSchema.optional(),
   to: timestampSchema.optional(),
-  /** Part of an asset's name or a fault code, or a whole reference. */
+  /** Words of the asset's name, id or place or of the fault code, or a whole reference or work-order number. */
   search: text(1, 100).optional(),
 });
 export type AlarmFilter = z.infer<typeof alarmFilterSchema>;
+
+export const MAX_SUMMARISED_ALARMS = 10_000;
+
+export const alarmSummarySchema = z.object({
+  count: z.number(),
+  /** From raise to close; null when none of them is closed. */
+  mttrHours: z.number().nullable(),
+  /** There are more, and both figures cover only the newest. */
+  isCutShort: z.boolean(),
+});
+export type AlarmSummary = z.infer<typeof alarmSummarySchema>;
 
 export const alarmsApi = {
   list: {
@@ -43,6 +56,14 @@ export const alarmsApi = {
     access: 'user',
     query: pageQuerySchema.extend(alarmFilterSchema.shape),
     response: pageOf(alarmSchema),
+  },
+  summary: {
+    method: 'GET',
+    path: '/alarms/summary',
+    summary: 'The count and mean time to repair of the alarms of a list',
+    access: 'user',
+    query: alarmFilterSchema,
+    response: alarmSummarySchema,
   },
   get: {
     method: 'GET',

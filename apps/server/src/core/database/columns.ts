@@ -25,29 +25,3 @@ export const anyOf = (column: SQLWrapper, values: Iterable<string | number>) =>
 /** A time as ISO 8601 text, for JSON that the database builds. */
 export const isoText = (time: SQLWrapper) =>
   sql<string>`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-/** A pattern for some text, with `spell` deciding on each letter beyond ASCII. */
-const patternOf = (text: string, spell: (letter: string) => string) =>
-  text
-    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-    .replace(/(?![a-zA-Z])\p{L}/gu, spell);
-
-// The C locale folds only ASCII letters.
-const eitherCase = (letter: string) =>
-  `(?:${letter.toLowerCase()}|${letter.toUpperCase()})`;
-
-/** Whether a value holds some text, in any case and on any database locale. */
-export const contains = (value: SQLWrapper, text: string) =>
-  /^[ -~]*$/.test(text)
-    ? sql`strpos(lower(${value} collate "C"), ${text.toLowerCase()}) > 0`
-    : sql`${value} ~* ${patternOf(text, eitherCase)}`;
-
-// Two choices that both match would double the backtracking at each letter.
-const unlessFolded = (letter: string) =>
-  new RegExp(letter.toLowerCase(), 'i').test(letter.toUpperCase())
-    ? letter
-    : eitherCase(letter);
-
-/** Finds what {@link contains} does, one match after another. */
-export const matcherOf = (text: string) =>
-  new RegExp(patternOf(text, unlessFolded), 'gi');

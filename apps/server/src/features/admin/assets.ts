@@ -1,45 +1,87 @@
-import { assetIdSchema, text } from '@fault-tracker/contract';
+import {
+  ASSET_LEVELS,
+  assetIdSchema,
+  searchWordsOf,
+  text,
+  type PageQuery,
+} from '@fault-tracker/contract';
 import {
   assetAdminApi,
   type AssetDetails,
 } from '@fault-tracker/contract/admin';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { route } from '../../core/http/route';
-import { decodeCursor } from '../../core/paging';
+import { decodeCursor, toPage } from '../../core/paging';
 import { invalidField, ProblemError } from '../../core/problem';
+import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
 import { alarmIsOpen, alarms } from '../alarms/tables';
-import type { Directories } from '../assets/directory';
-import { findPage, type TreeOrder } from '../assets/find-page';
-import { readAsset, toAsset } from '../assets/records';
+import {
+  readAsset,
+  readNode,
+  readNodes,
+  toAsset,
+  type TreeNode,
+} from '../assets/records';
 import { rollUp } from '../assets/rollup';
+import { idsWithWords, storeSearchTexts, textHas } from '../assets/search';
 import { assets } from '../assets/tables';
 import { requireOwnMedia } from '../media/store';
 import { readPathNames, toAreas } from './places';
 
-const assetKeySchema = z.tuple([text(0, 500), assetIdSchema]);
-const areaKeySchema = z.tuple([z.int32(), text(0, 500), assetIdSchema]);
+const AREA_LEVELS = ASSET_LEVELS.filter((level) => level !== 'asset');
 
-const ASSETS_BY_NAME: TreeOrder = {
-  where: sql`level = 'asset'`,
-  columns: sql`name, id`,
-  keyOf: ({ name, id }) => [name, id],
-};
+const keySchema = z.tuple([z.int32().min(0), text(0, 500), assetIdSchema]);
 
-const AREAS_WIDEST_FIRST: TreeOrder = {
-  where: sql`level <> 'asset'`,
-  columns: sql`cardinality(ancestor_ids), name, id`,
-  keyOf: ({ ancestorIds, name, id }) => [ancestorIds.length, name, id],
-};
+/** A page of the nodes in several groups: group after group, each by name. */
+async function findPage(
+  scope: Reader,
+  groups: (SQL | undefined)[],
+  { cursor, limit }: PageQuery,
+) {
+  const [first = 0, ...after] = decodeCursor(cursor, keySchema) ?? [];
+  const order = sql`${assets.name}, ${assets.id}`;
+  const found: (TreeNode & { group: number })[] = [];
+  for (
+    let group = first;
+    group < groups.length && found.length <= limit;
+    group++
+  ) {
+    const rest =
+      group === first && cursor ? sql`(${order}) > ${after}` : undefined;
+    const nodes = await readNodes(scope, and(groups[group], rest), {
+      order,
+      limit: limit + 1 - found.length,
+    });
+    found.push(...nodes.map((node) => ({ ...node, group })));
+  }
+  return toPage(found, limit, ({ group, name, id }) => [group, name, id]);
+}
+
+const hasWords = (scope: Reader, words: string[]) =>
+  words.length > 0
+    ? sql`${assets.id} in (${idsWithWords(scope, words)})`
+    : undefined;
+
+/** Nodes with the words side by side come before those with them apart. */
+function bestFirst(scope: Reader, search: string) {
+  const words = searchWordsOf(search);
+  if (words.length < 2) return [hasWords(scope, words)];
+  const phrase = words.join('');
+  return [
+    hasWords(scope, [phrase]),
+    sql`${assets.id} in (${idsWithWords(scope, words)} and not ${textHas(phrase)})`,
+  ];
+}
 
 async function updateAsset(
   tx: Writer,
   id: string,
   { accessPoint, ...changes }: Partial<AssetDetails & { retired: boolean }>,
 ) {
-  const before = await tx.get(assets, eq(assets.id, id), 'Asset');
+  const before = await readNode(tx, id);
   if (before.level !== 'asset') {
     throw invalidField(
       'id',
@@ -69,20 +111,22 @@ async function updateAsset(
       accessLng: accessPoint?.lng ?? null,
     }),
   });
+  await storeSearchTexts(tx, [before]);
   await rollUp(tx, [{ before, after: { ...before, retired } }]);
   return readAsset(tx, id);
 }
 
-export const assetRoutes = (directories: Directories) => [
+export const assetRoutes = [
   route(assetAdminApi.search, async ({ scope, query }) => {
-    const { search, type, limit } = query;
-    const retired = query.service === 'retired';
-    const page = await findPage(scope, directories, {
-      order: ASSETS_BY_NAME,
-      after: decodeCursor(query.cursor, assetKeySchema),
-      limit,
-      filter: { retired, type, partOfNameOrId: search },
-    });
+    const passes = and(
+      eq(assets.level, 'asset'),
+      eq(assets.retired, query.service === 'retired'),
+      query.type && eq(assets.type, query.type),
+    );
+    const groups = bestFirst(scope, query.search).map((group) =>
+      and(passes, group),
+    );
+    const page = await findPage(scope, groups, query);
     const nameOf = await readPathNames(scope, page.items);
     const items = page.items.map((row) => ({
       ...toAsset(row),
@@ -92,12 +136,12 @@ export const assetRoutes = (directories: Directories) => [
   }),
 
   route(assetAdminApi.areas, async ({ scope, query }) => {
-    const page = await findPage(scope, directories, {
-      order: AREAS_WIDEST_FIRST,
-      after: decodeCursor(query.cursor, areaKeySchema),
-      limit: query.limit,
-      filter: { retired: false, partOfName: query.search },
-    });
+    const groups = bestFirst(scope, query.search).flatMap((group) =>
+      AREA_LEVELS.map((level) =>
+        and(eq(assets.level, level), eq(assets.retired, false), group),
+      ),
+    );
+    const page = await findPage(scope, groups, query);
     return { ...page, items: await toAreas(scope, page.items) };
   }),
 

@@ -1,5 +1,4 @@
 import type { Feature } from '../../core/feature';
-import type { Directories } from '../assets/directory';
 import { assetRoutes } from './assets';
 import { feedRoutes } from './feed';
 import { feedbackRoute } from './feedback';
@@ -7,13 +6,13 @@ import { passwordLinkRoutes } from './password-links';
 import { settingsRoutes } from './settings';
 import { userRoutes } from './users';
 
-export const adminFeature = (directories: Directories): Feature => ({
+export const adminFeature: Feature = {
   routes: [
     ...userRoutes,
     ...passwordLinkRoutes,
     ...settingsRoutes,
-    ...assetRoutes(directories),
+    ...assetRoutes,
     ...feedRoutes,
     feedbackRoute,
   ],
-});
+};

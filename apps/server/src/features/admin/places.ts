@@ -2,6 +2,7 @@ import type { Area } from '@fault-tracker/contract/admin';
 
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
+import { readNames } from '../assets/search';
 import { assets } from '../assets/tables';
 
 interface TreeNode {
@@ -11,12 +12,7 @@ interface TreeNode {
 
 /** Resolves to a function that names a path through these nodes' branches. */
 export async function readPathNames(scope: Reader, nodes: TreeNode[]) {
-  const ids = new Set(
-    nodes.flatMap(({ id, ancestorIds }) => [id, ...ancestorIds]),
-  );
-  const { id, name } = assets;
-  const rows = await scope.selectFields({ id, name }, assets, anyOf(id, ids));
-  const names = new Map(rows.map((row) => [row.id, row.name]));
+  const names = await readNames(scope, nodes);
   return (path: string[]) => path.map((step) => names.get(step)).join(' › ');
 }
 

@@ -6,21 +6,17 @@ import {
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
-import type { Directories } from '../assets/directory';
 import { afterFirstAttempt } from '../work-orders/first-attempt';
 import { actOnAlarm } from './actions';
-import { listAlarmEvents, listAlarms } from './list';
-import { PastSeverities } from './past-severities';
+import { listAlarmEvents, listAlarms, summariseAlarms } from './list';
 import { reportFault } from './report';
 import { readAlarm } from './store';
 
-export const alarmsFeature = (
-  directories: Directories,
-  severities = new PastSeverities(),
-): Feature => ({
+export const alarmsFeature: Feature = {
   routes: [
-    route(alarmsApi.list, ({ scope, query }) =>
-      listAlarms(scope, { directories, severities }, query),
+    route(alarmsApi.list, ({ scope, query }) => listAlarms(scope, query)),
+    route(alarmsApi.summary, ({ scope, query }) =>
+      summariseAlarms(scope, query),
     ),
     route(alarmsApi.get, ({ scope, params }) => readAlarm(scope, params.id)),
     route(alarmsApi.events, ({ scope, params, query }) =>
@@ -41,4 +37,4 @@ export const alarmsFeature = (
       }),
     ),
   ],
-});
+};

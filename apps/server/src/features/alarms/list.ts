@@ -2,21 +2,19 @@ import {
   type Alarm,
   type AlarmEvent,
   type AlarmFilter,
+  type AlarmSummary,
+  MAX_SUMMARISED_ALARMS,
   type Page,
   type PageQuery,
 } from '@fault-tracker/contract';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { anyOf } from '../../core/database/columns';
 import { decodeCursor, newestFirst, toPage } from '../../core/paging';
 import { commaList } from '../../core/scope/bulk';
 import { jsonFieldsOf } from '../../core/scope/json-fields';
 import type { Reader, RowOf } from '../../core/scope/reader';
-import type { Directories } from '../assets/directory';
-import { wantedAssets } from './list-assets';
-import { findClosed, findOpen } from './list-sources';
-import type { PastSeverities } from './past-severities';
+import { newestAlarmsQuery } from './list-query';
 import { hasOverflowed } from './stamp-change';
 import { readStoredAlarm } from './store';
 import { toAlarm } from './stored-alarm';
@@ -24,40 +22,33 @@ import { alarmEvents, alarms } from './tables';
 
 const ALARM_FIELDS = jsonFieldsOf(alarms);
 
-/** What an instance keeps in memory for finding alarms. */
-interface ListAids {
-  directories: Directories;
-  severities: PastSeverities;
-}
-
 export async function listAlarms(
   scope: Reader,
-  { directories, severities }: ListAids,
   { cursor, limit, ...filter }: AlarmFilter & PageQuery,
 ): Promise<Page<Alarm>> {
   const { where, order } = newestFirst(alarms.raisedAt, alarms.id, cursor);
-  const query = { ...filter, after: where, limit: limit + 1 };
-  const wanted = await wantedAssets(scope, directories, filter);
-  const isHistoric = filter.state === 'closed' || filter.state === 'historic';
-
-  // Open ones first: one that is closed meanwhile is then found twice, not never.
-  const ids = isHistoric ? [] : await findOpen(scope, query, wanted);
-  if (isHistoric || !filter.state) {
-    const filtered = await severities.narrow(
-      scope,
-      wanted.filtered,
-      filter.severity,
-    );
-    const named = await severities.narrow(scope, wanted.named, filter.severity);
-    ids.push(...(await findClosed(scope, query, { filtered, named })));
-  }
-  if (ids.length === 0) return { items: [], nextCursor: null };
-
+  const newest = await newestAlarmsQuery(scope, filter, limit + 1, where);
+  const isFound = sql`${alarms.id} = any(array(select id from ${newest} as newest))`;
   const rows = await scope.rowsAsJson<RowOf<typeof alarms>>(sql`
-    select ${ALARM_FIELDS} from ${alarms}
-    where ${scope.owns(alarms, anyOf(alarms.id, ids))}
-    order by ${commaList(order)} limit ${query.limit}`);
+    select ${ALARM_FIELDS} from ${alarms} where ${scope.owns(alarms, isFound)}
+    order by ${commaList(order)}`);
   return toPage(rows.map(toAlarm), limit, ({ raisedAt, id }) => [raisedAt, id]);
+}
+
+/** It stops at a limit, because the embedded database stores no alarm meanwhile. */
+export async function summariseAlarms(
+  scope: Reader,
+  filter: AlarmFilter,
+): Promise<AlarmSummary> {
+  const most = MAX_SUMMARISED_ALARMS;
+  const newest = await newestAlarmsQuery(scope, filter, most + 1);
+  const [{ count = 0, mttrHours = null } = {}] = await scope.rows<
+    Omit<AlarmSummary, 'isCutShort'>
+  >(sql`
+    select count(*), date_part('epoch',
+      avg(closed_at - raised_at) filter (where place <= ${most})) / 3600 as "mttrHours"
+    from (select *, row_number() over () as place from ${newest} as newest) as counted`);
+  return { count: Math.min(count, most), mttrHours, isCutShort: count > most };
 }
 
 /** An alarm's whole history, in the order in which it was stored. */

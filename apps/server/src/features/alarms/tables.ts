@@ -4,7 +4,7 @@ import type {
   AlarmState,
   Severity,
 } from '@fault-tracker/contract';
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -22,6 +22,10 @@ import {
   timeColumn,
 } from '../../core/database/columns';
 import type { Signals } from './spells';
+
+/** What `digitsOf` gives for a work-order number, by which it is indexed. */
+export const workOrderDigitsOf = (number: SQLWrapper) =>
+  sql`regexp_replace(${number}, '[^0-9]', '', 'g')`;
 
 /** A new alarm is in none of the indexes of history, which keeps storms fast. */
 export const alarms = pgTable(
@@ -69,20 +73,29 @@ export const alarms = pgTable(
       index('alarms_open')
         .on(orgId, raisedAt, id)
         .where(sql`state <> 'closed'`),
-      // With the asset, so that a filter on assets does not read the rows.
+      // These hold all that a list and its summary need, so neither reads rows.
       index('alarms_history')
-        .on(orgId, severity, raisedAt, id, assetId)
+        .on(orgId, raisedAt, id, assetId, severity, faultCode, table.closedAt)
+        .where(closed),
+      index('alarms_history_of_severity')
+        .on(orgId, severity, raisedAt, id, assetId, table.closedAt)
         .where(closed),
       index('alarms_history_of_code')
-        .on(orgId, faultCode, severity, raisedAt, id, assetId)
+        .on(orgId, faultCode, raisedAt, id, assetId, severity, table.closedAt)
         .where(closed),
       index('alarms_history_of_asset')
-        .on(orgId, assetId, faultCode, raisedAt, severity, id)
+        .on(orgId, assetId, faultCode, raisedAt, severity, id, table.closedAt)
         .where(closed),
+      index('alarms_history_of_assignee')
+        .on(orgId, table.assigneeId, raisedAt, id, table.closedAt)
+        .where(closed),
+      index('alarms_work_order_digits')
+        .on(orgId, workOrderDigitsOf(table.workOrderId))
+        .where(sql`work_order_id is not null`),
       index('alarms_closed_at').on(orgId, table.closedAt).where(closed),
-      index('alarms_work_order_failed')
-        .on(orgId)
-        .where(sql`work_order_sync = 'failed'`),
+      index('alarms_work_order_unsent')
+        .on(orgId, table.workOrderSync)
+        .where(sql`work_order_sync in ('pending', 'failed')`),
     ];
   },
 );

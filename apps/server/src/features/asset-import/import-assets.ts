@@ -2,10 +2,13 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { ImportResult } from '@fault-tracker/contract/admin';
 import { sql } from 'drizzle-orm';
+import { partition, pick } from 'es-toolkit';
 
 import type { Scope } from '../../core/scope/scope';
 import type { Writer } from '../../core/scope/writer';
+import { addNodes } from '../assets/register';
 import { rollUp } from '../assets/rollup';
+import { storeSearchTexts } from '../assets/search';
 import { assets } from '../assets/tables';
 import type { DraftRow } from './draft';
 import { emptyResult, IMPORTED_FIELDS, planImport } from './plan';
@@ -50,21 +53,17 @@ export const importAssets = (scope: Scope, rows: DraftRow[]) =>
 export async function storeBatch(tx: Writer, batch: DraftRow[]) {
   const plan = await planImport(tx, batch);
   if (plan.leaves.length === 0) return plan;
-  await tx.insertMany(
+  const [changed, added] = partition(plan.leaves, ({ before }) => !!before);
+  await addNodes(tx, [...plan.parents, ...added.map(({ after }) => after)]);
+  const updates = changed.map(({ after }) => after);
+  await tx.updateMany(
     assets,
-    plan.parents.map((parent) => ({ statusUpdatedAt: tx.now, ...parent })),
-    { onConflict: 'skip' },
+    ['id'],
+    updates.map((asset) =>
+      pick(asset, ['id', 'ancestorIds', ...IMPORTED_FIELDS]),
+    ),
   );
-  await tx.insertMany(
-    assets,
-    plan.leaves.map(({ after }) => ({ statusUpdatedAt: tx.now, ...after })),
-    {
-      onConflict: {
-        key: ['orgId', 'id'],
-        update: [...IMPORTED_FIELDS, 'ancestorIds'],
-      },
-    },
-  );
+  await storeSearchTexts(tx, updates);
   await rollUp(tx, plan.leaves);
   return plan;
 }

@@ -1,10 +1,11 @@
 import type { ImportResult } from '@fault-tracker/contract/admin';
-import { sql } from 'drizzle-orm';
 
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import type { NewRow } from '../../core/scope/writer';
+import { readNodes } from '../assets/records';
 import type { Placement } from '../assets/rollup';
+import { readNames } from '../assets/search';
 import { assets } from '../assets/tables';
 import { type AssetDraft, derivedId, type DraftRow } from './draft';
 
@@ -29,7 +30,7 @@ export const IMPORTED_FIELDS = [
   'trackSide',
 ] as const;
 
-type Node = Omit<NewRow<typeof assets>, 'statusUpdatedAt'>;
+type Node = NewRow<typeof assets>;
 type Known = Node & Placement & { path: (string | undefined)[] };
 
 export interface ImportPlan {
@@ -76,18 +77,8 @@ export const emptyResult = (): ImportResult => ({
 
 async function readKnown(scope: Reader, rows: DraftRow[]) {
   const ids = rows.map(({ draft }) => draft.id);
-  const found = await scope.rowsAsJson<Node & Placement>(sql`
-    select id, level, parent_id as "parentId", name, type, lat, lng,
-      status, retired, ancestor_ids as "ancestorIds",
-      access_lat as "accessLat", access_lng as "accessLng",
-      km_post as "kmPost", track_side as "trackSide"
-    from ${assets} where ${scope.owns(assets, anyOf(assets.id, ids))}`);
-  const ancestors = await scope.selectFields(
-    { id: assets.id, name: assets.name },
-    assets,
-    anyOf(assets.id, new Set(found.flatMap(({ ancestorIds }) => ancestorIds))),
-  );
-  const names = new Map(ancestors.map(({ id, name }) => [id, name]));
+  const found = await readNodes(scope, anyOf(assets.id, ids));
+  const names = await readNames(scope, found);
   return new Map<string, Known>(
     found.map((asset) => [
       asset.id,

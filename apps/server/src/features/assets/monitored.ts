@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import type { AssetCondition } from './condition';
+import { withStatuses } from './records';
 import { assetMonitoring, assets } from './tables';
 
 export type MonitoredAsset = AssetCondition &
@@ -13,8 +14,8 @@ export type MonitoredAsset = AssetCondition &
 export function readMonitoredAssets(scope: Reader, ids: Iterable<string>) {
   const own = sql`${assetMonitoring.assetId} = ${assets.id}`;
   return scope.rowsAsJson<MonitoredAsset>(sql`
-    select id, level, type, status, retired, ancestor_ids as "ancestorIds",
+    select ${assets.id}, level, type, status, retired, ancestor_ids as "ancestorIds",
       (select monitoring from ${assetMonitoring}
         where ${scope.owns(assetMonitoring, own)})
-    from ${assets} where ${scope.owns(assets, anyOf(assets.id, ids))}`);
+    from ${withStatuses(scope, anyOf(assets.id, ids))}`);
 }

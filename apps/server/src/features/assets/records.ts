@@ -1,10 +1,41 @@
 import type { Asset } from '@fault-tracker/contract';
-import { eq } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
+import { isoText } from '../../core/database/columns';
+import { notFound } from '../../core/problem';
+import { jsonFieldsOf } from '../../core/scope/json-fields';
 import type { Reader, RowOf } from '../../core/scope/reader';
-import { assets } from './tables';
+import { assets, assetStatuses } from './tables';
 
-export function toAsset(row: RowOf<typeof assets>): Asset {
+/** A node's register data with its live status. */
+export type TreeNode = RowOf<typeof assets> &
+  Pick<Asset, 'status' | 'statusUpdatedAt'>;
+
+/** The FROM and WHERE clauses of a query on nodes with their statuses. */
+export const withStatuses = (scope: Reader, where: SQL | undefined) => sql`
+  ${assets} join ${assetStatuses}
+    on ${scope.owns(assetStatuses, eq(assetStatuses.id, assets.id))}
+  where ${scope.owns(assets, where)}`;
+
+const NODE_FIELDS = sql`${jsonFieldsOf(assets)}, status,
+  ${isoText(assetStatuses.statusUpdatedAt)} as "statusUpdatedAt"`;
+
+export const readNodes = (
+  scope: Reader,
+  where: SQL | undefined,
+  page?: { order: SQL; limit: number },
+) =>
+  scope.rowsAsJson<TreeNode>(sql`
+    select ${NODE_FIELDS} from ${withStatuses(scope, where)}
+    ${page && sql`order by ${page.order} limit ${page.limit}`}`);
+
+export async function readNode(scope: Reader, id: string) {
+  const [node] = await readNodes(scope, eq(assets.id, id));
+  if (!node) throw notFound('Asset');
+  return node;
+}
+
+export function toAsset(row: TreeNode): Asset {
   const { accessLat: lat, accessLng: lng } = row;
   return {
     id: row.id,
@@ -26,4 +57,4 @@ export function toAsset(row: RowOf<typeof assets>): Asset {
 }
 
 export const readAsset = async (scope: Reader, id: string) =>
-  toAsset(await scope.get(assets, eq(assets.id, id), 'Asset'));
+  toAsset(await readNode(scope, id));

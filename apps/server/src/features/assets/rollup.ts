@@ -1,10 +1,11 @@
 import { ASSET_STATUSES, type AssetStatus } from '@fault-tracker/contract';
-import { type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { anyOf } from '../../core/database/columns';
 import { recordsetOf } from '../../core/scope/bulk';
 import { together } from '../../core/scope/together';
 import type { Writer } from '../../core/scope/writer';
-import { assets } from './tables';
+import { assets, assetStatuses } from './tables';
 
 export interface StatusChange {
   before: Placement & { id: string };
@@ -21,7 +22,10 @@ export async function changeStatuses(tx: Writer, changes: StatusChange[]) {
     status,
     statusUpdatedAt: tx.now,
   }));
-  await together([tx.updateMany(assets, ['id'], rows), rollUp(tx, changed)]);
+  await together([
+    tx.updateMany(assetStatuses, ['id'], rows),
+    shiftCounts(tx, changed),
+  ]);
 }
 
 /** What an asset adds to the nodes above it. */
@@ -31,14 +35,27 @@ export interface Placement {
   retired: boolean;
 }
 
+type PlacementChange = { before?: Placement | undefined; after: Placement };
+
 /**
  * Call it in the transaction that adds, moves or retires assets. A node with no
  * asset in service below it is retired, and comes back when it has one again.
  */
-export async function rollUp(
-  tx: Writer,
-  changes: { before?: Placement | undefined; after: Placement }[],
-) {
+export async function rollUp(tx: Writer, changes: PlacementChange[]) {
+  const ids = await shiftCounts(tx, changes);
+  if (ids.length === 0) return;
+  await tx.execute(
+    assets,
+    sql`
+    update ${assets} set retired = ${IS_EMPTY}, revision = ${tx.revision}
+    from ${assetStatuses}
+    where ${tx.owns(assets, anyOf(assets.id, ids))} and retired <> ${IS_EMPTY}
+      and ${tx.owns(assetStatuses, eq(assetStatuses.id, assets.id))}`,
+  );
+}
+
+/** How the counts below each node change. */
+function shiftsOf(changes: PlacementChange[]) {
   const shifts = new Map<string, Record<AssetStatus, number>>();
   function count(asset: Placement | undefined, by: number) {
     if (!asset || asset.retired) return;
@@ -58,7 +75,7 @@ export async function rollUp(
     count(after, 1);
   }
 
-  const moved = [...shifts]
+  return [...shifts]
     .filter(([, by]) => Object.values(by).some(Boolean))
     .map(([id, by]) => ({
       id,
@@ -67,8 +84,6 @@ export async function rollUp(
       unknownBelow: by.unknown,
       okBelow: by.ok,
     }));
-  if (moved.length > 0)
-    await shiftCounts(tx, recordsetOf(assets, moved).source);
 }
 
 const countOf = (status: AssetStatus) =>
@@ -80,22 +95,26 @@ const WORST_FIRST = ASSET_STATUSES.map(
   (status) => `when ${countOf(status)} > 0 then '${status}'`,
 );
 const ROLLUP = sql.raw(`case ${WORST_FIRST.join(' ')} else 'unknown' end`);
-const IS_EMPTY = sql.raw(`(${ASSET_STATUSES.map(countOf).join(' + ')} = 0)`);
+const IS_EMPTY = sql.raw(
+  `(${ASSET_STATUSES.map((status) => `${status}_below`).join(' + ')} = 0)`,
+);
 
 /**
- * Adds to nodes' counters. Phones are sent a node again only if its status or
- * retirement changed.
+ * Updates the counts of the nodes above some assets, and resolves to their ids.
+ * Phones are sent a node again only if its status changed.
  */
-export async function shiftCounts(tx: Writer, given: SQL) {
+async function shiftCounts(tx: Writer, changes: PlacementChange[]) {
+  const shifts = shiftsOf(changes);
+  if (shifts.length === 0) return [];
   await tx.execute(
-    assets,
+    assetStatuses,
     sql`
-    update ${assets} set ${sql.raw(COUNTS.join(', '))},
-      status = ${ROLLUP}, retired = ${IS_EMPTY},
+    update ${assetStatuses} set ${sql.raw(COUNTS.join(', '))}, status = ${ROLLUP},
       status_updated_at = case when status = ${ROLLUP}
         then status_updated_at else ${tx.now} end,
-      revision = case when status = ${ROLLUP} and retired = ${IS_EMPTY}
-        then revision else ${tx.revision} end
-    from ${given} where ${tx.owns(assets)} and ${assets.id} = given.id`,
+      revision = case when status = ${ROLLUP} then revision else ${tx.revision} end
+    from ${recordsetOf(assetStatuses, shifts).source}
+    where ${tx.owns(assetStatuses)} and ${assetStatuses.id} = given.id`,
   );
+  return shifts.map(({ id }) => id);
 }

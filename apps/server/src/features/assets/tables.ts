@@ -29,7 +29,10 @@ const textList = () =>
     .notNull()
     .default(sql`'{}'`);
 
-/** Every node of the tree. Nodes are retired, never deleted. */
+/**
+ * The register: every node of the tree. The feed never writes it, so it can
+ * have many indexes. Nodes are retired, never deleted. Add them with `addNodes`.
+ */
 export const assets = pgTable(
   'assets',
   {
@@ -41,7 +44,6 @@ export const assets = pgTable(
     level: text().$type<AssetLevel>().notNull(),
     name: text().notNull(),
     type: text().$type<AssetType>().notNull().default('other'),
-    status: text().$type<AssetStatus>().notNull().default('unknown'),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     accessLat: doublePrecision(),
@@ -49,8 +51,35 @@ export const assets = pgTable(
     kmPost: doublePrecision(),
     trackSide: text().$type<TrackSide>().notNull().default('none'),
     guidePhotos: textList(),
-    statusUpdatedAt: timeColumn().notNull(),
     retired: boolean().notNull().default(false),
+    revision: revisionColumn(),
+  },
+  ({ orgId, id, ...table }) => [
+    primaryKey({ columns: [orgId, id] }),
+    index().on(orgId, table.revision, id),
+    index('assets_parent').on(orgId, table.parentId),
+    index('assets_type').on(orgId, table.type, id),
+    index('assets_name').on(orgId, table.level, table.name, id),
+    index('assets_lower_id').on(orgId, sql`lower(${id})`),
+    index('assets_ancestors').using('gin', table.ancestorIds),
+  ],
+);
+
+/** What the search rule makes of each node. It is narrow, as a search scans it. */
+export const assetSearchTexts = pgTable(
+  'asset_search_texts',
+  { orgId: orgIdColumn(), id: text().notNull(), text: text().notNull() },
+  (table) => [primaryKey({ columns: [table.orgId, table.id] })],
+);
+
+/** The live status of each node. It is narrow, so that a storm writes little. */
+export const assetStatuses = pgTable(
+  'asset_statuses',
+  {
+    orgId: orgIdColumn(),
+    id: text().notNull(),
+    status: text().$type<AssetStatus>().notNull().default('unknown'),
+    statusUpdatedAt: timeColumn().notNull(),
     // The assets in service below a node, so that a rollup need not read them.
     failedBelow: integer().notNull().default(0),
     degradedBelow: integer().notNull().default(0),
@@ -64,7 +93,7 @@ export const assets = pgTable(
   ],
 );
 
-/** Apart from `assets`, so that a repeated status makes no phone sync. */
+/** Apart from `assetStatuses`, so that a repeated status makes no phone sync. */
 export const assetMonitoring = pgTable(
   'asset_monitoring',
   {

@@ -6,7 +6,7 @@ import type { Runtime } from '../../core/runtime';
 import { users } from '../accounts/tables';
 import { listColleagues } from '../accounts/users';
 import { alarms } from '../alarms/tables';
-import { assets } from '../assets/tables';
+import { ASSET_TABLES } from '../assets/sync-rows';
 import { FEED_TABLES } from '../feed/health';
 import { logbookEntries } from '../logbook/tables';
 import { serveLiveSignals } from './live';
@@ -24,7 +24,7 @@ export function syncFeature(runtime: Runtime, features: Feature[]): Feature {
   ];
   const pages = new PageReader(runtime, sources);
   const tables = [
-    ...[alarms, assets, logbookEntries, ...FEED_TABLES],
+    ...[alarms, ...ASSET_TABLES, logbookEntries, ...FEED_TABLES],
     ...sources.flatMap((source) => source.tables),
   ];
   return {

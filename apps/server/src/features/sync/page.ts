@@ -9,7 +9,7 @@ import { clocks } from '../../core/tables';
 import { users } from '../accounts/tables';
 import { readUser } from '../accounts/users';
 import { alarms } from '../alarms/tables';
-import { assets } from '../assets/tables';
+import { ASSET_TABLES, readAssetRows } from '../assets/sync-rows';
 import { FEED_TABLES, readFeedHealth } from '../feed/health';
 import { logbookEntries } from '../logbook/tables';
 import {
@@ -23,7 +23,6 @@ import { sharedResults } from './shared-reads';
 import {
   readAlarms,
   readAssets,
-  readAssetsById,
   readLogbook,
   readPastAlarms,
   type Chunk,
@@ -162,7 +161,7 @@ export class PageReader {
     const after: Bookmarks = {};
     const next = async <Row>(
       name: keyof Bookmarks,
-      table: OrgTable,
+      tables: OrgTable[],
       read: (
         scope: Reader,
         start: Start,
@@ -170,27 +169,35 @@ export class PageReader {
       ) => Promise<Chunk<Row>>,
     ) => {
       const start = { since, after: round?.after[name] };
-      if (round ? !start.after : !hasChanged(pull, table)) return [];
+      if (
+        round ? !start.after : !tables.some((table) => hasChanged(pull, table))
+      )
+        return [];
       const reader = name === 'logbook' ? userId : scope.orgId;
       const chunk = await this.#shared(
-        [reader, name, start, lastChangeOf(clock, table)],
+        [
+          reader,
+          name,
+          start,
+          tables.map((table) => lastChangeOf(clock, table)),
+        ],
         () => read(scope, start, userId),
       );
       after[name] = chunk.last;
       return chunk.rows;
     };
 
-    const live = await next('alarms', alarms, readAlarms);
+    const live = await next('alarms', [alarms], readAlarms);
     const past =
-      since === 0 ? await next('pastAlarms', alarms, readPastAlarms) : [];
-    const entries = await next('logbook', logbookEntries, readLogbook);
-    let assetRows = await next('assets', assets, readAssets);
+      since === 0 ? await next('pastAlarms', [alarms], readPastAlarms) : [];
+    const entries = await next('logbook', [logbookEntries], readLogbook);
+    let assetRows = await next('assets', ASSET_TABLES, readAssets);
 
     // So that a large network's first page can already say what and where.
     if (since === 0 && !round && after.assets) {
       const missing = new Set(live.map(({ assetId }) => assetId));
       for (const [id] of assetRows) missing.delete(id);
-      assetRows = [...assetRows, ...(await readAssetsById(scope, missing))];
+      assetRows = [...assetRows, ...(await readAssetRows(scope, missing))];
     }
     return { after, entries, alarms: [...live, ...past], assets: assetRows };
   }
