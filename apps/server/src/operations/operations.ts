@@ -7,6 +7,7 @@ import { OperatorError } from '../core/errors';
 import type { Runtime } from '../core/runtime';
 import { users } from '../features/accounts/tables';
 import { createUser, hashPassword } from '../features/accounts/users';
+import { releaseAlarmsOf } from '../features/alarms/release-all';
 import { createOrganisation } from '../features/organisations/organisations';
 import { organisations } from '../features/organisations/tables';
 import { refuseDemoData } from './refuse-demo-data';
@@ -54,11 +55,15 @@ async function licence(
 
   const changed = await runtime
     .scopeOf(organisation.orgId)
-    .write<unknown[]>((tx) =>
-      email
-        ? tx.update(users, eq(users.email, email), { contractActive })
-        : tx.update(organisations, undefined, { contractActive }),
-    );
+    .write<unknown[]>(async (tx) => {
+      if (!email)
+        return tx.update(organisations, undefined, { contractActive });
+      const found = await tx.update(users, eq(users.email, email), {
+        contractActive,
+      });
+      if (found[0] && !contractActive) await releaseAlarmsOf(tx, found[0].id);
+      return found;
+    });
   if (changed.length === 0)
     throw new OperatorError(`"${organisation.name}" has no user ${email}.`);
 

@@ -1,13 +1,15 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { anyOf } from '../../src/core/database/columns';
 import { encodeCursor } from '../../src/core/paging';
 import { assets } from '../../src/features/assets/tables';
 import { PAGE_ROWS } from '../../src/features/sync/streams';
-import { newOrganisation } from '../support';
+import {
+  newOrganisation,
+  startTestServer,
+  TEST_DATABASE_URL,
+} from '../support';
 import { addAlarms, addAssets, replicaOf } from './support';
 
 test('pages miss nothing that changes between them', async () => {
@@ -42,27 +44,54 @@ test('pages miss nothing that changes between them', async () => {
   expect(replica.alarms.size).toBe(PAGE_ROWS.alarms + 2);
 });
 
-test('a write that commits late is not skipped', async () => {
-  const { scope, maintainer } = await newOrganisation();
-  await addAssets(scope, 2);
-  const replica = await replicaOf(maintainer).sync();
-  const rename = (id, holdMs) =>
-    scope.write(async (tx) => {
-      await tx.update(assets, eq(assets.id, id), { name: 'Renamed' });
-      await setTimeout(holdMs);
-    });
+// The embedded database runs one transaction at a time, so it has no such race.
+test.runIf(TEST_DATABASE_URL)(
+  'a write that another instance commits late is not skipped',
+  async () => {
+    const first = await startTestServer();
+    onTestFinished(first.close);
+    const second = await startTestServer(first.settings);
+    onTestFinished(second.close);
+    const { scope, maintainer } = await newOrganisation({}, first);
+    await addAssets(scope, 2);
+    const replica = await replicaOf(maintainer).sync();
+    const rename = (tx, id) =>
+      tx.update(assets, eq(assets.id, id), { name: 'Renamed' });
 
-  await Promise.all([
-    rename('A0', 200),
-    setTimeout(20).then(() => rename('A1', 0)),
-    setTimeout(80).then(() => replica.sync()),
-  ]);
-  await replica.sync();
-  expect([...replica.assets.values()].map((row) => row[3])).toEqual([
-    'Renamed',
-    'Renamed',
-  ]);
-});
+    let commitEarlier;
+    const earlier = scope.write(async (tx) => {
+      await rename(tx, 'A0');
+      await new Promise((resolve) => (commitEarlier = resolve));
+    });
+    await expect.poll(() => commitEarlier).toBeDefined();
+    let hasLaterCommitted = false;
+    const later = second.runtime
+      .scopeOf(scope.orgId)
+      .write((tx) => rename(tx, 'A1'))
+      .then(() => (hasLaterCommitted = true));
+    // The later write goes as far as the database lets it, and then a phone syncs.
+    await expect
+      .poll(async () => hasLaterCommitted || (await isWaitingForLock(first)))
+      .toBe(true);
+    await replica.sync();
+
+    commitEarlier();
+    await Promise.all([earlier, later]);
+    await replica.sync();
+    expect([...replica.assets.values()].map((row) => row[3])).toEqual([
+      'Renamed',
+      'Renamed',
+    ]);
+  },
+);
+
+async function isWaitingForLock({ runtime }) {
+  const waiting = await runtime.database.query(
+    `select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return waiting.length > 0;
+}
 
 test('a cursor that cannot be trusted starts the replica anew', async () => {
   const [ours, theirs] = [await newOrganisation(), await newOrganisation()];

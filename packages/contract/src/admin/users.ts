@@ -41,6 +41,8 @@ export const managedUserSchema = userSchema
     /** False from an invite or a reset until its link is used. */
     hasPassword: z.boolean(),
     linkExpiresAt: z.string().nullable(),
+    /** The open alarms that they have, which deactivating them releases. */
+    openAlarmCount: z.number(),
   });
 export type ManagedUser = z.infer<typeof managedUserSchema>;
 

@@ -1,4 +1,12 @@
-import type { AlarmEvent } from './alarm';
+import type { Alarm, AlarmEvent } from './alarm';
+
+/** An open alarm left with nobody: untaken again, unless it has cleared. */
+export const unassigned = <Open extends Alarm>(alarm: Open): Open => ({
+  ...alarm,
+  state: alarm.state === 'cleared' ? 'cleared' : 'raised',
+  acknowledgedAt: null,
+  assigneeId: null,
+});
 
 /** Who has the alarm after an event for which {@link isHandover} holds. */
 export const assigneeAfter = (event: AlarmEvent) =>

@@ -16,6 +16,14 @@ interface Props {
   onLink: (link: PasswordLink) => void;
 }
 
+function alarmWarningOf({ displayName, openAlarmCount: count }: ManagedUser) {
+  // They may have taken one since the list was read.
+  if (count === 0) return 'Any alarm that they have is released.';
+  return count === 1
+    ? `${displayName} has 1 open alarm. It is released, and waits for someone else to take it.`
+    : `${displayName} has ${count} open alarms. These are released, and wait for someone else to take them.`;
+}
+
 export function UserActions({ user, onEdit, onLink }: Props) {
   const isSelf = useSignedInUser()?.id === user.id;
   const params = { id: user.id };
@@ -56,7 +64,7 @@ export function UserActions({ user, onEdit, onLink }: Props) {
       <ConfirmButton
         label="Deactivate"
         question={`Deactivate ${user.displayName}?`}
-        consequence="They are signed out at once and get no more alerts. Their logbook entries and history stay."
+        consequence={`${alarmWarningOf(user)} They are signed out at once and get no more alerts. Their logbook entries and history stay.`}
         action={() => setActive(false)}
       />
     </>

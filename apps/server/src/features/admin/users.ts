@@ -5,7 +5,7 @@ import {
   type PasswordLink,
   userAdminApi,
 } from '@fault-tracker/contract/admin';
-import { and, eq, gt, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import { route } from '../../core/http/route';
 import { decodeCursor, toPage } from '../../core/paging';
@@ -20,6 +20,8 @@ import {
   profileFields,
   refusingTakenEmail,
 } from '../accounts/users';
+import { releaseAlarmsOf } from '../alarms/release-all';
+import { alarmIsOpen, alarms } from '../alarms/tables';
 import { organisations } from '../organisations/tables';
 import { requireExpectedValues } from './expected-values';
 import { dropPasswordLink, issuePasswordLink } from './password-links';
@@ -52,8 +54,17 @@ async function readUsers(
     scope,
     rows.flatMap(({ areaIds }) => areaIds),
   );
+  const alarmCounts = await scope
+    .selectFields(
+      { userId: alarms.assigneeId, count: count() },
+      alarms,
+      alarmIsOpen,
+    )
+    .groupBy(alarms.assigneeId);
   return rows.map((row) => ({
     ...row,
+    openAlarmCount:
+      alarmCounts.find(({ userId }) => userId === row.id)?.count ?? 0,
     areas: row.areaIds.flatMap((id) => areas.get(id) ?? []),
   }));
 }
@@ -106,7 +117,10 @@ async function updateUser(
   await assertAdministratorRemains(tx);
   // A link that went to a wrong address must not outlive its correction.
   if (!active || email !== before.email) await dropPasswordLink(tx, id);
-  if (!active) await endSessions(tx, id);
+  if (!active) {
+    await endSessions(tx, id);
+    await releaseAlarmsOf(tx, id);
+  }
   return readManagedUser(tx, id);
 }
 

@@ -1,4 +1,5 @@
 import { handoverNoteSchema } from '../fields';
+import { unassigned } from '../handovers';
 import { lastHoldOf } from '../standing';
 import { defineCommand, record } from './define';
 
@@ -19,18 +20,9 @@ export const release = defineCommand({
   },
   conflict: (unseen) => unseen.last('closed') ?? unseen.handover,
   apply: (alarm, { note }, context) =>
-    record(
-      {
-        ...alarm,
-        state: alarm.state === 'cleared' ? 'cleared' : 'raised',
-        acknowledgedAt: null,
-        assigneeId: null,
-      },
-      context,
-      {
-        kind: 'released',
-        previousAssigneeId: alarm.assigneeId,
-        note: note || null,
-      },
-    ),
+    record(unassigned(alarm), context, {
+      kind: 'released',
+      previousAssigneeId: alarm.assigneeId,
+      note: note || null,
+    }),
 });
