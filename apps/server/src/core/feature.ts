@@ -4,33 +4,45 @@ import type { FastifyInstance } from 'fastify';
 import type { Route } from './http/route';
 import type { Worker } from './jobs/worker';
 import type { Runtime } from './runtime';
-import type { OrgTable, Reader } from './scope/reader';
+import type { OrgTable } from './scope/reader';
 import type { Scope } from './scope/scope';
 
-/** A small part of the phones' replica, sent without paging. */
-export interface SyncSource {
+/**
+ * A part of the phones' replica. What is read for an `organisation` is shared
+ * between its phones, so only a stream for a `user` is told who asks.
+ */
+export type SyncStream<From, Result> = {
   /** It is read for a first sync, and after one of these was written. */
   tables: OrgTable[];
-  /** `since` is the revision that the phone has; 0 when it has nothing. */
-  read(
-    scope: Reader,
-    since: number,
-  ): Promise<
-    Partial<
-      Pick<
-        SyncPage,
-        | 'orgConfig'
-        | 'colleagues'
-        | 'documents'
-        | 'tracksVersion'
-        | 'guides'
-        | 'plannedWork'
-        | 'roster'
-        | 'messages'
-      >
-    > & { removedGuides?: string[] }
-  >;
-}
+} & (
+  | {
+      audience: 'organisation';
+      read: (scope: Scope, from: From) => Promise<Result>;
+    }
+  | {
+      audience: 'user';
+      read: (scope: Scope, from: From, userId: string) => Promise<Result>;
+    }
+);
+
+/** The parts of a sync page that are sent without paging. */
+export type SyncParts = Partial<
+  Omit<
+    SyncPage,
+    | 'cursor'
+    | 'hasMore'
+    | 'reset'
+    | 'serverTime'
+    | 'feed'
+    | 'assets'
+    | 'alarms'
+    | 'logbook'
+    | 'removed'
+  >
+> & { removedGuides?: string[] };
+
+/** A small stream. It reads from the phone's revision, which is 0 at first. */
+export type SyncSource = SyncStream<number, SyncParts>;
 
 export type Background = Pick<
   Runtime,

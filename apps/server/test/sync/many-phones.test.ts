@@ -3,18 +3,19 @@ import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 
 import { users } from '../../src/features/accounts/tables';
-import { Room } from '../../src/features/sync/room';
+import { tell } from '../../src/features/alerts/tell';
+import { ConnectedPhones } from '../../src/features/sync/connected-phones';
 import { newOrganisation } from '../support';
 import { addAlarms, addAssets, replicaOf } from './support';
 
 test('of many phones, each is told after the last change, and no more than needed', async () => {
-  const room = new Room();
+  const phones = new ConnectedPhones();
   const sockets = Array.from({ length: 250 }, () => ({ send: vi.fn() }));
-  for (const socket of sockets) room.sockets.set(socket, 'session');
+  for (const socket of sockets) phones.sockets.set(socket, 'session');
 
-  room.signal();
+  phones.signal();
   const toldOfFirst = sockets.map(({ send }) => send.mock.calls.length);
-  room.signal();
+  phones.signal();
   expect(toldOfFirst).toContain(0);
   await expect
     .poll(() => sockets.map(({ send }) => send.mock.calls.length))
@@ -63,4 +64,17 @@ test("nor each other's profile", async () => {
     maintainer.id,
     colleague.id,
   ]);
+});
+
+test("nor each other's messages", async () => {
+  const { pages } = await pagesAfter(({ scope, maintainer }) =>
+    scope.write((tx) =>
+      tell(
+        tx,
+        { userIds: [maintainer.id] },
+        { kind: 'feed_silent', keyName: 'North', since: tx.now },
+      ),
+    ),
+  );
+  expect(pages.map(({ messages }) => messages.length)).toEqual([1, 0]);
 });

@@ -1,5 +1,5 @@
 import { pushApi } from '@fault-tracker/contract';
-import { desc } from 'drizzle-orm';
+import { arrayContains, desc } from 'drizzle-orm';
 
 import type { Config } from '../../core/config';
 import type { Feature } from '../../core/feature';
@@ -27,6 +27,7 @@ export const alertsFeature = (config: Config): Feature => ({
   workers: [...alertOutbox.workers(sendAlerts), historyWorker],
   syncSources: [
     {
+      audience: 'organisation',
       tables: [users, pushTokens],
       read: async (scope) => ({
         roster: await readRoster(scope, {
@@ -35,10 +36,11 @@ export const alertsFeature = (config: Config): Feature => ({
       }),
     },
     {
+      audience: 'user',
       tables: [messages],
-      read: async (scope) => ({
+      read: async (scope, _since, userId) => ({
         messages: await scope
-          .select(messages)
+          .select(messages, arrayContains(messages.userIds, [userId]))
           .orderBy(desc(messages.revision))
           .limit(SYNCED_MESSAGES),
       }),

@@ -53,6 +53,7 @@ export const documentsFeature: Feature = {
   ],
   syncSources: [
     {
+      audience: 'organisation',
       tables: [documents],
       read: async (scope) => ({ documents: await listDocuments(scope) }),
     },

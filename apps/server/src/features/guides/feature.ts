@@ -45,5 +45,7 @@ export const guidesFeature: Feature = {
       { maxBytes: GUIDE_FILE_LIMITS.bytes },
     ),
   ],
-  syncSources: [{ tables: [guides], read: readGuideChanges }],
+  syncSources: [
+    { audience: 'organisation', tables: [guides], read: readGuideChanges },
+  ],
 };

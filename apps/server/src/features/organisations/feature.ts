@@ -9,6 +9,7 @@ export const organisationsFeature: Feature = {
   routes: [route(organisationApi.config, ({ scope }) => readOrgConfig(scope))],
   syncSources: [
     {
+      audience: 'organisation',
       tables: [organisations],
       read: async (scope) => ({ orgConfig: await readOrgConfig(scope) }),
     },

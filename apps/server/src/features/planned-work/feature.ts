@@ -66,6 +66,7 @@ export const plannedWorkFeature: Feature = {
   ],
   syncSources: [
     {
+      audience: 'organisation',
       tables: [plannedWork],
       read: async (scope) => ({ plannedWork: await readPlannedWork(scope) }),
     },

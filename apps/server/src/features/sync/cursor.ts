@@ -6,7 +6,7 @@ import * as z from 'zod';
 import { encodeCursor, readCursor } from '../../core/paging';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const today = () => Math.floor(Date.now() / DAY_MS);
+const dayOf = (ms: number) => Math.floor(ms / DAY_MS);
 
 const revisionSchema = z.int().min(0);
 const bookmark = (id: z.ZodType<string>) =>
@@ -44,20 +44,21 @@ export const ownerOf = (epoch: string, orgId: string) =>
     .digest('base64url')
     .slice(0, 12);
 
-export const cursorOf = (owner: string, position: Position) =>
-  encodeCursor({ owner, day: today(), ...position });
+export const cursorOf = (owner: string, position: Position, nowMs: number) =>
+  encodeCursor({ owner, day: dayOf(nowMs), ...position });
 
 /** Undefined when the phone has to start anew. */
 export function positionOf(
   cursor: string,
   owner: string,
   revision: number,
+  nowMs: number,
 ): Position | undefined {
   const read = readCursor(cursor, cursorSchema);
   const usable =
     read?.owner === owner &&
     Math.max(read.since, read.round?.upTo ?? 0) <= revision &&
     // Most of what changed in a longer time is history that it would not keep.
-    today() - read.day <= RECENTLY_CLOSED.days;
+    dayOf(nowMs) - read.day <= RECENTLY_CLOSED.days;
   return usable ? read : undefined;
 }

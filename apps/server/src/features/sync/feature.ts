@@ -4,29 +4,36 @@ import type { Feature, SyncSource } from '../../core/feature';
 import { route } from '../../core/http/route';
 import type { Runtime } from '../../core/runtime';
 import { users } from '../accounts/tables';
-import { listColleagues } from '../accounts/users';
-import { alarms } from '../alarms/tables';
-import { ASSET_TABLES } from '../assets/sync-rows';
+import { listColleagues, readUser } from '../accounts/users';
 import { FEED_TABLES } from '../feed/health';
-import { logbookEntries } from '../logbook/tables';
 import { serveLiveSignals } from './live';
 import { PageReader } from './page';
+import { PAGED_STREAMS } from './streams';
 
-const colleagues: SyncSource = {
-  tables: [users],
-  read: async (scope) => ({ colleagues: await listColleagues(scope) }),
-};
+const ACCOUNT_SOURCES: SyncSource[] = [
+  {
+    audience: 'user',
+    tables: [users],
+    read: async (scope, _since, userId) => ({
+      user: await readUser(scope, userId),
+    }),
+  },
+  {
+    audience: 'organisation',
+    tables: [users],
+    read: async (scope) => ({ colleagues: await listColleagues(scope) }),
+  },
+];
 
 export function syncFeature(runtime: Runtime, features: Feature[]): Feature {
   const sources = [
-    colleagues,
+    ...ACCOUNT_SOURCES,
     ...features.flatMap((feature) => feature.syncSources ?? []),
   ];
   const pages = new PageReader(runtime, sources);
-  const tables = [
-    ...[alarms, ...ASSET_TABLES, logbookEntries, ...FEED_TABLES],
-    ...sources.flatMap((source) => source.tables),
-  ];
+  const tables = [...sources, ...Object.values(PAGED_STREAMS)]
+    .flatMap((stream) => stream.tables)
+    .concat(FEED_TABLES);
   return {
     routes: [
       route(

@@ -9,7 +9,7 @@ import type { OrgTable } from '../../core/scope/reader';
 import { createAuthenticator } from '../accounts/authenticator';
 import { users } from '../accounts/tables';
 import { organisations } from '../organisations/tables';
-import { CHANGED, REFUSED, Room } from './room';
+import { CHANGED, REFUSED, ConnectedPhones } from './connected-phones';
 
 const TOKEN_WAIT_MS = 10_000;
 /** Below the minute after which proxies commonly drop a quiet connection. */
@@ -27,11 +27,11 @@ export function serveLiveSignals(
   const { changes, scopeOf, services } = runtime;
   const authenticator = createAuthenticator(runtime);
   const replicated = new Set(tables.map(getTableName));
-  const rooms = new Map<string, Room>();
+  const phonesByOrg = new Map<string, ConnectedPhones>();
   const awaitingPong = new WeakSet<WebSocket>();
 
-  const closeRefused = (room: Room) =>
-    void room
+  const closeRefused = (phones: ConnectedPhones) =>
+    void phones
       .closeRefused()
       .catch((err: unknown) =>
         services.log.warn({ err }, 'Could not check live sockets'),
@@ -40,10 +40,11 @@ export function serveLiveSignals(
   async function join(socket: WebSocket, accessToken: string) {
     const { orgId, sessionId } = await authenticator.user(accessToken);
     if (socket.readyState !== socket.OPEN) return;
-    const room = rooms.get(orgId) ?? new Room(scopeOf(orgId));
-    rooms.set(orgId, room);
-    room.sockets.set(socket, sessionId);
-    socket.on('close', () => room.sockets.delete(socket));
+    const phones =
+      phonesByOrg.get(orgId) ?? new ConnectedPhones(scopeOf(orgId));
+    phonesByOrg.set(orgId, phones);
+    phones.sockets.set(socket, sessionId);
+    socket.on('close', () => phones.sockets.delete(socket));
     // Something may have changed between the phone's last sync and now.
     socket.send(CHANGED);
   }
@@ -67,13 +68,13 @@ export function serveLiveSignals(
   );
 
   changes.on('change', (change) => {
-    const room = rooms.get(change.orgId);
-    if (!room) return;
-    if (change.tables.some((table) => replicated.has(table))) room.signal();
+    const phones = phonesByOrg.get(change.orgId);
+    if (!phones) return;
+    if (change.tables.some((table) => replicated.has(table))) phones.signal();
     if (change.tables.some((table) => ACCESS_TABLES.has(table)))
-      closeRefused(room);
+      closeRefused(phones);
   });
-  changes.on('gap', () => rooms.forEach((room) => room.signal()));
+  changes.on('gap', () => phonesByOrg.forEach((phones) => phones.signal()));
 
   const heartbeat = setInterval(() => {
     for (const socket of app.websocketServer.clients) {
@@ -81,7 +82,7 @@ export function serveLiveSignals(
       else socket.ping();
       awaitingPong.add(socket);
     }
-    rooms.forEach(closeRefused);
+    phonesByOrg.forEach(closeRefused);
   }, HEARTBEAT_MS).unref();
 
   app.addHook('preClose', async () => {

@@ -1,17 +1,17 @@
-import type { FeedHealth, SyncPage } from '@fault-tracker/contract';
+import type { SyncPage } from '@fault-tracker/contract';
+import DataLoader from 'dataloader';
 import { getTableName } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 
-import type { SyncSource } from '../../core/feature';
-import { freshReads } from '../../core/fresh-reads';
+import { iso } from '../../core/clock';
+import type { SyncParts, SyncSource, SyncStream } from '../../core/feature';
 import type { Runtime } from '../../core/runtime';
-import type { OrgTable, Reader, RowOf } from '../../core/scope/reader';
+import type { OrgTable, RowOf } from '../../core/scope/reader';
+import type { Scope } from '../../core/scope/scope';
 import { clocks } from '../../core/tables';
-import { users } from '../accounts/tables';
-import { readUser } from '../accounts/users';
-import { alarms } from '../alarms/tables';
-import { ASSET_TABLES, readAssetRows } from '../assets/sync-rows';
+import { readAssetRows } from '../assets/sync-rows';
 import { FEED_TABLES, readFeedHealth } from '../feed/health';
-import { logbookEntries } from '../logbook/tables';
+import { ReadCache } from './cache';
 import {
   cursorOf,
   ownerOf,
@@ -19,116 +19,139 @@ import {
   type Bookmarks,
   type Position,
 } from './cursor';
-import { sharedResults } from './shared-reads';
-import {
-  readAlarms,
-  readAssets,
-  readLogbook,
-  readPastAlarms,
-  type Chunk,
-  type Start,
-} from './streams';
+import { PAGED_STREAMS, type PagedStream } from './streams';
 
-type Clock = RowOf<typeof clocks>;
+/** How old a shared page's `serverTime` may be. */
+const PAGE_AGE_MS = 250;
+/** How late a feed's silence may show. */
+const FEED_HEALTH_AGE_MS = 1000;
 
-/** The organisation as it was just after some requests had come. */
-interface Moment {
-  clock: Clock;
-  feed: FeedHealth;
-  /** By cursor: the pages that hold nothing of any one user's. */
-  commonPages: Map<string | undefined, Promise<SyncPage>>;
-}
+type Revisions = RowOf<typeof clocks>;
+type StreamName = keyof typeof PAGED_STREAMS;
 
-/** One phone's request. */
-interface Pull extends Position, Moment {
-  scope: Reader;
+/** One phone's request, with the organisation's revisions just after it came. */
+interface Pull extends Position {
+  scope: Scope;
   userId: string;
+  revisions: Revisions;
+  nowMs: number;
   owner: string;
   reset: boolean;
 }
 
-const lastChangeOf = (clock: Clock, table: OrgTable) =>
-  clock.tableRevisions[getTableName(table)] ?? 0;
+const lastChangesOf = ({ revisions }: Pull, tables: OrgTable[]) =>
+  tables.map((table) => revisions.tableRevisions[getTableName(table)] ?? 0);
 
-const hasChanged = ({ since, clock }: Pull, table: OrgTable) =>
-  since === 0 || lastChangeOf(clock, table) > since;
+const hasChanged = (pull: Pull, tables: OrgTable[]) =>
+  pull.since === 0 ||
+  lastChangesOf(pull, tables).some((revision) => revision > pull.since);
 
-const isPersonal = (pull: Pull) =>
-  pull.round !== undefined ||
-  [users, logbookEntries].some((table) => hasChanged(pull, table));
+/** A round's first page reads what changed; the next, what has more. */
+const dueStreamsOf = (pull: Pull) =>
+  (Object.keys(PAGED_STREAMS) as StreamName[]).filter((name) =>
+    pull.round
+      ? pull.round.after[name]
+      : hasChanged(pull, PAGED_STREAMS[name].tables),
+  );
 
 /** Builds the answers of GET /sync, reading only the tables that changed. */
 export class PageReader {
-  readonly #shared = sharedResults();
-  readonly #fresh = freshReads<Moment>();
+  readonly #cache = new ReadCache();
+
+  /** Requests that come together share one read for each organisation. */
+  readonly #revisions = new DataLoader<Scope, Revisions>(
+    (scopes) => {
+      const read = memoize(
+        (scope: Scope) => scope.get(clocks, undefined, 'Organisation'),
+        { getCacheKey: ({ orgId }) => orgId },
+      );
+      return Promise.all(scopes.map((scope) => read(scope)));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
   constructor(
     private readonly runtime: Pick<Runtime, 'epoch' | 'services'>,
     private readonly sources: SyncSource[],
   ) {}
 
-  async read(
-    scope: Reader,
-    userId: string,
-    cursor?: string,
-  ): Promise<SyncPage> {
-    const moment = await this.#fresh(scope.orgId, () =>
-      this.#readMoment(scope),
-    );
-    const known = moment.commonPages.get(cursor);
-    if (known) return known;
-
+  async read(scope: Scope, userId: string, cursor?: string): Promise<SyncPage> {
+    const revisions = await this.#revisions.load(scope);
+    const nowMs = this.runtime.services.clock.now();
     const owner = ownerOf(this.runtime.epoch, scope.orgId);
     const position = cursor
-      ? positionOf(cursor, owner, moment.clock.revision)
+      ? positionOf(cursor, owner, revisions.revision, nowMs)
       : undefined;
     const reset = Boolean(cursor) && !position;
     const pull = {
       since: 0,
       ...position,
-      ...moment,
       scope,
       userId,
+      revisions,
+      nowMs,
       owner,
       reset,
     };
-    const page = this.#readPage(pull);
-    if (!isPersonal(pull)) moment.commonPages.set(cursor, page);
-    return page;
-  }
 
-  async #readMoment(scope: Reader): Promise<Moment> {
-    const clock = await scope.get(clocks, undefined, 'Organisation');
-    const { feedSilenceMs } = this.runtime.services.config;
-    const feed = await this.#shared(
-      [scope.orgId, FEED_TABLES.map((table) => lastChangeOf(clock, table))],
-      () => readFeedHealth(scope, feedSilenceMs),
+    const sources = pull.round
+      ? []
+      : this.sources.filter(({ tables }) => hasChanged(pull, tables));
+    const streams = dueStreamsOf(pull);
+    const readPage = () => this.#readPage(pull, sources, streams);
+    const isShared = [
+      ...sources,
+      ...streams.map((name) => PAGED_STREAMS[name]),
+    ].every(({ audience }) => audience === 'organisation');
+    if (!isShared) return readPage();
+    const period = Math.floor(nowMs / PAGE_AGE_MS);
+    return this.#cache.share(
+      [scope.orgId, 'page', cursor, revisions.revision, period],
+      readPage,
     );
-    return { clock, feed, commonPages: new Map() };
   }
 
-  async #readPage(pull: Pull): Promise<SyncPage> {
-    const { clock, feed, owner, reset } = pull;
-    const {
-      removedGuides = [],
-      guides = [],
-      ...wholeParts
-    } = pull.round ? {} : await this.#readSmallParts(pull);
-    const { after, entries, ...records } = await this.#readStreams(pull);
+  /** Only what is meant for the whole organisation goes through the cache. */
+  #readStream<From, Result>(
+    pull: Pull,
+    name: string | number,
+    stream: SyncStream<From, Result>,
+    from: From,
+  ): Promise<Result> {
+    const { scope, userId } = pull;
+    if (stream.audience === 'user') return stream.read(scope, from, userId);
+    return this.#cache.share(
+      [scope.orgId, name, from, lastChangesOf(pull, stream.tables)],
+      () => stream.read(scope, from),
+    );
+  }
 
-    const upTo = pull.round?.upTo ?? clock.revision;
+  async #readPage(
+    pull: Pull,
+    sources: SyncSource[],
+    streams: StreamName[],
+  ): Promise<SyncPage> {
+    const { since, round, revisions, nowMs, owner, reset } = pull;
+    const parts: SyncParts = {};
+    for (const source of sources) {
+      const name = this.sources.indexOf(source);
+      Object.assign(parts, await this.#readStream(pull, name, source, since));
+    }
+    const { removedGuides = [], guides = [], ...wholeParts } = parts;
+    const { after, entries, ...records } = await this.#readRecords(
+      pull,
+      streams,
+    );
+
+    const upTo = round?.upTo ?? revisions.revision;
     const isOver = Object.values(after).every((bookmark) => !bookmark);
+    const next = isOver ? { since: upTo } : { since, round: { upTo, after } };
     return {
-      cursor: cursorOf(
-        owner,
-        isOver
-          ? { since: upTo }
-          : { since: pull.since, round: { upTo, after } },
-      ),
-      hasMore: !isOver || upTo < clock.revision,
+      cursor: cursorOf(owner, next, nowMs),
+      hasMore: !isOver || upTo < revisions.revision,
       reset,
-      serverTime: new Date().toISOString(),
-      feed,
+      serverTime: iso(nowMs),
+      feed: await this.#readFeedHealth(pull),
       ...wholeParts,
       ...records,
       guides,
@@ -140,58 +163,31 @@ export class PageReader {
     };
   }
 
-  async #readSmallParts(pull: Pull) {
-    const { scope, since, clock, userId } = pull;
-    const parts: Awaited<ReturnType<SyncSource['read']>> &
-      Pick<SyncPage, 'user'> = {};
-    if (hasChanged(pull, users)) parts.user = await readUser(scope, userId);
-    for (const [index, source] of this.sources.entries()) {
-      if (!source.tables.some((table) => hasChanged(pull, table))) continue;
-      const key = [scope.orgId, index, since, clock.revision];
-      Object.assign(
-        parts,
-        await this.#shared(key, () => source.read(scope, since)),
-      );
-    }
-    return parts;
+  #readFeedHealth(pull: Pull) {
+    const { feedSilenceMs } = this.runtime.services.config;
+    const period = Math.floor(pull.nowMs / FEED_HEALTH_AGE_MS);
+    return this.#cache.share(
+      [pull.scope.orgId, 'feed', period, lastChangesOf(pull, FEED_TABLES)],
+      () => readFeedHealth(pull.scope, feedSilenceMs),
+    );
   }
 
-  async #readStreams(pull: Pull) {
-    const { scope, since, round, clock, userId } = pull;
+  async #readRecords(pull: Pull, due: StreamName[]) {
+    const { scope, since, round } = pull;
     const after: Bookmarks = {};
-    const next = async <Row>(
-      name: keyof Bookmarks,
-      tables: OrgTable[],
-      read: (
-        scope: Reader,
-        start: Start,
-        userId: string,
-      ) => Promise<Chunk<Row>>,
-    ) => {
+    const next = async <Row>(name: StreamName, stream: PagedStream<Row>) => {
+      if (!due.includes(name)) return [];
       const start = { since, after: round?.after[name] };
-      if (
-        round ? !start.after : !tables.some((table) => hasChanged(pull, table))
-      )
-        return [];
-      const reader = name === 'logbook' ? userId : scope.orgId;
-      const chunk = await this.#shared(
-        [
-          reader,
-          name,
-          start,
-          tables.map((table) => lastChangeOf(clock, table)),
-        ],
-        () => read(scope, start, userId),
-      );
+      const chunk = await this.#readStream(pull, name, stream, start);
       after[name] = chunk.last;
       return chunk.rows;
     };
 
-    const live = await next('alarms', [alarms], readAlarms);
+    const live = await next('alarms', PAGED_STREAMS.alarms);
     const past =
-      since === 0 ? await next('pastAlarms', [alarms], readPastAlarms) : [];
-    const entries = await next('logbook', [logbookEntries], readLogbook);
-    let assetRows = await next('assets', ASSET_TABLES, readAssets);
+      since === 0 ? await next('pastAlarms', PAGED_STREAMS.pastAlarms) : [];
+    const entries = await next('logbook', PAGED_STREAMS.logbook);
+    let assetRows = await next('assets', PAGED_STREAMS.assets);
 
     // So that a large network's first page can already say what and where.
     if (since === 0 && !round && after.assets) {

@@ -12,17 +12,19 @@ import {
 } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
+import type { SyncStream } from '../../core/feature';
 import type { Reader } from '../../core/scope/reader';
+import type { Scope } from '../../core/scope/scope';
 import {
   alarmIsClosed,
   alarmIsLive,
   alarmIsOpen,
   alarms,
 } from '../alarms/tables';
-import { readChangedAssetRows } from '../assets/sync-rows';
+import { ASSET_TABLES, readChangedAssetRows } from '../assets/sync-rows';
 import { logbookEntries } from '../logbook/tables';
 import { unsentOrders } from '../work-orders/tables';
-import type { Bookmark } from './cursor';
+import type { Bookmark, Bookmarks } from './cursor';
 
 /** Small enough that one page does not hold up the embedded database. */
 export const PAGE_ROWS = { alarms: 1000, logbook: 200, assets: 5000 };
@@ -31,16 +33,18 @@ export const PAGE_ROWS = { alarms: 1000, logbook: 200, assets: 5000 };
  * Where a stream is read from. Rows come in the order of their commits, so one
  * that changes between two pages moves ahead and is never passed over.
  */
-export interface Start {
+interface Start {
   since: number;
   after?: Bookmark;
 }
 
-export interface Chunk<Row> {
+interface Chunk<Row> {
   rows: Row[];
   /** Set when there may be more. */
   last?: Bookmark;
 }
+
+export type PagedStream<Row> = SyncStream<Start, Chunk<Row>>;
 
 type Revised = Record<'revision' | 'id', SQLWrapper>;
 
@@ -77,7 +81,7 @@ const unindexed = ({ revision, id }: Revised) => ({
 const firstAlarms = unindexed(alarms);
 
 /** The live alarms for a first sync; afterwards, every alarm that changed. */
-export const readAlarms = (scope: Reader, start: Start) =>
+const readAlarms = (scope: Reader, start: Start) =>
   start.since === 0
     ? readAlarmsWhere(
         scope,
@@ -87,8 +91,8 @@ export const readAlarms = (scope: Reader, start: Start) =>
     : readAlarmsWhere(scope, from(alarms, start), alarms.revision);
 
 /** For a first sync: those closed lately, and those whose work order is unsent. */
-export function readPastAlarms(scope: Reader, start: Start) {
-  const cutoff = subDays(Date.now(), RECENTLY_CLOSED.days).toISOString();
+function readPastAlarms(scope: Scope, start: Start) {
+  const cutoff = subDays(scope.now, RECENTLY_CLOSED.days).toISOString();
   const recent = and(alarmIsClosed, gt(alarms.closedAt, cutoff));
   const kept = sql`${alarms.id} = any(array(
     (select id from ${alarms} where ${scope.owns(alarms, recent)}
@@ -103,7 +107,7 @@ export function readPastAlarms(scope: Reader, start: Start) {
 }
 
 /** The user's own entries, and those on alarms that the phone has as current. */
-export async function readLogbook(scope: Reader, start: Start, userId: string) {
+async function readLogbook(scope: Reader, start: Start, userId: string) {
   const { authorId, alarmId, deleted } = logbookEntries;
   const order = start.since === 0 ? unindexed(logbookEntries) : logbookEntries;
   const own = eq(authorId, userId);
@@ -122,7 +126,7 @@ export async function readLogbook(scope: Reader, start: Start, userId: string) {
   return chunkOf(rows, PAGE_ROWS.logbook);
 }
 
-export async function readAssets(
+async function readAssets(
   scope: Reader,
   start: Start,
 ): Promise<Chunk<AssetRow>> {
@@ -134,3 +138,15 @@ export async function readAssets(
   const last = rows[PAGE_ROWS.assets - 1];
   return { rows, last: last && [revision, last[0]] };
 }
+
+/** The streams that may need more than one page. */
+export const PAGED_STREAMS = {
+  alarms: { audience: 'organisation', tables: [alarms], read: readAlarms },
+  pastAlarms: {
+    audience: 'organisation',
+    tables: [alarms],
+    read: readPastAlarms,
+  },
+  logbook: { audience: 'user', tables: [logbookEntries], read: readLogbook },
+  assets: { audience: 'organisation', tables: ASSET_TABLES, read: readAssets },
+} satisfies Record<keyof Bookmarks, PagedStream<unknown>>;

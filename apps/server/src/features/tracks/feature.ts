@@ -47,6 +47,7 @@ export const tracksFeature: Feature = {
   ],
   syncSources: [
     {
+      audience: 'organisation',
       tables: [tracks],
       read: async (scope) => ({
         tracksVersion: await readTracksVersion(scope),

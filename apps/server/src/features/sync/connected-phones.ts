@@ -21,7 +21,7 @@ const GAP_PER_PHONE_MS = 0.6;
 const pause = (ms: number) => setTimeout(ms, undefined, { ref: false });
 
 /** The phones of one organisation that are connected to this instance. */
-export class Room {
+export class ConnectedPhones {
   /** With the id of each one's session. */
   readonly sockets = new Map<WebSocket, string>();
   /** Not yet told of the last change; the longest waiting first. */
