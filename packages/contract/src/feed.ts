@@ -59,14 +59,48 @@ export const feedResultSchema = z.object({
 export type FeedResult = z.infer<typeof feedResultSchema>;
 
 export const feedHealthSchema = z.object({
-  /** Null until the feed has called for the first time. */
+  /** The last call of the longest silent key, else of any; null before one. */
   lastContactAt: z.string().nullable(),
-  /** Whether it had been quiet for too long when the server answered. */
+  /** Whether a key had been quiet for too long, or none has ever called. */
   silent: z.boolean(),
-  /** Events rejected in the last 24 hours. */
+  /** The names of the silent keys. */
+  silentKeys: z.array(z.string()).optional(),
+  /** Events rejected, and calls refused, in the last 24 hours. */
   rejectedCount: z.number(),
 });
 export type FeedHealth = z.infer<typeof feedHealthSchema>;
+
+/** The usual names of the always-firing alert, which is a heartbeat. */
+export const HEARTBEAT_ALERT_NAMES = ['Watchdog', 'DeadMansSwitch'];
+
+/** An empty label is a missing one, as in Prometheus. */
+const label = z.string().min(1).optional().catch(undefined);
+const timeIfValid = timestampSchema.optional().catch(undefined);
+
+/** One alert of a webhook. Whatever cannot be read counts as missing. */
+export const webhookAlertSchema = z
+  .object({
+    status: z.enum(['firing', 'resolved']).catch('firing'),
+    labels: z
+      .object({
+        asset_id: z.union([z.number().transform(String), label]).optional(),
+        fault_code: label,
+        alertname: label,
+        severity: label,
+      })
+      .catch({}),
+    annotations: z.object({ summary: label, description: label }).catch({}),
+    startsAt: timeIfValid,
+    endsAt: timeIfValid,
+    fingerprint: eventIdSchema.optional().catch(undefined),
+  })
+  .catch({ status: 'firing', labels: {}, annotations: {} });
+
+const webhookSchema = z.object({
+  alerts: z.array(z.unknown()),
+  truncatedAlerts: z.number().optional(),
+});
+export type AlertmanagerWebhook = z.infer<typeof webhookSchema>;
 
 export const feedApi = {
   events: {
@@ -79,6 +113,15 @@ export const feedApi = {
     documentedBody: z.object({
       events: z.array(feedEventSchema).max(MAX_FEED_BATCH),
     }),
+    response: feedResultSchema,
+  },
+  alertmanager: {
+    method: 'POST',
+    path: '/feed/alertmanager',
+    summary:
+      'The webhook of Prometheus Alertmanager or Grafana, with the labels asset_id, severity and fault_code',
+    access: 'feed',
+    body: webhookSchema,
     response: feedResultSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -40,6 +40,9 @@ const arrivals = fc.array(feedEvent, { maxLength: 14 }).chain((events) =>
   }),
 );
 
+/** Everything arrives at once, so no event is late enough to be doubted. */
+const newAsset = () => inMemoryAsset().at(60);
+
 // EQUIPMENT_FAILED is judged batch by batch, so it is checked by itself.
 const presentState = ({ asset, alarms }) => ({
   status: asset.status,
@@ -62,8 +65,8 @@ const options = { seed: 20260301, numRuns: 1500 };
 test('every order and every split into batches ends in the same state', () => {
   fc.assert(
     fc.property(arrivals, ({ events, batches }) => {
-      expect(presentState(inMemoryAsset().feed(...batches))).toEqual(
-        presentState(inMemoryAsset().feed(events)),
+      expect(presentState(newAsset().feed(...batches))).toEqual(
+        presentState(newAsset().feed(events)),
       );
     }),
     options,
@@ -73,7 +76,7 @@ test('every order and every split into batches ends in the same state', () => {
 test('with closes in between, the newest event still decides a fault', () => {
   fc.assert(
     fc.property(arrivals, fc.infiniteStream(fc.nat(60)), (given, closes) => {
-      const it = inMemoryAsset();
+      const it = newAsset();
       for (const batch of given.batches) {
         it.feed(batch);
         const failing = it.alarms.filter(isStillFailing);

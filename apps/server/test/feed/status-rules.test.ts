@@ -50,8 +50,42 @@ describe('EQUIPMENT_FAILED', () => {
     expect(it.feed(status(4, 'ok')).asset.status).toBe('ok');
   });
 
-  test('is not raised by a status that is out of date', () => {
-    const it = inMemoryAsset().feed(status(5, 'ok'), status(0, 'failed'));
-    expect(it.alarms).toEqual([]);
+  test.each([
+    [[status(5, 'ok'), status(0, 'failed')]],
+    [[[status(0, 'failed'), status(5, 'ok')]]],
+  ])('is recorded as cleared, and alerts, when it is over', (batches) => {
+    const it = inMemoryAsset().feed(...batches);
+    expect(it.alarms).toMatchObject([
+      { state: 'cleared', raisedAt: minute(0), clearedAt: minute(5) },
+    ]);
+    expect([it.asset.status, it.news.length]).toEqual(['ok', 1]);
+  });
+
+  test('is not recorded for a past failure that a fault explains', () => {
+    const it = inMemoryAsset().feed([raise(0), clear(5), status(5, 'ok')]);
+    expect(codes(it.feed(status(1, 'failed')))).toEqual(['NO-DET']);
+  });
+
+  test('is raised beside a minor fault', () => {
+    const it = inMemoryAsset().feed(raise(0, 'minor'), status(1, 'failed'));
+    expect(codes(it)).toEqual(['NO-DET', 'EQUIPMENT_FAILED']);
+    expect(it.news).toHaveLength(1);
+  });
+
+  test('is raised when the fault was closed before the failure', () => {
+    const it = inMemoryAsset().feed(raise(0, 'major')).act('close', 1);
+    it.feed(status(2, 'failed'));
+    expect(codes(it)).toEqual(['NO-DET', 'EQUIPMENT_FAILED']);
+  });
+
+  test('is not raised again for a failure that was closed', () => {
+    const it = inMemoryAsset().feed(status(0, 'failed')).act('close', 1);
+    expect(it.feed(status(2, 'failed')).alarms).toHaveLength(1);
+    expect(
+      it.feed([status(3, 'ok'), status(4, 'failed')]).alarms,
+    ).toMatchObject([
+      { state: 'closed', clearedAt: minute(3) },
+      { state: 'raised', raisedAt: minute(4) },
+    ]);
   });
 });

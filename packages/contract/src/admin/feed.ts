@@ -16,6 +16,15 @@ export const feedKeySchema = z.object({
   createdAt: z.string(),
 });
 
+/** Only a key that sends heartbeats can be judged silent. */
+const feedKeyStateSchema = z.enum([
+  'unused',
+  'reporting',
+  'silent',
+  'no_heartbeat',
+]);
+export type FeedKeyState = z.infer<typeof feedKeyStateSchema>;
+
 export const newFeedKeySchema = z.object({ name: text(1, 100) });
 
 export const rejectedEventSchema = z.object({
@@ -38,7 +47,7 @@ export const feedAdminApi = {
   rejected: {
     method: 'GET',
     path: '/admin/feed/rejected',
-    summary: 'Rejected events, newest first',
+    summary: 'Rejected events and refused calls, newest first',
     access: 'admin',
     query: pageQuerySchema,
     response: pageOf(rejectedEventSchema),
@@ -49,7 +58,10 @@ export const feedAdminApi = {
     summary: 'Feed keys, without their secrets',
     access: 'admin',
     response: pageOf(
-      feedKeySchema.extend({ lastContactAt: z.string().nullable() }),
+      feedKeySchema.extend({
+        lastContactAt: z.string().nullable(),
+        state: feedKeyStateSchema,
+      }),
     ),
   },
   createKey: {

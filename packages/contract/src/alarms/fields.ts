@@ -11,7 +11,8 @@ import { severitySchema } from './alarm';
 /** The fault code of a report that names none. */
 export const REPORTED_FAULT_CODE = 'REPORTED';
 
-export const alarmDescriptionSchema = text(1, 1000);
+export const MAX_DESCRIPTION_LENGTH = 1000;
+export const alarmDescriptionSchema = text(1, MAX_DESCRIPTION_LENGTH);
 export const resolutionCodeSchema = text(1, 40);
 export const handoverNoteSchema = text(0, 2000);
 export const holdReasonSchema = text(1, 500);

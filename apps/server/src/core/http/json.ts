@@ -1,7 +1,15 @@
+import type { Access } from '@fault-tracker/contract';
+import { mapValues } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 
 import { describeIssues, invalidField, ProblemError } from '../problem';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+}
 
 const MAX_NESTING = 32;
 
@@ -10,6 +18,13 @@ const isTooDeep = (value: unknown, depth = 0): boolean =>
   value !== null &&
   (depth >= MAX_NESTING ||
     Object.values(value).some((inner) => isTooDeep(inner, depth + 1)));
+
+function withoutDeepParts(value: unknown, depth = 0): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (depth >= MAX_NESTING) return null;
+  const cut = (inner: unknown) => withoutDeepParts(inner, depth + 1);
+  return Array.isArray(value) ? value.map(cut) : mapValues(value, cut);
+}
 
 /**
  * What clients write for "not given": nothing after a query's `=`, and null in
@@ -28,7 +43,7 @@ function withoutBlanks(input: unknown, method: string, part?: string) {
 
 /** Reads JSON, and checks requests and answers against the contract. */
 export function useContractJson(app: FastifyInstance) {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
     'application/json',
@@ -37,6 +52,10 @@ export function useContractJson(app: FastifyInstance) {
       if (text === '') return done(null, undefined);
       void parseJson(request, text, (error, body: unknown) => {
         if (error || !isTooDeep(body)) return done(error, body);
+        // One odd event must not fail a batch of the feed.
+        if (request.routeOptions.config.access === 'feed') {
+          return done(null, withoutDeepParts(body));
+        }
         done(invalidField('body', `Nested more than ${MAX_NESTING} deep`));
       });
     },

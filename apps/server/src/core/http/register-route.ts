@@ -1,5 +1,6 @@
 import {
   API_BASE,
+  PROBLEM_STATUS,
   problemSchema,
   type Access,
   type Endpoint,
@@ -12,6 +13,7 @@ import type { Runtime } from '../runtime';
 import type { Authenticator, Caller, FeedCaller } from './caller';
 import { handleOnce } from './idempotency';
 import type { PublicContext, Route } from './route';
+import { toProblemError } from './send-problem';
 import { sharedBodyOf } from './shared-answers';
 import { readUpload } from './upload';
 
@@ -71,7 +73,7 @@ export function registerRoute(
   app: FastifyInstance,
   { services, scopeOf }: Runtime,
   authenticator: Authenticator,
-  { endpoint, maxBytes, sharesAnswers, handle }: Route,
+  { endpoint, maxBytes, sharesAnswers, onRefused, handle }: Route,
 ) {
   const { access } = endpoint;
   const callers = new WeakMap<FastifyRequest, Caller | FeedCaller>();
@@ -81,12 +83,19 @@ export function registerRoute(
     url: API_BASE + endpoint.path,
     schema: schemaOf(endpoint),
     bodyLimit: maxBytes,
+    config: { access },
     helmet: { contentSecurityPolicy: false },
     // Before the body is read, so that a stranger cannot make us read one.
     async onRequest(request, reply) {
       void reply.headers(API_HEADERS);
       if (access === 'public') return;
       callers.set(request, await admit(authenticator, access, request));
+    },
+    async onError(request, _reply, error) {
+      const caller = callers.get(request);
+      const problem = toProblemError(error);
+      if (!caller || PROBLEM_STATUS[problem.code] >= 500) return;
+      await onRefused?.(scopeOf(caller.orgId), problem);
     },
     async handler(request, reply) {
       const { params, query, body } = request;

@@ -5,6 +5,7 @@ import type {
 } from '@fault-tracker/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
+import type { ProblemError } from '../problem';
 import type { Scope } from '../scope/scope';
 import type { Writer } from '../scope/writer';
 import type { Services } from '../services';
@@ -46,6 +47,8 @@ export interface Route {
   maxBytes: number;
   /** Whether it gives many requests one and the same object. */
   sharesAnswers: boolean;
+  /** Hears of each call that is refused although its credential is valid. */
+  onRefused?: (scope: Scope, problem: ProblemError) => Promise<void>;
   handle(context: object): unknown;
 }
 
@@ -54,10 +57,11 @@ export const route = <Call extends Endpoint>(
   handle: (
     context: RouteContext<Call>,
   ) => ResponseOf<Call> | PromiseLike<ResponseOf<Call>>,
-  { maxBytes = 1024 * 1024, sharesAnswers = false } = {},
+  options: Partial<Omit<Route, 'endpoint' | 'handle'>> = {},
 ): Route => ({
   endpoint,
-  maxBytes,
-  sharesAnswers,
+  maxBytes: 1024 * 1024,
+  sharesAnswers: false,
+  ...options,
   handle: handle as Route['handle'],
 });

@@ -23,7 +23,9 @@ const CODE_BY_STATUS: Record<number, ProblemCode> = {
 /** System and SQLSTATE codes of a database that is away or restarting. */
 const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|08...|57P0.|53300)$/;
 
-function toProblemError(error: Error & { statusCode?: number }): ProblemError {
+export function toProblemError(
+  error: Error & { statusCode?: number },
+): ProblemError {
   if (error instanceof ProblemError) return error;
   const status = error.statusCode ?? 500;
   if (status >= 400 && status < 500) {

@@ -4,6 +4,7 @@ import { desc, eq } from 'drizzle-orm';
 import { route } from '../../core/http/route';
 import { newestFirst, toPage } from '../../core/paging';
 import { notFound } from '../../core/problem';
+import { readContacts, stateOf } from '../feed/contacts';
 import { readFeedHealth } from '../feed/health';
 import { feedContacts, rejectedEvents } from '../feed/tables';
 import { createFeedKey } from '../organisations/organisations';
@@ -11,7 +12,7 @@ import { feedKeys } from '../organisations/tables';
 
 export const feedRoutes = [
   route(feedAdminApi.health, ({ scope, config }) =>
-    readFeedHealth(scope, config.feedSilenceMs),
+    readFeedHealth(scope, scope.now, config.feedSilenceMs),
   ),
 
   route(feedAdminApi.rejected, async ({ scope, query: { cursor, limit } }) => {
@@ -27,13 +28,17 @@ export const feedRoutes = [
     return toPage(rows, limit, (row) => [row.receivedAt, row.id]);
   }),
 
-  route(feedAdminApi.keys, async ({ scope }) => {
-    const { id, name, createdAt } = feedKeys;
-    const { lastContactAt } = feedContacts;
-    const items = await scope
-      .selectFields({ id, name, createdAt, lastContactAt }, feedKeys)
-      .leftJoin(feedContacts, eq(feedContacts.keyId, id))
-      .orderBy(desc(createdAt));
+  route(feedAdminApi.keys, async ({ scope, config }) => {
+    const keys = await scope.select(feedKeys).orderBy(desc(feedKeys.createdAt));
+    const contacts = await readContacts(scope);
+    const items = keys.map((key) => {
+      const contact = contacts.find(({ keyId }) => keyId === key.id);
+      return {
+        ...key,
+        lastContactAt: contact?.lastContactAt ?? null,
+        state: stateOf(contact, scope.now, config.feedSilenceMs),
+      };
+    });
     return { items, nextCursor: null };
   }),
 
@@ -48,6 +53,8 @@ export const feedRoutes = [
     commit(async (tx) => {
       const deleted = await tx.delete(feedKeys, eq(feedKeys.id, params.id));
       if (deleted === 0) throw notFound('Feed key');
+      // A revoked key is no longer silent.
+      tx.announce(feedContacts);
       return { ok: true };
     }),
   ),

@@ -4,6 +4,8 @@ export interface Signals {
   clears: number[];
   /** Spells up to here have left the alarm's row and no longer change. */
   settledUntil?: number;
+  /** Monitoring's time for the newest raise, where another was recorded. */
+  statedAt?: number;
 }
 
 /** From a raise to the first clear after it; `end` is null while it lasts. */
@@ -33,6 +35,22 @@ export function withSignals(
   return { ...signals, raises, clears };
 }
 
+export const lastRaiseOf = ({ raises }: Signals) => raises.at(-1) ?? 0;
+
+/** A clear ends the fault only if monitoring dates it after this. */
+export const statedRaiseOf = (signals: Signals) =>
+  signals.statedAt ?? lastRaiseOf(signals);
+
+export function withStatedRaise(signals: Signals, statedAt: number): Signals {
+  if (statedAt === statedRaiseOf(signals)) return signals;
+  return { ...signals, statedAt };
+}
+
+export const liesInSpell = (signals: Signals, at: number) =>
+  spellsOf(signals).some(
+    ({ start, end }) => start <= at && at < (end ?? Infinity),
+  );
+
 /** A raise wins a tie, so a clear ends only what began before it. */
 export function spellsOf({ raises, clears }: Signals): Spell[] {
   const spells: Spell[] = [];
@@ -60,6 +78,7 @@ export function compactSignals(signals: Signals) {
   const kept = spells.slice(-KEPT_SPELLS);
   const compacted = withSignals(
     {
+      ...signals,
       raises: kept.flatMap(({ start, lastRaise }) => [start, lastRaise]),
       clears: kept.flatMap(({ end }) => end ?? []),
       settledUntil: settled.at(-1)?.end ?? signals.settledUntil,

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import {
   type Actor,
@@ -8,7 +8,9 @@ import {
   applyAlarmCommand,
   type FaultReport,
   JUST_RAISED,
+  type RaiseFlags,
 } from '@fault-tracker/contract';
+import { v7 as uuidV7 } from 'uuid';
 
 import { type Signals, withSignals } from './spells';
 
@@ -40,12 +42,6 @@ const newReference = () =>
     () => REFERENCE_CHARACTERS[randomInt(REFERENCE_CHARACTERS.length)],
   ).join('');
 
-/** A version 7 UUID: ids made together lie together in the index. */
-function timeOrderedId(): string {
-  const time = Date.now().toString(16).padStart(12, '0');
-  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
-}
-
 // With the spread first, V8 takes microseconds to add the other fields.
 const eventOf = (
   detail: AlarmEventDetail,
@@ -57,11 +53,12 @@ export function newAlarm(
   fault: Required<FaultReport> & { id?: string },
   at: number,
   reporterId: string | null = null,
+  flags: RaiseFlags = {},
 ): StoredAlarm {
   const raisedAt = iso(at);
   const { severity } = fault;
   return {
-    id: fault.id ?? timeOrderedId(),
+    id: fault.id ?? uuidV7(),
     reference: newReference(),
     assetId: fault.assetId,
     faultCode: fault.faultCode,
@@ -71,7 +68,9 @@ export function newAlarm(
     ...JUST_RAISED,
     raisedAt,
     updatedAt: raisedAt,
-    events: [eventOf({ kind: 'raised', severity }, raisedAt, reporterId)],
+    events: [
+      eventOf({ kind: 'raised', severity, ...flags }, raisedAt, reporterId),
+    ],
     notice: 1,
     alertedAt: raisedAt,
     signals: { raises: [at], clears: [] },

@@ -5,12 +5,20 @@ import {
   worstStatus,
 } from '@fault-tracker/contract';
 
+/** The status event that stands. `at` is the time that monitoring stated. */
+export interface ReportedStatus {
+  status: AssetStatus;
+  at: number;
+  arrivedAt?: number;
+  /** For a failure, the serious alarms that were open while it was reported. */
+  explainedBy?: string[];
+}
+
 /** What the feed has said of an asset. Times are in milliseconds. */
 export interface Monitoring {
-  /** The newest status event. */
-  reported?: { status: AssetStatus; at: number };
-  /** Recent clears, for raises that arrive after them. */
-  clears: [faultCode: string, at: number][];
+  reported?: ReportedStatus;
+  /** The clears that arrived last, for raises that arrive after them. */
+  clears: [faultCode: string, statedAt: number, arrivedAt?: number][];
 }
 
 /** The part of an asset that faults and status events change. */

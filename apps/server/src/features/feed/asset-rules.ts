@@ -1,8 +1,7 @@
 import {
-  type AssetStatus,
-  EQUIPMENT_FAILED_CODE,
+  faultKey,
+  isSameFaultCode,
   isStillFailing,
-  worstStatus,
 } from '@fault-tracker/contract';
 
 import type { AlarmChange, StoredAlarm } from '../alarms/stored-alarm';
@@ -11,8 +10,12 @@ import {
   type Monitoring,
   statusOf,
 } from '../assets/condition';
-import type { ConditionEvent } from './event-times';
-import { applyClear, applyRaise, type Raise } from './fault-rules';
+import { AssetDraft } from './asset-draft';
+import type { ConditionEvent, RaiseEvent } from './event-times';
+import { applyClear } from './fault-rules';
+import { type GoodNews, judgeBadNews } from './overruling';
+import { withoutFutureTimes } from './server-clock';
+import { applyStatuses } from './status-rules';
 
 const KEPT_CLEARS_OF_A_FAULT = 16;
 const KEPT_CLEARS_OF_AN_ASSET = 256;
@@ -20,115 +23,107 @@ const KEPT_CLEARS_OF_AN_ASSET = 256;
 /**
  * What one asset's share of a batch changes. It reads and writes nothing.
  *
- * @param alarms The asset's open and uncleared alarms, and any that was closed
- * after one of the events; oldest first.
- * @param events Oldest first, and without repeats.
+ * @param alarms The asset's open and still failing alarms, and the closed ones
+ * that a late event may lie in; oldest first.
+ * @param events Oldest first.
  */
 export function applyAssetEvents<Asset extends AssetCondition>(
   asset: Asset,
   alarms: readonly StoredAlarm[],
   events: readonly ConditionEvent[],
+  now: number,
 ): { asset: Asset; alarms: AlarmChange[] } {
-  const draft = new AssetDraft(asset, alarms);
+  const [first = { at: now, statedAt: now }] = events;
+  const draft = new AssetDraft(
+    asset.id,
+    alarms
+      .filter(({ source }) => source === 'feed')
+      .map((alarm) => withoutFutureTimes(alarm, first, now)),
+    now,
+  );
+  const clears = events.filter((event) => event.kind === 'clear');
   for (const event of events) {
-    if (event.kind === 'raise') draft.raise(event);
-    else if (event.kind === 'clear') draft.clear(event.faultCode, event.at);
-    else draft.report(event.status, event.at);
+    if (event.kind === 'clear') {
+      draft.change(event.faultCode, (own) => applyClear(own, event, now));
+    } else if (event.kind === 'raise') {
+      applyRaiseEvent(
+        draft,
+        event,
+        storedClearsOf(asset.monitoring, event.faultCode),
+        clears.filter(({ faultCode }) =>
+          isSameFaultCode(faultCode, event.faultCode),
+        ),
+      );
+    }
   }
-  if (!asset.retired) draft.announceUnexplainedFailure();
+  const reported = applyStatuses(
+    draft,
+    asset.monitoring?.reported,
+    events.filter((event) => event.kind === 'status'),
+    asset.retired,
+  );
 
-  const monitoring = draft.monitoring();
+  const monitoring: Monitoring = {
+    ...(reported && { reported }),
+    clears: newestClears([
+      ...clears
+        .toReversed()
+        .map(({ faultCode, statedAt }): Clear => [faultCode, statedAt, now]),
+      ...(asset.monitoring?.clears ?? []),
+    ]),
+  };
+  const after = draft.alarms;
   const manual = alarms.filter(({ source }) => source === 'manual');
-  const status = statusOf(monitoring, [...manual, ...draft.alarms()]);
-  const loaded = new Map(alarms.map((alarm) => [alarm.id, alarm]));
+  const status = statusOf(monitoring, [...manual, ...after]);
   return {
     asset: { ...asset, monitoring, status },
-    alarms: draft
-      .alarms()
-      .map((after) => ({ before: loaded.get(after.id), after }))
-      .filter(({ before, after }) => before !== after),
+    alarms: after
+      .filter((alarm) => !alarms.includes(alarm))
+      .map((alarm) => ({
+        before: alarms.find(({ id }) => id === alarm.id),
+        after: alarm,
+      })),
   };
 }
 
-/** One asset while a batch is being applied to it. */
-class AssetDraft {
-  private readonly assetId: string;
-  private readonly faults = new Map<string, StoredAlarm[]>();
-  private readonly clears: Monitoring['clears'];
-  private reported: Monitoring['reported'];
-
-  constructor(asset: AssetCondition, alarms: readonly StoredAlarm[]) {
-    this.assetId = asset.id;
-    this.clears = [...(asset.monitoring?.clears ?? [])];
-    this.reported = asset.monitoring?.reported;
-    for (const alarm of alarms.filter(({ source }) => source === 'feed')) {
-      const { faultCode } = alarm;
-      this.faults.set(faultCode, [...this.alarmsOf(faultCode), alarm]);
-    }
+function applyRaiseEvent(
+  draft: AssetDraft,
+  event: RaiseEvent,
+  stored: GoodNews[],
+  inBatch: GoodNews[],
+) {
+  const { now } = draft;
+  if (event.duplicate && draft.alarmsOf(event.faultCode).some(isStillFailing)) {
+    return;
   }
+  const { isContradicted, endedAt, ...verdict } = judgeBadNews(
+    event,
+    // No earlier clear overrules a fault that is said to be live now.
+    event.ongoing ? stored.map(({ statedAt }) => ({ statedAt })) : stored,
+    inBatch,
+    now,
+  );
+  // Otherwise the batch's own clear ends the fault when its turn comes.
+  draft.raise({ ...event, ...verdict, ...(isContradicted && { endedAt }) });
+}
 
-  raise(raise: Raise) {
-    const { faultCode } = raise;
-    const clears = this.clears
-      .filter(([code]) => code === faultCode)
-      .map(([, at]) => at);
-    const alarms = applyRaise(this.alarmsOf(faultCode), raise, clears);
-    this.faults.set(faultCode, alarms);
-  }
+type Clear = Monitoring['clears'][number];
 
-  clear(faultCode: string, at: number) {
-    this.clears.push([faultCode, at]);
-    this.faults.set(faultCode, applyClear(this.alarmsOf(faultCode), at));
-  }
+export const storedClearsOf = (
+  monitoring: Monitoring | null,
+  faultCode: string,
+): GoodNews[] =>
+  (monitoring?.clears ?? [])
+    .filter(([code]) => isSameFaultCode(code, faultCode))
+    .map(([, statedAt, arrivedAt]) => ({ statedAt, arrivedAt }));
 
-  /** The newest status stands; of two at one time, the worse. */
-  report(status: AssetStatus, at: number) {
-    const last = this.reported;
-    if (last && at < last.at) return;
-    if (last?.at === at && worstStatus([last.status, status]) !== status) {
-      return;
-    }
-    this.reported = { status, at };
-
-    const failing = this.alarmsOf(EQUIPMENT_FAILED_CODE).filter(isStillFailing);
-    if (status === 'failed' || last?.status !== 'failed' || !failing.length) {
-      return;
-    }
-    // That alarm may date from another fault's clear, after this status.
-    const raises = failing.flatMap(({ signals }) => signals.raises);
-    this.clear(EQUIPMENT_FAILED_CODE, Math.max(at, Math.max(...raises) + 1));
-  }
-
-  announceUnexplainedFailure() {
-    if (this.reported?.status !== 'failed') return;
-    if (this.alarms().some(isStillFailing)) return;
-    this.raise({
-      assetId: this.assetId,
-      faultCode: EQUIPMENT_FAILED_CODE,
-      severity: 'critical',
-      description: 'Monitoring reports this equipment as failed.',
-      at: Math.max(this.reported.at, ...this.clears.map(([, at]) => at)),
-    });
-  }
-
-  alarms(): StoredAlarm[] {
-    return [...this.faults.values()].flat();
-  }
-
-  monitoring(): Monitoring {
-    const newer = new Map<string, number>();
-    const clears = this.clears
-      .toSorted(([, a], [, b]) => b - a)
-      .filter(([faultCode]) => {
-        const count = newer.get(faultCode) ?? 0;
-        newer.set(faultCode, count + 1);
-        return count < KEPT_CLEARS_OF_A_FAULT;
-      })
-      .slice(0, KEPT_CLEARS_OF_AN_ASSET);
-    return this.reported ? { reported: this.reported, clears } : { clears };
-  }
-
-  private alarmsOf(faultCode: string): StoredAlarm[] {
-    return this.faults.get(faultCode) ?? [];
-  }
+function newestClears(newestFirst: Clear[]): Clear[] {
+  const newer = new Map<string, number>();
+  return newestFirst
+    .filter(([faultCode]) => {
+      const count = newer.get(faultKey(faultCode)) ?? 0;
+      newer.set(faultKey(faultCode), count + 1);
+      return count < KEPT_CLEARS_OF_A_FAULT;
+    })
+    .slice(0, KEPT_CLEARS_OF_AN_ASSET);
 }

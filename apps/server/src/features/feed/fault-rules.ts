@@ -1,124 +1,77 @@
 import {
-  type AlarmState,
   compareSeverity,
-  type FaultReport,
-  isSerious,
+  isCurrent,
+  isStillFailing,
 } from '@fault-tracker/contract';
 
-import { spellsOf, withSignals } from '../alarms/spells';
+import { lastRaiseOf, liesInSpell, statedRaiseOf } from '../alarms/spells';
+import type { StoredAlarm } from '../alarms/stored-alarm';
 import {
-  iso,
-  newAlarm,
-  type StoredAlarm,
-  withEvent,
-} from '../alarms/stored-alarm';
-
-const CHATTER_MS = 10 * 60 * 1000;
-
-export type Raise = Required<FaultReport> & { at: number };
+  type Raise,
+  raisedAlarm,
+  withClear,
+  withEndedRaise,
+  withLiveRaise,
+} from './alarm-steps';
+import type { EventTime } from './event-times';
 
 /**
- * One fault's alarms, oldest first, after a raise. It belongs to the first
- * alarm that was not yet closed at its time, or else makes a new one.
- *
- * @param clears The fault's recent clears, which may be newer than the raise.
+ * One fault's alarms, oldest first, after a raise. The raise joins the alarm
+ * that it belongs to, or else makes a new one.
  */
 export function applyRaise(
   alarms: readonly StoredAlarm[],
   raise: Raise,
-  clears: number[],
+  now: number,
 ): StoredAlarm[] {
-  const owner = alarms.find(
-    ({ closedAt }) => closedAt === null || raise.at <= Date.parse(closedAt),
-  );
-  if (!owner) return [...alarms, cleared(newAlarm(raise, raise.at), clears)];
-  return alarms.map((alarm) =>
-    alarm === owner ? repeated(alarm, raise, clears) : alarm,
-  );
+  const open = alarms.find(isCurrent);
+  const owner =
+    open && raise.at >= Date.parse(open.raisedAt)
+      ? open
+      : (alarms.findLast((alarm) => closeCovers(alarm, raise, now)) ?? open);
+  if (!owner) return [...alarms, raisedAlarm(raise)];
+  const next =
+    raise.endedAt === undefined
+      ? withLiveRaise(owner, raise, now)
+      : withEndedRaise(owner, raise, raise.endedAt, now);
+  return alarms.map((alarm) => (alarm === owner ? next : alarm));
 }
 
-/** A clear reaches closed alarms too: they may be closed but still failing. */
-export const applyClear = (alarms: readonly StoredAlarm[], at: number) =>
-  alarms.map((alarm) => cleared(alarm, [at]));
-
-function cleared(alarm: StoredAlarm, clears: number[]): StoredAlarm {
-  if (clears.length === 0) return alarm;
-  const signals = withSignals(alarm.signals, { clears });
-  if (signals.clears.length === alarm.signals.clears.length) return alarm;
-  const end = spellsOf(signals).at(-1)?.end;
-  if (end == null) return { ...alarm, signals };
-
-  const clearedAt = iso(end);
-  const state = alarm.state === 'closed' ? 'closed' : 'cleared';
-  const next: StoredAlarm = { ...alarm, signals, clearedAt, state };
-  return alarm.clearedAt === null
-    ? withEvent(next, { kind: 'cleared' }, clearedAt)
-    : next;
-}
-
-function repeated(
-  alarm: StoredAlarm,
-  raise: Raise,
-  clears: number[],
-): StoredAlarm {
-  const counted = { ...alarm, occurrences: alarm.occurrences + 1 };
-  const raisedAt = Math.min(raise.at, Date.parse(alarm.raisedAt));
-  if (alarm.state === 'closed' && raise.at < Date.parse(alarm.raisedAt)) {
-    return counted;
+/** A close covers only a plain repeat of what was known at the time. */
+function closeCovers(alarm: StoredAlarm, raise: Raise, now: number) {
+  if (alarm.closedAt === null || raise.isUnexplained) return false;
+  if (compareSeverity(raise.severity, alarm.severity) < 0) return false;
+  if (raise.endedAt !== undefined && !isStillFailing(alarm)) {
+    return liesInSpell(alarm.signals, raise.at);
   }
-
-  const signals = withSignals(alarm.signals, { raises: [raise.at], clears });
-  const next = { ...counted, signals, raisedAt: iso(raisedAt) };
-  const isAfterClear =
-    alarm.clearedAt !== null && raise.at >= Date.parse(alarm.clearedAt);
-  if (!isAfterClear) return worsened(next, raise);
-
-  const end = spellsOf(signals).at(-1)?.end;
-  return worsened(
-    end == null ? returned(next, raise.at) : cameAndWent(next, raise.at, end),
-    raise,
+  const closedAt = Date.parse(alarm.closedAt);
+  // A close in the future was dated by a server clock that was wrong.
+  return (
+    isStillFailing(alarm) &&
+    raise.at <= closedAt &&
+    closedAt <= now &&
+    !raise.doubtfulTime &&
+    (raise.endedAt === undefined || liesInSpell(alarm.signals, raise.at))
   );
 }
 
-function returned(alarm: StoredAlarm, at: number): StoredAlarm {
-  const chatter = at - Date.parse(alarm.alertedAt) < CHATTER_MS;
-  const next = withEvent(
-    { ...alarm, clearedAt: null },
-    { kind: 'returned', chatter },
-    iso(at),
-  );
-  const alertedAt = chatter ? alarm.alertedAt : iso(at);
-  if (alarm.state === 'closed') return { ...next, alertedAt };
-  return chatter
-    ? { ...next, state: progressOf(alarm) }
-    : { ...next, state: 'raised', acknowledgedAt: null, alertedAt };
-}
+/** A clear reaches closed alarms too, since they may be still failing. */
+export const applyClear = (
+  alarms: readonly StoredAlarm[],
+  clear: EventTime,
+  now: number,
+) =>
+  alarms.map((alarm) => {
+    const isNewest = clear.statedAt > statedRaiseOf(alarm.signals);
+    if (isNewest && isStillFailing(alarm)) return ended(alarm, clear.at, now);
+    // Any other clear can only shorten or split the recorded spells.
+    const fits = isNewest || clear.at <= lastRaiseOf(alarm.signals);
+    return fits ? withClear(alarm, clear.at, now) : alarm;
+  });
 
-/** A spell that was over before its raise arrived changes only the record. */
-function cameAndWent(alarm: StoredAlarm, at: number, end: number) {
-  const back = withEvent(alarm, { kind: 'returned', chatter: true }, iso(at));
-  const clearedAt = iso(end);
-  return withEvent({ ...back, clearedAt }, { kind: 'cleared' }, clearedAt);
-}
-
-/** How far people had come with an alarm, counting work since its clear. */
-function progressOf({ acknowledgedAt, events }: StoredAlarm): AlarmState {
-  if (acknowledgedAt === null) return 'raised';
-  const last = events.findLast(({ kind }) =>
-    ['acknowledged', 'started', 'logged'].includes(kind),
-  );
-  return last?.kind === 'acknowledged' ? 'acknowledged' : 'in_progress';
-}
-
-function worsened(alarm: StoredAlarm, raise: Raise): StoredAlarm {
-  const { severity, description, at } = raise;
-  if (compareSeverity(severity, alarm.severity) >= 0) return alarm;
-  const alertedAt = isSerious(severity)
-    ? iso(Math.max(at, Date.parse(alarm.alertedAt)))
-    : alarm.alertedAt;
-  return withEvent(
-    { ...alarm, severity, description, alertedAt },
-    { kind: 'worsened', severity },
-    iso(at),
-  );
+/** Ends a live fault at `at`, or now if its raise is recorded after that. */
+export function ended(alarm: StoredAlarm, at: number, now: number) {
+  const lastRaise = lastRaiseOf(alarm.signals);
+  const end = at > lastRaise ? at : Math.max(now, lastRaise + 1);
+  return withClear(alarm, end, now);
 }

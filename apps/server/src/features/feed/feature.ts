@@ -3,14 +3,23 @@ import { feedApi, MAX_FEED_BATCH } from '@fault-tracker/contract';
 import type { Config } from '../../core/config';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
+import { purge } from '../../core/jobs/purge';
 import { scheduled } from '../../core/jobs/worker';
 import { ProblemError } from '../../core/problem';
+import type { Scope } from '../../core/scope/scope';
+import { callOfWebhook } from './alertmanager';
 import { createIntake } from './intake';
+import { refusedCall, storeRejections } from './rejections';
 import { parseBatch } from './screening';
-import { forgetOldEvents } from './seen-events';
+import { reportSilentKeys } from './silence';
+import { seenEvents } from './tables';
 
-/** Room for a full batch with the longest texts in any script. */
-const MAX_BATCH_BYTES = 10 * 1024 * 1024;
+const FEED_ROUTE = {
+  /** Room for a full batch with the longest texts in any script. */
+  maxBytes: 10 * 1024 * 1024,
+  onRefused: (scope: Scope, { message }: ProblemError) =>
+    scope.write((tx) => storeRejections(tx, [refusedCall(message)])),
+};
 
 export function feedFeature({ feedSilenceMs }: Config): Feature {
   const take = createIntake(feedSilenceMs);
@@ -23,15 +32,24 @@ export function feedFeature({ feedSilenceMs }: Config): Feature {
             const detail = `events: At most ${MAX_FEED_BATCH} in a batch`;
             throw new ProblemError('too_large', detail);
           }
-          return take(scope, feed.id, parseBatch(body.events));
+          const batch = parseBatch(body.events);
+          return take(scope, feed.id, { ...batch, isHeartbeat: true });
         },
-        { maxBytes: MAX_BATCH_BYTES },
+        FEED_ROUTE,
+      ),
+      // Alertmanager never sends a refused call again, so any number is taken.
+      route(
+        feedApi.alertmanager,
+        ({ scope, feed, body }) =>
+          take(scope, feed.id, callOfWebhook(body, scope.now)),
+        FEED_ROUTE,
       ),
     ],
     workers: [
-      scheduled('forget-feed-events', '20 3 * * *', ({ scope }) =>
-        forgetOldEvents(scope),
+      scheduled('report-silent-feeds', '* * * * *', ({ scope }) =>
+        reportSilentKeys(scope, feedSilenceMs),
       ),
+      purge('forget-feed-events', seenEvents, seenEvents.receivedAt, 30),
     ],
   };
 }

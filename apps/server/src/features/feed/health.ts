@@ -1,43 +1,30 @@
 import type { FeedHealth } from '@fault-tracker/contract';
-import { subHours } from 'date-fns/subHours';
-import { gte, sql } from 'drizzle-orm';
+import { addHours } from 'date-fns/addHours';
+import { gte } from 'drizzle-orm';
 
 import type { Reader } from '../../core/scope/reader';
-import type { Writer } from '../../core/scope/writer';
+import { isSilent, readContacts } from './contacts';
 import { feedContacts, rejectedEvents } from './tables';
 
-/** Announced when the feed's health changes, other than by waiting. */
+/** These are announced when the feed's health changes. */
 export const FEED_TABLES = [feedContacts, rejectedEvents];
 
-/** A feed that has never called is silent. */
+/** The feed is silent if any key is, or if none has ever called. */
 export async function readFeedHealth(
   scope: Reader,
+  now: string,
   silenceMs: number,
 ): Promise<FeedHealth> {
-  const now = Date.now();
-  const recent = gte(
-    rejectedEvents.receivedAt,
-    subHours(now, 24).toISOString(),
-  );
-  const [row] = await scope.rows<Omit<FeedHealth, 'silent'>>(sql`
-    select max(last_contact_at) as "lastContactAt",
-      (select count(*) from ${rejectedEvents}
-        where ${scope.owns(rejectedEvents, recent)}) as "rejectedCount"
-    from ${feedContacts} where ${scope.owns(feedContacts)}`);
-  const { lastContactAt = null, rejectedCount = 0 } = row ?? {};
-  const silent =
-    lastContactAt === null || now - Date.parse(lastContactAt) >= silenceMs;
-  return { lastContactAt, silent, rejectedCount };
-}
-
-/** Notes a call of the feed. Phones are told only if it ends a silence. */
-export async function noteContact(
-  tx: Writer,
-  keyId: string,
-  silenceMs: number,
-) {
-  if ((await readFeedHealth(tx, silenceMs)).silent) tx.announce(feedContacts);
-  await tx.insertMany(feedContacts, [{ keyId, lastContactAt: tx.now }], {
-    onConflict: { key: ['orgId', 'keyId'] },
-  });
+  const contacts = await readContacts(scope);
+  const silent = contacts.filter((key) => isSilent(key, now, silenceMs));
+  const shown = (silent[0] ?? contacts.at(-1))?.lastContactAt;
+  return {
+    lastContactAt: shown ? (shown < now ? shown : now) : null,
+    silent: silent.length > 0 || contacts.length === 0,
+    silentKeys: silent.map(({ name }) => name),
+    rejectedCount: await scope.count(
+      rejectedEvents,
+      gte(rejectedEvents.receivedAt, addHours(now, -24).toISOString()),
+    ),
+  };
 }

@@ -1,46 +1,39 @@
 import type { FeedResult } from '@fault-tracker/contract';
 
-import { together } from '../../core/scope/together';
 import type { Writer } from '../../core/scope/writer';
-import { readMonitoredAssets } from '../assets/monitored';
-import { effectsOf, storeEffects } from './effects';
+import { applyEvents } from './apply-events';
+import { findAssets } from './find-assets';
 import { storeRejections } from './rejections';
-import { assetIdsOf, type ParsedBatch, screenBatch } from './screening';
-import { withoutRepeats } from './seen-events';
+import { type ParsedBatch, screenBatch } from './screening';
+import { markDuplicates } from './seen-events';
 
 /** Applies batches as one, in a fixed number of statements however large. */
 export async function ingestBatches(
   tx: Writer,
-  batches: ParsedBatch[],
+  batches: readonly ParsedBatch[],
 ): Promise<FeedResult[]> {
-  const ids = batches.flatMap(assetIdsOf);
-  const assets = await readMonitoredAssets(tx, new Set(ids));
-  const assetsById = new Map(assets.map((asset) => [asset.id, asset]));
-  const screened = batches.map((batch) => screenBatch(batch, assetsById));
+  const ids = batches.flatMap(({ events }) =>
+    events.map(({ event }) => event.assetId),
+  );
+  const assets = await findAssets(tx, new Set(ids));
+  const screened = batches.map((batch) => screenBatch(batch, assets));
   const valid = screened.flatMap(({ events }) => events);
 
-  // Repeats are rare, so the rules run while the database looks for them.
-  const [likely, fresh] = await together([
-    effectsOf(tx, assets, valid),
-    withoutRepeats(tx, valid),
-  ]);
-  const hasRepeats = fresh.length < valid.length;
-  await storeEffects(
+  await markDuplicates(tx, valid);
+  await applyEvents(
     tx,
-    hasRepeats ? await effectsOf(tx, assets, fresh) : likely,
+    assets,
+    // A fault that is said to be live now may have been cleared in between.
+    valid.filter(({ duplicate, ongoing }) => !duplicate || ongoing),
   );
   await storeRejections(
     tx,
     screened.flatMap(({ rejections }) => rejections),
   );
 
-  const isFresh = new Set(fresh);
   return screened.map(({ events, rejections }) => {
-    const accepted = events.filter((event) => isFresh.has(event)).length;
-    return {
-      accepted,
-      duplicates: events.length - accepted,
-      rejected: rejections,
-    };
+    const duplicates = events.filter(({ duplicate }) => duplicate).length;
+    const accepted = events.length - duplicates;
+    return { accepted, duplicates, rejected: rejections };
   });
 }

@@ -1,67 +1,53 @@
 import type { FeedResult } from '@fault-tracker/contract';
+import DataLoader from 'dataloader';
 
 import type { Scope } from '../../core/scope/scope';
-import { together } from '../../core/scope/together';
-import type { Writer } from '../../core/scope/writer';
-import { noteContact } from './health';
+import { noteContact } from './contacts';
 import { ingestBatches } from './ingest';
-import { assetIdsOf, type ParsedBatch } from './screening';
+import type { ParsedBatch } from './screening';
 
-/** A person's write waits for a whole transaction. */
-const MAX_EVENTS_TOGETHER = 250;
+// A person's write waits for a whole transaction, so shared ones stay short.
+const MAX_EVENTS_OF_SMALL_CALL = 5;
+const MAX_CALLS_TOGETHER = 100;
 
-/** Batches that wait for one transaction. */
-interface Group {
-  keyId: string;
-  batches: ParsedBatch[];
-  results: Promise<FeedResult[]>;
-}
-
-/** On different assets, batches do together just what they would do in turn. */
-function hasRoom(group: Group, keyId: string, batch: ParsedBatch) {
-  const size = [...group.batches, batch].reduce(
-    (sum, { events, rejections }) => sum + events.length + rejections.length,
-    0,
-  );
-  if (group.keyId !== keyId || size > MAX_EVENTS_TOGETHER) return false;
-  const taken = new Set(group.batches.flatMap(assetIdsOf));
-  return !assetIdsOf(batch).some((id) => taken.has(id));
+export interface FeedCall extends ParsedBatch {
+  /** The call shows that its key calls regularly, so silence means trouble. */
+  isHeartbeat: boolean;
 }
 
 /**
- * Stores the feed's batches. Small ones that have to wait share a transaction,
- * so a feed that posts each event by itself builds up no backlog.
+ * Stores the feed's calls. Small ones that arrive during a transaction share
+ * the next, so a feed that posts each event by itself builds up no backlog.
  */
 export function createIntake(silenceMs: number) {
-  const waiting = new Map<string, Group>();
+  const loaders = new Map<string, DataLoader<FeedCall, FeedResult>>();
 
-  function openGroup(scope: Scope, keyId: string) {
-    const batches: ParsedBatch[] = [];
-    const close = () => {
-      if (waiting.get(scope.orgId) === group) waiting.delete(scope.orgId);
-    };
-    const store = async (tx: Writer) => {
-      close();
-      const [, results] = await together([
-        noteContact(tx, keyId, silenceMs),
-        ingestBatches(tx, batches),
-      ]);
-      return results;
-    };
-    const group = {
-      keyId,
-      batches,
-      results: scope.write(store).finally(close),
-    };
-    waiting.set(scope.orgId, group);
-    return group;
+  const store = (scope: Scope, keyId: string, calls: readonly FeedCall[]) =>
+    scope.write(async (tx) => {
+      const isHeartbeat = calls.some((call) => call.isHeartbeat);
+      await noteContact(tx, keyId, isHeartbeat, silenceMs);
+      return ingestBatches(tx, calls);
+    });
+
+  function newLoader(scope: Scope, keyId: string) {
+    let running: Promise<unknown> = Promise.resolve();
+    return new DataLoader<FeedCall, FeedResult>(
+      (calls) => (running = store(scope, keyId, calls)),
+      {
+        cache: false,
+        maxBatchSize: MAX_CALLS_TOGETHER,
+        batchScheduleFn: (dispatch) => void running.then(dispatch, dispatch),
+      },
+    );
   }
 
-  return async (scope: Scope, keyId: string, batch: ParsedBatch) => {
-    const last = waiting.get(scope.orgId);
-    const group =
-      last && hasRoom(last, keyId, batch) ? last : openGroup(scope, keyId);
-    const place = group.batches.push(batch) - 1;
-    return (await group.results)[place] as FeedResult;
+  return async (scope: Scope, keyId: string, call: FeedCall) => {
+    const size = call.events.length + call.rejections.length;
+    if (size > MAX_EVENTS_OF_SMALL_CALL) {
+      return (await store(scope, keyId, [call]))[0] as FeedResult;
+    }
+    const loader = loaders.get(keyId) ?? newLoader(scope, keyId);
+    loaders.set(keyId, loader);
+    return loader.load(call);
   };
 }

@@ -1,13 +1,17 @@
 import {
   assetIdSchema,
   eventIdSchema,
-  type FeedEvent,
   feedEventSchema,
+  isSerious,
+  MAX_DESCRIPTION_LENGTH,
+  severitySchema,
 } from '@fault-tracker/contract';
-import * as z from 'zod';
+import { isPlainObject } from 'es-toolkit';
 
+import { cutText } from '../../core/cut-text';
 import { describeIssues } from '../../core/problem';
 import type { MonitoredAsset } from '../assets/monitored';
+import type { IncomingEvent } from './event-times';
 
 export interface Rejection {
   index: number;
@@ -15,65 +19,103 @@ export interface Rejection {
   detail: string;
   eventId: string | null;
   assetId: string | null;
+  /** It was, or may have been, a critical or major failure. */
+  serious: boolean;
 }
 
 export interface ParsedBatch {
-  events: { index: number; event: FeedEvent }[];
+  events: { index: number; event: IncomingEvent }[];
   rejections: Rejection[];
 }
 
-export const assetIdsOf = ({ events }: ParsedBatch) =>
-  events.map(({ event }) => event.assetId);
+const asText = (value: unknown) =>
+  typeof value === 'number' ? String(value) : value;
+const inLowerCase = (value: unknown) =>
+  typeof value === 'string' ? value.trim().toLowerCase() : value;
 
-/** Whatever of a malformed event may help to find it at its source. */
-const cluesSchema = z
-  .object({
-    eventId: eventIdSchema.nullable().catch(null),
-    assetId: assetIdSchema.nullable().catch(null),
-  })
-  .catch({ eventId: null, assetId: null });
+function descriptionOf(value: unknown) {
+  const text = asText(value);
+  if (typeof text !== 'string') return '';
+  const storable = text.replace(/[\0\p{Surrogate}]/gu, ' ').trim();
+  return cutText(storable, MAX_DESCRIPTION_LENGTH);
+}
+
+/** Puts right what is only a matter of form. */
+function normalised(input: unknown) {
+  const fields: Record<string, unknown> = isPlainObject(input) ? input : {};
+  const faultCode = asText(fields.faultCode);
+  return {
+    ...fields,
+    kind: inLowerCase(fields.kind),
+    severity: inLowerCase(fields.severity),
+    status: inLowerCase(fields.status),
+    eventId: asText(fields.eventId),
+    assetId: asText(fields.assetId),
+    faultCode,
+    description: descriptionOf(fields.description) || faultCode,
+  };
+}
+
+/** An event of unknown kind or weight counts as serious. */
+function mayBeSerious(event: {
+  kind: unknown;
+  severity?: unknown;
+  status?: unknown;
+}) {
+  if (event.kind === 'clear' || event.kind === 'throw') return false;
+  if (event.kind === 'status') return event.status === 'failed';
+  return isSerious(severitySchema.catch('major').parse(event.severity));
+}
 
 export function parseBatch(inputs: readonly unknown[]): ParsedBatch {
   const batch: ParsedBatch = { events: [], rejections: [] };
   for (const [index, input] of inputs.entries()) {
-    const parsed = feedEventSchema.safeParse(input);
-    if (parsed.success) {
-      batch.events.push({ index, event: parsed.data });
-    } else {
-      const detail = describeIssues(parsed.error, 'event');
-      const clues = cluesSchema.parse(input);
-      batch.rejections.push({ index, code: 'invalid_event', detail, ...clues });
+    const fields = normalised(input);
+    const { data: event, error } = feedEventSchema.safeParse(fields);
+    if (event) {
+      batch.events.push({ index, event });
+      continue;
     }
+    batch.rejections.push({
+      index,
+      code: 'invalid_event',
+      detail: describeIssues(error, 'event'),
+      eventId: eventIdSchema.safeParse(fields.eventId).data ?? null,
+      assetId: assetIdSchema.safeParse(fields.assetId).data ?? null,
+      serious: mayBeSerious(fields),
+    });
   }
   return batch;
 }
 
-/** Parts a batch into the events that their assets can take, and the rest. */
+/** Splits a batch into the events that their assets can take, and the rest. */
 export function screenBatch(
   batch: ParsedBatch,
   assets: ReadonlyMap<string, MonitoredAsset>,
 ) {
-  const events: FeedEvent[] = [];
+  const events: IncomingEvent[] = [];
   const rejections = [...batch.rejections];
   for (const { index, event } of batch.events) {
     const { eventId, assetId } = event;
-    const [code, why] = objectionTo(event, assets.get(assetId)) ?? [];
+    const asset = assets.get(assetId);
+    const [code, why] = objectionTo(event, asset) ?? [];
     if (code) {
       const detail = `assetId: "${assetId}" ${why}`;
-      rejections.push({ index, code, detail, eventId, assetId });
+      const serious = mayBeSerious(event);
+      rejections.push({ index, code, detail, eventId, assetId, serious });
     } else {
-      events.push(event);
+      events.push({ ...event, assetId: asset?.id ?? assetId });
     }
   }
   return { events, rejections: rejections.sort((a, b) => a.index - b.index) };
 }
 
-function objectionTo({ kind }: FeedEvent, asset: MonitoredAsset | undefined) {
+function objectionTo({ kind }: IncomingEvent, asset?: MonitoredAsset) {
   if (!asset) return ['unknown_asset', 'is not a known asset'];
   if (asset.level !== 'asset') {
     return ['not_an_asset', `is a ${asset.level}, not an asset`];
   }
-  // Its last faults can still end.
+  // The last faults of a retired asset can still end.
   if (asset.retired && kind !== 'clear') return ['retired_asset', 'is retired'];
   if (kind === 'throw' && asset.type !== 'points') {
     return ['not_points', 'is not a points machine'];

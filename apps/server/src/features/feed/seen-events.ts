@@ -1,36 +1,34 @@
-import type { FeedEvent } from '@fault-tracker/contract';
-import { subDays } from 'date-fns/subDays';
-import { lt } from 'drizzle-orm';
+import { createHash } from 'node:crypto';
 
-import { anyOf } from '../../core/database/columns';
-import type { Scope } from '../../core/scope/scope';
 import type { Writer } from '../../core/scope/writer';
+import type { IncomingEvent } from './event-times';
 import { seenEvents } from './tables';
 
-const KEPT_DAYS = 30;
-const FORGOTTEN_AT_ONCE = 10_000;
+/** Parsing has put the fields in one order, so equal events have equal text. */
+export const digestOf = (event: IncomingEvent) =>
+  createHash('sha1')
+    .update(JSON.stringify(event))
+    .digest('base64')
+    .slice(0, 11);
 
-/** The events whose ids are new, each once; their ids are now remembered. */
-export async function withoutRepeats(tx: Writer, events: FeedEvent[]) {
-  const inserted = await tx.insertMany(
-    seenEvents,
-    events.map(({ eventId }) => ({ eventId, receivedAt: tx.now })),
-    { onConflict: 'skip', returning: ['eventId'] },
-  );
-  const unseen = new Set(inserted.map(({ eventId }) => eventId));
-  return events.filter(({ eventId }) => unseen.delete(eventId));
-}
+/**
+ * Remembers events, and marks each that was seen before with the same id and
+ * the same content.
+ */
+export async function markDuplicates(tx: Writer, events: IncomingEvent[]) {
+  const rows = events.map((event) => ({
+    eventId: event.eventId,
+    digest: digestOf(event),
+    receivedAt: tx.now,
+  }));
+  const inserted = await tx.insertMany(seenEvents, rows, {
+    onConflict: 'skip',
+    returning: ['eventId', 'digest'],
+  });
+  if (inserted.length === events.length) return;
 
-/** In short transactions, so that the feed and people do not wait for it. */
-export async function forgetOldEvents(scope: Scope) {
-  const { eventId, receivedAt } = seenEvents;
-  const isOld = lt(receivedAt, subDays(Date.now(), KEPT_DAYS).toISOString());
-  for (;;) {
-    const old = await scope
-      .selectFields({ eventId }, seenEvents, isOld)
-      .limit(FORGOTTEN_AT_ONCE);
-    if (old.length === 0) return;
-    const ids = old.map((row) => row.eventId);
-    await scope.write((tx) => tx.delete(seenEvents, anyOf(eventId, ids)));
+  const unseen = new Set(inserted.map((row) => `${row.digest} ${row.eventId}`));
+  for (const event of events) {
+    event.duplicate = !unseen.delete(`${digestOf(event)} ${event.eventId}`);
   }
 }

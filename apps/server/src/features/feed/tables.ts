@@ -1,5 +1,6 @@
 import type { ThrowDirection } from '@fault-tracker/contract';
 import {
+  boolean,
   doublePrecision,
   index,
   pgTable,
@@ -10,15 +11,19 @@ import {
 
 import { idColumn, orgIdColumn, timeColumn } from '../../core/database/columns';
 
-/** The ids of accepted events, by which repeats are known. */
+/** The accepted events, by which duplicates are known. */
 export const seenEvents = pgTable(
   'seen_events',
   {
     orgId: orgIdColumn(),
     eventId: text().notNull(),
+    /** A hash of the event's content. */
+    digest: text().notNull().default(''),
     receivedAt: timeColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.orgId, table.eventId] })],
+  ({ orgId, eventId, digest }) => [
+    primaryKey({ columns: [orgId, eventId, digest] }),
+  ],
 );
 
 export const rejectedEvents = pgTable(
@@ -43,8 +48,23 @@ export const feedContacts = pgTable(
     orgId: orgIdColumn(),
     keyId: uuid().notNull(),
     lastContactAt: timeColumn().notNull(),
+    /** False for an Alertmanager that has not sent an always-firing alert. */
+    sendsHeartbeats: boolean().notNull().default(true),
+    /** Managers have been told of the silence since the last call. */
+    silenceReported: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.keyId] })],
+);
+
+/** When managers were last alerted to a key's silence, or to a rejection. */
+export const feedAlerts = pgTable(
+  'feed_alerts',
+  {
+    orgId: orgIdColumn(),
+    cause: text().notNull(),
+    alertedAt: timeColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.cause] })],
 );
 
 export const pointsSamples = pgTable(

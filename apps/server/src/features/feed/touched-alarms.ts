@@ -1,4 +1,3 @@
-import { EQUIPMENT_FAILED_CODE } from '@fault-tracker/contract';
 import { and, sql } from 'drizzle-orm';
 
 import { anyOf } from '../../core/database/columns';
@@ -6,44 +5,57 @@ import { recordsetOf } from '../../core/scope/bulk';
 import type { Reader } from '../../core/scope/reader';
 import { iso, type StoredAlarm } from '../alarms/stored-alarm';
 import { alarmIsClosed, alarmIsLive, alarms } from '../alarms/tables';
+import type { AssetCondition } from '../assets/condition';
+import { storedClearsOf } from './asset-rules';
 import type { ConditionEvent } from './event-times';
+import { MAX_DELAY_MS } from './overruling';
+
+/** Of each asset. A late event that lies in an older alarm makes a new one. */
+export const MAX_CLOSED_ALARMS = 50;
+
+/** From when on closed alarms matter, if a batch has bad news that is late. */
+export function lateSince(
+  { monitoring }: AssetCondition,
+  events: readonly ConditionEvent[],
+  now: number,
+) {
+  const isLate = (event: ConditionEvent) =>
+    event.kind === 'raise'
+      ? storedClearsOf(monitoring, event.faultCode).some(
+          ({ statedAt }) => statedAt > event.statedAt,
+        )
+      : event.kind === 'status' &&
+        event.statedAt < (monitoring?.reported?.at ?? 0);
+  const late = events.find(isLate);
+  return late && iso(Math.min(late.at, now - MAX_DELAY_MS));
+}
 
 /**
- * The alarms that some events can bear on, oldest first: the live ones of their
- * assets, and a fault's last closed one if an event is dated before its close.
+ * The alarms that a batch can bear on, oldest first: the live ones of its
+ * assets, and the closed ones that were failing after a late event's time.
  */
 export async function readTouchedAlarms(
   scope: Reader,
-  events: readonly ConditionEvent[],
+  touched: { asset: AssetCondition; events: ConditionEvent[] }[],
+  now: number,
 ): Promise<StoredAlarm[]> {
-  if (events.length === 0) return [];
-  const faults = events.map((event) => ({
-    assetId: event.assetId,
-    faultCode:
-      event.kind === 'status' ? EQUIPMENT_FAILED_CODE : event.faultCode,
-    raisedAt: iso(event.at),
+  const rows = touched.map(({ asset, events }) => ({
+    assetId: asset.id,
+    clearedAt: lateSince(asset, events, now) ?? null,
   }));
-  const isLive = and(alarmIsLive, sql`asset_id = fault.asset`);
-  const isOwn = and(
-    alarmIsClosed,
-    sql`source = 'feed' and asset_id = fault.asset and fault_code = fault.code`,
-  );
-  // Look-ups fault by fault: a storm outgrows the planner's statistics.
-  // History is not searched for an event that is newer than every close.
+  if (rows.length === 0) return [];
+  const isOwn = sql`asset_id = given."assetId"`;
+  const lastedInto = sql`cleared_at >= given."clearedAt"`;
+  // The look-ups go asset by asset, as a storm outgrows the statistics.
   const found = await scope.rows<{ id: string }>(sql`
-    with fault as (
-      select "assetId" as asset, "faultCode" as code, min("raisedAt") as at
-      from ${recordsetOf(alarms, faults).source} group by 1, 2
-    )
-    select id from (select distinct asset from fault) as fault, lateral (
-      select id from ${alarms} where ${scope.owns(alarms, isLive)} offset 0
-    ) as live
-    union
-    select id from fault, lateral (
-      select id, closed_at from ${alarms} where ${scope.owns(alarms, isOwn)}
-      order by raised_at desc limit 1
-    ) as last where closed_at >= fault.at and fault.at <= (
-      select max(closed_at) from ${alarms} where ${scope.owns(alarms, alarmIsClosed)})`);
+    select found.id from ${recordsetOf(alarms, rows).source}, lateral (
+      (select id from ${alarms}
+        where ${scope.owns(alarms, and(alarmIsLive, isOwn))} offset 0)
+      union all
+      (select id from ${alarms} where given."clearedAt" is not null
+        and ${scope.owns(alarms, and(alarmIsClosed, isOwn, lastedInto))}
+        order by raised_at desc limit ${MAX_CLOSED_ALARMS})
+    ) as found`);
   if (found.length === 0) return [];
 
   const ids = found.map(({ id }) => id);

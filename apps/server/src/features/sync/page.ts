@@ -168,7 +168,7 @@ export class PageReader {
     const period = Math.floor(pull.nowMs / FEED_HEALTH_AGE_MS);
     return this.#cache.share(
       [pull.scope.orgId, 'feed', period, lastChangesOf(pull, FEED_TABLES)],
-      () => readFeedHealth(pull.scope, feedSilenceMs),
+      () => readFeedHealth(pull.scope, iso(pull.nowMs), feedSilenceMs),
     );
   }
 
