@@ -9,6 +9,7 @@ export {
   type CommandContext,
   type CommandRefusal,
 } from './alarms/commands/define';
+export { isEscalated } from './alarms/commands/escalate';
 export * from './alarms/fields';
 export * from './alarms/handovers';
 export * from './alarms/standing';

@@ -68,6 +68,9 @@ export const isWithinEditWindow = (
 
 export const entryTextSchema = text(1, MAX_ENTRY_LENGTH);
 
+/** Only the entry of a guided fix may have no text. */
+export const entryNoteSchema = text(0, MAX_ENTRY_LENGTH);
+
 const entryContentSchema = queuedWriteSchema.extend({
   text: entryTextSchema,
   photoUrls: z.array(mediaUrlSchema).max(MAX_ENTRY_PHOTOS).optional(),
@@ -123,8 +126,7 @@ export const logbookApi = {
     access: 'user',
     params: uuidParamsSchema,
     body: entryContentSchema.extend({
-      /** It may be empty only on the entry of a guided fix. */
-      text: text(0, MAX_ENTRY_LENGTH),
+      text: entryNoteSchema,
       updatedAt: timestampSchema,
     }),
     response: logbookEntrySchema,

@@ -11,6 +11,7 @@ import { secretStore } from '@/core/ports/secret-store';
 import { tabs } from '@/core/ports/tabs';
 import { formattersFor, i18n } from '@/core/translations';
 import { notifier, push } from '@/features/alerts/data/device-push';
+import { pictureFiles } from '@/features/guides/data/device-picture-files';
 import { deviceLocation } from '@/features/location/data/device-location';
 
 import type { AppPorts } from './services';
@@ -20,6 +21,7 @@ export const createDevicePorts = (): AppPorts => ({
   secrets: secretStore,
   photoFiles,
   photoPicker,
+  pictureFiles,
   connectivity,
   clock: deviceClock,
   foreground,

@@ -7,7 +7,9 @@ import { CLOSE_DRAFTS, REPORT_DRAFTS } from '@/features/alarms/domain/drafts';
 import { type AlertPorts, createAlerts } from '@/features/alerts/data/alerts';
 import { FEEDBACK_DRAFTS } from '@/features/feedback/domain/draft';
 import { createFixRepository } from '@/features/guides/data/fix-repository';
+import { createGuidePictures } from '@/features/guides/data/guide-pictures';
 import { GuidedFixes } from '@/features/guides/domain/guided-fixes';
+import type { PictureFiles } from '@/features/guides/domain/picture-files';
 import { createTrackRepository } from '@/features/map/data/track-repository';
 import { createRouteRepository } from '@/features/navigation/data/route-repository';
 import type { LocationPort } from '@/features/location/domain/location';
@@ -16,7 +18,8 @@ import { createLogbookRepository } from '@/features/logbook/data/logbook-reposit
 import { createUnsentOrders } from '@/features/work-orders/data/unsent-orders';
 
 /** Everything that the app needs from the device. */
-export type AppPorts = CorePorts & AlertPorts & { location: LocationPort };
+export type AppPorts = CorePorts &
+  AlertPorts & { location: LocationPort; pictureFiles: PictureFiles };
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -24,11 +27,16 @@ export type Services = ReturnType<typeof createServices>;
 export function createServices(ports: AppPorts, timing?: Timing) {
   const core = createCore(ports, timing);
 
-  const fixes = new GuidedFixes({
-    ...core,
-    repository: createFixRepository(core.userStore),
-  });
+  const storedFixes = createFixRepository(core.userStore);
+  const fixes = new GuidedFixes({ ...core, repository: storedFixes });
   core.session.whileSignedIn(() => fixes.run());
+
+  const guidePictures = createGuidePictures(
+    core,
+    ports.pictureFiles,
+    storedFixes,
+  );
+  core.session.whileSignedIn(guidePictures.keepCurrent);
 
   const tracks = createTrackRepository({ ...core, storage: ports.storage });
   core.session.whileSignedIn(tracks.keepCurrent);
@@ -40,6 +48,7 @@ export function createServices(ports: AppPorts, timing?: Timing) {
     routes: createRouteRepository(core.api),
     points: createPointsRepository(core.api),
     fixes,
+    guidePictures,
     logbook: createLogbookRepository(core),
     closeDrafts: createDrafts(core, CLOSE_DRAFTS),
     reportDrafts: createDrafts(core, REPORT_DRAFTS),

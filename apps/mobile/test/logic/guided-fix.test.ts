@@ -1,7 +1,9 @@
-import { positionOf, refusalOf } from '@fault-tracker/contract';
-import { expect, test } from 'vitest';
+import { MAX_PHOTO_BYTES, positionOf, refusalOf } from '@fault-tracker/contract';
+import { adminGuidesApi } from '@fault-tracker/contract/admin';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { createFixRepository } from '@/features/guides/data/fix-repository';
+import { createGuidePictures } from '@/features/guides/data/guide-pictures';
 import { GuidedFixes } from '@/features/guides/domain/guided-fixes';
 
 import { eventOf, minutesAgo } from '../../../server/test/support/railway';
@@ -10,6 +12,7 @@ import { newPhone, newRailway } from './sync/support/phone';
 import { alarmOn, entriesOn } from './sync/support/server';
 
 const MINUTE = 60_000;
+const HEADLINE = 'Guided fix for PTS-NO-DET. Stopped before a result.';
 
 async function fixesOn({ core }) {
   const repository = createFixRepository(core.userStore);
@@ -88,11 +91,7 @@ test('an entry that is only missing from the cache is not written twice', async 
 
   const restarted = (await fixesOn(phone)).fixes;
   await restarted.end(alarm.id);
-  expect(phone.view.writes).toEqual([]);
-
   phone.goOnline();
-  await phone.settle();
-  await restarted.end(alarm.id);
   await phone.settle();
   expect((await entriesOn(railway)).map((one) => one.guidedPath)).toEqual([
     ['Is protection in place? · Confirmed', 'Does the motor run? · Yes'],
@@ -100,18 +99,71 @@ test('an entry that is only missing from the cache is not written twice', async 
   expect(restarted.store.getState().fixes.size).toBe(0);
 });
 
-test('a path whose entry was deleted goes into a new one', async () => {
-  const { railway, alarm, phone, fixes, answer } = await setUp();
-  await fixes.show(alarm.id)();
-  await phone.settle();
-  phone.goOffline();
-  const [first] = await entriesOn(railway);
-  await phone.remove(first.id);
+test('escalating does not hide a break', async () => {
+  const { alarm, phone, fixes, position } = await setUp();
+  phone.wait(16 * MINUTE);
+  await fixes.advance(alarm.id, { kind: 'escalate' });
+  await fixes.back(alarm.id);
+  expect(position()).toBe('confirm protection');
+});
 
-  await answer('motor');
-  await fixes.end(alarm.id);
-  phone.goOnline();
+test.each([
+  ['its headline goes', HEADLINE, ''],
+  ["its author's words stay", 'Rod bent', 'Rod bent'],
+])('a fix stored by 0.1.0 goes on in its entry, and %s', async (_, text, remaining) => {
+  const railway = await newRailway();
+  const { id: alarmId } = await railway.raise();
+  const phone = await newPhone(railway);
+  const guidedPath = ['Is protection in place? · Confirmed'];
+  const entryId = await phone.log(text, { alarmId, guidedPath });
   await phone.settle();
-  const entries = await entriesOn(railway);
-  expect(entries.map(({ guidedPath }) => guidedPath.length)).toEqual([2]);
+  await phone.core.userStore.collection({ name: 'guided-fix', version: 1 }).write(alarmId, {
+    alarmId,
+    assetId: 'P1',
+    guide: aGuide(),
+    moves: [{ kind: 'answer', nodeId: 'protection', answerIndex: 0 }],
+    typed: [],
+    lastActiveAt: Date.now(),
+    entryId,
+    logged: { text: HEADLINE, guidedPath },
+    reported: [],
+  });
+
+  const { fixes } = await fixesOn(phone);
+  await fixes.advance(alarmId, { kind: 'answer', nodeId: 'motor', answerIndex: 0 });
+  await phone.settle();
+  expect(await entriesOn(railway)).toMatchObject([
+    { id: entryId, text: remaining, guidedPath: [...guidedPath, 'Does the motor run? · Yes'] },
+  ]);
+});
+
+test("the guides' pictures are kept up to a bound, and go with their guide", async () => {
+  const railway = await newRailway();
+  const picture = (id, nextId) => ({
+    id,
+    question: 'See?',
+    mediaUrl: `https://example.test/${id}.png`,
+    answers: [{ label: 'Yes', nextId }],
+  });
+  const ids = ['huge', ...'abcdefghijkl'];
+  const nodes = ids.map((id, index) => picture(id, ids[index + 1]));
+  const guide = { faultCode: 'F', firstNodeId: 'huge', nodes, actions: [] };
+  await railway.admin.call(adminGuidesApi.save, { body: { guide } });
+  const phone = await newPhone(railway);
+  const { pictures } = phone.disk;
+  const files = {
+    ...phone.ports.pictureFiles,
+    async download(url, name) {
+      pictures.set(name, url);
+      return MAX_PHOTO_BYTES + Number(url.includes('huge'));
+    },
+  };
+  const stored = createFixRepository(phone.core.userStore);
+  onTestFinished(createGuidePictures(phone.core, files, stored).keepCurrent());
+
+  await phone.settle();
+  await expect.poll(() => [...pictures.values()]).toEqual(nodes.slice(1, 11).map(({ mediaUrl }) => mediaUrl));
+  await railway.admin.call(adminGuidesApi.remove, { params: { faultCode: 'F' } });
+  await phone.settle();
+  await expect.poll(() => pictures.size).toBe(0);
 });

@@ -32,25 +32,16 @@ async function openAlarm(page = '/fix', data = {}) {
   const { logbook, user } = server.data;
   const stamp = () => new Date().toISOString();
   server.on(guidesApi.recordOutcome, () => ({ ok: true }));
-  server.on(logbookApi.create, ({ body }) => {
-    const replayed = logbook.find(({ id }) => id === body.id);
-    if (replayed) return replayed;
-    logbook.push({
-      photoUrls: [],
-      ...body,
-      authorId: user.id,
-      createdAt: stamp(),
-      updatedAt: stamp(),
-    });
-    return logbook.at(-1);
-  });
-  server.on(logbookApi.edit, ({ params, body }) =>
-    Object.assign(
-      logbook.find(({ id }) => id === params.id),
-      body,
-      { updatedAt: stamp() },
-    ),
-  );
+  const store = (id, content) => {
+    if (!logbook.some((entry) => entry.id === id)) {
+      const blank = { text: '', photoUrls: [], guidedPath: [] };
+      logbook.push({ id, ...blank, authorId: user.id, createdAt: stamp() });
+    }
+    const entry = logbook.find((one) => one.id === id);
+    return Object.assign(entry, content, { updatedAt: stamp() });
+  };
+  server.on(logbookApi.recordFix, ({ params, body }) => ({ entry: store(params.id, body) }));
+  server.on(logbookApi.create, ({ body }) => store(body.id, body));
   const app = await openApp(`/alarm/${alarm.id}${page}`, { server });
 
   let { disk } = app.ports;
@@ -102,7 +93,7 @@ test('a reading, a failed action and a shortcut end in one entry and a filled-in
   await answer('Yes');
   await heading('Is the machine isolated?');
   await answer('Yes', 'Fixed and tested');
-  await screen.findByDisplayValue('Adjust the rod. Fixed and tested.');
+  await screen.findByDisplayValue('Carried out the action “Adjust the rod”. The fault was fixed and tested.');
   await tap('Close alarm');
 
   const guidedPath = [
@@ -185,6 +176,47 @@ test('a fix resumes with the guide it began with, and asks for safety after 15 m
   await answer('Yes', 'Previous step');
   await heading('Does the motor run?');
   await screen.findByText('Available online only');
+  await screen.findByText('This guide has changed since you began.');
+  await answer('Use the new guide', 'Start again', 'Yes');
+  await heading('A new question?');
+});
+
+test('a repair that took 20 minutes is reported without a confirmation', async () => {
+  const { alarm, restart, expectPaths } = await openAlarm();
+  await answer('Yes', 'Yes', 'Yes');
+  await screen.findByText('Adjust the rod, then test.');
+
+  await restart(`/alarm/${alarm.id}/fix`, 20);
+  await answer('Show the instructions', 'Yes');
+  await heading('Is the machine isolated?');
+  await answer('No');
+  await heading('Adjust the rod');
+  expect(screen.queryByText('Adjust the rod, then test.')).toBeNull();
+  await answer('Not fixed');
+  await expectPaths([
+    PROTECTED,
+    'Does the motor run? · Yes',
+    'Is the machine isolated? · Confirmed',
+    'Resumed after a break',
+    PROTECTED,
+    'Adjust the rod · Not fixed',
+  ]);
+});
+
+test('a step shows its kept picture offline, and takes a photo for the logbook', async () => {
+  const guide = aGuide();
+  guide.nodes[0].mediaUrl = 'https://example.test/lookout.png';
+  const { server, ports, alarm, restart } = await openAlarm('', { guides: [guide] });
+  await waitFor(() => expect([...ports.disk.values.keys()].join()).toMatch(/cache\/manifest/));
+  await waitFor(() => expect([...ports.disk.values.keys()].join()).toMatch(/lookout\.png/));
+  server.isReachable = false;
+
+  await restart(`/alarm/${alarm.id}/fix`);
+  await screen.findByLabelText('Picture for this step');
+  await answer('Take a photo');
+  await screen.findByText('The photo is in the logbook');
+  await answer('No, escalate');
+  await screen.findByText(/^The managers have not been told yet/);
 });
 
 test('Alarm Detail lists the actions best first, and opens one behind its safety steps', async () => {
@@ -199,7 +231,7 @@ test('Alarm Detail lists the actions best first, and opens one behind its safety
 
   await tap(/Adjust the rod/);
   await heading('Is protection in place?');
-  await answer('Yes', 'No');
+  await answer('Yes', 'No, escalate');
   await heading('Escalate – contact support');
 
   await answer('Back');
@@ -282,8 +314,11 @@ test('with no guide support is offered, and with no dialler the number to copy',
 });
 
 test('with no contact set, support says who can set one', async () => {
-  const orgConfig = { supportPhone: '', supportEmail: '' };
+  const contacts = [{ label: 'Signaller', phone: '020 7946 0021 ext. 12' }];
+  const orgConfig = { supportPhone: '', supportEmail: '', contacts };
   await openApp('/support', { server: fakeServer({ orgConfig }) });
   await screen.findByText(/administrator can add one in the console/);
   expect(screen.queryByRole('button', { name: 'Call support' })).toBeNull();
+  await tap(/Signaller/);
+  expect(openURL).toHaveBeenLastCalledWith('tel:02079460021,12');
 });

@@ -18,6 +18,7 @@ export const emptyDisk = () => ({
   values: new Map(),
   secrets: new Map(),
   photos: new Map(),
+  pictures: new Map(),
   /** The folder that the system may purge. */
   temporary: new Map(),
   /** In characters, for all values together. */
@@ -94,6 +95,16 @@ export function memoryPorts(disk = emptyDisk()) {
           ? new File([disk.photos.get(name)], name, { type: 'image/jpeg' })
           : null,
       remove: async (name) => void disk.photos.delete(name),
+    },
+    pictureFiles: {
+      async download(url, name) {
+        disk.pictures.set(name, url);
+        return PIXEL.length;
+      },
+      names: async () => [...disk.pictures.keys()],
+      uriOf: async (name) =>
+        disk.pictures.has(name) ? `file:///documents/${name}` : null,
+      remove: async (name) => void disk.pictures.delete(name),
     },
     photoPicker: {
       pick: async () => [temporaryFile()],

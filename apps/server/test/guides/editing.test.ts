@@ -149,3 +149,15 @@ test('fault codes that have no guide are listed, the most frequent first', async
     { faultCode: 'A', alarms: 1 },
   ]);
 });
+
+test('a fault code has one guide, whatever its letter case', async () => {
+  const { admin, maintainer, save } = await organisationWithGuide();
+  const params = { faultCode: 'sig/1 Ä' };
+  await save({ guide: { ...fuseGuide(params.faultCode), example: true } });
+  expect(await maintainer.call(guidesApi.get, { params })).toMatchObject({
+    faultCode: 'SIG/1 ä',
+    version: 2,
+  });
+  await admin.call(adminGuidesApi.remove, { params });
+  expect((await admin.call(adminGuidesApi.list)).items).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { doneSchema, pageOf, pageQuerySchema } from '../common';
+import { doneSchema, faultKey, pageOf, pageQuerySchema } from '../common';
 import type { Endpoint } from '../endpoint';
 import { guideParamsSchema } from '../guides/api';
 import { guideDraftSchema } from '../guides/guide';
@@ -28,11 +28,11 @@ export const guideFileSchema = z.object({
     .superRefine((guides, context) => {
       const seen = new Set<string>();
       guides.forEach(({ faultCode }, index) => {
-        if (seen.has(faultCode)) {
+        if (seen.has(faultKey(faultCode))) {
           const message = `The file has two guides for "${faultCode}".`;
           context.addIssue({ code: 'custom', path: [index], message });
         }
-        seen.add(faultCode);
+        seen.add(faultKey(faultCode));
       });
     }),
 });

@@ -82,6 +82,8 @@ export const alarmEventSchema = z.discriminatedUnion('kind', [
   }),
   event('logged', { entryId: z.string(), guidedSteps: z.number() }),
   event('support_contacted', { channel: supportChannelSchema }),
+  /** `steps` is what had been tried by then. */
+  event('escalated', { steps: z.array(z.string()) }),
   event('closed', {
     resolutionCode: z.string(),
     guidedPath: z.array(z.string()),

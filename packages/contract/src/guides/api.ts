@@ -16,8 +16,8 @@ export const actionOutcomeSchema = z.object({
   id: uuidSchema,
   alarmId: uuidSchema,
   actionId: guidePartIdSchema,
-  /** Null takes the result back. */
-  fixed: z.boolean().nullable(),
+  /** Null, or left out, takes the result back. */
+  fixed: z.boolean().nullable().default(null),
 });
 export type ActionOutcome = z.infer<typeof actionOutcomeSchema>;
 

@@ -1,7 +1,12 @@
 import * as z from 'zod';
 
 import { resolutionCodeSchema } from '../alarms/fields';
-import { faultCodeSchema, languageSchema, text } from '../common';
+import {
+  faultCodeSchema,
+  isSameFaultCode,
+  languageSchema,
+  text,
+} from '../common';
 import { mediaIdOf } from '../media';
 
 export const GUIDE_LIMITS = {
@@ -131,3 +136,11 @@ export const guideSchema = guideDraftSchema.extend({
   actions: z.array(correctiveActionSchema),
 });
 export type Guide = z.output<typeof guideSchema>;
+
+/** The guide for a code in any letter case. The same spelling comes first. */
+export const findByFaultCode = <Item extends { faultCode: string }>(
+  guides: readonly Item[],
+  faultCode: string,
+) =>
+  guides.find((guide) => guide.faultCode === faultCode) ??
+  guides.find((guide) => isSameFaultCode(guide.faultCode, faultCode));

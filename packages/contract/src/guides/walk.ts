@@ -15,9 +15,11 @@ export type FixMove =
   /** An action chosen from a list. */
   | { kind: 'open'; actionId: string }
   | { kind: 'outcome'; actionId: string; fixed: boolean }
-  /** An outcome that was stepped back over: the work was still done. */
+  /** An outcome that was taken back. The work may still have been done. */
   | { kind: 'tried'; actionId: string }
   | { kind: 'escalate' }
+  /** An escalation that was taken back. The managers were told all the same. */
+  | { kind: 'withdrawn' }
   /** The confirmations before it no longer hold. */
   | { kind: 'break' };
 
@@ -25,6 +27,11 @@ export type FixPosition =
   | { kind: 'step'; node: KnowledgeNode }
   | { kind: 'confirm'; node: KnowledgeNode }
   | { kind: 'action'; action: CorrectiveAction }
+  /**
+   * An action that was shown, but whose confirmations no longer hold. Its result
+   * can be given at once; its instructions show again after `node` is confirmed.
+   */
+  | { kind: 'result'; action: CorrectiveAction; node: KnowledgeNode }
   /** After "Not fixed": the untried actions, best first. */
   | { kind: 'alternatives'; actions: CorrectiveAction[] }
   | { kind: 'fixed'; action: CorrectiveAction }
@@ -34,7 +41,10 @@ const ESCALATION = { kind: 'escalation' } as const;
 
 /** Whether a move decides where the fix stands. The others are only facts. */
 const isDecision = ({ kind }: FixMove) =>
-  kind !== 'confirm' && kind !== 'tried' && kind !== 'break';
+  kind !== 'confirm' &&
+  kind !== 'tried' &&
+  kind !== 'withdrawn' &&
+  kind !== 'break';
 
 export const findNode = (guide: Guide, id: string | null) =>
   guide.nodes.find((node) => node.id === id);
@@ -50,7 +60,37 @@ export function positionOf(
   const position = destinationOf(guide, moves);
   if (position.kind !== 'step' && position.kind !== 'action') return position;
   const node = firstUnconfirmed(guide, moves);
-  return node ? { kind: 'confirm', node } : position;
+  if (!node) return position;
+  const action = shownAction(guide, moves);
+  return action ? { kind: 'result', action, node } : { kind: 'confirm', node };
+}
+
+/** The action at which the fix stands, if its instructions have been shown. */
+function shownAction(guide: Guide, moves: readonly FixMove[]) {
+  const position = destinationOf(guide, moves);
+  if (position.kind !== 'action') return undefined;
+  const arrival = moves.findLastIndex(isDecision) + 1;
+  for (let end = arrival; end <= moves.length; end += 1) {
+    if (!firstUnconfirmed(guide, moves.slice(0, end))) return position.action;
+  }
+  return undefined;
+}
+
+/** The action that the move at `index` leaves, shown but without a result. */
+export function abandonedAction(
+  guide: Guide,
+  moves: readonly FixMove[],
+  index: number,
+) {
+  const move = moves[index];
+  if (move?.kind !== 'open' && move?.kind !== 'escalate') return undefined;
+  const before = moves.slice(0, index);
+  const action = shownAction(guide, before);
+  // Taking back its result has noted it already, and opening it again leaves nothing.
+  const isNoted = [...before.slice(before.findLastIndex(isDecision) + 1), move].some(
+    (one) => 'actionId' in one && one.actionId === action?.id,
+  );
+  return isNoted ? undefined : action;
 }
 
 function destinationOf(guide: Guide, moves: readonly FixMove[]): FixPosition {
@@ -110,16 +150,19 @@ function firstUnconfirmed(guide: Guide, moves: readonly FixMove[]) {
   );
 }
 
-/** Whether each action that was carried out fixed the fault, by its id. */
+/** Whether each action with a result fixed the fault, by its id. */
 export function outcomesOf(moves: readonly FixMove[]): Map<string, boolean> {
   return new Map(
     moves.flatMap((move) =>
-      move.kind === 'outcome' || move.kind === 'tried'
-        ? [[move.actionId, move.kind === 'outcome' && move.fixed] as const]
-        : [],
+      move.kind === 'outcome' ? [[move.actionId, move.fixed] as const] : [],
     ),
   );
 }
+
+/** How often the fix has come to an escalation, those taken back included. */
+export const escalationCount = (guide: Guide, moves: readonly FixMove[]) =>
+  moves.filter(({ kind }) => kind === 'withdrawn').length +
+  Number(destinationOf(guide, moves).kind === 'escalation');
 
 /**
  * The moves with one more. A move that does not belong to the present position,
@@ -131,11 +174,14 @@ export function advanceFix(
   move: FixMove,
 ): readonly FixMove[] {
   if (!isAllowed(positionOf(guide, moves), move)) return moves;
-  const isCorrected = (earlier: FixMove) =>
+  // A result that is given again at once only corrects a mistaken tap.
+  const arrival = moves.findLastIndex(isDecision);
+  const isCorrected = (earlier: FixMove, index: number) =>
     move.kind === 'outcome' &&
     earlier.kind === 'tried' &&
-    earlier.actionId === move.actionId;
-  return [...moves.filter((earlier) => !isCorrected(earlier)), move];
+    earlier.actionId === move.actionId &&
+    index > arrival;
+  return [...moves.filter((earlier, index) => !isCorrected(earlier, index)), move];
 }
 
 function isAllowed(position: FixPosition, move: FixMove): boolean {
@@ -148,17 +194,27 @@ function isAllowed(position: FixPosition, move: FixMove): boolean {
         move.answerIndex in position.node.answers
       );
     case 'confirm':
-      return position.kind === 'confirm' && position.node.id === move.nodeId;
+      return (
+        (position.kind === 'confirm' || position.kind === 'result') &&
+        position.node.id === move.nodeId
+      );
     case 'refuse':
-      return 'node' in position && position.node.id === move.nodeId;
+      return (
+        (position.kind === 'step' || position.kind === 'confirm') &&
+        position.node.id === move.nodeId
+      );
     case 'outcome':
-      return position.kind === 'action' && position.action.id === move.actionId;
+      return (
+        (position.kind === 'action' || position.kind === 'result') &&
+        position.action.id === move.actionId
+      );
     case 'open':
     case 'escalate':
       return !isOver;
     case 'break':
       return true;
     case 'tried':
+    case 'withdrawn':
       return false;
   }
 }
@@ -166,13 +222,19 @@ function isAllowed(position: FixPosition, move: FixMove): boolean {
 export const canStepBack = (moves: readonly FixMove[]) =>
   moves.some(isDecision);
 
-/** Takes back the last decision. Work that was carried out stays on record. */
-export function stepBack(moves: readonly FixMove[]): readonly FixMove[] {
+/** Takes back the last decision. Work and escalations stay on record. */
+export function stepBack(
+  guide: Guide,
+  moves: readonly FixMove[],
+): readonly FixMove[] {
   const lastIndex = moves.findLastIndex(isDecision);
-  return moves.flatMap((move, index): FixMove[] => {
+  const remaining = moves.flatMap((move, index): FixMove[] => {
     if (index !== lastIndex) return [move];
     return move.kind === 'outcome'
       ? [{ kind: 'tried', actionId: move.actionId }]
       : [];
   });
+  return destinationOf(guide, moves).kind === 'escalation'
+    ? [...remaining, { kind: 'withdrawn' }]
+    : remaining;
 }

@@ -16,7 +16,7 @@ const open = (actionId) => ({ kind: 'open', actionId });
 const outcome = (actionId, fixed) => ({ kind: 'outcome', actionId, fixed });
 
 const apply = (moves, tap) =>
-  tap === BACK ? stepBack(moves) : advanceFix(guide, moves, tap);
+  tap === BACK ? stepBack(guide, moves) : advanceFix(guide, moves, tap);
 const play = (...taps) => taps.reduce(apply, []);
 
 function after(...taps) {
@@ -79,8 +79,10 @@ test('after a break, safety is confirmed again and the fix goes on', () => {
     answer('isolate'),
     { kind: 'break' },
   ];
-  expect(after(...paused)).toBe('confirm protect');
-  expect(after(...paused, confirm('protect'))).toBe('confirm isolate');
+  expect(after(...paused, BACK)).toBe('confirm protect');
+  expect(after(...paused)).toBe('result protect');
+  expect(after(...paused, outcome('rod', true))).toBe('fixed rod');
+  expect(after(...paused, confirm('protect'))).toBe('result isolate');
   expect(after(...paused, confirm('protect'), confirm('isolate'))).toBe(
     'action rod',
   );
@@ -94,7 +96,11 @@ test('going back keeps work that was done, and its result can be corrected', () 
     confirm('protect'),
   ];
   expect(after(...undone)).toBe('action cable');
-  expect([...outcomesOf(play(...undone, BACK))]).toEqual([['cable', false]]);
+  expect([...outcomesOf(play(...undone, BACK))]).toEqual([]);
+  expect(play(...undone, BACK)).toContainEqual({
+    kind: 'tried',
+    actionId: 'cable',
+  });
   expect(play(...undone, outcome('cable', true))).toEqual([
     ...toCable,
     confirm('protect'),

@@ -1,7 +1,7 @@
-import { err, ok, Result } from 'neverthrow';
+import { err, ok, type Result } from 'neverthrow';
 import * as z from 'zod';
 
-import { attempt, fail, type Outcome } from '../failures';
+import { attempt, fail, type Failure, type Outcome } from '../failures';
 import type { CorePorts, PhotoSource } from '../ports/types';
 import { KEYS, keysUnder } from '../storage/keys';
 import type { PriorityWriter } from '../storage/priority-writer';
@@ -50,18 +50,22 @@ export function createPhotoStore(
   return {
     keep,
 
-    async pick(source: PhotoSource, limit: number): Outcome<string[]> {
+    /** One result for each picked file, so that a bad one costs no other. */
+    async pick(
+      source: PhotoSource,
+      limit: number,
+    ): Promise<Result<string, Failure>[]> {
       const picked = await attempt(
         () => photoPicker.pick(source, limit),
         source === 'camera' ? 'cameraDenied' : 'invalidFile',
       );
-      if (picked.isErr()) return err(picked.error);
-      if (picked.value === 'denied') return fail('cameraDenied');
+      if (picked.isErr()) return [err(picked.error)];
+      if (picked.value === 'denied') return [fail('cameraDenied')];
       const kept = [];
       for (const uri of picked.value.slice(0, limit)) {
         kept.push(await keep(uri));
       }
-      return Result.combine(kept);
+      return kept;
     },
 
     /** The file behind a local photo, or behind an address it was given. */

@@ -1,25 +1,15 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
+import { documentsFolder } from './documents-folder';
 import type { PhotoFiles } from './types';
 
-// Only names are stored: iOS moves the documents folder at every update.
-const folder = () => new Directory(Paths.document, 'photos');
-const fileOf = (name: string) => new File(folder(), name);
+const { create, fileOf, ...files } = documentsFolder('photos');
 
 export const photoFiles: PhotoFiles = {
+  ...files,
   async moveIn(uri, name) {
-    folder().create({ idempotent: true });
+    create();
     await new File(uri).move(fileOf(name));
-  },
-  async names() {
-    if (!folder().exists) return [];
-    return folder()
-      .list()
-      .map((file) => file.name);
-  },
-  async uriOf(name) {
-    const file = fileOf(name);
-    return file.exists ? file.uri : null;
   },
   async formPart(name) {
     const { exists, uri } = fileOf(name);
@@ -27,5 +17,4 @@ export const photoFiles: PhotoFiles = {
     const part = { uri, name, type: 'image/jpeg' } as unknown as Blob;
     return exists ? part : null;
   },
-  remove: async (name) => fileOf(name).delete(),
 };

@@ -1,26 +1,16 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
-
+import { browserFolder } from './browser-folder';
 import type { PhotoFiles } from './types';
 
-const store = createStore('fault-tracker-photos', 'files');
-const objectUrls = new Map<string, string>();
+const { read, write, ...files } = browserFolder('fault-tracker-photos');
 
 export const photoFiles: PhotoFiles = {
+  ...files,
   async moveIn(uri, name) {
     const response = await fetch(uri);
-    await set(name, await response.blob(), store);
-  },
-  names: () => keys<string>(store),
-  async uriOf(name) {
-    const blob = await get<Blob>(name, store);
-    if (!blob) return null;
-    const url = objectUrls.get(name) ?? URL.createObjectURL(blob);
-    objectUrls.set(name, url);
-    return url;
+    await write(name, await response.blob());
   },
   async formPart(name) {
-    const blob = await get<Blob>(name, store);
+    const blob = await read(name);
     return blob ? new File([blob], name, { type: 'image/jpeg' }) : null;
   },
-  remove: (name) => del(name, store),
 };

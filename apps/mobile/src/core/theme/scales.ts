@@ -23,7 +23,9 @@ export const sizes = {
   touch: 48,
   search: 54,
   mainAction: 56,
+  safetyAction: 80,
   border: 2,
+  hazardBorder: 4,
   /** The width that a tile needs, with its share of gaps and gutters. */
   tile: 90,
   icon: { sm: 16, md: 22, lg: 32 },

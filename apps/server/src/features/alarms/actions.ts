@@ -11,6 +11,7 @@ import { readOrgConfig } from '../organisations/organisations';
 import { queueWorkOrders } from '../work-orders/outbox';
 import { refreshAssetStatus } from './asset-status';
 import { commitAlarm } from './commit-alarms';
+import { tellOfEscalation } from './escalation';
 import { requirePossible, requireValidFields } from './refusals';
 import { readStoredAlarm } from './store';
 import { type StoredAlarm, toAlarm, withCommand } from './stored-alarm';
@@ -62,7 +63,9 @@ export async function actOnAlarm(
   if (stored.clearedAt !== before.clearedAt) {
     await refreshAssetStatus(tx, stored.assetId);
   }
-  return toAlarm(stored);
+  if (command.kind !== 'escalate') return toAlarm(stored);
+  await tellOfEscalation(tx, stored, actor, command.steps);
+  return toAlarm(await readStoredAlarm(tx, alarmId));
 }
 
 async function commitClose(

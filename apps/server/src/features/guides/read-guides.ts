@@ -1,11 +1,14 @@
 import {
   faultCodeSchema,
+  faultKey,
+  findByFaultCode,
   type PageQuery,
   publishGuide,
 } from '@fault-tracker/contract';
 import type { StoredGuide } from '@fault-tracker/contract/admin';
-import { and, eq, gt, isNotNull } from 'drizzle-orm';
+import { and, gt, isNotNull } from 'drizzle-orm';
 
+import { anyOf } from '../../core/database/columns';
 import { decodeCursor, toPage } from '../../core/paging';
 import { notFound } from '../../core/problem';
 import type { Reader, RowOf } from '../../core/scope/reader';
@@ -19,9 +22,26 @@ const unlessDeleted = (rows: RowOf<typeof guides>[]): StoredGuide[] =>
 export const published = ({ guide, version, tallies }: StoredGuide) =>
   publishGuide(guide, version, tallies);
 
+/** Letter case does not matter. Keys are compared here, as SQL's differ by locale. */
+export async function selectGuides(scope: Reader, faultCodes: string[]) {
+  const keys = new Set(faultCodes.map(faultKey));
+  const stored = await scope.selectFields(
+    { faultCode: guides.faultCode },
+    guides,
+  );
+  const spellings = stored
+    .map((row) => row.faultCode)
+    .filter((code) => keys.has(faultKey(code)));
+  return scope.select(guides, anyOf(guides.faultCode, spellings));
+}
+
 export async function findGuide(scope: Reader, faultCode: string) {
-  const rows = await scope.select(guides, eq(guides.faultCode, faultCode));
-  return unlessDeleted(rows)[0];
+  const rows = await selectGuides(scope, [faultCode]);
+  const row = findByFaultCode(
+    rows.filter(({ draft }) => draft),
+    faultCode,
+  );
+  return row && unlessDeleted([row])[0];
 }
 
 export async function getGuide(scope: Reader, faultCode: string) {

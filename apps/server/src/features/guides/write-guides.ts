@@ -1,18 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  findByFaultCode,
   type GuideDraft,
   markOutdatedTranslations,
   mediaIdOf,
 } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
 
-import { anyOf } from '../../core/database/columns';
 import { ProblemError } from '../../core/problem';
 import type { Writer } from '../../core/scope/writer';
 import { requireOwnMedia } from '../media/store';
 import { dropOutcomesOfRemovedActions } from './outcomes';
-import { findGuide, getGuide } from './read-guides';
+import { findGuide, getGuide, selectGuides } from './read-guides';
 import { guides } from './tables';
 
 /** Creates or replaces valid guides. One that is unchanged keeps its version. */
@@ -23,15 +23,20 @@ export async function storeGuides(tx: Writer, drafts: GuideDraft[]) {
   await requireOwnMedia(tx, 'mediaUrl', storedMedia);
 
   const faultCodes = drafts.map(({ faultCode }) => faultCode);
-  const rows = await tx.select(guides, anyOf(guides.faultCode, faultCodes));
-  const byFaultCode = new Map(rows.map((row) => [row.faultCode, row]));
+  const rows = await selectGuides(tx, faultCodes);
+  const current = rows.filter(({ draft }) => draft);
   const counts = { created: 0, updated: 0, unchanged: 0 };
   const changed = [];
 
   for (const written of drafts) {
-    const { faultCode } = written;
-    const before = byFaultCode.get(faultCode);
-    const draft = markOutdatedTranslations(written, before?.draft);
+    // A guide keeps the spelling of its code, by which phones know it.
+    const { faultCode } =
+      findByFaultCode(current, written.faultCode) ?? written;
+    const before = rows.find((row) => row.faultCode === faultCode);
+    const draft = markOutdatedTranslations(
+      { ...written, faultCode },
+      before?.draft,
+    );
     if (isDeepStrictEqual(before?.draft, draft)) {
       counts.unchanged += 1;
       continue;
@@ -79,8 +84,9 @@ export async function saveGuide(
   return getGuide(tx, draft.faultCode);
 }
 
-export async function deleteGuide(tx: Writer, faultCode: string) {
-  const { tallies } = await getGuide(tx, faultCode);
+export async function deleteGuide(tx: Writer, writtenCode: string) {
+  const { guide, tallies } = await getGuide(tx, writtenCode);
+  const { faultCode } = guide;
   await tx.update(guides, eq(guides.faultCode, faultCode), {
     draft: null,
     tallies: await dropOutcomesOfRemovedActions(

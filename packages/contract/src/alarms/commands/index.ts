@@ -10,6 +10,7 @@ import type {
   CommandRefusal,
   CommandRule,
 } from './define';
+import { escalate } from './escalate';
 import { hold } from './hold';
 import { log } from './log';
 import { release } from './release';
@@ -29,6 +30,7 @@ export const ALARM_COMMANDS = {
   hold,
   close,
   contact_support: contactSupport,
+  escalate,
 };
 export type AlarmCommandKind = keyof typeof ALARM_COMMANDS;
 export const ALARM_COMMAND_KINDS = Object.keys(

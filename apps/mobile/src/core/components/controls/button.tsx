@@ -21,9 +21,11 @@ export interface Action {
 
 export interface ButtonProps extends Action {
   /** `raised` is the secondary button on a card; `plain` has no fill. */
-  variant?: 'primary' | 'secondary' | 'raised' | 'danger' | 'plain';
+  variant?: 'primary' | 'secondary' | 'raised' | 'danger' | 'safe' | 'plain';
   /** 48 high instead of 56. */
   compact?: boolean;
+  /** 80 high with larger text, for confirming a safety step. */
+  large?: boolean;
   /** Shares a `Row` equally with its neighbours. */
   fill?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -37,6 +39,7 @@ export function Button({
   icon,
   variant = 'primary',
   compact,
+  large,
   fill,
   busy,
   disabled,
@@ -48,10 +51,12 @@ export function Button({
       secondary: [colors.block, colors.text],
       raised: [colors.raised, colors.text],
       danger: [colors.danger, colors.onFill],
+      safe: [colors.safe, colors.onFill],
       plain: [undefined, tones.action.text],
     } as const
   )[variant];
-  const minHeight = compact ? sizes.touch : sizes.mainAction;
+  const usualHeight = large ? sizes.safetyAction : sizes.mainAction;
+  const minHeight = compact ? sizes.touch : usualHeight;
   return (
     <Press
       aria-label={label}
@@ -67,9 +72,10 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon icon={icon} color={color} />
+        icon && <Icon icon={icon} color={color} size={large ? 'lg' : 'md'} />
       )}
       <Text
+        variant={large ? 'heading' : 'body'}
         strong
         centered
         maxFontSizeMultiplier={fill ? TIGHT_FONT_SCALE : undefined}

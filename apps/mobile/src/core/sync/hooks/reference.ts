@@ -1,4 +1,8 @@
-import { hasEnded, plannedWorkAt } from '@fault-tracker/contract';
+import {
+  findByFaultCode,
+  hasEnded,
+  plannedWorkAt,
+} from '@fault-tracker/contract';
 
 import { useCore } from '../../core-context';
 import { useNow } from '../../translations/use-now';
@@ -15,7 +19,7 @@ export const useColleague = (id: string | null | undefined) =>
   useView(({ colleagues }) => colleagues.find((one) => one.id === id));
 
 export const useGuide = (faultCode: string) =>
-  useView(({ guides }) => guides.get(faultCode));
+  useView(({ guides }) => guides.get(faultCode) ?? findByFaultCode(guides.all(), faultCode));
 
 export const useDocuments = () => useView(({ documents }) => documents);
 export const useOrgConfig = () => useView(({ orgConfig }) => orgConfig);

@@ -4,6 +4,7 @@ import {
   type AlarmCommand,
   type AlarmCommandKind,
   FEEDBACK_TYPES,
+  fixRecordSchema,
   logbookEntrySchema,
   notificationSettingsSchema,
   type SeenVersion,
@@ -55,11 +56,12 @@ const otherCommandSchema = z.discriminatedUnion('kind', [
     guidedPath: lines.optional(),
   }),
   command('delete_entry', { entry: logbookEntrySchema }),
+  command('record_fix', { entryId: z.string(), ...fixRecordSchema.shape }),
   command('guide_outcome', {
     faultCode: z.string(),
     alarmId: z.string(),
     actionId: z.string(),
-    fixed: z.boolean(),
+    fixed: z.boolean().nullable(),
   }),
   command('feedback', {
     type: z.enum(FEEDBACK_TYPES),

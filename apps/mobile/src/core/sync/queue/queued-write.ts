@@ -44,6 +44,7 @@ export function alarmIdOf({ id, command }: QueuedWrite): string | null {
     case 'report':
       return id;
     case 'create_entry':
+    case 'record_fix':
     case 'guide_outcome':
       return null;
     default:
@@ -53,6 +54,7 @@ export function alarmIdOf({ id, command }: QueuedWrite): string | null {
 
 export function entryIdOf({ id, command }: QueuedWrite): string | null {
   if (command.kind === 'create_entry') return id;
+  if (command.kind === 'record_fix') return command.entryId;
   return 'entry' in command ? command.entry.id : null;
 }
 

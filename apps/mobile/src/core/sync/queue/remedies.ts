@@ -44,9 +44,12 @@ export function remedyOf(
     return { kind: 'applyAgain', command: { ...command, updatedAt } };
   }
   if (command.kind === 'edit_entry' && isPastChanging) {
-    const { assetId, alarmId } = command.entry;
+    const { assetId, alarmId, guidedFix } = command.entry;
     const { text, photos, guidedPath = command.entry.guidedPath } = command;
-    const content = { assetId, alarmId, guidedPath, text, photos };
+    // A fix's record stays with its own entry; only its author's part is saved.
+    const content = guidedFix
+      ? { assetId, alarmId, text: text || guidedFix.faultCode, photos }
+      : { assetId, alarmId, guidedPath, text, photos };
     return {
       kind: 'saveAsEntry',
       command: { kind: 'create_entry', ...content },
@@ -56,6 +59,14 @@ export function remedyOf(
   const hasLostAlarm = refusal.kind === 'notFound' && !alarm;
   if (command.kind === 'create_entry' && command.alarmId && hasLostAlarm) {
     return { kind: 'saveAsEntry', command: { ...command, alarmId: null } };
+  }
+  if (command.kind === 'record_fix' && hasLostAlarm) {
+    const { assetId, guidedPath, guidedFix } = command;
+    const content = { assetId, guidedPath, text: guidedFix.faultCode };
+    return {
+      kind: 'saveAsEntry',
+      command: { kind: 'create_entry', ...content },
+    };
   }
   if (command.kind === 'delete_entry' && isPastChanging) return null;
   if ('entry' in command && isConflict && entry) {

@@ -93,6 +93,14 @@ export function requestOf(
         () => ({ removedEntryId }),
       );
     }
+    case 'record_fix': {
+      const { kind, entryId, ...record } = command;
+      return post(
+        logbookApi.recordFix,
+        { params: { id: entryId }, body: { ...record, ...times } },
+        ({ entry }) => (entry ? { entry } : { removedEntryId: entryId }),
+      );
+    }
     case 'guide_outcome': {
       const { kind, faultCode, ...outcome } = command;
       const body = { id, ...outcome, ...times };

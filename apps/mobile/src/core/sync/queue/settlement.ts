@@ -93,6 +93,7 @@ export class Settlement {
       (other) =>
         other.position > write.position &&
         other.refusal === null &&
+        other.command.kind !== 'record_fix' &&
         entryIdOf(other) === entryIdOf(write),
     );
   }

@@ -29,6 +29,7 @@ export class WriteQueue {
       await this.store.reread(id);
       if (this.store.has(id)) return ok();
       const placed = { ...write, position: this.store.nextPosition() };
+      if (command.kind === 'record_fix') return this.recordFix(placed, command);
       return 'entry' in command
         ? this.changeEntry(placed, command)
         : this.store.put(placed);
@@ -80,13 +81,29 @@ export class WriteQueue {
     };
   }
 
+  private async lastWriteOn(entryId: string) {
+    const last = this.store.writes.findLast(
+      (write) => entryIdOf(write) === entryId,
+    );
+    return last && this.store.reread(last.id);
+  }
+
+  /** A fix's newer record replaces one that the server cannot have. */
+  private async recordFix(
+    write: QueuedWrite,
+    command: CommandOf<'record_fix'>,
+  ) {
+    const last = await this.lastWriteOn(command.entryId);
+    return this.store.put(
+      last?.command.kind === 'record_fix' && !last.attempted
+        ? { ...last, command, refusal: null }
+        : write,
+    );
+  }
+
   /** Merges a change into the entry's last write, if the server cannot have it. */
   private async changeEntry(write: QueuedWrite, change: EntryChange) {
-    const earlier = this.store.writes.filter(
-      (other) => entryIdOf(other) === change.entry.id,
-    );
-    const lastId = earlier.at(-1)?.id;
-    const last = lastId ? await this.store.reread(lastId) : undefined;
+    const last = await this.lastWriteOn(change.entry.id);
     const isUnsent = last && !last.attempted;
 
     if (isUnsent && last.command.kind === 'create_entry') {

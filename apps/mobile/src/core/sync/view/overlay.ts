@@ -10,6 +10,7 @@ import {
   refusalOf,
   REPORTED_FAULT_CODE,
   type User,
+  withFixRecord,
 } from '@fault-tracker/contract';
 import { omitBy } from 'es-toolkit/object/omitBy';
 
@@ -48,7 +49,7 @@ function applyWrite(alarm: Alarm, write: QueuedWrite, actor: Actor): Alarm {
       ? { ...alarm, workOrderSync: 'pending' }
       : alarm;
   }
-  const command = alarmCommandOf(write);
+  const command = alarmCommandOf(write, alarm);
   if (!command || refusalOf(alarm, command.kind, actor)) return alarm;
   const applied = applyAlarmCommand(alarm, command, {
     actor,
@@ -64,8 +65,20 @@ function applyWrite(alarm: Alarm, write: QueuedWrite, actor: Actor): Alarm {
   return hasArrived ? alarm : applied;
 }
 
-function alarmCommandOf({ id, command }: QueuedWrite): AlarmCommand | null {
+function alarmCommandOf(
+  { id, command }: QueuedWrite,
+  alarm: Alarm,
+): AlarmCommand | null {
   if (isAlarmCommand(command)) return command;
+  if (command.kind === 'record_fix') {
+    const { entryId, guidedPath } = command;
+    const isLogged = alarm.events.some(
+      (event) => event.kind === 'logged' && event.entryId === entryId,
+    );
+    return isLogged
+      ? null
+      : { kind: 'log', entryId, guidedSteps: guidedPath.length };
+  }
   if (command.kind !== 'create_entry') return null;
   const guidedSteps = command.guidedPath?.length ?? 0;
   return { kind: 'log', entryId: id, guidedSteps };
@@ -133,6 +146,18 @@ export function entryWithWrites(
         createdAt: madeAt,
         updatedAt: NEVER_SYNCED,
       };
+    } else if (command.kind === 'record_fix') {
+      const before = entry ?? {
+        id: command.entryId,
+        assetId: command.assetId,
+        alarmId: command.alarmId,
+        authorId: actor.id,
+        text: '',
+        photoUrls: [],
+        createdAt: madeAt,
+        updatedAt: NEVER_SYNCED,
+      };
+      entry = { ...before, ...withFixRecord(before, command) };
     } else if (command.kind === 'edit_entry' && isWaiting(write)) {
       const before = entry ?? command.entry;
       const { text, photos, guidedPath = before.guidedPath } = command;

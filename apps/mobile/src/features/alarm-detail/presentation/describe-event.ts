@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import Headset from 'lucide-react-native/icons/headset';
 import Mail from 'lucide-react-native/icons/mail';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pause from 'lucide-react-native/icons/pause';
@@ -89,6 +90,8 @@ export function describeEvent(
       const steps = count ? t('event.steps', { count }) : undefined;
       return stop(NotebookPen, 'action', t('event.guidedFix'), steps);
     }
+    case 'escalated':
+      return stop(Headset, 'major', t('event.escalated'), event.steps.at(-1));
     case 'support_contacted':
       return stop(
         event.channel === 'call' ? Phone : Mail,

@@ -1,28 +1,24 @@
 import {
+  abandonedAction,
   findAction,
   findNode,
   type FixMove,
+  type FixRecord,
   type Guide,
+  type LogbookEntry,
   MAX_PATH_LINES,
+  type PathLineKind,
   positionOf,
   translateGuide,
 } from '@fault-tracker/contract';
 
-import { formattersFor, i18n } from '@/core/translations';
+import { dotted, formattersFor, i18n } from '@/core/translations';
 
 import type { Fix } from './fix';
 
 /** One thing that was done, in words. */
 export interface PathStop {
-  kind:
-    | 'safety'
-    | 'answer'
-    | 'reading'
-    | 'unexpected'
-    | 'refused'
-    | 'failed'
-    | 'fixed'
-    | 'break';
+  kind: PathLineKind;
   question: string;
   /** The question in a few words, where the guide gives them. */
   summary: string;
@@ -38,23 +34,27 @@ export function figureText(value: number, language: string) {
   });
 }
 
+const stop = (kind: PathLineKind, question: string, result = ''): PathStop => ({
+  kind,
+  question,
+  summary: question,
+  result,
+});
+
 function stopOf(
   guide: Guide,
   move: FixMove,
   language: string,
 ): PathStop | null {
   const t = i18n.getFixedT(language, 'guides');
-  const stop = (kind: PathStop['kind'], question: string, result: string) => ({
-    kind,
-    question,
-    summary: question,
-    result,
-  });
-
-  if (move.kind === 'break') return stop('break', t('path.break'), '');
+  if (move.kind === 'break') return stop('break', t('path.break'));
+  if (move.kind === 'withdrawn') {
+    return stop('escalated', t('path.escalated'), t('path.takenBack'));
+  }
   if (move.kind === 'outcome' || move.kind === 'tried') {
     const title = findAction(guide, move.actionId)?.title ?? move.actionId;
-    return move.kind === 'outcome' && move.fixed
+    if (move.kind === 'tried') return stop('action', title, t('path.noResult'));
+    return move.fixed
       ? stop('fixed', title, t('fixed'))
       : stop('failed', title, t('notFixed'));
   }
@@ -86,46 +86,77 @@ export const stopsOf = (
   moves: readonly FixMove[],
   language: string,
 ) =>
-  moves
+  moves.flatMap((move, index) => {
     // A break matters only once work has gone on after it.
-    .filter(({ kind }, index) => kind !== 'break' || index < moves.length - 1)
-    .flatMap((move) => stopOf(guide, move, language) ?? []);
+    if (move.kind === 'break' && index === moves.length - 1) return [];
+    const left = abandonedAction(guide, moves, index);
+    const shown: FixMove = left ? { kind: 'tried', actionId: left.id } : move;
+    return stopOf(guide, shown, language) ?? [];
+  });
+
+const RESULTS = {
+  step: 'open',
+  confirm: 'open',
+  action: 'open',
+  result: 'open',
+  alternatives: 'not_fixed',
+  fixed: 'fixed',
+  escalation: 'escalated',
+} as const;
 
 /** The fix written out, so that it stays readable when the guide changes. */
 export function describeFix(
   fix: Pick<Fix, 'guide' | 'moves'>,
   language: string,
-) {
+): Pick<FixRecord, 'guidedPath' | 'guidedFix'> {
   const t = i18n.getFixedT(language, 'guides');
   const guide = translateGuide(fix.guide, language);
   const position = positionOf(guide, fix.moves);
-  const title = 'action' in position ? position.action.title : '';
 
-  const lines = stopsOf(guide, fix.moves, language).map(
-    ({ question, result }) => (result ? `${question} · ${result}` : question),
-  );
-  if (position.kind === 'action') lines.push(t('path.action', { title }));
-  if (position.kind === 'escalation') lines.push(t('path.escalated'));
+  const stops = stopsOf(guide, fix.moves, language);
+  if (position.kind === 'action' || position.kind === 'result') {
+    stops.push(
+      stop('action', t('path.action', { title: position.action.title })),
+    );
+  }
+  if (position.kind === 'escalation')
+    stops.push(stop('escalated', t('path.escalated')));
 
-  const { faultCode } = guide;
-  const ending = position.kind === 'confirm' ? 'step' : position.kind;
+  const kept = stops.slice(-MAX_PATH_LINES);
   return {
-    text: t(`entry.${ending}`, { faultCode, title }),
-    guidedPath: lines.slice(-MAX_PATH_LINES),
+    guidedPath: kept.map(({ question, result }) => dotted(question, result)),
+    guidedFix: {
+      faultCode: guide.faultCode,
+      result: RESULTS[position.kind],
+      lineKinds: kept.map(({ kind }) => kind),
+    },
   };
 }
 
-/** What a close carries of the fix: its path, and what worked if anything did. */
+/**
+ * All that was tried on an alarm: the paths of other fixes, then the one in
+ * progress. `entries` are the alarm's, newest first.
+ */
+export const stepsTried = (
+  entries: readonly LogbookEntry[],
+  fix: Fix | undefined,
+  language: string,
+) =>
+  [
+    ...entries
+      .filter(({ id }) => id !== fix?.entryId)
+      .reverse()
+      .flatMap(({ guidedPath }) => guidedPath),
+    ...(fix ? describeFix(fix, language).guidedPath : []),
+  ].slice(-MAX_PATH_LINES);
+
+/** The close form's code and note, once an action has fixed the fault. */
 export function resolutionOf(fix: Fix, language: string) {
-  const { guidedPath } = describeFix(fix, language);
   const position = positionOf(translateGuide(fix.guide, language), fix.moves);
-  if (position.kind !== 'fixed') return { guidedPath };
+  if (position.kind !== 'fixed') return undefined;
   const { title, resolutionCode } = position.action;
-  const resolutionNote = i18n.getFixedT(language, 'guides')('closeNote', {
-    title,
-  });
   return {
-    guidedPath,
-    initial: { resolutionCode: resolutionCode ?? undefined, resolutionNote },
+    resolutionCode: resolutionCode ?? undefined,
+    resolutionNote: i18n.getFixedT(language, 'guides')('closeNote', { title }),
   };
 }

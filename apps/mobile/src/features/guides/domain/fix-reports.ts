@@ -1,12 +1,14 @@
-import { isWithinEditWindow, outcomesOf } from '@fault-tracker/contract';
+import { escalationCount, outcomesOf } from '@fault-tracker/contract';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { err, ok } from 'neverthrow';
 
 import type { Outcome } from '@/core/failures';
 import type { Enqueue, SyncService, View } from '@/core/sync';
+import { newestEntryFirst } from '@/core/sync/view/selectors';
 import { i18n } from '@/core/translations';
 
 import type { Fix } from './fix';
-import { describeFix } from './fix-path';
+import { describeFix, stepsTried } from './fix-path';
 
 export interface ReportServices {
   enqueue: Enqueue;
@@ -16,7 +18,7 @@ export interface ReportServices {
 }
 
 /** What a fix must remember of a report; null when there was nothing new. */
-type Marks = Partial<Pick<Fix, 'entryId' | 'logged' | 'reported'>> | null;
+type Marks = Partial<Pick<Fix, 'logged' | 'reported' | 'escalations'>> | null;
 
 /**
  * Moves the alarm to in progress. A fault that comes back during the fix is
@@ -37,77 +39,74 @@ export async function reportStart(
     : ok();
 }
 
-/** Queues the outcomes that are new. A repeat is harmless: the last counts. */
+/** Queues the outcomes that are new or taken back. The last one counts. */
 export async function reportOutcomes(
   { enqueue }: ReportServices,
   { alarmId, guide, moves, reported }: Fix,
 ): Outcome<Marks> {
   const known = new Map(reported);
-  const outcomes = [...outcomesOf(moves)];
-  const news = outcomes.filter(([id, fixed]) => known.get(id) !== fixed);
-  for (const [actionId, fixed] of news) {
-    const { faultCode } = guide;
+  const outcomes = outcomesOf(moves);
+  const changed = [...new Set([...known.keys(), ...outcomes.keys()])].filter(
+    (id) => known.get(id) !== outcomes.get(id),
+  );
+  for (const actionId of changed) {
     const queued = await enqueue({
       kind: 'guide_outcome',
-      faultCode,
+      faultCode: guide.faultCode,
       alarmId,
       actionId,
-      fixed,
+      fixed: outcomes.get(actionId) ?? null,
     });
     if (queued.isErr()) return err(queued.error);
   }
-  return ok(news.length > 0 ? { reported: outcomes } : null);
+  return ok(changed.length > 0 ? { reported: [...outcomes] } : null);
 }
 
-/** Whether the logbook has the path as it stands, or there is none. */
-export function isPathLogged(fix: Fix) {
-  const path = describeFix(fix, i18n.language);
-  return fix.logged
-    ? JSON.stringify(path) === JSON.stringify(fix.logged)
-    : path.guidedPath.length === 0;
-}
-
-/** A missing entry may only be missing from a cache that is new or behind. */
-function isDeleted(view: View, entryId: string) {
-  const isUpToDate =
-    view.connection === 'online' && !view.isSyncing && !view.syncFailure;
-  return (
-    isUpToDate ||
-    view.removedEntryIds.includes(entryId) ||
-    view.logbook.writesOn(entryId).length > 0
-  );
-}
-
-/**
- * Brings the fix's one logbook entry up to date. Only when that entry was
- * deleted or is too old to edit does the path go into a new one.
- */
-export async function reportPath(
-  { enqueue, sync, newId, clock }: ReportServices,
+/** Marks the alarm and alerts the managers, each time the fix escalates. */
+export async function reportEscalation(
+  { enqueue, sync }: ReportServices,
   fix: Fix,
 ): Outcome<Marks> {
-  if (isPathLogged(fix)) return ok(null);
-  const view = sync.view.getState();
-  const entry = view.logbook.get(fix.entryId);
-  if (fix.logged && !entry && !isDeleted(view, fix.entryId)) return ok(null);
+  const { alarmId } = fix;
+  const escalations = escalationCount(fix.guide, fix.moves);
+  if (escalations <= fix.escalations) return ok(null);
+  const entries = sync.view
+    .getState()
+    .logbook.all()
+    .filter((entry) => entry.alarmId === alarmId)
+    .sort(newestEntryFirst);
+  // The last line would only say that the fix was escalated.
+  const steps = stepsTried(entries, fix, i18n.language).slice(0, -1);
+  const queued = await enqueue({ kind: 'escalate', alarmId, steps });
+  return queued.map(() => ({ escalations }));
+}
 
-  const logged = describeFix(fix, i18n.language);
-  if (entry && isWithinEditWindow(entry, clock.now())) {
-    const wasRewritten = fix.logged && entry.text !== fix.logged.text;
-    const edited = await enqueue({
-      kind: 'edit_entry',
-      entry,
-      text: wasRewritten ? entry.text : logged.text,
-      photos: entry.photoUrls,
-      guidedPath: logged.guidedPath,
-    });
-    return edited.map(() => ({ entryId: entry.id, logged }));
-  }
+const isDeleted = ({ removedEntryIds, logbook }: View, entryId: string) =>
+  removedEntryIds.includes(entryId) ||
+  (!logbook.get(entryId) && logbook.writesOn(entryId).length > 0);
 
-  const { alarmId, assetId } = fix;
-  const created = await enqueue(
-    { kind: 'create_entry', assetId, alarmId, ...logged },
-    { id: entry || fix.logged ? newId() : fix.entryId },
-  );
-  return created.map((entryId) => ({ entryId, logged }));
+/** Brings the fix's record up to date, unless its author has deleted it. */
+export async function reportPath(
+  { enqueue, sync }: ReportServices,
+  fix: Fix,
+): Outcome<Marks> {
+  const { entryId, assetId, alarmId, logged } = fix;
+  const record = describeFix(fix, i18n.language);
+  const isLogged = logged
+    ? isEqual(record, {
+        guidedPath: logged.guidedPath,
+        guidedFix: logged.guidedFix,
+      })
+    : record.guidedPath.length === 0;
+  if (isLogged || isDeleted(sync.view.getState(), entryId)) return ok(null);
+
+  const queued = await enqueue({
+    kind: 'record_fix',
+    entryId,
+    assetId,
+    alarmId,
+    ...record,
+    formerHeadline: logged?.text,
+  });
+  return queued.map(() => ({ logged: { ...logged, ...record } }));
 }

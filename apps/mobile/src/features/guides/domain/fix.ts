@@ -3,6 +3,7 @@ import {
   findNode,
   type FixMove,
   type Guide,
+  type GuidedFix,
   SAFETY_LAPSE_MS,
 } from '@fault-tracker/contract';
 
@@ -21,9 +22,18 @@ export interface Fix {
   /** The logbook entry that holds the path. */
   entryId: string;
   /** What has been queued for that entry so far. */
-  logged: { text: string; guidedPath: string[] } | null;
+  logged: LoggedRecord | null;
   /** The outcomes queued so far, by action id. */
   reported: [string, boolean][];
+  /** How many escalations have been queued. */
+  escalations: number;
+}
+
+export interface LoggedRecord {
+  guidedPath: string[];
+  guidedFix?: GuidedFix | undefined;
+  /** The headline that release 0.1.0 wrote as the entry's text. */
+  text?: string | undefined;
 }
 
 export interface FixRepository {
@@ -54,8 +64,7 @@ export function resumed(fix: Fix, now: number): Fix {
  */
 export function advanced(fix: Fix, move: FixMove, now: number) {
   const moves = advanceFix(fix.guide, fix.moves, move);
-  const isAnswer = move.kind === 'answer' || move.kind === 'confirm';
-  return isAnswer && moves !== fix.moves
+  return move.kind !== 'outcome' && moves !== fix.moves
     ? [...resumed(fix, now).moves, move]
     : moves;
 }

@@ -13,7 +13,7 @@ import { createInTurn } from '@/core/storage/in-turn';
 
 import { advanced, type Fix, type FixRepository, resumed } from './fix';
 import {
-  isPathLogged,
+  reportEscalation,
   reportOutcomes,
   reportPath,
   type ReportServices,
@@ -49,6 +49,10 @@ export class GuidedFixes {
       if (!isRunning) return;
       const fixes = new Map(all.map((fix) => [fix.alarmId, fix]));
       this.store.setState({ status: 'ready', fixes }, true);
+      // The app may have been killed between storing a fix and reporting it.
+      for (const alarmId of fixes.keys()) {
+        void this.#inTurn(() => this.#settle(alarmId));
+      }
       this.#endClosed();
     });
     const unsubscribe = this.#services.sync.view.subscribe(() =>
@@ -84,6 +88,7 @@ export class GuidedFixes {
       entryId: newId(),
       logged: null,
       reported: [],
+      escalations: 0,
     });
   }
 
@@ -92,7 +97,9 @@ export class GuidedFixes {
   }
 
   back(alarmId: string) {
-    return this.#move(alarmId, (fix, now) => stepBack(resumed(fix, now).moves));
+    return this.#move(alarmId, (fix, now) =>
+      stepBack(fix.guide, resumed(fix, now).moves),
+    );
   }
 
   async type(alarmId: string, nodeId: string, text: string): Outcome<void> {
@@ -114,7 +121,7 @@ export class GuidedFixes {
       this.#onScreen.delete(alarmId);
       return this.#isClosed(alarmId)
         ? this.end(alarmId)
-        : this.#inTurn(() => this.#settle(alarmId, { withPath: true }));
+        : this.#inTurn(() => this.#settle(alarmId, { isLeaving: true }));
     };
   }
 
@@ -122,14 +129,20 @@ export class GuidedFixes {
   end(alarmId: string): Outcome<void> {
     return this.#inTurn(async () => {
       if (!this.#find(alarmId)) return ok();
-      const settled = await this.#settle(alarmId, { withPath: true });
+      const settled = await this.#settle(alarmId, { isLeaving: true });
       if (settled.isErr()) return settled;
-      const fix = this.#find(alarmId);
-      if (!fix || !isPathLogged(fix)) return ok();
+      // Gone means signed out: the next user's fix may have the same key.
+      if (!this.#find(alarmId)) return ok();
       await this.#services.repository.remove(alarmId);
       this.#edit((fixes) => fixes.delete(alarmId));
       return ok();
     });
+  }
+
+  /** Ends the fix, and begins another with the guide as it is now. */
+  async restart(alarm: Alarm, guide: Guide): Outcome<void> {
+    const ended = await this.end(alarm.id);
+    return ended.isErr() ? ended : this.begin(alarm, guide);
   }
 
   async #move(
@@ -139,41 +152,37 @@ export class GuidedFixes {
     const fix = this.#find(alarmId);
     if (!fix) return ok();
     const now = this.#services.clock.now();
-    return this.#change({
-      ...fix,
-      moves: movesOf(fix, now),
-      lastActiveAt: now,
-    });
+    const moves = movesOf(fix, now);
+    if (moves === fix.moves) return ok();
+    return this.#change({ ...fix, moves, lastActiveAt: now });
   }
 
   #change(fix: Fix): Outcome<void> {
     const { alarmId } = fix;
     const isNew = !this.#find(alarmId);
     this.#edit((fixes) => fixes.set(alarmId, fix));
-    const { kind } = positionOf(fix.guide, fix.moves);
-    const withPath = kind !== 'step' && kind !== 'confirm';
     return this.#inTurn(async () => {
       if (!this.#find(alarmId)) return ok();
       const started = await reportStart(this.#services, alarmId, { isNew });
-      const settled = await this.#settle(alarmId, { withPath });
+      const settled = await this.#settle(alarmId);
       return started.andThen(() => settled);
     });
   }
 
   /** Stores the fix, queues what the server lacks, and stores that it did. */
-  async #settle(
-    alarmId: string,
-    { withPath }: { withPath: boolean },
-  ): Outcome<void> {
+  async #settle(alarmId: string, { isLeaving = false } = {}): Outcome<void> {
     const { repository } = this.#services;
     const fix = this.#find(alarmId);
     if (!fix) return ok();
     const saved = await repository.save(fix);
     if (saved.isErr()) return saved;
 
-    for (const report of withPath
-      ? [reportOutcomes, reportPath]
-      : [reportOutcomes]) {
+    // The entry is begun at the first action or escalation, or on leaving.
+    const { kind } = positionOf(fix.guide, fix.moves);
+    const withPath =
+      isLeaving || fix.logged || (kind !== 'step' && kind !== 'confirm');
+    const reports = [reportEscalation, reportOutcomes];
+    for (const report of withPath ? [...reports, reportPath] : reports) {
       // Gone means signed out: nothing may be queued for the next user.
       if (!this.#find(alarmId)) return ok();
       const marks = await report(this.#services, fix);

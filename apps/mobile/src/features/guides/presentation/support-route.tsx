@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { SupportPage } from '@/features/support/presentation/support-page';
 
-import { useStepsTried } from './use-steps-tried';
+import { useStepsTried } from './use-fix';
 
 /** The support page, with the steps tried on the alarm that the route names. */
 export function SupportRoute() {

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Outcome } from '@/core/failures';
 import { useFailureNotice } from '@/core/failures/use-failure-notice';
 import { useScreenStore } from '@/core/screen-store';
+import { useLogbookEntries } from '@/core/sync';
 import { useServices } from '@/wiring';
 
-import { resolutionOf } from '../domain/fix-path';
+import { resolutionOf, stepsTried } from '../domain/fix-path';
 
 /** The fixes in progress by alarm id; null while they are being loaded. */
 export function useFixes() {
@@ -17,11 +18,23 @@ export function useFixes() {
 export const useFix = (alarmId: string | undefined) =>
   useFixes()?.get(alarmId ?? '');
 
-/** The close sheet's props for an alarm on which a fix is in progress. */
+/** All that guided fixes have tried on the alarm. */
+export function useStepsTried(alarmId: string): string[] {
+  const { language } = useTranslation().i18n;
+  const fix = useFix(alarmId);
+  const entries = useLogbookEntries({ alarmId });
+  return alarmId ? stepsTried(entries, fix, language) : [];
+}
+
+/** The close sheet's props: what was tried, and what worked if anything did. */
 export function useFixResolution(alarmId: string) {
   const { language } = useTranslation().i18n;
   const fix = useFix(alarmId);
-  return fix && resolutionOf(fix, language);
+  const steps = useStepsTried(alarmId);
+  return {
+    guidedPath: steps.length > 0 ? steps : undefined,
+    initial: fix && resolutionOf(fix, language),
+  };
 }
 
 /** Tells the user when a change of a fix was not stored; true when it was. */

@@ -1,6 +1,4 @@
 import type { LogbookEntry } from '@fault-tracker/contract';
-import Check from 'lucide-react-native/icons/check';
-import Flag from 'lucide-react-native/icons/flag';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,14 +15,14 @@ import {
   RoundIcon,
   Row,
   Text,
-  Timeline,
 } from '@/core/components';
 import { useAsset, useColleague, useEntryMark, useUser } from '@/core/sync';
 import { makeStyles, spacing } from '@/core/theme';
 import { dotted, useFormat, useNow } from '@/core/translations';
 import { useServices } from '@/wiring';
 
-import { mayChange, splitStep } from '../domain/entry-rules';
+import { mayChange } from '../domain/entry-rules';
+import { FixRecord } from './fix-record';
 import { openEditor } from './open-editor';
 import { PhotoStrip } from './photo-strip';
 
@@ -36,13 +34,13 @@ interface EntryRowProps {
 
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   const styles = useStyles();
-  const { text, guidedPath, photoUrls } = props.entry;
+  const { text, photoUrls } = props.entry;
   return (
     <View style={styles.row}>
       <Heading {...props} />
-      <Text selectable>{text}</Text>
-      {guidedPath.length > 0 && <GuidedPath lines={guidedPath} />}
+      {!!text && <Text selectable>{text}</Text>}
       <PhotoStrip photos={photoUrls} />
+      <FixRecord entry={props.entry} />
     </View>
   );
 });
@@ -96,19 +94,6 @@ function Heading({ entry, namesAsset }: EntryRowProps) {
       )}
     </Row>
   );
-}
-
-function GuidedPath({ lines }: { lines: string[] }) {
-  const stops = lines.map((line, index) => {
-    const isLast = index === lines.length - 1;
-    return {
-      key: String(index),
-      icon: isLast ? Flag : Check,
-      tone: isLast ? ('action' as const) : ('neutral' as const),
-      ...splitStep(line),
-    };
-  });
-  return <Timeline stops={stops} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

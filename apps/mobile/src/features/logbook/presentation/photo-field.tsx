@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FieldFrame, Row } from '@/core/components';
@@ -38,14 +38,21 @@ export function PhotoField({
   const [picking, setPicking] = useState<PhotoSource | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
 
+  // Photos can be removed while others are being prepared.
+  const latest = useRef(photos);
+  useEffect(() => {
+    latest.current = photos;
+  });
+
   async function add(source: PhotoSource) {
     if (picking) return;
     setPicking(source);
     onBusyChange?.(true);
     const picked = await services.photos.pick(source, max - photos.length);
     setPicking(null);
-    setFailure(picked.isErr() ? picked.error : null);
-    if (picked.isOk()) onChange([...photos, ...picked.value]);
+    setFailure(picked.find((one) => one.isErr())?.error ?? null);
+    const added = picked.flatMap((one) => one.unwrapOr([]));
+    if (added.length > 0) onChange([...latest.current, ...added]);
     onBusyChange?.(false);
   }
 

@@ -3,8 +3,6 @@ import {
   phoneLinkOf,
   type SupportChannel,
 } from '@fault-tracker/contract';
-import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
 import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
 import Mail from 'lucide-react-native/icons/mail';
@@ -27,6 +25,8 @@ import { useOrgConfig } from '@/core/sync';
 import { useServices } from '@/wiring';
 
 import { mailLinkOf, summaryText } from '../domain/mail-link';
+import { ContactRow } from './contact-row';
+import { useCopy, useOpenLink } from './use-links';
 import { useSupportSummary } from './use-support-summary';
 
 interface SupportContactProps {
@@ -41,7 +41,7 @@ export function SupportContact({ alarm, steps }: SupportContactProps) {
   const config = useOrgConfig();
   const summary = useSupportSummary(alarm, steps);
   const copy = useCopy();
-  const { supportPhone = '', supportEmail = '' } = config ?? {};
+  const { supportPhone = '', supportEmail = '', contacts = [] } = config ?? {};
   const omissionNote = (count: number) => t('summary.omitted', { count });
 
   return (
@@ -53,6 +53,13 @@ export function SupportContact({ alarm, steps }: SupportContactProps) {
           value={supportPhone}
           linkOf={() => phoneLinkOf(supportPhone)}
         />
+      )}
+      {contacts.length > 0 && (
+        <Column>
+          {contacts.map((contact, index) => (
+            <ContactRow key={index} {...contact} />
+          ))}
+        </Column>
       )}
       {!!supportEmail && (
         <Channel
@@ -111,25 +118,10 @@ function Channel({ channel, alarm, value, linkOf }: ChannelProps) {
   const { enqueue } = useServices();
   const failureText = useFailureText();
   const copy = useCopy();
+  const open = useOpenLink();
 
   const start = async () => {
-    const link = linkOf();
-    const opened =
-      link &&
-      (await openURL(link).then(
-        () => true,
-        () => false,
-      ));
-    if (!opened) {
-      const action = { label: t('copy'), onPress: () => void copy(value) };
-      return showNotice({
-        tone: 'major',
-        title: t(`${channel}.failed`),
-        message: value,
-        action,
-      });
-    }
-    if (!alarm) return;
+    if (!(await open(channel, linkOf(), value)) || !alarm) return;
     const noted = await enqueue({
       kind: 'contact_support',
       alarmId: alarm.id,
@@ -166,14 +158,4 @@ function Channel({ channel, alarm, value, linkOf }: ChannelProps) {
       />
     </Card>
   );
-}
-
-function useCopy() {
-  const { t } = useTranslation('support');
-  return async (text: string) =>
-    showNotice(
-      (await setStringAsync(text))
-        ? { tone: 'success', title: t('copied') }
-        : { tone: 'major', title: t('notCopied') },
-    );
 }

@@ -159,7 +159,7 @@ export function createPhone(
       }),
 
     takePhoto: async () =>
-      (await phone.core.photos.pick('camera', 1))._unsafeUnwrap()[0],
+      (await phone.core.photos.pick('camera', 1))[0]._unsafeUnwrap(),
 
     /** Until nothing is waiting and the replica is up to date. */
     async settle() {

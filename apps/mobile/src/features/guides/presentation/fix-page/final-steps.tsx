@@ -8,8 +8,8 @@ import { Badge, Button, confirm, Row } from '@/core/components';
 import { CloseSheet } from '@/features/alarms/presentation/close-sheet';
 import { SupportContact } from '@/features/support/presentation/support-contact';
 
-import { useFixResolution } from '../use-fix';
-import { useStepsTried } from '../use-steps-tried';
+import { useFixResolution, useStepsTried } from '../use-fix';
+import { ManagersNote } from './managers-note';
 import { StepFrame, type Walk } from './step-frame';
 
 const backToAlarm = (id: string) =>
@@ -82,6 +82,7 @@ export function EscalationStep({ walk }: { walk: Walk }) {
       detail={t('escalation.message')}
       wayOut={{ label: t('end.button'), onPress: () => void end() }}
     >
+      <ManagersNote alarmId={walk.alarm.id} />
       <SupportContact alarm={walk.alarm} steps={steps} />
     </StepFrame>
   );

@@ -11,9 +11,10 @@ import { useServices } from '@/wiring';
 
 import type { Fix } from '../../domain/fix';
 import { useSaveCheck } from '../use-fix';
-import { ActionStep, AlternativesStep } from './action-steps';
+import { ActionStep, AlternativesStep, ResultStep } from './action-steps';
+import { ChoiceStep } from './choice-step';
 import { EscalationStep, FixedStep } from './final-steps';
-import { ChoiceStep, SafetyStep } from './question-steps';
+import { SafetyStep } from './safety-step';
 import type { Walk } from './step-frame';
 import { ValueStep } from './value-step';
 
@@ -61,6 +62,8 @@ export function FixFlow({ alarm, fix }: { alarm: Alarm; fix: Fix }) {
           action={position.action}
         />
       );
+    case 'result':
+      return <ResultStep key={position.action.id} walk={walk} {...position} />;
     case 'alternatives':
       return <AlternativesStep walk={walk} actions={position.actions} />;
     case 'fixed':

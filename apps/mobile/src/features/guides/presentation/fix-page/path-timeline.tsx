@@ -1,28 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Gauge from 'lucide-react-native/icons/gauge';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import ShieldX from 'lucide-react-native/icons/shield-x';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Timeline, type TimelineStop } from '@/core/components';
+import { PATH_LOOKS } from '@/features/logbook/presentation/path-looks';
 
 import type { PathStop } from '../../domain/fix-path';
-
-const LOOKS: Record<PathStop['kind'], Pick<TimelineStop, 'icon' | 'tone'>> = {
-  safety: { icon: ShieldCheck, tone: 'success' },
-  refused: { icon: ShieldX, tone: 'critical' },
-  answer: { icon: Check, tone: 'success' },
-  reading: { icon: Gauge, tone: 'success' },
-  unexpected: { icon: Gauge, tone: 'major' },
-  failed: { icon: Wrench, tone: 'major' },
-  fixed: { icon: Wrench, tone: 'success' },
-  break: { icon: CirclePause, tone: 'neutral' },
-};
 
 /** Below this height, at the user's text size, one row is all that fits. */
 const ROOMY_HEIGHT = 760;
@@ -48,7 +32,7 @@ export function PathTimeline({
       key: String(index),
       title: summary,
       detail: result,
-      ...LOOKS[kind],
+      ...PATH_LOOKS[kind],
     }))
     .slice(hidden);
   if (hidden > 0) {

@@ -3,6 +3,7 @@ import {
   canStepBack,
   type FixMove,
   type Guide,
+  type KnowledgeNode,
 } from '@fault-tracker/contract';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -10,10 +11,10 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import {
-  type Action,
   Banner,
   BelowFold,
   Button,
+  type ButtonProps,
   Column,
   Page,
   Row,
@@ -27,7 +28,9 @@ import { SupportButton } from '@/features/support/presentation/support-button';
 import type { Fix } from '../../domain/fix';
 import { stopsOf } from '../../domain/fix-path';
 import { ExampleMark } from '../example-mark';
+import { GuideChanged } from './guide-changed';
 import { PathTimeline } from './path-timeline';
+import { StepTools } from './step-tools';
 
 /** A fix on screen, and what can be done with it. */
 export interface Walk {
@@ -41,11 +44,18 @@ export interface Walk {
   end(): Promise<boolean>;
 }
 
+export interface QuestionProps {
+  walk: Walk;
+  node: KnowledgeNode;
+}
+
 interface StepFrameProps {
   walk: Walk;
   badge?: ReactNode;
   heading: string;
   detail?: ReactNode;
+  /** Shown in place of the badge, the heading and the detail. */
+  headingBlock?: ReactNode;
   /** The path goes below a step that needs the room for itself. */
   pathBelow?: boolean;
   /** The keyboard has the room of the path and of the second row of buttons. */
@@ -53,7 +63,9 @@ interface StepFrameProps {
   /** The answers, within reach of the thumb. */
   buttons?: ReactNode;
   /** Beside "Previous step", in place of Escalate; null for nothing. */
-  wayOut?: Action | null;
+  wayOut?: ButtonProps | null;
+  /** In place of taking back the last answer. */
+  onPrevious?: (() => void) | undefined;
   children?: ReactNode;
 }
 
@@ -63,6 +75,8 @@ export function StepFrame({
   badge,
   heading,
   detail,
+  headingBlock,
+  onPrevious,
   isTyping,
   pathBelow,
   buttons,
@@ -103,7 +117,7 @@ export function StepFrame({
                   variant="secondary"
                   label={t('previous')}
                   disabled={!canStepBack(fix.moves)}
-                  onPress={walk.back}
+                  onPress={onPrevious ?? walk.back}
                 />
                 {exit && <Button fill variant="secondary" {...exit} />}
               </Row>
@@ -120,15 +134,19 @@ export function StepFrame({
             message={t('closed.message')}
           />
         )}
+        {!isTyping && <GuideChanged alarm={alarm} fix={fix} />}
         {!pathBelow && !isTyping && <PathTimeline stops={stops} folded />}
-        <Column gap="sm">
-          {badge}
-          <Text headingLevel={2} variant="heading">
-            {heading}
-          </Text>
-          {!!detail && <Text muted>{detail}</Text>}
-        </Column>
+        {headingBlock ?? (
+          <Column gap="sm">
+            {badge}
+            <Text headingLevel={2} variant="heading">
+              {heading}
+            </Text>
+            {!!detail && <Text muted>{detail}</Text>}
+          </Column>
+        )}
         {children}
+        {!isTyping && <StepTools alarm={alarm} step={heading} />}
         {guide.example && <ExampleMark />}
         {pathBelow && (
           <BelowFold>

@@ -23,8 +23,7 @@ import {
 } from '@/core/components';
 
 import { figureText } from '../../domain/fix-path';
-import type { QuestionProps } from './question-steps';
-import { StepFrame } from './step-frame';
+import { type QuestionProps, StepFrame } from './step-frame';
 import { StepMedia } from './step-media';
 
 const LOOKS = {
@@ -94,7 +93,7 @@ export function ValueStep({ walk, node }: QuestionProps) {
           <Badge label={t(`value.${place}`)} {...LOOKS[place]} />
         </Row>
       )}
-      <StepMedia node={node} />
+      <StepMedia guide={walk.guide} node={node} />
     </StepFrame>
   );
 }

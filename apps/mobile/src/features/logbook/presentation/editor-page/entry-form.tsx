@@ -1,5 +1,6 @@
 import {
   assetIdSchema,
+  entryNoteSchema,
   entryTextSchema,
   MAX_ENTRY_LENGTH,
   MAX_ENTRY_PHOTOS,
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, FormTextField, goBack, Page } from '@/core/components';
 import { DraftNotices, type OpenDraft, useDraftForm } from '@/core/drafts';
-import { useAlarm, useAsset } from '@/core/sync';
+import { useAlarm, useAsset, useLogbookEntries } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
 import { AssetPicker } from '@/features/assets/presentation/asset-picker';
 
@@ -22,6 +23,7 @@ import {
   type EditorTarget,
   type EntryDraft,
 } from '../../domain/draft';
+import { FixRecord } from '../fix-record';
 import { PhotoField } from '../photo-field';
 import { DeleteButton } from './delete-button';
 
@@ -29,6 +31,8 @@ const formSchema = contentSchema.extend({
   assetId: assetIdSchema,
   text: entryTextSchema,
 });
+/** A guided fix's entry needs no note. */
+const noteSchema = formSchema.extend({ text: entryNoteSchema });
 
 interface EntryFormProps {
   target: EditorTarget;
@@ -42,7 +46,7 @@ export function EntryForm({ target, draft, initial }: EntryFormProps) {
   const { control, submit, isSubmitting, isAtRisk } = useDraftForm({
     draft,
     initial,
-    schema: formSchema,
+    schema: initial.original?.guidedFix ? noteSchema : formSchema,
     commandOf,
     onSubmitted: goBack,
   });
@@ -51,6 +55,9 @@ export function EntryForm({ target, draft, initial }: EntryFormProps) {
   const asset = useAsset(assetId);
   const alarm = useAlarm(initial.alarmId ?? '');
   const { original } = initial;
+  const latest = useLogbookEntries({ assetId: initial.assetId }).find(
+    ({ id }) => id === original?.id,
+  );
   const isTooLate = !!target.entryId && !original;
   const choosesAsset = !target.entryId && !target.assetId && !alarm;
   const max = format.number(MAX_ENTRY_LENGTH);
@@ -96,6 +103,7 @@ export function EntryForm({ target, draft, initial }: EntryFormProps) {
           />
         )}
       />
+      {latest && <FixRecord entry={latest} />}
     </Page>
   );
 }
