@@ -103,7 +103,8 @@ test('offline and across a restart, an alarm is fixed and closed in five taps', 
   await expect.poll(fault.read).toMatchObject({
     state: 'closed',
     resolutionCode: 'REPLACED',
-    resolutionNote: 'Carried out the action “Replace the lamp fuse”. The fault was fixed and tested.',
+    resolutionNote:
+      'Carried out the action “Replace the lamp fuse”. The fault was fixed and tested.',
     workOrderSync: 'sent',
   });
   await expect

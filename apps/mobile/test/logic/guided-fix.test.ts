@@ -1,4 +1,8 @@
-import { MAX_PHOTO_BYTES, positionOf, refusalOf } from '@fault-tracker/contract';
+import {
+  MAX_PHOTO_BYTES,
+  positionOf,
+  refusalOf,
+} from '@fault-tracker/contract';
 import { adminGuidesApi } from '@fault-tracker/contract/admin';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -110,32 +114,45 @@ test('escalating does not hide a break', async () => {
 test.each([
   ['its headline goes', HEADLINE, ''],
   ["its author's words stay", 'Rod bent', 'Rod bent'],
-])('a fix stored by 0.1.0 goes on in its entry, and %s', async (_, text, remaining) => {
-  const railway = await newRailway();
-  const { id: alarmId } = await railway.raise();
-  const phone = await newPhone(railway);
-  const guidedPath = ['Is protection in place? · Confirmed'];
-  const entryId = await phone.log(text, { alarmId, guidedPath });
-  await phone.settle();
-  await phone.core.userStore.collection({ name: 'guided-fix', version: 1 }).write(alarmId, {
-    alarmId,
-    assetId: 'P1',
-    guide: aGuide(),
-    moves: [{ kind: 'answer', nodeId: 'protection', answerIndex: 0 }],
-    typed: [],
-    lastActiveAt: Date.now(),
-    entryId,
-    logged: { text: HEADLINE, guidedPath },
-    reported: [],
-  });
+])(
+  'a fix stored by 0.1.0 goes on in its entry, and %s',
+  async (_, text, remaining) => {
+    const railway = await newRailway();
+    const { id: alarmId } = await railway.raise();
+    const phone = await newPhone(railway);
+    const guidedPath = ['Is protection in place? · Confirmed'];
+    const entryId = await phone.log(text, { alarmId, guidedPath });
+    await phone.settle();
+    await phone.core.userStore
+      .collection({ name: 'guided-fix', version: 1 })
+      .write(alarmId, {
+        alarmId,
+        assetId: 'P1',
+        guide: aGuide(),
+        moves: [{ kind: 'answer', nodeId: 'protection', answerIndex: 0 }],
+        typed: [],
+        lastActiveAt: Date.now(),
+        entryId,
+        logged: { text: HEADLINE, guidedPath },
+        reported: [],
+      });
 
-  const { fixes } = await fixesOn(phone);
-  await fixes.advance(alarmId, { kind: 'answer', nodeId: 'motor', answerIndex: 0 });
-  await phone.settle();
-  expect(await entriesOn(railway)).toMatchObject([
-    { id: entryId, text: remaining, guidedPath: [...guidedPath, 'Does the motor run? · Yes'] },
-  ]);
-});
+    const { fixes } = await fixesOn(phone);
+    await fixes.advance(alarmId, {
+      kind: 'answer',
+      nodeId: 'motor',
+      answerIndex: 0,
+    });
+    await phone.settle();
+    expect(await entriesOn(railway)).toMatchObject([
+      {
+        id: entryId,
+        text: remaining,
+        guidedPath: [...guidedPath, 'Does the motor run? · Yes'],
+      },
+    ]);
+  },
+);
 
 test("the guides' pictures are kept up to a bound, and go with their guide", async () => {
   const railway = await newRailway();
@@ -162,8 +179,12 @@ test("the guides' pictures are kept up to a bound, and go with their guide", asy
   onTestFinished(createGuidePictures(phone.core, files, stored).keepCurrent());
 
   await phone.settle();
-  await expect.poll(() => [...pictures.values()]).toEqual(nodes.slice(1, 11).map(({ mediaUrl }) => mediaUrl));
-  await railway.admin.call(adminGuidesApi.remove, { params: { faultCode: 'F' } });
+  await expect
+    .poll(() => [...pictures.values()])
+    .toEqual(nodes.slice(1, 11).map(({ mediaUrl }) => mediaUrl));
+  await railway.admin.call(adminGuidesApi.remove, {
+    params: { faultCode: 'F' },
+  });
   await phone.settle();
   await expect.poll(() => pictures.size).toBe(0);
 });

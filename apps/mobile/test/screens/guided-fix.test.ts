@@ -40,7 +40,9 @@ async function openAlarm(page = '/fix', data = {}) {
     const entry = logbook.find((one) => one.id === id);
     return Object.assign(entry, content, { updatedAt: stamp() });
   };
-  server.on(logbookApi.recordFix, ({ params, body }) => ({ entry: store(params.id, body) }));
+  server.on(logbookApi.recordFix, ({ params, body }) => ({
+    entry: store(params.id, body),
+  }));
   server.on(logbookApi.create, ({ body }) => store(body.id, body));
   const app = await openApp(`/alarm/${alarm.id}${page}`, { server });
 
@@ -93,7 +95,9 @@ test('a reading, a failed action and a shortcut end in one entry and a filled-in
   await answer('Yes');
   await heading('Is the machine isolated?');
   await answer('Yes', 'Fixed and tested');
-  await screen.findByDisplayValue('Carried out the action “Adjust the rod”. The fault was fixed and tested.');
+  await screen.findByDisplayValue(
+    'Carried out the action “Adjust the rod”. The fault was fixed and tested.',
+  );
   await tap('Close alarm');
 
   const guidedPath = [
@@ -206,9 +210,15 @@ test('a repair that took 20 minutes is reported without a confirmation', async (
 test('a step shows its kept picture offline, and takes a photo for the logbook', async () => {
   const guide = aGuide();
   guide.nodes[0].mediaUrl = 'https://example.test/lookout.png';
-  const { server, ports, alarm, restart } = await openAlarm('', { guides: [guide] });
-  await waitFor(() => expect([...ports.disk.values.keys()].join()).toMatch(/cache\/manifest/));
-  await waitFor(() => expect([...ports.disk.values.keys()].join()).toMatch(/lookout\.png/));
+  const { server, ports, alarm, restart } = await openAlarm('', {
+    guides: [guide],
+  });
+  await waitFor(() =>
+    expect([...ports.disk.values.keys()].join()).toMatch(/cache\/manifest/),
+  );
+  await waitFor(() =>
+    expect([...ports.disk.values.keys()].join()).toMatch(/lookout\.png/),
+  );
   server.isReachable = false;
 
   await restart(`/alarm/${alarm.id}/fix`);

@@ -30,6 +30,7 @@ const valuesOf = (records) => ({
   contacts: [{ label: 'Signaller', phone: '020 7946 0018' }],
   events: [],
   faultCode: records.faultCode,
+  fixed: true,
   guide: guideOf(records.mark),
   guidePhotos: [records.photoUrl],
   guides: [guideOf(records.mark)],

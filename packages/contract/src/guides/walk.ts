@@ -87,9 +87,10 @@ export function abandonedAction(
   const before = moves.slice(0, index);
   const action = shownAction(guide, before);
   // Taking back its result has noted it already, and opening it again leaves nothing.
-  const isNoted = [...before.slice(before.findLastIndex(isDecision) + 1), move].some(
-    (one) => 'actionId' in one && one.actionId === action?.id,
-  );
+  const isNoted = [
+    ...before.slice(before.findLastIndex(isDecision) + 1),
+    move,
+  ].some((one) => 'actionId' in one && one.actionId === action?.id);
   return isNoted ? undefined : action;
 }
 
@@ -181,7 +182,10 @@ export function advanceFix(
     earlier.kind === 'tried' &&
     earlier.actionId === move.actionId &&
     index > arrival;
-  return [...moves.filter((earlier, index) => !isCorrected(earlier, index)), move];
+  return [
+    ...moves.filter((earlier, index) => !isCorrected(earlier, index)),
+    move,
+  ];
 }
 
 function isAllowed(position: FixPosition, move: FixMove): boolean {

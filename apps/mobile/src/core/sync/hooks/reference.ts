@@ -19,7 +19,10 @@ export const useColleague = (id: string | null | undefined) =>
   useView(({ colleagues }) => colleagues.find((one) => one.id === id));
 
 export const useGuide = (faultCode: string) =>
-  useView(({ guides }) => guides.get(faultCode) ?? findByFaultCode(guides.all(), faultCode));
+  useView(
+    ({ guides }) =>
+      guides.get(faultCode) ?? findByFaultCode(guides.all(), faultCode),
+  );
 
 export const useDocuments = () => useView(({ documents }) => documents);
 export const useOrgConfig = () => useView(({ orgConfig }) => orgConfig);
