@@ -3,14 +3,14 @@ import { Command } from 'commander';
 import { loadConfig } from '../core/config';
 import { refuseDemoData } from '../operations/refuse-demo-data';
 import { startServer } from '../server';
-import { closeOnSignal } from './close-on-signal';
+import { supervise } from './supervise';
 
 export const serveCommand = new Command('serve')
   .description('run the server')
   .action(async () => {
     const config = loadConfig(process.env);
     const server = await startServer(config, { prepare: refuseDemoData });
-    closeOnSignal(server.close);
+    supervise(server);
     console.log(`Serving at ${server.url}`);
     if (!config.pushGatewayUrl) {
       console.log(

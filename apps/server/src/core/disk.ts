@@ -4,7 +4,7 @@ import path from 'node:path';
 import { ProblemError } from './problem';
 
 /** Uploads and backups leave this much free, for alarms and the work on them. */
-export const RESERVED_BYTES = 500 * 2 ** 20;
+const RESERVED_BYTES = 500 * 2 ** 20;
 
 export async function freeBytesAt(folder: string) {
   const { bavail, bsize } = await fs.promises.statfs(folder);

@@ -39,5 +39,5 @@ export async function spawnServer(settings: Settings, args = ['serve']) {
     });
     void ended.then(({ stderr }) => reject(new Error(stderr)));
   });
-  return { url, output, kill };
+  return { url, output, ended, kill };
 }

@@ -33,6 +33,8 @@ export interface Database extends Connection {
     read: (connection: Connection) => Promise<Result>,
     scratch: string,
   ): Promise<Result>;
+  /** Rejects if the disk is too full to count on the next write. */
+  checkSpace(): Promise<void>;
   /** Resolves if only a restart can help. Call it once migrations are over. */
   watch(): Promise<Error>;
   close(): Promise<void>;

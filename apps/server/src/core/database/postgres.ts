@@ -103,6 +103,11 @@ export async function openPostgres(
           set local idle_in_transaction_session_timeout = '1h'`);
         return read(tx);
       }),
+    // PostgreSQL cannot say how much room it has, so this takes a little.
+    checkSpace: async () =>
+      void (await pool.query(
+        'create temp table probe on commit drop as select generate_series(1, 5000)',
+      )),
     // The pool reconnects by itself.
     watch: () => new Promise(() => undefined),
     close: () => pool.end(),

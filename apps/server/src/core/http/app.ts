@@ -14,6 +14,8 @@ import fastify, {
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import { version } from '../../../package.json';
+import { mediaDirOf } from '../config';
+import { assertDiskRoom } from '../disk';
 import type { Services } from '../services';
 import { useContractJson } from './json';
 import { sendProblem } from './send-problem';
@@ -57,6 +59,11 @@ export async function createApp({
     threshold: MIN_PACKED_BYTES,
   });
   await app.register(multipart);
+  app.addHook('preHandler', async (request) => {
+    if (!request.isMultipart()) return;
+    const bytes = Number(request.headers['content-length'] ?? 0);
+    await assertDiskRoom(mediaDirOf(config), bytes);
+  });
   await app.register(websocket, { options: { maxPayload: 4096 } });
   await app.register(swagger, {
     transform({ schema, ...route }) {

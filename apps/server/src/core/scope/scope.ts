@@ -20,6 +20,9 @@ const NOTE_TABLES = `
 /** A person waits for an urgent write, and nobody for one in the background. */
 const PRIORITIES = { urgent: 1, normal: 0, background: -1 };
 
+/** A connection that hangs must not hold up the organisation's other writes. */
+const WRITE_TIMEOUT_MS = 30_000;
+
 export interface Storage {
   database: Database;
   clock: Clock;
@@ -57,7 +60,7 @@ export class Scope extends Reader {
         database.transaction(async (connection) => {
           const tx = await this.#begin(connection);
           return [await work(tx), await this.#finish(connection, tx)] as const;
-        }),
+        }, WRITE_TIMEOUT_MS),
       PRIORITIES[priority],
     );
     if (change) changes.emit('change', change);

@@ -1,4 +1,5 @@
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 
 import type { Secrets } from '../../core/secrets';
 import type { Services } from '../../core/services';
@@ -28,14 +29,13 @@ interface Claims {
  * costs as much as the rest of a sync.
  */
 export function accessTokenReader({ secrets, clock }: Services) {
-  const verified = new Map<string, Claims>();
+  const verified = new LRUCache<string, Claims>({ max: REMEMBERED_TOKENS });
 
   async function verify(token: string) {
     const result = await jwtVerify<Claims>(token, secrets.keyFor(PURPOSE), {
       algorithms: ['HS256'],
       currentDate: new Date(clock.now()),
     }).catch(() => undefined);
-    if (verified.size >= REMEMBERED_TOKENS) verified.clear();
     if (result) verified.set(token, result.payload);
     return result?.payload;
   }

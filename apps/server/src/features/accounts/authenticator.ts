@@ -1,6 +1,7 @@
+import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
+import { keyBy, withTimeout } from 'es-toolkit';
 
-import { freshReads } from '../../core/fresh-reads';
 import type { Authenticator } from '../../core/http/caller';
 import { ProblemError } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
@@ -9,6 +10,9 @@ import { feedKeys, organisations } from '../organisations/tables';
 import { accessTokenReader } from './access-token';
 import { sessions, users } from './tables';
 import { profileFields } from './users';
+
+/** A connection that takes longer is taken to hang. */
+const TIMEOUT_MS = 10_000;
 
 export function assertActive(user: { active: boolean }) {
   if (user.active) return;
@@ -39,19 +43,24 @@ export function createAuthenticator({
     .innerJoin(organisations, eq(organisations.orgId, users.orgId))
     .where(sql`${sessions.id} = any(${sql.placeholder('ids')})`)
     .prepare('callers_of_sessions');
-  // After a change, all connected phones call at once.
-  const readCallers = async (ids: string[]) => {
-    const callers = await callersOfSessions.execute({ ids });
-    return new Map(callers.map((caller) => [caller.sessionId, caller]));
-  };
-  const fresh = freshReads<Awaited<ReturnType<typeof readCallers>>, string>();
-  const callerOf = async (sessionId: string) =>
-    (await fresh('callers', readCallers, sessionId)).get(sessionId);
+  // After a change, all connected phones call at once. Those of one turn of the
+  // event loop share a query, and no query waits for another.
+  const callers = new DataLoader(
+    async (ids: readonly string[]) => {
+      const found = await withTimeout(
+        () => callersOfSessions.execute({ ids }),
+        TIMEOUT_MS,
+      );
+      const bySession = keyBy(found, ({ sessionId }) => sessionId);
+      return ids.map((id) => bySession[id]);
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
   return {
     async user(accessToken) {
       const sessionId = await sessionIdOf(accessToken);
-      const caller = sessionId && (await callerOf(sessionId));
+      const caller = sessionId && (await callers.load(sessionId));
       if (!caller) {
         throw new ProblemError(
           'unauthenticated',
@@ -64,10 +73,14 @@ export function createAuthenticator({
     },
 
     async feed(key) {
-      const [feed] = await database.orm
-        .select({ id: feedKeys.id, orgId: feedKeys.orgId })
-        .from(feedKeys)
-        .where(eq(feedKeys.keyHash, hashToken(key)));
+      const [feed] = await withTimeout(
+        () =>
+          database.orm
+            .select({ id: feedKeys.id, orgId: feedKeys.orgId })
+            .from(feedKeys)
+            .where(eq(feedKeys.keyHash, hashToken(key))),
+        TIMEOUT_MS,
+      );
       if (!feed)
         throw new ProblemError('unauthenticated', 'Not a valid feed key');
       return feed;

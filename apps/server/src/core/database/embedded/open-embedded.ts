@@ -4,6 +4,7 @@ import { setFlagsFromString } from 'node:v8';
 
 import PQueue from 'p-queue';
 
+import { freeBytesAt } from '../../disk';
 import type { Logger } from '../../log';
 import type { Database } from '../database';
 import { copyCluster } from './copy-cluster';
@@ -11,6 +12,9 @@ import { lockFolder } from './folder-lock';
 import { singleConnectionOf } from './single-connection';
 import { startThread, type Thread } from './thread';
 import { UPKEEP_INTERVAL_MS, vacuumAndCheckpoint } from './upkeep';
+
+/** The database stops if it cannot add 16 MB to its log. */
+const MIN_FREE_BYTES = 50 * 2 ** 20;
 
 /** Upkeep runs in `chores`, where other work can keep it waiting. */
 function databaseOf(thread: Thread, chores: PQueue, log: Logger): Database {
@@ -25,6 +29,7 @@ function databaseOf(thread: Thread, chores: PQueue, log: Logger): Database {
     ...connection,
     embedded: true,
     snapshot: (read) => connection.transaction(read),
+    checkSpace: async () => undefined,
     async close() {
       clearInterval(timer);
       await chores.onIdle();
@@ -62,6 +67,11 @@ export async function openEmbeddedDatabase(
       } finally {
         await copy.close();
         await fs.rm(scratch, { recursive: true });
+      }
+    },
+    async checkSpace() {
+      if ((await freeBytesAt(folder)) < MIN_FREE_BYTES) {
+        throw new Error('The disk of DATA_DIR is full');
       }
     },
     close: () => database.close().finally(unlock),
