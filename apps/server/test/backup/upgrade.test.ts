@@ -113,7 +113,9 @@ test.each(Object.keys(INSTALLATIONS))(
       eventOf('raise', { faultCode: 'TAKEN', at }),
       eventOf('clear', { faultCode: 'UNHEARD', assetId: 'S1', at }),
     ];
-    await clientOf(server.url, secret).call(feedApi.events, { body: { events } });
+    await clientOf(server.url, secret).call(feedApi.events, {
+      body: { events },
+    });
     expect(await current('UNHEARD')).toMatchObject([{ clearedAt: at }]);
     expect(await statusOf('S1')).toBe('ok');
     const [repeated, ...others] = await current('TAKEN');

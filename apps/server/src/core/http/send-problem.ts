@@ -6,9 +6,10 @@ import {
   type Problem,
   type ProblemCode,
 } from '@fault-tracker/contract';
+import { TimeoutError } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { codeOf } from '../errors';
+import { codeOf, hasCode } from '../errors';
 import { ProblemError } from '../problem';
 
 const CODE_BY_STATUS: Record<number, ProblemCode> = {
@@ -22,6 +23,7 @@ const CODE_BY_STATUS: Record<number, ProblemCode> = {
 
 /** System and SQLSTATE codes of a database that is away or restarting. */
 const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|08...|57P0.|53300)$/;
+const DISK_FULL = '53100';
 
 export function toProblemError(
   error: Error & { statusCode?: number },
@@ -32,7 +34,11 @@ export function toProblemError(
     const code = CODE_BY_STATUS[status] ?? 'invalid_request';
     return new ProblemError(code, error.message);
   }
-  return DATABASE_AWAY.test(codeOf(error) ?? '')
+  if (hasCode(error, DISK_FULL)) {
+    return new ProblemError('unavailable', "The database's disk is full");
+  }
+  return error instanceof TimeoutError ||
+    DATABASE_AWAY.test(codeOf(error) ?? '')
     ? new ProblemError('unavailable', 'The database is away; try again shortly')
     : new ProblemError('internal_error', 'The server failed; its log says why');
 }
