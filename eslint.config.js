@@ -48,6 +48,23 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/src/**/*.{ts,tsx}'],
+    ignores: ['**/ports/**', '**/data/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: [
+            'MemberExpression[object.name="Date"][property.name="now"]',
+            'NewExpression[callee.name="Date"][arguments.length=0]',
+          ].join(),
+          message:
+            'A memoised render would keep this time. Use useNow(), or clock.now() outside a render.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/src/**/*.tsx'],
     plugins: { i18next },
     rules: {

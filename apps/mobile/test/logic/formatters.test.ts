@@ -18,10 +18,10 @@ test.each([
 });
 
 test('a time has its date unless it is today, and its year unless it is this one', () => {
-  const now = new Date(2027, 0, 6, 15);
-  expect(en.when(new Date(2027, 0, 6, 0, 2), now)).toBe('00:02');
-  expect(en.when(new Date(2027, 0, 5, 23, 59), now)).toBe('5 Jan, 23:59');
-  expect(en.when(new Date(2026, 0, 6, 14, 2), now)).toBe('6 Jan 2026, 14:02');
+  const { when } = en.datesOn(new Date(2027, 0, 6));
+  expect(when(new Date(2027, 0, 6, 0, 2))).toBe('00:02');
+  expect(when(new Date(2027, 0, 5, 23, 59))).toBe('5 Jan, 23:59');
+  expect(when(new Date(2026, 0, 6, 14, 2))).toBe('6 Jan 2026, 14:02');
 });
 
 test('numbers follow the language, and an unknown language is English', () => {

@@ -1,5 +1,5 @@
 import { alarmsApi } from '@fault-tracker/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   aClosedAlarm,
@@ -7,6 +7,7 @@ import {
   aUser,
   fakeServer,
   openApp,
+  press,
   problem,
   tap,
   type,
@@ -20,7 +21,7 @@ const openAlarm = (alarm, data = {}) =>
 const submitClose = async () => {
   await screen.findByText('Resolution code');
   const buttons = screen.getAllByRole('button', { name: 'Close alarm' });
-  await act(async () => fireEvent.press(buttons[0]));
+  await press(buttons[0]);
 };
 
 test('without signal it is acknowledged and closed, and marked as queued', async () => {
@@ -93,4 +94,18 @@ test('a malformed link says so, and leads to the list', async () => {
   await screen.findByText('This link leads to no alarm');
   await tap('Go to Alarms');
   expect(await screen.findByText('No active alarms')).toBeVisible();
+});
+
+test('after midnight, the times of the day before gain their date', async () => {
+  const evening = new Date(2027, 0, 5, 23, 50).getTime();
+  let now = evening;
+  const alarm = anAlarm({ raisedAt: new Date(evening).toISOString() });
+  const server = fakeServer({ alarms: [alarm] });
+  server.now = () => now;
+  const { sync } = await openApp(`/alarm/${alarm.id}`, { server });
+  await screen.findByText('Raised · 23:50');
+
+  now += 20 * 60_000;
+  await sync();
+  expect(await screen.findByText('Raised · 5 Jan, 23:50')).toBeVisible();
 });

@@ -1,15 +1,16 @@
 import { alarmsApi } from '@fault-tracker/contract';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { formattersFor } from '@/core/translations';
+import * as assetHooks from '@/core/sync/hooks/assets';
 
 import {
   aClosedAlarm,
   anAlarm,
   fakeServer,
   openApp,
+  press,
   tap,
   type,
 } from './support';
@@ -65,7 +66,7 @@ test('older history comes from the server, and its absence is said', async () =>
 test('a fault reported by hand is checked, kept and queued', async () => {
   await openApp('/alarms');
   await screen.findByText('No active alarms');
-  fireEvent.press(screen.getByText('Report a fault'));
+  await press(screen.getByText('Report a fault'));
   await tap('Send report');
   await screen.findByText('Choose an asset.');
   await screen.findByText('Choose a severity.');
@@ -76,7 +77,7 @@ test('a fault reported by hand is checked, kept and queued', async () => {
   await tap('Major', 'radio');
   await type('What is wrong?', 'Lens cracked');
   await tap('Back');
-  fireEvent.press(await screen.findByText('Report a fault'));
+  await press(await screen.findByText('Report a fault'));
   await screen.findByText('This is the draft you left unsaved.');
 
   await tap('Send report');
@@ -91,8 +92,8 @@ test('a live update draws only the row that it touches', async () => {
   const { sync } = await openApp('/alarms', { server });
   await screen.findByText('Signal N41');
   await sync();
-  // Each row formats its age once whenever it is drawn.
-  const age = jest.spyOn(formattersFor('en'), 'age');
+  // Each row asks for its asset whenever it is drawn.
+  const useAsset = jest.spyOn(assetHooks, 'useAsset');
 
   server.data.assets = [];
   server.data.alarms = [
@@ -100,5 +101,5 @@ test('a live update draws only the row that it touches', async () => {
   ];
   await sync();
   await screen.findByText('Cleared');
-  expect(age).toHaveBeenCalledTimes(1);
+  expect(useAsset.mock.calls).toEqual([['N41']]);
 });

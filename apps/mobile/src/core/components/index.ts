@@ -1,3 +1,4 @@
+export * from './basics/double-tap-guard';
 export * from './basics/icon';
 export * from './basics/looks';
 export * from './basics/press';

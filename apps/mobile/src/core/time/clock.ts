@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
 
 import type { CorePorts } from '../ports/types';
 import { KEYS } from '../storage/keys';
@@ -6,6 +7,9 @@ import { decode, encode } from '../storage/versioned';
 
 /** A smaller difference is ordinary drift, or the time a reply took. */
 const TOLERANCE_MS = 2000;
+
+/** How far the time that screens show may fall behind. */
+const DISPLAY_STEP_MS = 20_000;
 
 const format = {
   version: 1,
@@ -46,29 +50,45 @@ export function createClock({
     return wall - offsets.jumps;
   }
 
+  const now = () => steadyNow() + offsets.toServer;
+
+  const displayed = createStore(now);
+
+  function tick() {
+    const time = now();
+    if (Math.abs(time - displayed.getState()) >= DISPLAY_STEP_MS) {
+      displayed.setState(time);
+    }
+  }
+
   return {
     /** The phone's time without its jumps: intervals on it are true. */
     steadyNow,
 
     /** The best guess of the server's time. */
-    now: () => steadyNow() + offsets.toServer,
+    now,
+
+    /** `now` in steps, for screens: a render must not read the clock itself. */
+    displayed,
 
     hearServerTime(serverTime: string) {
       const toServer = Date.parse(serverTime) - steadyNow();
       if (Math.abs(toServer - offsets.toServer) > TOLERANCE_MS) {
         adjust({ toServer });
       }
+      tick();
     },
 
     async load() {
       const stored = await storage.get(KEYS.clock).catch(() => null);
       offsets = decode(format, stored) ?? offsets;
+      tick();
     },
 
     watch() {
-      const timer = setInterval(steadyNow, TOLERANCE_MS);
+      const timer = setInterval(tick, TOLERANCE_MS);
       const stopListening = foreground.onChange((active) => {
-        steadyNow();
+        tick();
         mayHaveSlept = !active;
       });
       return () => {

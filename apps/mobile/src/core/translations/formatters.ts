@@ -3,11 +3,13 @@ import {
   appLanguageOf,
   DEFAULT_RESOLUTION_CODES,
 } from '@fault-tracker/contract';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import { i18n } from './i18n';
 
 /** An ISO timestamp, milliseconds since 1970, or a date. */
-export type Moment = string | number | Date;
+export type DateInput = string | number | Date;
 
 const LOCALES = { en: 'en-GB', de: 'de-DE', fr: 'fr-FR' };
 const MINUTE = 60_000;
@@ -32,21 +34,7 @@ function createFormatters(language: AppLanguage) {
     return numberFormats[decimals].format(value);
   }
 
-  const time = (at: Moment) => clock.format(new Date(at));
-
-  /** "6 Jan", with the year when it is not this one. */
-  function date(at: Moment, now: Moment = Date.now()) {
-    const day = new Date(at);
-    const isThisYear = day.getFullYear() === new Date(now).getFullYear();
-    return (isThisYear ? dayOfYear : fullDay).format(day);
-  }
-
-  /** "14:02" today, and "6 Jan, 14:02" on any other day. */
-  function when(at: Moment, now: Moment = Date.now()) {
-    const isToday =
-      new Date(at).toDateString() === new Date(now).toDateString();
-    return isToday ? time(at) : `${date(at, now)}, ${time(at)}`;
-  }
+  const time = (at: DateInput) => clock.format(new Date(at));
 
   /** The units of a span that are not zero: hours and minutes, or days and hours. */
   function units(milliseconds: number): [string, ...string[]] {
@@ -69,8 +57,18 @@ function createFormatters(language: AppLanguage) {
     locale,
     number,
     time,
-    date,
-    when,
+    /** Dates are shortened according to which day it is. */
+    datesOn(today: DateInput) {
+      /** "6 Jan", with the year when it is not this one. */
+      const date = (at: DateInput) =>
+        (isSameYear(at, today) ? dayOfYear : fullDay).format(new Date(at));
+
+      /** "14:02" today, and "6 Jan, 14:02" on any other day. */
+      const when = (at: DateInput) =>
+        isSameDay(at, today) ? time(at) : `${date(at)}, ${time(at)}`;
+
+      return { date, when };
+    },
     /** "1 h 20 min". */
     elapsed: (milliseconds: number) => units(milliseconds).join(' '),
     /** The largest unit only, for rows: "1 h". */
@@ -92,7 +90,7 @@ export type Formatters = ReturnType<typeof createFormatters>;
 
 const byLanguage: Partial<Record<AppLanguage, Formatters>> = {};
 
-export function formattersFor(tag: string = i18n.language): Formatters {
+export function formattersFor(tag: string): Formatters {
   const language = appLanguageOf(tag);
   return (byLanguage[language] ??= createFormatters(language));
 }

@@ -1,13 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useCore } from '../core-context';
+import { useScreenStore } from '../screen-store';
 
-const TICK = 20_000;
+/** Something that follows from the time; it renders again only when it changes. */
+export const useClockValue = <Value>(select: (now: number) => Value) =>
+  useScreenStore(useCore().clock.displayed, select);
 
-/** The time, renewed often enough for a text such as "4 min". */
-export function useNow(clock: { now: () => number } = Date) {
-  const [now, setNow] = useState(() => clock.now());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), TICK);
-    return () => clearInterval(timer);
-  }, [clock]);
-  return now;
-}
+/** The server's time, renewed often enough for a text such as "4 min". */
+export const useNow = () => useClockValue((now) => now);

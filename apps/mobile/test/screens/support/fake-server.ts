@@ -62,6 +62,7 @@ export function fakeServer(given = {}) {
     /** Every sync sends all of it. */
     data,
     isReachable: true,
+    now: () => Date.now(),
     /** A call without a handler gets a 503, so a write stays queued. */
     on: (endpoint: Endpoint, handle) => void handlers.set(endpoint, handle),
     callsTo: (endpoint: Endpoint) =>
@@ -119,7 +120,7 @@ export function fakeServer(given = {}) {
     cursor: 'cursor',
     hasMore: false,
     reset: false,
-    serverTime: new Date().toISOString(),
+    serverTime: new Date(server.now()).toISOString(),
     removed: { guides: [], logbook: [] },
   }));
 

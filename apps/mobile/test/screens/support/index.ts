@@ -1,11 +1,15 @@
 import {
   act,
+  cleanupAsync,
   fireEvent,
   renderRouter,
   screen,
+  waitFor,
 } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 
 import { dismissOverlays } from '@/core/components';
+import { durations } from '@/core/theme';
 import { createServices } from '@/wiring';
 import { createDevicePorts } from '@/wiring/device-ports';
 
@@ -15,7 +19,12 @@ import { fakeServer } from './fake-server';
 export * from '../../support/records';
 export * from './fake-server';
 
-afterEach(() => act(dismissOverlays));
+beforeEach(() => void jest.replaceProperty(durations, 'doubleTap', 0));
+
+afterEach(async () => {
+  await cleanupAsync();
+  dismissOverlays();
+});
 
 /** Leaves a session and a filled replica on the disk, as an earlier run would. */
 async function signInBefore(ports) {
@@ -41,9 +50,6 @@ export async function openApp(
   jest.mocked(createDevicePorts).mockReturnValue(ports);
   renderRouter('src/app', { initialUrl: url });
   jest.useRealTimers();
-  // The sync runs on its own timers, so the app also renders between a test's
-  // steps and after its last. `act` sets this for as long as it runs.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await screen.findAllByRole('button');
   return {
     server,
@@ -59,8 +65,19 @@ export function restartApp(url, { server, ports }) {
   return openApp(url, { server, ports, signedIn: false });
 }
 
-export async function tap(name, role = 'button') {
-  const element = await screen.findByRole(role, { name });
+const takesTaps = (element) =>
+  !element ||
+  (StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' &&
+    takesTaps(element.parent));
+
+export const tap = async (name, role = 'button') =>
+  press(await screen.findByRole(role, { name }));
+
+/** Waits until the element is no longer guarded against a double tap. */
+export async function press(element) {
+  if (!takesTaps(element)) {
+    await waitFor(() => expect(takesTaps(element)).toBe(true), { interval: 5 });
+  }
   // A handler that asks a question does not resolve until it is answered.
   await act(async () => void fireEvent.press(element));
 }

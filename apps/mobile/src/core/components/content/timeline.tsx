@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, radii, sizes, spacing, type Tone } from '@/core/theme';
-import { type Moment, useFormat } from '@/core/translations';
+import { type DateInput, useFormat } from '@/core/translations';
 
 import { type Glyph, RoundIcon } from '../basics/icon';
 import { Press } from '../basics/press';
@@ -17,7 +17,7 @@ export interface TimelineStop {
   /** Follows the title after a middle dot. */
   detail?: string | undefined;
   /** Where two neighbours have one, the time between them is shown. */
-  at?: Moment | undefined;
+  at?: DateInput | undefined;
   /** More below the title. */
   extra?: ReactNode;
   onPress?: (() => void) | undefined;
@@ -62,7 +62,7 @@ function Stop({ stop }: { stop: TimelineStop }) {
   );
 }
 
-function Leg({ from, to }: Record<'from' | 'to', Moment | undefined>) {
+function Leg({ from, to }: Record<'from' | 'to', DateInput | undefined>) {
   const styles = useStyles();
   const format = useFormat();
   const gap = from && to ? +new Date(to) - +new Date(from) : 0;

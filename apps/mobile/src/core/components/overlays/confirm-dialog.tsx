@@ -4,7 +4,7 @@ import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { makeStyles, radii, sizes, spacing } from '@/core/theme';
 
-import { Column } from '../basics/stacks';
+import { DoubleTapGuard } from '../basics/double-tap-guard';
 import { Text } from '../basics/text';
 import { Button } from '../controls/button';
 import { Body } from '../layout/body';
@@ -70,7 +70,7 @@ export function ConfirmDialog({
               {title}
             </Text>
             {!!message && <Text muted>{message}</Text>}
-            <Column gap="sm">
+            <DoubleTapGuard subject={title} style={styles.buttons}>
               <Button
                 variant={destructive ? 'danger' : 'primary'}
                 label={confirmLabel}
@@ -81,7 +81,7 @@ export function ConfirmDialog({
                 label={t('action.cancel')}
                 onPress={cancel}
               />
-            </Column>
+            </DoubleTapGuard>
           </Body>
         </View>
       </View>
@@ -97,6 +97,7 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: spacing.lg,
     backgroundColor: colors.scrim,
   },
+  buttons: { gap: spacing.sm },
   dialog: {
     width: '100%',
     maxWidth: sizes.sidePanel,

@@ -20,6 +20,7 @@ import {
   TIGHT_FONT_SCALE,
 } from '@/core/theme';
 
+import { DoubleTapGuard } from '../basics/double-tap-guard';
 import { animation, MovingView } from '../basics/motion';
 import { Column, Row } from '../basics/stacks';
 import { Text } from '../basics/text';
@@ -70,50 +71,56 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: top + spacing.lg }]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <MovingView
-          style={[
-            styles.sheet,
-            !scroll && styles.tall,
-            { paddingBottom: bottom },
-            rise,
-          ]}
+      <DoubleTapGuard style={StyleSheet.absoluteFill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: top + spacing.lg }]}
         >
-          <Row gap="md" style={styles.header}>
-            <Column fill>
-              <Text
-                headingLevel={2}
-                variant="heading"
-                maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-              >
-                {title}
-              </Text>
-              {!!subtitle && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <MovingView
+            style={[
+              styles.sheet,
+              !scroll && styles.tall,
+              { paddingBottom: bottom },
+              rise,
+            ]}
+          >
+            <Row gap="md" style={styles.header}>
+              <Column fill>
                 <Text
-                  variant="detail"
-                  muted
-                  numberOfLines={2}
+                  headingLevel={2}
+                  variant="heading"
                   maxFontSizeMultiplier={TIGHT_FONT_SCALE}
                 >
-                  {subtitle}
+                  {title}
                 </Text>
-              )}
-            </Column>
-            <IconButton icon={X} label={t('action.cancel')} onPress={onClose} />
-          </Row>
-          <Body scroll={scroll}>{children}</Body>
-          {!!footer && <View style={styles.footer}>{footer}</View>}
-        </MovingView>
-      </KeyboardAvoidingView>
+                {!!subtitle && (
+                  <Text
+                    variant="detail"
+                    muted
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+                  >
+                    {subtitle}
+                  </Text>
+                )}
+              </Column>
+              <IconButton
+                icon={X}
+                label={t('action.cancel')}
+                onPress={onClose}
+              />
+            </Row>
+            <Body scroll={scroll}>{children}</Body>
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </MovingView>
+        </KeyboardAvoidingView>
+      </DoubleTapGuard>
       <OverlayHost />
     </Modal>
   );

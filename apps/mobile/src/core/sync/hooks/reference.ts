@@ -4,7 +4,6 @@ import {
   plannedWorkAt,
 } from '@fault-tracker/contract';
 
-import { useCore } from '../../core-context';
 import { useNow } from '../../translations/use-now';
 import { NOBODY } from '../view/view-store';
 import { useAssetLayout } from './assets';
@@ -32,7 +31,7 @@ export const useRoster = () => useView(({ roster }) => roster);
 
 /** Work that a sync has just brought may have begun or ended since the last tick. */
 export function usePlannedWorkTime() {
-  const now = useNow(useCore().clock);
+  const now = useNow();
   const syncedAt = useView(({ plannedWork, lastSyncAt }) =>
     plannedWork.length > 0 ? lastSyncAt : null,
   );

@@ -13,7 +13,6 @@ import {
 } from '@/core/components';
 import { newestFirst } from '@/core/sync/replica/alarm-order';
 import { dotted, useFormat, useNow } from '@/core/translations';
-import { useServices } from '@/wiring';
 
 import {
   recurrenceOf,
@@ -42,7 +41,7 @@ export function useEarlierFaults(alarm: Alarm) {
 export function RepeatBanner({ alarm, earlier }: EarlierProps) {
   const { t } = useTranslation('alarms');
   const format = useFormat();
-  const now = useNow(useServices().clock);
+  const now = useNow();
   const recurrence = recurrenceOf(alarm, earlier);
   if (!recurrence) return null;
   const { last, timesInWindow: count } = recurrence;

@@ -13,7 +13,6 @@ import {
 } from '@/core/components';
 import { useAsset } from '@/core/sync';
 import { dotted, useFormat, useNow } from '@/core/translations';
-import { useServices } from '@/wiring';
 
 import { WriteMark } from './write-mark';
 
@@ -32,7 +31,7 @@ export const AlarmRow = memo(function AlarmRow({
 }: AlarmRowProps) {
   const { t } = useTranslation(['alarms', 'common']);
   const format = useFormat();
-  const now = useNow(useServices().clock);
+  const now = useNow();
   const asset = useAsset(alarm.assetId);
   const { tone } = SEVERITY_LOOKS[alarm.severity];
   const age = isCurrent(alarm) && format.age(now - Date.parse(alarm.raisedAt));
@@ -58,7 +57,7 @@ export const AlarmRow = memo(function AlarmRow({
       {alarm.resolutionCode && (
         <Text variant="detail" muted>
           {dotted(
-            format.when(alarm.raisedAt, now),
+            format.when(alarm.raisedAt),
             format.resolution(alarm.resolutionCode),
           )}
         </Text>

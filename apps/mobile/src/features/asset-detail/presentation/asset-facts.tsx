@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Fact, Section } from '@/core/components';
 import { useAssetAncestors } from '@/core/sync';
-import { useFormat, useNow } from '@/core/translations';
-import { useServices } from '@/wiring';
+import { useFormat } from '@/core/translations';
 
 /** With decimal points in any language, so that it pastes into a map app. */
 const coordinates = ({ lat, lng }: Position) =>
@@ -13,7 +12,6 @@ const coordinates = ({ lat, lng }: Position) =>
 export function AssetFacts({ asset }: { asset: Asset }) {
   const { t } = useTranslation(['assets', 'common']);
   const format = useFormat();
-  const now = useNow(useServices().clock);
   const ancestors = useAssetAncestors(asset.id);
   return (
     <Section title={t('common:action.details')}>
@@ -30,7 +28,7 @@ export function AssetFacts({ asset }: { asset: Asset }) {
       )}
       <Fact
         label={t('facts.statusSince')}
-        value={format.when(asset.statusUpdatedAt, now)}
+        value={format.when(asset.statusUpdatedAt)}
       />
     </Section>
   );

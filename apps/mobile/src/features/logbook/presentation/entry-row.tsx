@@ -19,7 +19,6 @@ import {
 import { useAsset, useColleague, useEntryMark, useUser } from '@/core/sync';
 import { makeStyles, spacing } from '@/core/theme';
 import { dotted, useFormat, useNow } from '@/core/translations';
-import { useServices } from '@/wiring';
 
 import { mayChange } from '../domain/entry-rules';
 import { FixRecord } from './fix-record';
@@ -48,7 +47,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
 function Heading({ entry, namesAsset }: EntryRowProps) {
   const { t } = useTranslation('logbook');
   const format = useFormat();
-  const now = useNow(useServices().clock);
+  const now = useNow();
   const user = useUser();
   const asset = useAsset(entry.assetId);
   const colleague = useColleague(entry.authorId);
@@ -57,7 +56,7 @@ function Heading({ entry, namesAsset }: EntryRowProps) {
     entry.authorId === user.id
       ? t('entry.you')
       : (colleague?.displayName ?? t('entry.colleague'));
-  const time = format.when(entry.createdAt, now);
+  const time = format.when(entry.createdAt);
 
   return (
     <Row gap="md">

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { isUnreachable } from '@/core/failures';
 import { useIsOnline, useLastSyncAt, useSyncFailure } from '@/core/sync';
-import { useFormat, useNow } from '@/core/translations';
+import { useFormat } from '@/core/translations';
 
 /** "Offline – data as of 14:02"; null while the data is live. */
 export function useStaleText(): string | null {
   const { t } = useTranslation('sync');
   const format = useFormat();
-  const now = useNow();
   const isOnline = useIsOnline();
   const failure = useSyncFailure();
   const lastSyncAt = useLastSyncAt();
@@ -17,6 +16,6 @@ export function useStaleText(): string | null {
   const cause =
     isOnline && failure && !isUnreachable(failure) ? 'failing' : 'offline';
   return lastSyncAt
-    ? t(`bar.${cause}`, { time: format.when(lastSyncAt, now) })
+    ? t(`bar.${cause}`, { time: format.when(lastSyncAt) })
     : t(`bar.${cause}NoData`);
 }
