@@ -1,16 +1,31 @@
 import * as z from 'zod';
 
 import { severitySchema } from './alarms/alarm';
+import type { Message } from './alerts/message';
 import { doneSchema, text } from './common';
 import type { Endpoint } from './endpoint';
 
 /** A message for a known alarm is news only when its `notice` is higher. */
 export const pushMessageSchema = z.object({
-  alarmId: z.string(),
+  /** The alarm that a tap opens. */
+  alarmId: z.string().optional(),
+  /** Set on the push of a stored message, which it then identifies. */
+  messageId: z.string().optional(),
   severity: severitySchema,
   notice: z.coerce.number().int().default(1),
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
+
+/** What makes two pushes duplicates, unless one has a higher `notice`. */
+export const pushKeyOf = ({ messageId, alarmId }: PushMessage) =>
+  messageId ?? alarmId ?? '';
+
+export const pushMessageOf = (message: Message): PushMessage => ({
+  ...(message.alarmId && { alarmId: message.alarmId }),
+  messageId: message.id,
+  severity: message.severity,
+  notice: message.notice,
+});
 
 export const testOutcomeSchema = z.enum([
   'sent',

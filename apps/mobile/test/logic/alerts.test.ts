@@ -85,7 +85,7 @@ test('an open app alerts from its sync, and then ignores the push', async () => 
   expect(await shown()).toEqual([
     {
       title: 'Critical · Points 214A',
-      body: 'No detection in reverse\nEast Jn · km 12.480',
+      body: 'No detection in reverse\nEast Jn · km 12.480\n1 other serious alarm is untaken',
       message: { alarmId: alarm.id, severity: 'critical', notice: 1 },
     },
   ]);
@@ -99,17 +99,35 @@ test('a storm is one summary that opens the worst alarm', async () => {
   );
   await raise(...others, worst);
   expect(await shown()).toMatchObject([
-    { title: '11 alarms need attention', message: { alarmId: worst.id } },
+    { title: '11 alarms at East Jn', message: { alarmId: worst.id } },
   ]);
 });
 
-test('what the system showed in the background is not shown again', async () => {
-  const { ports, server, raise, shown } = await startApp();
+test('what came in the background is shown as missed, without a second sound', async () => {
+  const { ports, server, raise, shown, script, alerts } = await startApp();
+  const tapped = anAlarm();
   ports.foreground.emit(false);
-  server.data.alarms.push(anAlarm());
+  const taken = anAlarm({ state: 'acknowledged' });
+  server.data.alarms.push(anAlarm(), anAlarm(), taken, tapped);
+  script.tap({ ...message, alarmId: tapped.id });
   ports.foreground.emit(true);
   await raise();
   expect(await shown()).toEqual([]);
+  expect(alerts.takeUnshown()).toMatchObject([
+    { isMissed: true, text: { title: '2 alarms need attention' } },
+  ]);
+});
+
+test('so is what came while the app was not running', async () => {
+  const first = await startApp();
+  await first.stop();
+  const alarm = anAlarm();
+  first.server.data.alarms.push(alarm);
+  const { shown, alerts } = await startApp(first.server, first.disk);
+  expect(await shown()).toEqual([]);
+  expect(alerts.takeUnshown()).toMatchObject([
+    { isMissed: true, alarmId: alarm.id },
+  ]);
 });
 
 test('each sign-in claims the token anew', async () => {

@@ -30,6 +30,12 @@ const settingsSchema = z.object({
     .default([2000, 8000, 30_000]),
   MMS_ALLOWED_HOSTS: list.default([]),
   MMS_TIMEOUT_MS: milliseconds.default(15_000),
+  REMINDER_MS: list
+    .pipe(z.array(milliseconds.pipe(z.number().min(100))))
+    .pipe(
+      z.tuple([z.number(), z.number()], 'Give two intervals: critical, major'),
+    )
+    .default([5 * 60_000, 15 * 60_000]),
   FEED_SILENCE_MS: milliseconds.default(10 * 60_000),
   TRUST_PROXY: list
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
@@ -63,6 +69,10 @@ export function loadConfig(env: Record<string, string | undefined>) {
     workOrderBackoffMs: settings.WORK_ORDER_BACKOFF_MS,
     mmsAllowedHosts: settings.MMS_ALLOWED_HOSTS,
     mmsTimeoutMs: settings.MMS_TIMEOUT_MS,
+    reminderMs: {
+      critical: settings.REMINDER_MS[0],
+      major: settings.REMINDER_MS[1],
+    },
     feedSilenceMs: settings.FEED_SILENCE_MS,
     trustedProxies: settings.TRUST_PROXY,
     logLevel: settings.LOG_LEVEL,

@@ -5,12 +5,14 @@ import { loadConfig } from '../../src/core/config';
 import { pushGatewayOf } from '../../src/features/alerts/push-gateway';
 
 const failure = (token) => ({
+  counts: 2,
   logs: [{ type: 'failed-push', token, error: 'Unregistered' }],
 });
 
 test.each([
   ['no logs', { success: 'ok', counts: 2 }, ['accepted', 'accepted']],
-  ['no body', '', ['accepted', 'accepted']],
+  ['no body', '', ['refused', 'refused']],
+  ['a count of none', { success: 'ok', counts: 0 }, ['failed', 'failed']],
   ['a failure without its id', failure('token-a'), ['dead', 'accepted']],
   ['a mask that fits both', failure('*******'), ['accepted', 'accepted']],
   ["a proxy's page", '<html>Sign in</html>', ['failed', 'failed']],

@@ -1,10 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import { alarmsApi, pushApi } from '@fault-tracker/contract';
-import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { eq } from 'drizzle-orm';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  expect,
+  onTestFinished,
+} from 'vitest';
 
-import { alertBatches } from '../../src/features/alerts/tables';
-import { startTestServer } from '../support';
+import { iso } from '../../src/core/clock';
+import { jobs } from '../../src/core/jobs/tables';
+import { pushJob } from '../../src/features/alerts/queue';
+import { startTestServer, startTimedServer } from '../support';
 import { startGatewayStandIn } from '../support/gateway-stand-in';
 import { newRailway } from '../support/railway';
 
@@ -16,39 +25,66 @@ export function withGateway() {
     gateway = await startGatewayStandIn();
     server = await startTestServer({ PUSH_GATEWAY_URL: gateway.url });
   });
-  beforeEach(() => void (gateway.behave = () => 'ok'));
+  beforeEach(() => {
+    gateway.behave = () => 'ok';
+    gateway.disabledPlatforms.clear();
+  });
   afterAll(async () => {
     await gateway.close();
     await server.close();
   });
 
-  return async () => {
-    const railway = await newRailway({}, server);
-    const { addUser, scope, manager } = railway;
-    return {
-      ...railway,
-      gateway,
+  return () => railwayWithPhones(server, gateway);
+}
 
-      /** A user with a registered phone; `pushes` is what it has been sent. */
-      async addPhone({
-        platform = 'android',
-        pushToken = `${randomUUID()}${randomUUID()}`,
-        ...values
-      } = {}) {
-        const user = await addUser({ areaIds: ['harbour'], ...values });
-        const body = { token: pushToken, platform };
-        await user.call(pushApi.registerToken, { body });
-        return { ...user, pushToken, pushes: () => gateway.to(pushToken) };
-      },
+/** A railway on a server of its own, whose clock the test winds. */
+export async function timedRailway(settings = {}) {
+  const gateway = await startGatewayStandIn();
+  onTestFinished(gateway.close);
+  const { server, clock } = await startTimedServer({
+    PUSH_GATEWAY_URL: gateway.url,
+    ...settings,
+  });
+  return {
+    ...(await railwayWithPhones(server, gateway)),
+    server,
+    clock,
+    wait: (minutes) => clock.advance(minutes * 60_000),
+    inMinutes: (minutes) => iso(clock.now() + minutes * 60_000),
+  };
+}
 
-      allSent: () => expect.poll(() => scope.count(alertBatches)).toBe(0),
+export const waitingPushes = (scope) =>
+  scope.select(jobs, eq(jobs.name, pushJob.name));
 
-      async notified({ id }) {
-        const { events } = await manager.call(alarmsApi.get, {
-          params: { id },
-        });
-        return events.filter(({ kind }) => kind === 'notified');
-      },
-    };
+async function railwayWithPhones(server, gateway) {
+  const railway = await newRailway({}, server);
+  const { addUser, scope, manager } = railway;
+  return {
+    ...railway,
+    gateway,
+
+    /** A user with a registered phone; `pushes` is what it has been sent. */
+    async addPhone({
+      platform = 'android',
+      pushToken = `${randomUUID()}${randomUUID()}`,
+      ...values
+    } = {}) {
+      const user = await addUser({ areaIds: ['harbour'], ...values });
+      const body = { token: pushToken, platform };
+      await user.call(pushApi.registerToken, { body });
+      const pushes = () => gateway.to(pushToken);
+      const titles = () => pushes().map(({ title }) => title);
+      return { ...user, pushToken, pushes, titles };
+    },
+
+    allSent: () => expect.poll(() => waitingPushes(scope)).toEqual([]),
+
+    async notified({ id }) {
+      const { events } = await manager.call(alarmsApi.get, {
+        params: { id },
+      });
+      return events.filter(({ kind }) => kind === 'notified');
+    },
   };
 }

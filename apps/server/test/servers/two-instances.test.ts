@@ -16,7 +16,7 @@ import {
 
 import { startMaximoStandIn } from '../../src/demo/stand-ins/maximo';
 import { alarms } from '../../src/features/alarms/tables';
-import { alertBatches } from '../../src/features/alerts/tables';
+import { waitingPushes } from '../alerts/support';
 import {
   clientOf,
   newInstallation,
@@ -77,7 +77,7 @@ describe.runIf(TEST_DATABASE_URL)('two instances on one PostgreSQL', () => {
         ),
       );
     }
-    await expect.poll(() => scope.count(alertBatches)).toBe(0);
+    await expect.poll(() => waitingPushes(scope)).toEqual([]);
     const { items } = await manager.call(alarmsApi.list);
     expect(items).toHaveLength(8);
     expect(gateway.delivered.map(({ data }) => data.alarmId).sort()).toEqual(

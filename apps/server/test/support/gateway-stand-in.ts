@@ -24,6 +24,7 @@ const notificationSchema = z
       ...common,
       platform: z.literal(2),
       android: z.strictObject({
+        priority: z.literal('high'),
         notification: z.strictObject({
           channel_id: z.string(),
           tag: z.string().optional(),
@@ -57,6 +58,8 @@ export async function startGatewayStandIn() {
     calls: 0,
     /** What Apple or Google say of a token, if they do not take it. */
     tokenErrors: new Map(),
+    /** Their notifications are dropped, and only `counts` shows it. */
+    disabledPlatforms: new Set(),
     /** Gives 'ok', 'fail' or 'hang' for each call. */
     behave: () => 'ok',
     to: (token) => gateway.delivered.filter((push) => push.token === token),
@@ -76,14 +79,17 @@ export async function startGatewayStandIn() {
     const logs = [];
     let counts = 0;
     for (const { tokens, ...notification } of data.notifications) {
-      const { notif_id, platform, message } = notification;
+      const { notif_id, message, topic } = notification;
+      const platform = notification.platform === 1 ? 'ios' : 'android';
+      if (gateway.disabledPlatforms.has(platform)) continue;
+      if (topic) counts += 1;
       for (const token of tokens) {
         counts += 1;
         if (gateway.tokenErrors.has(token)) {
           logs.push({
             notif_id,
             type: 'failed-push',
-            platform: platform === 1 ? 'ios' : 'android',
+            platform,
             token: hide(token),
             message,
             error: gateway.tokenErrors.get(token),

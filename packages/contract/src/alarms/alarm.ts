@@ -26,6 +26,15 @@ export type AlarmState = z.infer<typeof alarmStateSchema>;
 export const supportChannelSchema = z.enum(['call', 'email']);
 export type SupportChannel = z.infer<typeof supportChannelSchema>;
 
+/** What time alone makes news of an alarm, besides its reminders. */
+const timedReasonSchema = z.enum([
+  'stalled',
+  'still_failing',
+  'hold_ended',
+  'planned_work_ended',
+]);
+export type TimedReason = z.infer<typeof timedReasonSchema>;
+
 const event = <Kind extends string, Shape extends z.ZodRawShape>(
   kind: Kind,
   shape: Shape,
@@ -58,6 +67,8 @@ export const alarmEventSchema = z.discriminatedUnion('kind', [
   event('returned', { chatter: z.boolean(), ...raiseFlags }),
   /** With `userCount` 0, nobody could be notified. */
   event('notified', { userIds: z.array(z.string()), userCount: z.number() }),
+  event('reminded', {}),
+  event('timed_alert', { reason: timedReasonSchema }),
   /** `assigneeId` is set when acknowledging made the actor the assignee. */
   event('acknowledged', { assigneeId: z.string().nullable() }),
   event('assigned', {

@@ -1,76 +1,141 @@
-import type { User } from '../accounts';
 import {
+  type Alarm,
   type AlarmEvent,
-  compareSeverity,
   isSerious,
   type Severity,
+  type TimedReason,
 } from '../alarms/alarm';
+import { isHandover, loserOf } from '../alarms/handovers';
+import { holdOf, isUntaken } from '../alarms/standing';
 
-/** When more alerts than this wait for one user, they get one summary. */
-export const MAX_SEPARATE_ALERTS = 10;
+export type AlertReason =
+  | 'raised'
+  | 'worsened'
+  | 'returned'
+  | 'released'
+  | 'reminder'
+  | 'assigned'
+  | 'lost'
+  | 'joined'
+  | TimedReason;
 
-export type AlertReason = 'raised' | 'worsened' | 'returned' | 'assigned';
+/** Why an event is news. */
+export interface AlertCause {
+  reason: AlertReason;
+  /** Who caused it, and so needs no telling. */
+  actorId: string | null;
+  /** Who lost the alarm by it. */
+  loserId?: string;
+}
 
 /** One piece of news about an alarm. */
-export interface Alert {
+export interface Alert extends AlertCause {
   alarmId: string;
-  reason: AlertReason;
+  assetId: string;
   severity: Severity;
   /** 1 for the raise, and one more for each later piece of news. */
   notice: number;
-  /** Who caused it, and so needs no telling. */
-  actorId: string | null;
-  /** Who had the alarm then; the only one to hear of an assignment. */
+  /** Who had the alarm then. */
   assigneeId: string | null;
+  /** Set if the alarm was serious and waiting for someone to take it. */
+  untakenSince?: string;
 }
 
-/** Why an event of an alarm with this severity is news, if it is. */
-export function alertReasonOf(
+/** These go to one person, whatever their area, duty or any planned work. */
+export const isPersonal = (reason: AlertReason) =>
+  reason === 'assigned' || reason === 'lost' || reason === 'joined';
+
+/** Whether an alarm is serious, untaken and not on hold. */
+export const needsTaking = (
+  alarm: Pick<Alarm, 'state' | 'severity' | 'events'>,
+  now: number,
+) => isSerious(alarm.severity) && isUntaken(alarm) && !holdOf(alarm, now);
+
+/** Why an event in the history of this alarm is news, if it is. */
+export function causeOf(
   event: AlarmEvent,
-  severity: Severity,
+  alarm: Alarm,
+  now: number,
+): AlertCause | undefined {
+  const { actorId } = event;
+  const reason = reasonOf(event, alarm, now);
+  const loserId = loserOf(event);
+  if (loserId) return { reason: reason ?? 'lost', actorId, loserId };
+  return reason && { reason, actorId };
+}
+
+function reasonOf(
+  event: AlarmEvent,
+  alarm: Alarm,
+  now: number,
 ): AlertReason | undefined {
+  if (event.kind === 'timed_alert') return event.reason;
+  if (alarm.state === 'closed') return undefined;
+  const when = (isNews: boolean, reason: AlertReason) =>
+    isNews ? reason : undefined;
+  const serious = isSerious(alarm.severity);
+
   switch (event.kind) {
     case 'raised':
     case 'worsened':
-      return isSerious(severity) && !event.historic ? event.kind : undefined;
-    case 'returned':
-      return isSerious(severity) && !event.chatter ? event.kind : undefined;
+      return when(serious && !event.historic, event.kind);
+    case 'returned': {
+      const isSilent = event.chatter || event.historic || holdOf(alarm, now);
+      return when(serious && !isSilent, 'returned');
+    }
+    case 'released':
+      return when(needsTaking(alarm, now), 'released');
+    case 'reminded':
+      return when(needsTaking(alarm, now), 'reminder');
     case 'assigned':
-      return event.assigneeId === event.actorId ? undefined : event.kind;
+      return when(event.assigneeId !== event.actorId, 'assigned');
+    case 'started':
+      return when(!!event.sharedWithId && isFirstStart(event, alarm), 'joined');
     default:
       return undefined;
   }
 }
 
-export type AlertedUser = Pick<
-  User,
-  'id' | 'role' | 'areaIds' | 'notifications'
->;
-
-/** `placeIds` are the ids of the alarm's asset and of the nodes above it. */
-export function isAlerted(
-  user: AlertedUser,
-  alert: Alert,
-  placeIds: readonly string[],
-): boolean {
-  if (user.id === alert.actorId) return false;
-  const isAssignee = user.id === alert.assigneeId;
-  if (alert.reason === 'assigned') {
-    return isAssignee && user.notifications.assigned;
-  }
-  const { critical, major } = user.notifications;
-  return (
-    (alert.severity === 'critical' ? critical : major) &&
-    (isAssignee ||
-      user.role === 'manager' ||
-      placeIds.some((id) => user.areaIds.includes(id)))
-  );
+/** Whether this is its actor's first start since the alarm changed hands. */
+function isFirstStart(start: AlarmEvent, { events }: Alarm) {
+  const earlier = events.slice(0, events.indexOf(start));
+  return !earlier
+    .slice(earlier.findLastIndex(isHandover) + 1)
+    .some(
+      ({ kind, actorId }) => kind === 'started' && actorId === start.actorId,
+    );
 }
 
-/** What a summary opens: the first of the most severe. */
-export const worstAlert = <Item extends Pick<Alert, 'severity'>>(
-  alerts: readonly Item[],
-) =>
-  alerts.reduce((worst, alert) =>
-    compareSeverity(alert.severity, worst.severity) < 0 ? alert : worst,
-  );
+/** When the alarm last became untaken. */
+function untakenSince({ events, raisedAt }: Alarm) {
+  let since: string | null = raisedAt;
+  for (const event of events) {
+    if (event.kind === 'acknowledged' || event.kind === 'cleared') since = null;
+    const makesItUntaken =
+      event.kind === 'released' ||
+      event.kind === 'worsened' ||
+      event.kind === 'returned';
+    if (makesItUntaken) since ??= event.at;
+  }
+  return since ?? raisedAt;
+}
+
+/** The alerts that a cause sends. Whoever lost the alarm hears that first. */
+export function alertsOf(
+  alarm: Alarm,
+  cause: AlertCause,
+  now: number,
+): Alert[] {
+  const alert: Alert = {
+    alarmId: alarm.id,
+    assetId: alarm.assetId,
+    severity: alarm.severity,
+    notice: alarm.notice ?? 1,
+    assigneeId: alarm.assigneeId,
+    untakenSince: needsTaking(alarm, now) ? untakenSince(alarm) : undefined,
+    ...cause,
+  };
+  return cause.loserId && cause.reason !== 'lost'
+    ? [{ ...alert, reason: 'lost' }, alert]
+    : [alert];
+}

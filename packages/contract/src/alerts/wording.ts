@@ -1,7 +1,7 @@
-import type { Severity } from '../alarms/alarm';
-import { type AppLanguage, appLanguageOf } from '../common';
-import type { Alert, AlertReason } from './alert';
+import { appLanguageOf } from '../common';
+import type { Bundle } from './bundle';
 import type { NotificationText } from './message';
+import { type Phrases, PHRASES } from './phrases';
 
 /** What is wrong and where. */
 export interface AlertSubject {
@@ -11,99 +11,91 @@ export interface AlertSubject {
   kmPost: number | null;
 }
 
-interface Wording {
-  severity: Record<Severity, string>;
-  reason: Record<Exclude<AlertReason, 'raised'>, string>;
-  summary: (count: number) => string;
-  test: NotificationText;
+/** What a notification says besides its subject. */
+export interface AlertContext {
+  now: number;
+  actorName: string | undefined;
+  /** The reader's serious, untaken alarms that it does not stand for. */
+  othersUntaken: number;
+  noMaintainer: boolean;
 }
-
-const WORDING: Record<AppLanguage, Wording> = {
-  en: {
-    severity: {
-      critical: 'Critical',
-      major: 'Major',
-      minor: 'Minor',
-      info: 'Info',
-    },
-    reason: {
-      worsened: 'Got worse',
-      returned: 'Back again',
-      assigned: 'Assigned to you',
-    },
-    summary: (count) => `${count} alarms need attention`,
-    test: { title: 'Test notification', body: 'Alerts reach this device.' },
-  },
-  de: {
-    severity: {
-      critical: 'Kritisch',
-      major: 'Schwer',
-      minor: 'Leicht',
-      info: 'Info',
-    },
-    reason: {
-      worsened: 'Hochgestuft',
-      returned: 'Erneut aufgetreten',
-      assigned: 'Ihnen zugewiesen',
-    },
-    summary: (count) => `${count} Alarme erfordern Aufmerksamkeit`,
-    test: {
-      title: 'Testmitteilung',
-      body: 'Alarme erreichen dieses Gerät.',
-    },
-  },
-  fr: {
-    severity: {
-      critical: 'Critique',
-      major: 'Majeure',
-      minor: 'Mineure',
-      info: 'Info',
-    },
-    reason: {
-      worsened: 'Aggravée',
-      returned: 'Réapparue',
-      assigned: 'Vous est attribuée',
-    },
-    summary: (count) => `${count} alarmes demandent votre attention`,
-    test: {
-      title: 'Notification de test',
-      body: 'Les alertes parviennent à cet appareil.',
-    },
-  },
-};
 
 const joined = (separator: string, ...parts: (string | null | false)[]) =>
   parts.filter(Boolean).join(separator);
 
-/**
- * The words of a push, and of the same alert in an open app. With a `count`
- * above 1 it is a summary, of which `alert` is the worst.
- */
+/** It must leave room for the lines after it, and for the button below them. */
+const MAX_DESCRIPTION_LENGTH = 120;
+
+function shortened(description: string) {
+  const characters = [...description.replace(/\s+/g, ' ')];
+  return characters.length > MAX_DESCRIPTION_LENGTH
+    ? `${characters.slice(0, MAX_DESCRIPTION_LENGTH).join('')}…`
+    : characters.join('');
+}
+
+function waitText({ units }: Phrases, ms: number) {
+  const minutes = Math.max(1, Math.round(ms / 60_000));
+  const hours = Math.floor(minutes / 60);
+  return joined(
+    ' ',
+    hours > 0 && `${hours} ${units.hours}`,
+    minutes % 60 > 0 && `${minutes % 60} ${units.minutes}`,
+  );
+}
+
+function reasonText(
+  phrases: Phrases,
+  { reason, actorId, assigneeId, untakenSince }: Bundle['lead'],
+  { now, actorName = phrases.someone }: AlertContext,
+) {
+  if (reason === 'raised') return null;
+  const waitMs = untakenSince ? now - Date.parse(untakenSince) : 0;
+  const isTakeover = reason === 'lost' && actorId === assigneeId;
+  return phrases.reason({ actor: actorName, wait: waitText(phrases, waitMs) })[
+    isTakeover ? 'taken_over' : reason
+  ];
+}
+
+/** The words of a push, and of the same alerts in an open app. */
 export function alertText(
   language: string,
-  { reason, severity }: Pick<Alert, 'reason' | 'severity'>,
+  { kind, lead, alerts: { length: count } }: Bundle,
   { description, assetName, sectionName, kmPost }: AlertSubject,
-  count = 1,
+  context: AlertContext,
 ): NotificationText {
-  const wording = WORDING[appLanguageOf(language)];
+  const phrases = PHRASES[appLanguageOf(language)];
   const headline = joined(
     ' · ',
-    reason !== 'raised' && wording.reason[reason],
-    wording.severity[severity],
+    reasonText(phrases, lead, context),
+    phrases.severity[lead.severity],
     assetName,
   );
+  const title = {
+    single: headline,
+    section: phrases.section(count, sectionName ?? assetName),
+    reminders: phrases.reminders(count),
+    summary: phrases.summary(count),
+  }[kind];
   const place = joined(
     ' · ',
     sectionName,
     kmPost !== null && `km ${kmPost.toFixed(3)}`,
   );
-  return count > 1
-    ? { title: wording.summary(count), body: joined('\n', headline, place) }
-    : { title: headline, body: joined('\n', description, place) };
+  const { noMaintainer, othersUntaken } = context;
+  return {
+    title,
+    body: joined(
+      '\n',
+      noMaintainer && phrases.noMaintainer,
+      kind === 'single' ? shortened(description) : headline,
+      place,
+      othersUntaken > 0 && phrases.othersUntaken(othersUntaken),
+    ),
+  };
 }
 
 export const testNotificationText = (language: string) =>
-  WORDING[appLanguageOf(language)].test;
+  PHRASES[appLanguageOf(language)].test;
 
 /** The Android channel that the server names and the app creates. */
 export const ALERT_CHANNEL_ID = 'alarms';

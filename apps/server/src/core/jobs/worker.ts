@@ -72,3 +72,13 @@ export function scheduled(
   const nextAfter = (time: number) => Number(cron.nextRun(new Date(time)));
   return { job: defineJob(name), nextAfter, run, ...DEFAULT_LIMITS };
 }
+
+/** Like {@link scheduled}, with a fixed wait between the runs. */
+export function repeating(
+  name: string,
+  intervalMs: number,
+  run: RecurringWorker['run'],
+): Worker {
+  const nextAfter = (time: number) => time + intervalMs;
+  return { job: defineJob(name), nextAfter, run, ...DEFAULT_LIMITS };
+}

@@ -5,7 +5,7 @@ import {
 } from '@fault-tracker/contract';
 import { addDays } from 'date-fns/addDays';
 import { isAfter } from 'date-fns/isAfter';
-import { eq } from 'drizzle-orm';
+import { eq, ne } from 'drizzle-orm';
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
@@ -46,13 +46,21 @@ export const accountsFeature = (runtime: Runtime): Feature => ({
       }),
     ),
     // A token passes to whoever signed in last, even from another organisation.
-    route(pushApi.registerToken, async ({ user, body }) => {
+    route(pushApi.registerToken, async ({ scope, user, body }) => {
       const { id: userId, orgId, sessionId } = user;
       const row = { ...body, orgId, userId, sessionId };
-      await runtime.database.orm
+      const changed = await runtime.database.orm
         .insert(pushTokens)
         .values(row)
-        .onConflictDoUpdate({ target: pushTokens.token, set: row });
+        .onConflictDoUpdate({
+          target: pushTokens.token,
+          set: row,
+          setWhere: ne(pushTokens.sessionId, sessionId),
+        })
+        .returning();
+      // Managers' phones show who can be reached.
+      if (changed.length > 0)
+        await scope.write(async (tx) => tx.announce(pushTokens));
       return { ok: true } as const;
     }),
   ],

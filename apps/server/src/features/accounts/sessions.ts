@@ -9,7 +9,7 @@ import type { Writer } from '../../core/scope/writer';
 import { randomToken, type Secrets } from '../../core/secrets';
 import { issueAccessToken } from './access-token';
 import { assertActive, assertLicensed } from './authenticator';
-import { sessions, users } from './tables';
+import { pushTokens, sessions, users } from './tables';
 import { readUser } from './users';
 
 const IDLE_DAYS = 180;
@@ -97,9 +97,10 @@ export async function refreshSession(
 export async function endSession(runtime: Runtime, token: string) {
   const given = await openRefreshToken(runtime, token);
   if (!given) return;
-  await runtime
-    .scopeOf(given.orgId)
-    .write((tx) => tx.delete(sessions, eq(sessions.id, given.id)));
+  await runtime.scopeOf(given.orgId).write(async (tx) => {
+    await tx.delete(sessions, eq(sessions.id, given.id));
+    tx.announce(pushTokens);
+  });
 }
 
 export const endIdleSessions = purge(

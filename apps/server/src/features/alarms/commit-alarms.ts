@@ -1,5 +1,7 @@
 import type { Writer } from '../../core/scope/writer';
-import { queueAlerts } from '../alerts/outbox';
+import { queueAlerts } from '../alerts/queue';
+import { checkTimersAt } from '../alerts/timer-job';
+import { addedEvents } from './news';
 import { saveAlarms } from './store';
 import type { AlarmChange, StoredAlarm } from './stored-alarm';
 
@@ -9,7 +11,10 @@ export async function commitAlarms(
   changes: readonly AlarmChange[],
 ): Promise<StoredAlarm[]> {
   const saved = await saveAlarms(tx, changes);
-  await queueAlerts(tx, saved.news);
+  queueAlerts(tx, saved.news);
+  for (const event of changes.flatMap(addedEvents)) {
+    if (event.kind === 'held') checkTimersAt(tx, event.until);
+  }
   return saved.alarms;
 }
 

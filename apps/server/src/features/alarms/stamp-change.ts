@@ -10,6 +10,7 @@ const REPEATING_KINDS: ReadonlySet<AlarmEvent['kind']> = new Set([
   'cleared',
   'returned',
   'notified',
+  'reminded',
   'work_order_failed',
   'work_order_retried',
 ]);
@@ -39,7 +40,7 @@ export function stampChange(change: AlarmChange, now: number): StampedChange {
   }));
   const events = [...(before?.events ?? []), ...added];
   const { signals, settled } = compactSignals(after.signals);
-  const news = newsOf(change);
+  const news = newsOf(change, now);
   const alarm = {
     ...after,
     updatedAt,

@@ -6,9 +6,9 @@ import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { pushTokens, users } from '../accounts/tables';
 import { historyWorker } from './history';
-import { alertOutbox } from './outbox';
 import { readRoster } from './roster';
-import { sendAlerts } from './send-alerts';
+import { timerWorkers } from './run-timers';
+import { pushWorker } from './send-alerts';
 import { messages } from './tables';
 import { sendTestNotification } from './test-notification';
 
@@ -24,7 +24,7 @@ export const alertsFeature = (config: Config): Feature => ({
       outcome: await sendTestNotification(scope, config, user.id),
     })),
   ],
-  workers: [...alertOutbox.workers(sendAlerts), historyWorker],
+  workers: [pushWorker, historyWorker, ...timerWorkers(config)],
   syncSources: [
     {
       audience: 'organisation',

@@ -1,6 +1,6 @@
 import { MAX_SEPARATE_ALERTS } from '@fault-tracker/contract';
+import { chunk, sumBy } from 'es-toolkit';
 
-import { groupBy } from '../../core/group-by';
 import { defineJob } from '../../core/jobs/job';
 import { worker } from '../../core/jobs/worker';
 import type { Writer } from '../../core/scope/writer';
@@ -33,27 +33,20 @@ const historyJob = defineJob<History>('alert-history');
  * hold up the rest of it, so the more there are, the later that is done.
  */
 export async function recordReceipts(tx: Writer, receipts: Receipt[]) {
-  const pairs = receipts.flatMap((receipt) =>
-    receipt.alarmIds.map((alarmId) => ({ alarmId, receipt })),
-  );
-  const isStorm = pairs.length > MAX_SEPARATE_ALERTS;
+  const count = sumBy(receipts, ({ alarmIds }) => alarmIds.length);
+  const isStorm = count > MAX_SEPARATE_ALERTS;
   const named = isStorm ? NAMED_USERS.inStorm : NAMED_USERS.usually;
-  const delayMs = Math.min(pairs.length * DELAY_PER_ALARM_MS, MAX_DELAY_MS);
+  const delayMs = Math.min(count * DELAY_PER_ALARM_MS, MAX_DELAY_MS);
 
-  for (let start = 0; start < pairs.length; start += ALARMS_PER_WRITE) {
-    const entries = groupBy(
-      pairs.slice(start, start + ALARMS_PER_WRITE),
-      ({ receipt }) => receipt,
-    ).map((group) => {
-      const { userIds, unlessSince } = group[0].receipt;
-      return {
-        alarmIds: group.map(({ alarmId }) => alarmId),
-        userIds: userIds.slice(0, named),
-        userCount: userIds.length,
-        unlessSince,
-      };
-    });
-    const history = { at: tx.now, entries };
+  const entries = receipts.flatMap(({ alarmIds, userIds, unlessSince }) => {
+    const note = {
+      userIds: userIds.slice(0, named),
+      userCount: userIds.length,
+    };
+    return alarmIds.map((id) => ({ alarmIds: [id], ...note, unlessSince }));
+  });
+  for (const part of chunk(entries, ALARMS_PER_WRITE)) {
+    const history = { at: tx.now, entries: part };
     if (isStorm) tx.enqueue(historyJob, history, { delayMs });
     else await writeHistory(tx, history);
   }
@@ -65,15 +58,14 @@ function writeHistory(tx: Writer, { at, entries }: History) {
   );
   return updateAlarms(tx, entryOf.keys(), (alarm) => {
     const entry = entryOf.get(alarm.id);
+    if (!entry) return alarm;
+    const { userIds, userCount, unlessSince } = entry;
     const last = alarm.events.findLast(({ kind }) => kind === 'notified');
-    if (!entry || (last && last.at >= entry.unlessSince)) return alarm;
-    const { userIds, userCount } = entry;
+    if (last && last.at >= unlessSince) return alarm;
     return withEvent(alarm, { kind: 'notified', userIds, userCount }, at);
   });
 }
 
-export const historyWorker = worker(historyJob, async ({ scope }, jobs) => {
-  for (const history of jobs) {
-    await scope.write((tx) => writeHistory(tx, history), 'background');
-  }
-});
+export const historyWorker = worker(historyJob, ({ scope }, [history]) =>
+  scope.write((tx) => writeHistory(tx, history), 'background'),
+);

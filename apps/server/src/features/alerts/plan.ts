@@ -1,101 +1,130 @@
 import {
+  type Alert,
   appLanguageOf,
-  isAlerted,
-  MAX_SEPARATE_ALERTS,
-  worstAlert,
+  ASSET_LEVELS,
+  type Bundle,
+  bundleAlerts,
+  follows,
+  recipientsOf,
+  type RosterEntry,
 } from '@fault-tracker/contract';
+import { groupBy, sumBy } from 'es-toolkit';
 
-import { groupBy } from '../../core/group-by';
-import type { Phone } from './queries';
-import type { AlertBatch, QueuedAlert } from './tables';
+import type { Phone, UntakenGroup } from './queries';
+import type { PushBatch } from './queue';
 
-/** An alert, with the batch that it came in. */
-export interface Waiting {
-  alert: QueuedAlert;
-  batch: AlertBatch;
+const SECTION_DEPTH = ASSET_LEVELS.indexOf('section');
+
+/** The organisation as one round of pushes finds it. */
+export interface Situation {
+  now: number;
+  phones: Phone[];
+  roster: RosterEntry[];
+  placeIdsOf(assetId: string): string[];
+  untaken: UntakenGroup[];
 }
 
 /** One notification for phones that share a language and a platform. */
 export interface Planned {
   phones: [Phone, ...Phone[]];
-  /** What it shows and opens. */
-  lead: QueuedAlert;
-  /** The number of alarms that it stands for; above 1 in a summary. */
-  count: number;
-  covers: Waiting[];
+  bundle: Bundle;
+  /** Every waiting alert of the bundle's alarms, also the earlier ones. */
+  covers: Alert[];
+  othersUntaken: number;
+  noMaintainer: boolean;
 }
 
-/**
- * Decides who gets what. Alerts that concern the same people are judged once,
- * and so are phones that get the same: a storm does not cost alarms × users.
- */
-export function planPushes(
-  waiting: Waiting[],
-  phones: Phone[],
-  areasOfAsset: Map<string, string[]>,
-): Planned[] {
-  const areasOf = (alert: QueuedAlert) => areasOfAsset.get(alert.assetId) ?? [];
-  const audiences = groupBy(waiting, ({ alert }) => {
-    const { reason, severity, actorId, assigneeId } = alert;
-    return JSON.stringify([
-      reason,
-      severity,
-      actorId,
-      assigneeId,
-      areasOf(alert),
-    ]);
-  }).map((members, index) => ({ members, index }));
-  const partlyServed = new Set(
-    [...new Set(waiting.map(({ batch }) => batch))].flatMap(({ sent }) =>
-      Object.keys(sent),
-    ),
-  );
+/** Alerts that concern the same people are judged once. */
+function audiencesOf(batches: PushBatch[], situation: Situation) {
+  const { roster, now, placeIdsOf } = situation;
+  const areaIds = new Set(roster.flatMap((person) => person.areaIds));
+  const areasOf = ({ assetId }: Alert) =>
+    placeIdsOf(assetId).filter((id) => areaIds.has(id));
 
-  const listeners = phones.map((phone) => ({
-    phone,
-    own: audiences.filter(({ members: [{ alert }] }) =>
-      isAlerted(phone.user, alert, areasOf(alert)),
-    ),
-  }));
-  const cohorts = groupBy(listeners, ({ phone, own }) =>
-    JSON.stringify([
-      own.map(({ index }) => index),
-      appLanguageOf(phone.language),
-      phone.platform,
-      partlyServed.has(phone.token) && phone.token,
-    ]),
-  );
-
-  return cohorts.flatMap(([{ phone, own }, ...others]) => {
-    const unsent = own
-      .flatMap(({ members }) => members)
-      .filter(
-        (item) => !partlyServed.has(phone.token) || !wasSent(item, phone),
-      );
-    return bundle(unsent).map((push) => ({
-      ...push,
-      phones: [phone, ...others.map((other) => other.phone)],
-    }));
+  return batches.flatMap((batch) => {
+    const owed = batch.tokens && new Set(batch.tokens);
+    const groups = groupBy(batch.alerts, (alert) => {
+      const { reason, severity, actorId, assigneeId, loserId } = alert;
+      return [
+        reason,
+        severity,
+        actorId,
+        assigneeId,
+        loserId,
+        ...areasOf(alert),
+      ].join('\n');
+    });
+    return Object.values(groups).map((alerts) => {
+      const first = alerts[0] as Alert;
+      const areas = areasOf(first);
+      const { people, noMaintainer } = recipientsOf(first, roster, areas, now);
+      const userIds = new Set(people.map(({ id }) => id));
+      return {
+        alerts,
+        noMaintainer,
+        isFollowedBy: (person: RosterEntry) => follows(person, first, areas),
+        includes: ({ userId, token }: Phone) =>
+          userIds.has(userId) && (!owed || owed.has(token)),
+      };
+    });
   });
 }
 
-function wasSent({ alert, batch }: Waiting, { token }: Phone) {
-  const sent = Object.hasOwn(batch.sent, token) ? batch.sent[token] : [];
-  return sent === 'all' || sent?.includes(alert.alarmId);
-}
+/**
+ * Decides who gets what. Phones that get the same are planned once, so a storm
+ * does not cost alarms × users.
+ */
+export function planPushes(
+  batches: PushBatch[],
+  situation: Situation,
+): Planned[] {
+  const { phones, roster, untaken, placeIdsOf } = situation;
+  const audiences = audiencesOf(batches, situation);
+  const people = new Map(roster.map((person) => [person.id, person]));
 
-/** One push for each alarm, with its latest news, or one for them all. */
-function bundle(waiting: Waiting[]): Omit<Planned, 'phones'>[] {
-  const pushes = groupBy(waiting, ({ alert }) => alert.alarmId).map(
-    (covers) => ({
-      lead: covers.reduce((latest, other) =>
-        other.alert.notice > latest.alert.notice ? other : latest,
-      ).alert,
-      count: 1,
-      covers,
-    }),
+  const listeners = phones.flatMap((phone) => {
+    const person = people.get(phone.userId);
+    const indexes = [...audiences.keys()].filter((index) =>
+      audiences[index]?.includes(phone),
+    );
+    if (!person || indexes.length === 0) return [];
+    const untakenCount = sumBy(untaken, (group) =>
+      follows(person, group, group.placeIds) ? group.count : 0,
+    );
+    const language = appLanguageOf(phone.language);
+    const key = [indexes, untakenCount, person.role, language, phone.platform];
+    return { phone, person, indexes, untakenCount, key: key.join(' ') };
+  });
+
+  return Object.values(groupBy(listeners, ({ key }) => key)).flatMap(
+    ([first, ...others]) => {
+      if (!first) return [];
+      const { phone, person, indexes, untakenCount } = first;
+      const own = indexes.flatMap((index) => audiences[index] ?? []);
+      const alertsWhere = (test: (audience: (typeof own)[0]) => boolean) =>
+        own.filter(test).flatMap(({ alerts }) => alerts);
+      const waiting = alertsWhere(() => true);
+      const unfollowed = new Set(
+        alertsWhere((one) => !one.isFollowedBy(person)),
+      );
+      const unattended = new Set(
+        alertsWhere((one) => one.noMaintainer && person.role === 'manager'),
+      );
+
+      const sectionIdOf = (id: string) => placeIdsOf(id)[SECTION_DEPTH];
+      return bundleAlerts(waiting, sectionIdOf).map((bundle): Planned => {
+        const alarmIds = new Set(bundle.alerts.map(({ alarmId }) => alarmId));
+        const counted = bundle.alerts.filter(
+          (alert) => alert.untakenSince && !unfollowed.has(alert),
+        );
+        return {
+          phones: [phone, ...others.map((other) => other.phone)],
+          bundle,
+          covers: waiting.filter(({ alarmId }) => alarmIds.has(alarmId)),
+          othersUntaken: Math.max(0, untakenCount - counted.length),
+          noMaintainer: bundle.alerts.some((alert) => unattended.has(alert)),
+        };
+      });
+    },
   );
-  if (pushes.length <= MAX_SEPARATE_ALERTS) return pushes;
-  const lead = worstAlert(pushes.map((push) => push.lead));
-  return [{ lead, count: pushes.length, covers: waiting }];
 }

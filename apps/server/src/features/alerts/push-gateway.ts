@@ -1,8 +1,10 @@
 import {
   ALERT_CHANNEL_ID,
   type NotificationText,
+  pushKeyOf,
   type PushMessage,
 } from '@fault-tracker/contract';
+import { groupBy, sumBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import type { Config } from '../../core/config';
@@ -22,6 +24,8 @@ const MAX_TOKENS_PER_CALL = 1000;
 const DEAD_TOKEN =
   /unregistered|not.?registered|ExpiredToken|InvalidRegistration|entity was not found|not a valid FCM registration token/i;
 const BAD_TOKEN = /BadDeviceToken/;
+/** It may have gone out, so it is neither sent again nor recorded as sent. */
+const UNCONFIRMED = 'The gateway did not say how many pushes it took';
 /** The token of a failure that concerns a whole notification. */
 const ALL_TOKENS = '';
 
@@ -45,6 +49,8 @@ export interface Delivery<Sent extends Push> {
 
 // Lenient, since what is taken for a failure is pushed again.
 const answerSchema = z.object({
+  /** The number of tokens taken, and one more for each iOS topic. */
+  counts: z.number().optional().catch(undefined),
   logs: z
     .array(
       z.object({
@@ -76,7 +82,17 @@ export function pushGatewayOf({ pushGatewayUrl, pushIosTopic }: Config) {
     if (answer.status >= 300 || !parsed.success) {
       throw new Error(`Unexpected answer, HTTP ${answer.status}`);
     }
-    return parsed.data.logs?.filter(({ type }) => type === 'failed-push') ?? [];
+    const { counts, logs } = parsed.data;
+    const tokenCount = sumBy(pushes, ({ tokens }) => tokens.length);
+    if (counts !== undefined && counts < tokenCount) {
+      throw new Error(
+        `It took ${counts} of ${tokenCount} pushes. Is ${pushes[0]?.platform} enabled in it?`,
+      );
+    }
+    const failures = logs?.filter(({ type }) => type === 'failed-push') ?? [];
+    return counts === undefined
+      ? [{ token: ALL_TOKENS, error: UNCONFIRMED, notif_id: null }, ...failures]
+      : failures;
   }
 
   async function call<Sent extends Push>(pushes: Sent[]) {
@@ -85,7 +101,9 @@ export function pushGatewayOf({ pushGatewayUrl, pushIosTopic }: Config) {
       const inCall = new Set(pushes.flatMap(({ tokens }) => tokens));
       return pushes.flatMap((push, index) => {
         const own = failures.filter(({ notif_id, token }) =>
-          notif_id ? notif_id === String(index) : namesOneOf(inCall, token),
+          notif_id
+            ? notif_id === String(index)
+            : token === ALL_TOKENS || namesOneOf(inCall, token),
         );
         return deliveriesOf(push, own);
       });
@@ -104,7 +122,11 @@ export function pushGatewayOf({ pushGatewayUrl, pushIosTopic }: Config) {
 
   return {
     async send<Sent extends Push>(pushes: Sent[]) {
-      return (await Promise.all(intoCalls(pushes).map(call))).flat();
+      // The gateway drops a platform that is not enabled, and only its count
+      // shows that. So each call is for one platform.
+      const byPlatform = groupBy(pushes, ({ platform }) => platform);
+      const calls = Object.values(byPlatform).flatMap(intoCalls);
+      return (await Promise.all(calls.map(call))).flat();
     },
   };
 }
@@ -136,7 +158,7 @@ const namesOneOf = (tokens: Set<string>, reported: string) =>
 
 function outcomeOf(error: string) {
   if (DEAD_TOKEN.test(error)) return 'dead';
-  return BAD_TOKEN.test(error) ? 'refused' : 'failed';
+  return BAD_TOKEN.test(error) || error === UNCONFIRMED ? 'refused' : 'failed';
 }
 
 /** A token as the gateway reports it by default: ten stars at either end. */
@@ -174,7 +196,7 @@ function toNotification(push: Push, iosTopic: string) {
   const { tokens, title, body, message } = push;
   const common = { tokens, title, message: body, priority: 'high' };
   // The phone replaces a notification that has the same tag or collapse id.
-  const tag = message?.alarmId;
+  const tag = message ? pushKeyOf(message) : undefined;
   return push.platform === 'ios'
     ? {
         ...common,
@@ -189,7 +211,11 @@ function toNotification(push: Push, iosTopic: string) {
     : {
         ...common,
         platform: 2,
-        android: { notification: { channel_id: ALERT_CHANNEL_ID, tag } },
+        // Before 1.21.3, gorush ignores the other priority beside this object.
+        android: {
+          priority: 'high',
+          notification: { channel_id: ALERT_CHANNEL_ID, tag },
+        },
         data: message ?? {},
       };
 }

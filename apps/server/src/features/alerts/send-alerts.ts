@@ -1,78 +1,134 @@
-import { alertText } from '@fault-tracker/contract';
+import {
+  alertText,
+  appLanguageOf,
+  isPersonal,
+  type PlannedWork,
+  plannedWorkAt,
+  pushMessageOf,
+} from '@fault-tracker/contract';
 
-import type { Lease } from '../../core/jobs/outbox';
-import type { JobContext } from '../../core/jobs/worker';
-import type { Reader } from '../../core/scope/reader';
-import { planPushes } from './plan';
+import { worker } from '../../core/jobs/worker';
+import type { Scope } from '../../core/scope/scope';
+import { readPlannedWork } from '../planned-work/store';
+import { planPushes, type Situation } from './plan';
 import { pushGatewayOf } from './push-gateway';
 import {
-  readClosedIds,
-  readCoveringAreas,
+  isOnHold,
+  type Phone,
+  readNames,
   readPhones,
+  readPlaceIds,
   readSubjects,
+  readUntakenGroups,
 } from './queries';
-import { settleRound } from './settle';
-import type { AlertBatch } from './tables';
+import { type PushBatch, pushJob } from './queue';
+import { readRoster } from './roster';
+import { type RoundPush, settleRound } from './settle';
+import { withoutOvertaken } from './still-due';
 
-/** One round: everything that waits goes to the gateway before any write. */
-export async function sendAlerts(
-  { scope, config, log }: JobContext,
-  batches: AlertBatch[],
-  lease: Lease,
-): Promise<void> {
-  const gateway = pushGatewayOf(config);
-  const deliveries = gateway
-    ? await gateway.send(await preparePushes(scope, batches))
-    : [];
+/** One round at a time: what arrives during a call to the gateway goes out together. */
+export const pushWorker = worker(
+  pushJob,
+  async ({ scope, config, log, finish }, waiting) => {
+    const gateway = pushGatewayOf(config);
+    const phones = gateway ? await readPhones(scope) : [];
+    const due = await withoutOvertaken(scope, waiting);
+    const { batches, pushes } = await prepareRound(scope, due, phones);
+    const deliveries = (await gateway?.send(pushes)) ?? [];
 
-  const errors = new Set(deliveries.flatMap(({ error }) => error ?? []));
-  if (errors.size > 0) {
-    log.warn({ errors: [...errors].slice(0, 5) }, 'Some pushes were not sent');
+    const errors = new Set(deliveries.flatMap(({ error }) => error ?? []));
+    if (errors.size > 0) {
+      log.warn(
+        { errors: [...errors].slice(0, 5) },
+        'Some pushes were not sent',
+      );
+    }
+    await finish((tx) => settleRound(tx, batches, deliveries));
+  },
+  { batchSize: 1000 },
+);
+
+async function prepareRound(scope: Scope, due: PushBatch[], phones: Phone[]) {
+  const now = Date.parse(scope.now);
+  const works = await readPlannedWork(scope);
+  if (phones.length === 0 && works.length === 0) {
+    return { batches: due, pushes: [] };
   }
-  await lease.write((tx) => settleRound(tx, batches, deliveries));
+  const places = await readPlaceIds(
+    scope,
+    new Set(due.flatMap(({ alerts }) => alerts.map(({ assetId }) => assetId))),
+  );
+  const placeIdsOf = (assetId: string) => places.get(assetId) ?? [];
+  const batches = due.map((batch) => ({
+    ...batch,
+    alerts: batch.alerts.filter(
+      ({ reason, assetId }) =>
+        isPersonal(reason) || !plannedWorkAt(works, placeIdsOf(assetId), now),
+    ),
+  }));
+  const pushes = [
+    ...batches.flatMap((batch) => messagePushes(batch, phones)),
+    ...(await alertPushes(scope, batches, works, { now, phones, placeIdsOf })),
+  ];
+  return { batches, pushes };
 }
 
-async function preparePushes(scope: Reader, batches: AlertBatch[]) {
-  const phones = await readPhones(scope);
-  if (phones.length === 0) return [];
-  const waiting = await stillWaiting(scope, batches);
-  const areas = await readCoveringAreas(
-    scope,
-    new Set(waiting.map(({ alert }) => alert.assetId)),
-    new Set(phones.flatMap(({ user }) => user.areaIds)),
+function messagePushes({ message, tokens }: PushBatch, phones: Phone[]) {
+  if (!message) return [];
+  return phones
+    .filter(({ userId }) => message.userIds.includes(userId))
+    .filter(({ token }) => tokens?.includes(token) ?? true)
+    .map((phone): RoundPush => ({
+      ...message.texts[appLanguageOf(phone.language)],
+      platform: phone.platform,
+      tokens: [phone.token],
+      message: pushMessageOf(message),
+      content: { phones: [phone], covers: [message] },
+    }));
+}
+
+async function alertPushes(
+  scope: Scope,
+  batches: PushBatch[],
+  works: PlannedWork[],
+  known: Omit<Situation, 'roster' | 'untaken'>,
+): Promise<RoundPush[]> {
+  const { now, phones } = known;
+  const hasAlerts = batches.some(({ alerts }) => alerts.length > 0);
+  if (phones.length === 0 || !hasAlerts) return [];
+
+  const roster = await readRoster(scope);
+  const nodeIds = new Set([
+    ...roster.flatMap(({ areaIds }) => areaIds),
+    ...works.map(({ nodeId }) => nodeId),
+  ]);
+  const untaken = (await readUntakenGroups(scope, nodeIds)).filter(
+    (group) =>
+      !isOnHold(group, now) && !plannedWorkAt(works, group.placeIds, now),
   );
-  const plan = planPushes(waiting, phones, areas);
-  const leadIds = new Set(plan.map(({ lead }) => lead.alarmId));
-  const subjects = await readSubjects(scope, leadIds);
+  const plan = planPushes(batches, { ...known, roster, untaken });
+  const leads = plan.map(({ bundle }) => bundle.lead);
+  const subjects = await readSubjects(
+    scope,
+    new Set(leads.map(({ alarmId }) => alarmId)),
+  );
+  const names = await readNames(
+    scope,
+    leads.flatMap(({ actorId }) => actorId ?? []),
+  );
 
   return plan.flatMap((planned) => {
-    const { lead, count } = planned;
-    const { alarmId, severity, notice } = lead;
+    const { alarmId, severity, notice, actorId } = planned.bundle.lead;
     const [{ language, platform }] = planned.phones;
     const subject = subjects.get(alarmId);
     if (!subject) return [];
+    const context = { ...planned, now, actorName: names.get(actorId ?? '') };
     return {
-      ...alertText(language, lead, subject, count),
+      ...alertText(language, planned.bundle, subject, context),
       platform,
       tokens: planned.phones.map(({ token }) => token),
       message: { alarmId, severity, notice },
-      planned,
+      content: planned,
     };
   });
-}
-
-/** Nobody is woken for an alarm that was closed while the gateway was down. */
-async function stillWaiting(scope: Reader, batches: AlertBatch[]) {
-  const waiting = batches
-    .toSorted((a, b) => a.queuedAt.localeCompare(b.queuedAt))
-    .flatMap((batch) => batch.alerts.map((alert) => ({ alert, batch })));
-  const closed = await readClosedIds(
-    scope,
-    waiting
-      .filter(({ batch }) => batch.failedRounds > 0)
-      .map(({ alert }) => alert.alarmId),
-  );
-  return waiting.filter(
-    ({ alert }) => alert.afterClose || !closed.has(alert.alarmId),
-  );
 }

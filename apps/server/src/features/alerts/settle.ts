@@ -1,147 +1,127 @@
-import { and, gt, isNull } from 'drizzle-orm';
+import type { Alert, Message } from '@fault-tracker/contract';
+import { groupBy, uniq } from 'es-toolkit';
 
 import { anyOf } from '../../core/database/columns';
-import { groupBy } from '../../core/group-by';
 import type { Writer } from '../../core/scope/writer';
 import { pushTokens } from '../accounts/tables';
 import { type Receipt, recordReceipts } from './history';
-import { alertOutbox } from './outbox';
-import type { Planned } from './plan';
 import type { Delivery, Push } from './push-gateway';
-import { type AlertBatch, alertBatches } from './tables';
+import type { Phone } from './queries';
+import { type PushBatch, pushJob } from './queue';
 
 const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 10_000;
-const GIVE_UP_MS = 60 * 60_000;
+const LONGEST_RETRY_MS = 8000;
 /** After this many failed rounds the history says that nobody was reached. */
 const ROUNDS_BEFORE_SAYING_SO = 3;
 
-export type PlannedDelivery = Delivery<Push & { planned: Planned }>;
+/** Whom a push is for, and what it stands for. */
+interface Content {
+  phones: Phone[];
+  covers: (Alert | Message)[];
+}
+export type RoundPush = Push & { content: Content };
+
+/** What became of an alert or a message. Those that fared alike share one. */
+interface Fate {
+  owedTokens: string[];
+  reachedUserIds: string[];
+}
 
 export async function dropDeadTokens(tx: Writer, deliveries: Delivery<Push>[]) {
   const dead = deliveries.filter(({ outcome }) => outcome === 'dead');
   if (dead.length === 0) return;
   const tokens = dead.map(({ token }) => token);
   await tx.delete(pushTokens, anyOf(pushTokens.token, tokens));
+  tx.announce(pushTokens);
 }
 
 /** Stores how a round went: what is left to send, and who was reached. */
 export async function settleRound(
   tx: Writer,
-  batches: AlertBatch[],
-  deliveries: PlannedDelivery[],
+  batches: PushBatch[],
+  deliveries: Delivery<RoundPush>[],
 ) {
-  const pushes = groupBy(deliveries, ({ push }) => push.planned).map((own) => ({
-    ...own[0].push.planned,
-    deliveries: own,
-  }));
-  const failed = new Set(
-    pushes
-      .filter((push) => push.deliveries.some((d) => d.outcome === 'failed'))
-      .flatMap(({ covers }) => covers.map(({ batch }) => batch)),
-  );
-  const age = (batch: AlertBatch) => Date.now() - Date.parse(batch.queuedAt);
-  const retried = [...failed].filter((batch) => age(batch) < GIVE_UP_MS);
-  const finished = batches.filter((batch) => !retried.includes(batch));
-
   await dropDeadTokens(tx, deliveries);
-  const finishedIds = finished.map(({ id }) => id);
-  await tx.delete(alertBatches, anyOf(alertBatches.id, finishedIds));
-  await planRetry(tx, retried, pushes);
+  const fateOf = fatesOf(deliveries);
+  const receipts: Receipt[] = [];
 
-  const overdue = retried.filter(
-    ({ failedRounds }) => failedRounds + 1 === ROUNDS_BEFORE_SAYING_SO,
-  );
-  await recordReceipts(
-    tx,
-    receiptsOf(pushes, [...finished, ...overdue], tx.now),
-  );
-}
-
-type SentPush = Planned & { deliveries: PlannedDelivery[] };
-
-async function planRetry(
-  tx: Writer,
-  batches: AlertBatch[],
-  pushes: SentPush[],
-) {
-  if (batches.length === 0) return;
-  // All that has failed waits for the same round, so that it can be bundled.
-  const [round] = await tx
-    .selectFields(
-      { dueAt: alertBatches.dueAt, leaseId: alertBatches.leaseId },
-      alertBatches,
-      and(isNull(alertBatches.leaseId), gt(alertBatches.failedRounds, 0)),
-    )
-    .limit(1);
-  const rounds = Math.min(...batches.map(({ failedRounds }) => failedRounds));
-  const delayMs = Math.min(FIRST_RETRY_MS * 2 ** rounds, LONGEST_RETRY_MS);
-  const due = round ?? alertOutbox.dueIn(tx, delayMs);
-
-  const sentOf = new Map(
-    batches.map((batch) => [batch, new Map(Object.entries(batch.sent))]),
-  );
-  for (const { lead, count, covers, deliveries } of pushes) {
-    const done = deliveries.filter(({ outcome }) => outcome !== 'failed');
-    for (const batch of new Set(covers.map(({ batch }) => batch))) {
-      const sent = sentOf.get(batch);
-      for (const { token } of done) {
-        const earlier = sent?.get(token) ?? [];
-        sent?.set(token, count > 1 ? 'all' : [...earlier, lead.alarmId]);
-      }
+  for (const batch of batches) {
+    const { message, queuedAt, failedRounds } = batch;
+    if (message) retry(tx, batch, fateOf(message));
+    for (const [fate, alerts] of groupByValue(batch.alerts, fateOf)) {
+      retry(tx, { ...batch, alerts }, fate);
+      const { owedTokens, reachedUserIds: userIds } = fate;
+      const isTooEarly =
+        owedTokens.length > 0 && failedRounds + 1 !== ROUNDS_BEFORE_SAYING_SO;
+      if (userIds.length === 0 && isTooEarly) continue;
+      receipts.push({
+        alarmIds: alerts.filter(isRecorded).map(({ alarmId }) => alarmId),
+        userIds,
+        unlessSince: userIds.length > 0 ? tx.now : queuedAt,
+      });
     }
   }
-  await tx.updateMany(
-    alertBatches,
-    ['id'],
-    [...sentOf].map(([{ id, failedRounds }, sent]) => ({
-      id,
-      ...due,
-      failedRounds: failedRounds + 1,
-      sent: Object.fromEntries(sent),
-    })),
+  await recordReceipts(tx, receipts);
+}
+
+/** Reminders and hand-overs are in the history already, and would only crowd it. */
+const isRecorded = ({ reason }: Alert) =>
+  reason !== 'reminder' && reason !== 'lost' && reason !== 'joined';
+
+function retry(tx: Writer, batch: PushBatch, { owedTokens }: Fate) {
+  if (owedTokens.length === 0) return;
+  const { failedRounds } = batch;
+  const stepMs = Math.min(FIRST_RETRY_MS * 2 ** failedRounds, LONGEST_RETRY_MS);
+  // Retries fall on multiples of their step, so they meet and can be bundled.
+  const delayMs = stepMs - (Date.parse(tx.now) % stepMs);
+  tx.enqueue(
+    pushJob,
+    { ...batch, tokens: owedTokens, failedRounds: failedRounds + 1 },
+    { delayMs },
   );
 }
 
-/** Who was reached about each alarm; of `concluded` batches, also if nobody. */
-function receiptsOf(
-  pushes: SentPush[],
-  concluded: AlertBatch[],
-  now: string,
-): Receipt[] {
-  const reachedByPush = pushes.map(({ phones, deliveries }) => {
-    const accepted = new Set(
-      deliveries.flatMap((d) => (d.outcome === 'accepted' ? d.token : [])),
-    );
-    return phones.flatMap(({ token, user }) =>
-      accepted.has(token) ? user.id : [],
-    );
-  });
-  const pushesOfAlarm = new Map<string, number[]>();
+/** Like `groupBy`, with objects as keys. */
+function groupByValue<Item, Key>(items: Item[], keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
+
+function fatesOf(deliveries: Delivery<RoundPush>[]) {
+  const pushes = [...groupByValue(deliveries, ({ push }) => push.content)].map(
+    ([{ phones, covers }, own]) => {
+      const { accepted = [], failed = [] } = groupBy(own, (one) => one.outcome);
+      const reached = new Set(accepted.map(({ token }) => token));
+      return {
+        covers,
+        owedTokens: failed.map(({ token }) => token),
+        reachedUserIds: phones.flatMap(({ token, userId }) =>
+          reached.has(token) ? userId : [],
+        ),
+      };
+    },
+  );
+  const indexesOf = new Map<Alert | Message, number[]>();
   for (const [index, { covers }] of pushes.entries()) {
-    if (reachedByPush[index]?.length === 0) continue;
-    for (const { alert } of covers) {
-      if (!pushesOfAlarm.get(alert.alarmId)?.push(index)) {
-        pushesOfAlarm.set(alert.alarmId, [index]);
-      }
+    for (const item of covers) {
+      if (!indexesOf.get(item)?.push(index)) indexesOf.set(item, [index]);
     }
   }
 
-  const reached = groupBy(pushesOfAlarm, ([, indexes]) => indexes.join()).map(
-    (group) => ({
-      alarmIds: group.map(([alarmId]) => alarmId),
-      userIds: [
-        ...new Set(group[0][1].flatMap((index) => reachedByPush[index] ?? [])),
-      ],
-      unlessSince: now,
-    }),
-  );
-  const missed = concluded.map(({ alerts, queuedAt }) => ({
-    alarmIds: alerts
-      .map(({ alarmId }) => alarmId)
-      .filter((alarmId) => !pushesOfAlarm.has(alarmId)),
-    userIds: [],
-    unlessSince: queuedAt,
-  }));
-  return [...reached, ...missed];
+  const fates = new Map<string, Fate>();
+  return (item: Alert | Message): Fate => {
+    const indexes = indexesOf.get(item) ?? [];
+    const key = indexes.join();
+    const own = () => indexes.flatMap((index) => pushes[index] ?? []);
+    const fate = fates.get(key) ?? {
+      owedTokens: own().flatMap((push) => push.owedTokens),
+      reachedUserIds: uniq(own().flatMap((push) => push.reachedUserIds)),
+    };
+    fates.set(key, fate);
+    return fate;
+  };
 }

@@ -18,12 +18,14 @@ import { users } from '../accounts/tables';
 import { readStoredAlarm, updateAlarms } from '../alarms/store';
 import { assets } from '../assets/tables';
 import { MESSAGE_WORDING } from './message-wording';
-import { MAX_TEXT_LENGTH } from './queries';
+import { queuePushes } from './queue';
 import { readRoster } from './roster';
 import { messages } from './tables';
 
 /** How long a phone that was out of reach can still fetch a message. */
 const KEPT_DAYS = 1;
+/** A push may weigh 4 KB, and a lock screen shows less than this. */
+const MAX_TEXT_LENGTH = 300;
 
 export type Topic =
   | { kind: 'feed_silent'; keyName: string; since: string }
@@ -68,6 +70,7 @@ export async function tell(tx: Writer, to: Addressees, topic: Topic) {
   const oldest = subDays(tx.now, KEPT_DAYS).toISOString();
   await tx.delete(messages, lt(messages.sentAt, oldest));
   await tx.insert(messages, message);
+  queuePushes(tx, { alerts: [], message });
 }
 
 async function managersToTell(tx: Writer, actorId: string | null) {

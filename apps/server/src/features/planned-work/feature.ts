@@ -11,6 +11,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { invalidField } from '../../core/problem';
+import { checkTimersAt } from '../alerts/timer-job';
 import { assets } from '../assets/tables';
 import { readPlannedWork } from './store';
 import { plannedWork } from './tables';
@@ -37,6 +38,7 @@ export const plannedWorkFeature: Feature = {
         const inService = and(eq(assets.id, nodeId), eq(assets.retired, false));
         await tx.get(assets, inService, 'Node');
         requireValidPeriod(from, until, tx.now);
+        checkTimersAt(tx, until);
         return tx.insert(plannedWork, {
           ...body,
           id,
@@ -60,6 +62,7 @@ export const plannedWorkFeature: Feature = {
           concluded: !hasBegun,
         };
         await tx.update(plannedWork, where, ended);
+        checkTimersAt(tx, tx.now);
         return { ...work, ...ended };
       }),
     ),

@@ -5,9 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, makeStyles, radii, sizes, spacing } from '@/core/theme';
+import { durations, makeStyles, radii, spacing } from '@/core/theme';
 import { dotted } from '@/core/translations';
 
 import { RoundIcon } from '../basics/icon';
@@ -15,7 +14,10 @@ import { Column, Row } from '../basics/stacks';
 import { Text } from '../basics/text';
 import { Button } from '../controls/button';
 import { IconButton } from '../controls/icon-button';
-import { dismissNotice, type Notice } from './overlay-store';
+import { dismissNotice, type ShownNotice } from './overlay-store';
+
+/** Keeps the button on screen, whatever the message. */
+const MAX_MESSAGE_LINES = 10;
 
 const ICONS = {
   critical: TriangleAlert,
@@ -26,69 +28,56 @@ const ICONS = {
   success: CircleCheck,
 };
 
-export function NoticeCard({ notice }: { notice: Notice }) {
+export function NoticeCard({ notice }: { notice: ShownNotice }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const { tone, title, message, action } = notice;
+  const { key, tone, title, message, action } = notice;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(
       dotted(notice.title, notice.message),
     );
     if (notice.action || notice.tone === 'critical') return;
-    const timer = setTimeout(dismissNotice, durations.notice);
+    const timer = setTimeout(() => dismissNotice(notice.key), durations.notice);
     return () => clearTimeout(timer);
   }, [notice]);
 
   return (
-    <View style={[styles.frame, { top }]}>
-      <View role="alert" style={styles.card}>
-        <Row gap="md">
-          <RoundIcon icon={ICONS[tone]} tone={tone} />
-          <Column fill>
-            <Text strong>{title}</Text>
-            {!!message && (
-              <Text variant="detail" muted>
-                {message}
-              </Text>
-            )}
-          </Column>
-          <IconButton
-            plain
-            icon={X}
-            tone="neutral"
-            label={t('action.dismiss')}
-            onPress={dismissNotice}
-          />
-        </Row>
-        {action && (
-          <Button
-            compact
-            label={action.label}
-            onPress={() => {
-              dismissNotice();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+    <View role="alert" style={styles.card}>
+      <Row gap="md">
+        <RoundIcon icon={ICONS[tone]} tone={tone} />
+        <Column fill>
+          <Text strong>{title}</Text>
+          {!!message && (
+            <Text variant="detail" muted numberOfLines={MAX_MESSAGE_LINES}>
+              {message}
+            </Text>
+          )}
+        </Column>
+        <IconButton
+          plain
+          icon={X}
+          tone="neutral"
+          label={t('action.dismiss')}
+          onPress={() => dismissNotice(key)}
+        />
+      </Row>
+      {action && (
+        <Button
+          compact
+          label={action.label}
+          onPress={() => {
+            dismissNotice(key);
+            action.onPress();
+          }}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  frame: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    padding: spacing.sm,
-    pointerEvents: 'box-none',
-  },
   card: {
-    width: '100%',
-    maxWidth: sizes.pageWidth,
     gap: spacing.md,
     padding: spacing.gutter,
     borderRadius: radii.panel,

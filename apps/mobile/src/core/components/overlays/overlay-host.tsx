@@ -1,16 +1,16 @@
 import { useEffect, useId } from 'react';
 
 import { ConfirmDialog } from './confirm-dialog';
-import { NoticeCard } from './notice-card';
+import { NoticeStack } from './notice-stack';
 import { useOverlays } from './overlay-store';
 
 /**
- * Draws the notice and the confirm dialog. A native modal covers the root, so
+ * Draws the notices and the confirm dialog. A native modal covers the root, so
  * each sheet has a host of its own, and the topmost one draws.
  */
 export function OverlayHost() {
   const id = useId();
-  const { notice, question, hosts } = useOverlays();
+  const { notices, question, hosts } = useOverlays();
 
   useEffect(() => {
     useOverlays.setState((state) => ({ hosts: [...state.hosts, id] }));
@@ -23,7 +23,7 @@ export function OverlayHost() {
   if (hosts.at(-1) !== id) return null;
   return (
     <>
-      {notice && <NoticeCard notice={notice} />}
+      {notices.length > 0 && <NoticeStack notices={notices} />}
       {question && <ConfirmDialog {...question} />}
     </>
   );

@@ -8,7 +8,11 @@ export interface Notice {
   message?: string | undefined;
   /** A notice with an action, or a critical one, stays until it is dismissed. */
   action?: { label: string; onPress: () => void } | undefined;
+  /** Names its subject. Only a notice about the same subject replaces it. */
+  key?: string;
 }
+
+export type ShownNotice = Notice & { key: string };
 
 export interface Question {
   title: string;
@@ -18,25 +22,44 @@ export interface Question {
 }
 
 interface Overlays {
-  notice: Notice | null;
+  /** In the order in which they are shown. */
+  notices: ShownNotice[];
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
   /** Every open sheet is a host; only the last one can be seen. */
   hosts: string[];
 }
 
 export const useOverlays = create<Overlays>(() => ({
-  notice: null,
+  notices: [],
   question: null,
   hosts: [],
 }));
 
-/** Shows the app's one notice, in place of the one before. */
-export const showNotice = (notice: Notice) => useOverlays.setState({ notice });
+/** The key of plain answers to the user's own taps, which replace each other. */
+const ANSWER = 'answer';
 
-export const dismissNotice = () => useOverlays.setState({ notice: null });
+const RANKS: Partial<Record<Tone, number>> = { critical: 1, major: 2 };
+const rankOf = ({ key, tone }: ShownNotice) =>
+  key === ANSWER ? 0 : (RANKS[tone] ?? 3);
+
+/** Adds a notice to those that are unread: the worst first, then the oldest. */
+export function showNotice(notice: Notice) {
+  const key = notice.key ?? (notice.action ? notice.title : ANSWER);
+  useOverlays.setState(({ notices }) => ({
+    notices: [
+      ...notices.filter((other) => other.key !== key),
+      { ...notice, key },
+    ].sort((a, b) => rankOf(a) - rankOf(b)),
+  }));
+}
+
+export const dismissNotice = (key: string) =>
+  useOverlays.setState(({ notices }) => ({
+    notices: notices.filter((notice) => notice.key !== key),
+  }));
 
 export function dismissOverlays() {
-  dismissNotice();
+  useOverlays.setState({ notices: [] });
   useOverlays.getState().question?.answer(false);
 }
 

@@ -1,6 +1,7 @@
 import type { AlarmEvent } from '@fault-tracker/contract';
 import type { TFunction } from 'i18next';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import Headset from 'lucide-react-native/icons/headset';
@@ -70,6 +71,10 @@ export function describeEvent(
       if (count > 0) names.push(t('event.others', { count }));
       return stop(Send, 'neutral', t('event.notified'), names.join(', '));
     }
+    case 'reminded':
+      return stop(BellRing, 'major', t('event.reminded'));
+    case 'timed_alert':
+      return stop(BellRing, 'major', t(`event.timed.${event.reason}`));
     case 'assigned':
       return stop(
         User,

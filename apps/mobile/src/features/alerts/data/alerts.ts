@@ -1,4 +1,9 @@
-import { pushApi, testNotificationText } from '@fault-tracker/contract';
+import {
+  pushApi,
+  pushKeyOf,
+  pushMessageSchema,
+  testNotificationText,
+} from '@fault-tracker/contract';
 import { ok } from 'neverthrow';
 import { createStore } from 'zustand/vanilla';
 
@@ -29,7 +34,7 @@ export function createAlerts(
   const store = createStore<AlertsState>(() => ({
     permission: null,
     tap: null,
-    unshown: null,
+    unshown: [],
   }));
   const isNewNotice = createSeenLedger(userStore, 'notices');
   const isNewTap = createSeenLedger(userStore, 'taps');
@@ -44,12 +49,23 @@ export function createAlerts(
     if (permission === 'granted') await registration.ensure();
   }
 
+  const showInApp = (announcement: Announcement) =>
+    store.setState(({ unshown }) => ({ unshown: [...unshown, announcement] }));
+
   async function announce(announcement: Announcement) {
-    const { text, ...message } = announcement;
-    if (!(await isNewNotice(message.alarmId, message.notice))) return;
-    const showInApp = () => store.setState({ unshown: announcement });
-    if ((await notifier.permission()) !== 'granted') return showInApp();
-    await notifier.show(text, message).catch(showInApp);
+    const { text, notice, isHandover } = announcement;
+    if (isHandover) showInApp(announcement);
+    if (!(await isNewNotice(pushKeyOf(announcement), notice))) return;
+    const fallBack = () => isHandover || showInApp(announcement);
+    if ((await notifier.permission()) !== 'granted') return void fallBack();
+    await notifier
+      .show(text, pushMessageSchema.parse(announcement))
+      .catch(fallBack);
+  }
+
+  function showMissed(announcement: Announcement) {
+    void isNewNotice(pushKeyOf(announcement), announcement.notice);
+    showInApp({ ...announcement, isMissed: true });
   }
 
   function showTest(ifShown: TestResult): Promise<TestResult> {
@@ -61,7 +77,11 @@ export function createAlerts(
   }
 
   // Not tied to a sign-in: the tap may be what leads to one.
-  push.onOpen((tap) => store.setState({ tap }));
+  let tappedKey: string | undefined;
+  push.onOpen((tap) => {
+    tappedKey = pushKeyOf(tap);
+    store.setState({ tap });
+  });
 
   session.whileSignedIn(() => {
     // A browser lets a page ask only after a click.
@@ -71,12 +91,16 @@ export function createAlerts(
         void announce(announcement);
         void sync.syncNow();
       }),
-      watchReplica(
-        sync,
-        platform ? foreground : undefined,
-        (announcement) => void announce(announcement),
-      ),
-      foreground.onChange((isActive) => isActive && void refresh()),
+      watchReplica(core, {
+        foreground: platform ? foreground : undefined,
+        onNews: (announcement) => void announce(announcement),
+        onMissed: showMissed,
+        tappedKey: () => tappedKey,
+      }),
+      foreground.onChange((isActive) => {
+        if (isActive) void refresh();
+        else tappedKey = undefined;
+      }),
       sync.view.subscribe((now, before) => {
         if (before.connection === 'offline' && now.connection === 'online') {
           void refresh();
@@ -88,7 +112,7 @@ export function createAlerts(
       registration.forget();
       const { status } = session.store.getState().session;
       if (status === 'signedOut') notifier.dismissAll();
-      store.setState({ unshown: null });
+      store.setState({ unshown: [] });
     };
   });
 
@@ -102,13 +126,13 @@ export function createAlerts(
       const { tap } = store.getState();
       store.setState({ tap: null });
       if (!tap || !(await isNewTap(tap.tapId, 1))) return null;
-      void isNewNotice(tap.alarmId, tap.notice);
-      return tap.alarmId;
+      void isNewNotice(pushKeyOf(tap), tap.notice);
+      return tap.alarmId ?? null;
     },
 
     takeUnshown() {
       const { unshown } = store.getState();
-      store.setState({ unshown: null });
+      store.setState({ unshown: [] });
       return unshown;
     },
 

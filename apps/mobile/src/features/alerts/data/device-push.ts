@@ -1,4 +1,8 @@
-import { ALERT_CHANNEL_ID, pushMessageSchema } from '@fault-tracker/contract';
+import {
+  ALERT_CHANNEL_ID,
+  pushKeyOf,
+  pushMessageSchema,
+} from '@fault-tracker/contract';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -99,7 +103,7 @@ export const notifier: Notifier = {
   },
   async show({ title, body }, message) {
     await Notifications.scheduleNotificationAsync({
-      identifier: message?.alarmId,
+      identifier: message && pushKeyOf(message),
       content: {
         title,
         body,

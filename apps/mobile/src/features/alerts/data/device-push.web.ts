@@ -1,3 +1,5 @@
+import { pushKeyOf } from '@fault-tracker/contract';
+
 import type { Notifier, PushChannel, Tap } from '../domain/push-channel';
 import { createListeners } from './listeners';
 
@@ -24,7 +26,7 @@ export const notifier: Notifier = {
   requestPermission: () => Notification.requestPermission().then(permission),
   async show({ title, body }, message) {
     // Open tabs share a tag, and so one notification for each piece of news.
-    const tag = message && `${message.alarmId} ${message.notice}`;
+    const tag = message && `${pushKeyOf(message)} ${message.notice}`;
     const notification = new Notification(title, { body, tag });
     shown.add(notification);
     notification.addEventListener('close', () => shown.delete(notification));

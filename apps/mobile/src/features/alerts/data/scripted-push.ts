@@ -28,7 +28,10 @@ export function createScriptedPush() {
     answer: 'granted' as Permission,
     shown: [] as (NotificationText & { message?: PushMessage })[],
     settingsOpened: 0,
-    receive(message: Scripted, text = { title: message.alarmId, body: '' }) {
+    receive(
+      message: Scripted,
+      text = { title: message.alarmId ?? '', body: '' },
+    ) {
       messages.emit({ ...pushMessageSchema.parse(message), text });
     },
     tap(message: Scripted, tapId = String(Math.random())) {

@@ -1,44 +1,90 @@
-import type { Alarm } from '@fault-tracker/contract';
+import type { User } from '@fault-tracker/contract';
 
+import type { Core } from '@/core/create-core';
 import type { Foreground } from '@/core/ports/types';
-import type { SyncService, View } from '@/core/sync';
+import type { View } from '@/core/sync';
 
+import {
+  announceAlerts,
+  announceMessage,
+  announceMissed,
+} from '../domain/announcements';
 import type { Announcement } from '../domain/push-channel';
-import { announcementsSince } from '../domain/replica-news';
+import type { Replica } from '../domain/replica';
+import { alertsSince, stillRelevant } from '../domain/replica-news';
 
-const byId = (view: View) =>
-  new Map(view.alarms.all().map((alarm) => [alarm.id, alarm]));
+const snapshotOf = ({ alarms, messages }: View) => ({
+  alarms: new Map(alarms.all().map((alarm) => [alarm.id, alarm])),
+  messageIds: new Set(messages.map(({ id }) => id)),
+});
+
+function replicaOf(view: View, user: User, now: number): Replica {
+  const { roster, assets, colleagues } = view;
+  const reachable = roster.find(({ id }) => id === user.id)?.reachable ?? true;
+  const self = { ...user, reachable };
+  return {
+    now,
+    language: user.language,
+    user: self,
+    roster: [self, ...roster.filter(({ id }) => id !== user.id)],
+    alarms: view.alarms.all(),
+    plannedWork: view.plannedWork,
+    assetOf: (id) => assets.get(id),
+    placeIdsOf: (id) => assets.placeIds(id),
+    nameOf: (userId) => colleagues.find(({ id }) => id === userId)?.displayName,
+  };
+}
+
+interface Listener {
+  /** Given on a phone, where the system shows pushes in the background. */
+  foreground: Foreground | undefined;
+  onNews(announcement: Announcement): void;
+  onMissed(announcement: Announcement): void;
+  /** The key of the push that the user opened the app with. */
+  tappedKey(): string | undefined;
+}
 
 /**
- * Alerts an open app from its own sync, gateway or not. What happened while
- * it was closed is no news: that is for pushes and for Overview.
+ * Alerts an open app from its own sync, gateway or not. The first sync after
+ * the app was closed brings what was missed, since a phone that was out of
+ * reach gets only its last push.
  */
 export function watchReplica(
-  { view }: SyncService,
-  /** Given on a phone, where the system shows pushes in the background. */
-  foreground: Foreground | undefined,
-  announce: (announcement: Announcement) => void,
+  { sync: { view }, clock }: Pick<Core, 'sync' | 'clock'>,
+  { foreground, onNews, onMissed, tappedKey }: Listener,
 ) {
-  let known: Map<string, Alarm> | null = null;
+  let known = view.getState().lastSyncAt ? snapshotOf(view.getState()) : null;
+  let wasAway = known !== null;
   const stopForeground = foreground?.onChange((isActive) => {
-    if (!isActive) known = null;
+    if (!isActive) wasAway = true;
   });
 
   const stopView = view.subscribe((now, before) => {
-    const { user, alarms, assets, lastSyncAt } = now;
+    const { user, lastSyncAt } = now;
     if (!user || !lastSyncAt || foreground?.isActive() === false) return;
     // Opened without signal: what the first sync brings may be long after.
-    if (now.connection === 'offline') known ??= byId(now);
+    if (now.connection === 'offline') wasAway = false;
     if (lastSyncAt === before.lastSyncAt) return;
 
-    const earlier = known;
-    known = byId(now);
+    const [earlier, isMissed] = [known, wasAway];
+    [known, wasAway] = [snapshotOf(now), false];
     if (!earlier) return;
-    announcementsSince(earlier, {
-      user,
-      alarms: alarms.all(),
-      assetOf: (id) => assets.get(id),
-    }).forEach(announce);
+
+    const replica = replicaOf(now, user, clock.now());
+    const alerts = alertsSince(earlier.alarms, replica);
+    const messages = now.messages
+      .filter(({ id }) => !earlier.messageIds.has(id))
+      .filter(({ userIds }) => userIds.includes(user.id))
+      .map((message) => announceMessage(message, user.language));
+    if (!isMissed) {
+      return [...announceAlerts(alerts, replica), ...messages].forEach(onNews);
+    }
+    const tapped = tappedKey();
+    const unseen = alerts.filter(({ alarmId }) => alarmId !== tapped);
+    [
+      ...announceMissed(stillRelevant(unseen, replica), replica),
+      ...messages.filter(({ messageId }) => messageId !== tapped),
+    ].forEach(onMissed);
   });
 
   return () => {

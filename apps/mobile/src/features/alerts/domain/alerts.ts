@@ -12,15 +12,15 @@ export interface AlertsState {
   permission: Permission | null;
   /** Waits here for a signed-in user and a router. */
   tap: Tap | null;
-  /** An alert that the system did not show, so that the app has to. */
-  unshown: Announcement | null;
+  /** Alerts that the app has to show itself. */
+  unshown: Announcement[];
 }
 
 export interface Alerts extends Pick<Notifier, 'platform' | 'openSettings'> {
   store: StoreApi<AlertsState>;
   /** The alarm that the waiting tap opens. A tap is given out only once. */
   takeTap(): Promise<string | null>;
-  takeUnshown(): Announcement | null;
+  takeUnshown(): Announcement[];
   requestPermission(): Promise<void>;
   hasGateway(): Outcome<boolean>;
   sendTest(): Outcome<TestResult>;

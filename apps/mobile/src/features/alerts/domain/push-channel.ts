@@ -2,7 +2,15 @@ import type { NotificationText, PushMessage } from '@fault-tracker/contract';
 
 import type { Unsubscribe } from '@/core/ports/types';
 
-export type Announcement = PushMessage & { text: NotificationText };
+export type Announcement = PushMessage & {
+  text: NotificationText;
+  /** It stands for several alarms. */
+  isSummary?: boolean;
+  /** The user has lost an alarm or shares one, which the open screen must say. */
+  isHandover?: boolean;
+  /** It came while the app was closed. */
+  isMissed?: boolean;
+};
 
 /** The system may report one tap several times, each with the same `tapId`. */
 export type Tap = PushMessage & { tapId: string };

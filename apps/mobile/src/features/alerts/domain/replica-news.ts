@@ -1,79 +1,93 @@
 import {
   type Alarm,
   type Alert,
-  alertReasonOf,
-  alertText,
-  type Asset,
-  isAlerted,
+  type AlertCause,
+  alertsOf,
+  causeOf,
   isCurrent,
-  MAX_SEPARATE_ALERTS,
-  type User,
-  worstAlert,
+  isOffDuty,
+  isPersonal,
+  needsTaking,
+  plannedWorkAt,
+  recipientsOf,
+  sharerOf,
 } from '@fault-tracker/contract';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
-import type { Announcement } from './push-channel';
+import type { Replica } from './replica';
 
-interface Replica {
-  user: User;
-  alarms: readonly Alarm[];
-  assetOf(id: string): Asset | undefined;
-}
-
-/** What the server would push about the changes since `known`. */
-export function announcementsSince(
+/** The alerts that the server sends this user for the changes since `known`. */
+export function alertsSince(
   known: ReadonlyMap<string, Alarm>,
-  { user, alarms, assetOf }: Replica,
-): Announcement[] {
-  const news = alarms.flatMap((alarm) => {
+  replica: Replica,
+): Alert[] {
+  const { alarms, now } = replica;
+  return alarms.flatMap((alarm) => {
     const before = known.get(alarm.id);
-    // News of an alarm that was closed already is a fault that came back.
-    const isBack =
-      before && !isCurrent(before) && before.notice !== alarm.notice;
-    if (before === alarm || !(isCurrent(alarm) || isBack)) return [];
-    const path = pathOf(alarm.assetId, assetOf);
-    const placeIds = path.map(({ id }) => id);
-    const alert = alertsAfter(alarm, before).find((alert) =>
-      isAlerted(user, alert, placeIds),
+    if (before === alarm) return [];
+    const alerts = newCauses(alarm, before, replica).flatMap((cause, age) => {
+      const notice = Math.max(1, (alarm.notice ?? 1) - age);
+      return alertsOf({ ...alarm, notice }, cause, now);
+    });
+    const own = alerts.filter((alert) => isForUser(alert, replica));
+    // That an alarm is no longer theirs matters more than what followed.
+    const lost = own.find(
+      ({ reason }) => reason === 'lost' && alarm.assigneeId !== replica.user.id,
     );
-    return alert ? { ...alert, alarm, path } : [];
-  });
-
-  const isStorm = news.length > MAX_SEPARATE_ALERTS;
-  return (isStorm ? [worstAlert(news)] : news).map((alert) => {
-    const { alarmId, severity, notice, alarm, path } = alert;
-    const subject = {
-      description: alarm.description,
-      assetName: path[0]?.name ?? alarm.assetId,
-      sectionName: path.find(({ level }) => level === 'section')?.name ?? null,
-      kmPost: path[0]?.kmPost ?? null,
-    };
-    const count = isStorm ? news.length : 1;
-    const text = alertText(user.language, alert, subject, count);
-    return { alarmId, severity, notice, text };
+    return lost ?? own[0] ?? lateSharing(alarm, before, replica);
   });
 }
 
-/** Newest first. */
-function alertsAfter(alarm: Alarm, before: Alarm | undefined): Alert[] {
-  const { id: alarmId, severity, assigneeId, notice = 1 } = alarm;
-  return alarm.events
-    .filter(({ recordedAt }) => !before || recordedAt > before.updatedAt)
-    .flatMap((event) => {
-      const reason = alertReasonOf(event, severity);
-      return reason ? { reason, actorId: event.actorId } : [];
-    })
-    .reverse()
-    .map((cause, age) => ({
-      ...cause,
-      alarmId,
-      severity,
-      assigneeId,
-      notice: Math.max(1, notice - age),
-    }));
+/** Of the alerts that came while the app was closed, those that still matter. */
+export function stillRelevant(alerts: Alert[], { alarms, now }: Replica) {
+  const byId = new Map(alarms.map((alarm) => [alarm.id, alarm]));
+  return alerts.filter(({ alarmId, reason }) => {
+    const alarm = byId.get(alarmId);
+    if (!alarm || !isCurrent(alarm)) return false;
+    return (
+      needsTaking(alarm, now) || isPersonal(reason) || reason === 'hold_ended'
+    );
+  });
 }
 
-/** The asset, then the nodes above it. */
-function pathOf(id: string | null, assetOf: Replica['assetOf']): Asset[] {
-  const node = id === null ? undefined : assetOf(id);
-  return node ? [node, ...pathOf(node.parentId, assetOf)] : [];
+const newEvents = (alarm: Alarm, before: Alarm | undefined) =>
+  alarm.events.filter(
+    ({ recordedAt }) => !before || recordedAt > before.updatedAt,
+  );
+
+/** Newest first. One stored change is at most one piece of news. */
+function newCauses(alarm: Alarm, before: Alarm | undefined, { now }: Replica) {
+  const causes = newEvents(alarm, before).flatMap((event) => {
+    const cause = causeOf(event, alarm, now);
+    return cause ? { cause, recordedAt: event.recordedAt } : [];
+  });
+  return uniqBy(causes, ({ recordedAt }) => recordedAt)
+    .map(({ cause }) => cause)
+    .reverse();
+}
+
+function isForUser(alert: Alert, replica: Replica) {
+  const { user, roster, plannedWork, now } = replica;
+  const placeIds = replica.placeIdsOf(alert.assetId);
+  if (!isPersonal(alert.reason) && plannedWorkAt(plannedWork, placeIds, now)) {
+    return false;
+  }
+  // Only a manager's alerts can depend on who else is there.
+  const people =
+    user.role === 'manager' && isOffDuty(user, now) ? roster : [user];
+  return recipientsOf(alert, people, placeIds, now).people.includes(user);
+}
+
+/** The user started work, and only now learns that a colleague has the alarm. */
+function lateSharing(
+  alarm: Alarm,
+  before: Alarm | undefined,
+  { user, now }: Replica,
+): Alert[] {
+  const [holderId] = newEvents(alarm, before).flatMap((event) =>
+    event.actorId === user.id ? (sharerOf(event, user.id) ?? []) : [],
+  );
+  if (!holderId || !before || before.assigneeId === holderId) return [];
+  const cause: AlertCause = { reason: 'joined', actorId: holderId };
+  return alertsOf(alarm, cause, now);
 }

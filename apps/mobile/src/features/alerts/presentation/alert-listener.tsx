@@ -1,4 +1,5 @@
-import { usePathname } from 'expo-router';
+import { pushKeyOf } from '@fault-tracker/contract';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,14 +26,25 @@ export function AlertListener() {
   }, [alerts, tap]);
 
   useEffect(() => {
-    const alert = unshown && alerts.takeUnshown();
-    if (!alert) return;
-    showNotice({
-      tone: SEVERITY_LOOKS[alert.severity].tone,
-      title: alert.text.title,
-      message: alert.text.body,
-      action: { label: t('open'), onPress: () => open(alert.alarmId) },
-    });
+    if (unshown.length === 0) return;
+    for (const alert of alerts.takeUnshown()) {
+      const { alarmId, text, isSummary, isMissed } = alert;
+      const openAlarmAction = alarmId && {
+        label: t('open'),
+        onPress: () => open(alarmId),
+      };
+      const openListAction = {
+        label: t('openList'),
+        onPress: () => router.navigate('/alarms'),
+      };
+      showNotice({
+        key: pushKeyOf(alert),
+        tone: SEVERITY_LOOKS[alert.severity].tone,
+        title: text.title,
+        message: isMissed ? `${t('missed')}\n${text.body}` : text.body,
+        action: isSummary ? openListAction : openAlarmAction || undefined,
+      });
+    }
   }, [alerts, unshown, t]);
 
   return null;
