@@ -4,6 +4,7 @@ import * as z from 'zod';
 export const PROBLEM_STATUS = {
   invalid_request: 400,
   invalid_file: 400,
+  app_outdated: 400,
   invalid_credentials: 401,
   unauthenticated: 401,
   forbidden: 403,
@@ -11,6 +12,7 @@ export const PROBLEM_STATUS = {
   account_deactivated: 403,
   edit_window_closed: 403,
   not_found: 404,
+  unknown_call: 404,
   conflict: 409,
   impossible_transition: 409,
   too_large: 413,
@@ -36,7 +38,7 @@ export const problemSchema = z.object({
   detail: z.string(),
   /** With a 409: the record as the server has it. */
   current: z.unknown().optional(),
-  /** With an impossible transition: why, as a key of `COMMAND_REFUSALS`. */
+  /** With a refused alarm command: why, as a key of `COMMAND_REFUSALS`. */
   reason: z.string().optional(),
   /** With a conflict: what overtook the write, who did it and when. */
   changedBy: z

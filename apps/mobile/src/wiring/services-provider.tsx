@@ -2,9 +2,12 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { CoreContext, useCore } from '@/core/core-context';
+import { type Failure, isTemporary } from '@/core/failures';
 
 import { createDevicePorts } from './device-ports';
 import { createServices, type Services } from './services';
+
+const FAILED_READ_RETRY_MS = 15_000;
 
 // The sync, not the system, says whether the server can be reached.
 const createQueryClient = () =>
@@ -13,6 +16,10 @@ const createQueryClient = () =>
       queries: {
         networkMode: 'always',
         retry: false,
+        refetchInterval: ({ state: { error } }) =>
+          !!error &&
+          isTemporary(error as unknown as Failure) &&
+          FAILED_READ_RETRY_MS,
         refetchOnWindowFocus: false,
       },
     },

@@ -25,7 +25,12 @@ export interface Drafts<Draft> {
   keep(key: string, draft: Draft): Outcome<void>;
   drop(key: string): Outcome<void>;
   /** Queues the draft's command, and only then drops the draft. */
-  submit(key: string, id: string, command: Command): Outcome<void>;
+  submit(
+    key: string,
+    id: string,
+    command: Command,
+    replaces?: string,
+  ): Outcome<void>;
 }
 
 export function createDrafts<Draft extends Identified>(
@@ -66,8 +71,8 @@ export function createDrafts<Draft extends Identified>(
     keep: (key, draft) =>
       kind.hasContent(draft) ? stored.write(key, draft) : stored.remove(key),
     drop: stored.remove,
-    async submit(key, id, command) {
-      const queued = await enqueue(command, { id });
+    async submit(key, id, command, replaces) {
+      const queued = await enqueue(command, { id, replaces });
       if (queued.isErr()) return err(queued.error);
       submitted.add(id);
       await stored.remove(key);

@@ -14,6 +14,8 @@ interface DraftForm<Draft, Values, Checked> {
   schema: z.ZodType<Checked, Values>;
   /** Null where there is nothing to send. */
   commandOf(values: Checked): Command | null;
+  /** The id of a refused write that the form was filled from. */
+  replaces?: string;
   /** The command is stored in the queue. */
   onSubmitted(): void;
   failureTitle?: string;
@@ -55,7 +57,9 @@ export function useDraftForm<
     const command = form.commandOf(values);
     isLeaving.current = true;
     if (command) {
-      isLeaving.current = noticeFailure(await draft.submit(command)).isOk();
+      isLeaving.current = noticeFailure(
+        await draft.submit(command, form.replaces),
+      ).isOk();
     }
     setSubmitted(isLeaving.current);
   }

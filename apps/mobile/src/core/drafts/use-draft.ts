@@ -11,7 +11,8 @@ export interface OpenDraft<Draft> extends Identified {
   /** What was left there when it was opened. */
   kept: Draft | undefined;
   keep(content: Omit<Draft, 'id'>): Outcome<void>;
-  submit(command: Command): Outcome<void>;
+  /** `replaces` is the id of a refused write that the form was filled from. */
+  submit(command: Command, replaces?: string): Outcome<void>;
   /** Drops it, and opens an empty one with another id. */
   discard(): Promise<void>;
 }
@@ -35,7 +36,8 @@ export function useDraft<Draft extends Identified>(
         id,
         kept,
         keep: (content) => drafts.keep(key, { ...content, id } as Draft),
-        submit: (command) => drafts.submit(key, id, command),
+        submit: (command, replaces) =>
+          drafts.submit(key, id, command, replaces),
         discard: () => drafts.drop(key).then(() => open()),
       });
     };

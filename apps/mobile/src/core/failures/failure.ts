@@ -6,6 +6,9 @@ export const FAILURE_KINDS = [
   'timeout',
   'unexpectedReply',
   'serverError',
+  'appOutdated',
+  'serverOutdated',
+  'unknownCall',
   'rateLimited',
   'invalidCredentials',
   'sessionEnded',
@@ -18,6 +21,7 @@ export const FAILURE_KINDS = [
   'invalid',
   'alreadyDone',
   'tooLarge',
+  'tooLargeForProxy',
   'invalidFile',
   'invalidAddress',
   'storageFull',
@@ -27,7 +31,10 @@ export const FAILURE_KINDS = [
 ] as const;
 export type FailureKind = (typeof FAILURE_KINDS)[number];
 
-export interface Failure extends Pick<Problem, 'current' | 'changedBy'> {
+export interface Failure extends Pick<
+  Problem,
+  'current' | 'changedBy' | 'reason'
+> {
   kind: FailureKind;
   /** The problem's code, when our server answered with one. */
   code?: string;
@@ -61,10 +68,15 @@ export const endsSession = ({ kind }: Failure) =>
   kind === 'licenceInactive' ||
   kind === 'accountDeactivated';
 
+/** Whether the app or the server has to be updated before they can talk. */
+export const needsUpdate = ({ kind }: Failure) =>
+  kind === 'appOutdated' || kind === 'serverOutdated';
+
 /** Whether the same call can succeed later. */
 export const isTemporary = (failure: Failure) =>
   isUnreachable(failure) ||
   endsSession(failure) ||
+  needsUpdate(failure) ||
   ['serverError', 'rateLimited', 'keychainLocked', 'storageFull'].includes(
     failure.kind,
   );

@@ -1,5 +1,7 @@
 import {
   API_BASE,
+  API_VERSION,
+  API_VERSION_HEADER,
   type Endpoint,
   pathOf,
   type RequestOf,
@@ -10,7 +12,7 @@ import axios, { type AxiosAdapter, isAxiosError } from 'axios';
 import { fail, type Outcome } from '../failures';
 import type { Timing } from '../timing';
 import type { CallOptions } from './api';
-import { resultOfReply } from './replies';
+import { resultOfReply, withVersionChecked } from './replies';
 
 interface RequestParts {
   params?: Record<string, unknown>;
@@ -40,20 +42,22 @@ export function createTransport(
     const { params, query, body } = request as RequestParts;
     const { accessToken, idempotencyKey, file, signal } = options;
     try {
-      const { status, data } = await http.request<unknown>({
+      const { status, data, headers } = await http.request<unknown>({
         method: endpoint.method,
         url: serverUrl + API_BASE + pathOf(endpoint, params),
         params: query,
         data: file ? formWith(file) : (body ?? undefined),
         headers: {
           Authorization: accessToken && `Bearer ${accessToken}`,
+          [API_VERSION_HEADER]: API_VERSION,
           'Idempotency-Key': idempotencyKey,
           'Content-Type': contentTypeOf(file, body),
         },
         timeout: file ? timing.upload : timing.request,
         signal,
       });
-      return resultOfReply(endpoint, status, data);
+      const result = resultOfReply(endpoint, status, data);
+      return withVersionChecked(result, data, headers[API_VERSION_HEADER]);
     } catch (error) {
       const timedOut = isAxiosError(error) && error.code === 'ETIMEDOUT';
       return fail(timedOut ? 'timeout' : 'offline');

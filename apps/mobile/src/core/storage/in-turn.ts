@@ -1,11 +1,7 @@
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
+
 export type InTurn = <Value>(work: () => Promise<Value>) => Promise<Value>;
 
 /** Runs pieces of work one after another, in the order they were given. */
-export function createInTurn(): InTurn {
-  let last: Promise<unknown> = Promise.resolve();
-  return (work) => {
-    const result = last.then(work);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
+export const createInTurn = () =>
+  limitAsync((work: () => Promise<unknown>) => work(), 1) as InTurn;

@@ -1,4 +1,10 @@
-import { type Alarm, alarmsApi, type SyncPage } from '@fault-tracker/contract';
+import {
+  type Alarm,
+  alarmsApi,
+  API_VERSION,
+  type SyncPage,
+} from '@fault-tracker/contract';
+import { throttle } from 'es-toolkit/function/throttle';
 import { ok } from 'neverthrow';
 
 import type { Failure, Outcome } from '../failures';
@@ -15,6 +21,7 @@ import { Puller } from './puller';
 import type { Command } from './queue/commands';
 import { QueueStore } from './queue/queue-store';
 import { relatedAlarmIdOf } from './queue/queued-write';
+import type { Remedy } from './queue/remedies';
 import type { Reply } from './queue/requests';
 import { Sender } from './queue/sender';
 import { Settlement } from './queue/settlement';
@@ -22,9 +29,8 @@ import { WriteQueue } from './queue/write-queue';
 import { ReplicaCache } from './replica/cache';
 import { prune } from './replica/prune';
 import { Replica } from './replica/replica';
-import { throttled } from './throttled';
 import { Projection } from './view/projection';
-import { remedyIn } from './view/selectors';
+import { remediesIn } from './view/selectors';
 import type { Connection, View, ViewStore } from './view/view-store';
 
 export interface SyncParts {
@@ -62,10 +68,14 @@ export class AccountSync {
     this.projection = new Projection(new Replica(user));
     this.cache = new ReplicaCache(account, ports);
     this.saves = new CacheSchedule(timing, () => this.save());
-    this.link = new Link(api, (state) => this.connectionChanged(state));
-    const showProgress = throttled(() => this.publish(), timing.progressGap);
+    this.link = new Link(
+      api,
+      (state) => this.connectionChanged(state),
+      () => this.puller.soon(),
+    );
+    const showProgress = throttle(() => this.publish(), timing.progressGap);
     this.store = new QueueStore(account, ports, write, showProgress);
-    this.queue = new WriteQueue(this.store, clock, photos, (id) =>
+    this.queue = new WriteQueue(this.store, clock, photos, ports, (id) =>
       this.replica.logbook.get(id),
     );
     this.sender = new Sender({
@@ -110,6 +120,8 @@ export class AccountSync {
     ]);
     if (loaded.isErr()) return loaded;
     this.projection = new Projection(replica);
+    // An app of another version skipped what it did not know.
+    if (replica.progress.apiVersion !== API_VERSION) this.puller.startAnew();
     this.listeners = [];
     this.publish();
     this.listeners.push(
@@ -149,16 +161,21 @@ export class AccountSync {
     return result;
   }
 
-  async enqueue(command: Command, id: string): Outcome<string> {
-    const added = await this.queue.add(command, id);
+  async enqueue(
+    command: Command,
+    id: string,
+    replaces?: string,
+  ): Outcome<string> {
+    const added = await this.queue.add(command, id, replaces);
     this.publish();
     this.sender.wake();
     return added.map(() => id);
   }
 
-  async retry(id: string): Outcome<void> {
+  async retry(id: string, kind?: Remedy['kind']): Outcome<void> {
     const write = this.store.get(id);
-    const remedy = write && remedyIn(this.view.getState(), write);
+    const remedies = write ? remediesIn(this.view.getState(), write) : [];
+    const remedy = remedies.find((one) => !kind || one.kind === kind);
     const revived = remedy ? await this.queue.revive(id, remedy) : ok();
     this.publish();
     void this.syncNow();
@@ -173,7 +190,7 @@ export class AccountSync {
   }
 
   async fetchAlarm(id: string): Outcome<Alarm> {
-    const found = await this.link.call(alarmsApi.get, { params: { id } });
+    const found = await this.link.read(alarmsApi.get, { params: { id } });
     if (found.isOk()) {
       this.fetchedAlarms.add(id);
       this.replica.applyReply({ alarm: found.value });

@@ -1,4 +1,4 @@
-import { fail, isUnreachable } from '../failures';
+import { fail, isUnreachable, needsUpdate } from '../failures';
 import type { Api } from '../http';
 import type { Connection } from './view/view-store';
 
@@ -12,23 +12,17 @@ export class Link implements Api {
   constructor(
     private readonly api: Api,
     private readonly onChange: (connection: Connection) => void,
+    private readonly onDoubt: () => void,
   ) {}
 
-  readonly call: Api['call'] = async (endpoint, request, options) => {
-    if (this.closed) return fail('sessionEnded');
-    const { signal } = this.calls;
-    const result = await this.api.call(endpoint, request, {
-      ...options,
-      signal,
-    });
-    if (signal.aborted) return result;
-    if (result.isOk()) this.become('online');
-    else if (isUnreachable(result.error)) {
-      // A photo can fail on a signal that still carries everything else.
-      if (!endpoint.multipart) this.become('offline');
-    } else if (result.error.code) this.become('online');
-    return result;
-  };
+  /** For the sync's own calls. When one gets no answer, the phone is offline. */
+  readonly call: Api['call'] = this.caller(() => this.become('offline'));
+
+  /**
+   * For a screen's read, which may fail while everything else works. It only
+   * has the sync check: going offline and back would repeat it without a pause.
+   */
+  readonly read: Api['call'] = this.caller(() => this.onDoubt());
 
   /** The system says that the network went, or that there is a new one. */
   hint(connected: boolean) {
@@ -39,6 +33,25 @@ export class Link implements Api {
   close() {
     this.closed = true;
     this.calls.abort();
+  }
+
+  private caller(onUnreachable: () => void): Api['call'] {
+    return async (endpoint, request, options) => {
+      if (this.closed) return fail('sessionEnded');
+      const { signal } = this.calls;
+      const result = await this.api.call(endpoint, request, {
+        ...options,
+        signal,
+      });
+      if (signal.aborted) return result;
+      if (result.isOk() || result.error.code || needsUpdate(result.error)) {
+        this.become('online');
+      } else if (isUnreachable(result.error) && !endpoint.multipart) {
+        // A photo can fail on a signal that still carries everything else.
+        onUnreachable();
+      }
+      return result;
+    };
   }
 
   /** Calls made on the last network would hang until their time is up. */

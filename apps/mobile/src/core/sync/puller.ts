@@ -52,6 +52,11 @@ export class Puller {
     this.schedule(this.parts.timing.firstRetry);
   }
 
+  /** Has the next round fetch everything, whatever the replica holds. */
+  startAnew() {
+    this.freshStart = [];
+  }
+
   stop() {
     this.stopped = true;
     clearTimeout(this.timer);
@@ -87,7 +92,9 @@ export class Puller {
       if (probe.isErr()) return err(probe.error);
     }
     for (;;) {
-      const cursor = this.freshStart?.at(-1)?.cursor ?? this.parts.cursor();
+      const cursor = this.freshStart
+        ? (this.freshStart.at(-1)?.cursor ?? null)
+        : this.parts.cursor();
       const page = await link.call(syncApi.changes, {
         query: { cursor: cursor ?? undefined },
       });

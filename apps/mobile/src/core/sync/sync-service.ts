@@ -5,6 +5,7 @@ import type { Api } from '../http';
 import type { AccountData } from '../session/session-service';
 import { AccountSync, type SyncParts } from './account-sync';
 import type { Command } from './queue/commands';
+import type { Remedy } from './queue/remedies';
 import {
   createViewStore,
   signedOutView,
@@ -17,7 +18,11 @@ import {
  */
 export type Enqueue = (
   command: Command,
-  options?: { id?: string },
+  options?: {
+    id?: string;
+    /** The id of a refused write that this one is made from. */
+    replaces?: string;
+  },
 ) => Outcome<string>;
 
 export interface SyncService {
@@ -26,8 +31,8 @@ export interface SyncService {
   syncNow(): Outcome<void>;
   /** Brings an alarm into the replica, so that it can be shown and acted on. */
   fetchAlarm(id: string): Outcome<Alarm>;
-  /** Sends a waiting write now, or applies a refused one's remedy. */
-  retry(writeId: string): Outcome<void>;
+  /** Sends a waiting write now, or applies a refused one's remedy: the first, unless told. */
+  retry(writeId: string, remedy?: Remedy['kind']): Outcome<void>;
   discard(writeId: string): Outcome<void>;
 }
 
@@ -45,16 +50,18 @@ export function createSyncService(parts: SyncParts) {
     view,
     syncNow: () => signedIn((account) => account.syncNow()),
     fetchAlarm: (id) => signedIn((account) => account.fetchAlarm(id)),
-    retry: (id) => signedIn((account) => account.retry(id)),
+    retry: (id, remedy) => signedIn((account) => account.retry(id, remedy)),
     discard: (id) => signedIn((account) => account.discard(id)),
   };
 
   const api: Api = {
-    call: (...call) => signedIn((account) => account.link.call(...call)),
+    call: (...call) => signedIn((account) => account.link.read(...call)),
   };
 
-  const enqueue: Enqueue = (command, { id = parts.ports.newId() } = {}) =>
-    signedIn((account) => account.enqueue(command, id));
+  const enqueue: Enqueue = (
+    command,
+    { id = parts.ports.newId(), replaces } = {},
+  ) => signedIn((account) => account.enqueue(command, id, replaces));
 
   const accountData: AccountData = {
     async open(user) {

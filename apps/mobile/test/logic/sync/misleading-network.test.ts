@@ -1,3 +1,4 @@
+import { alarmsApi } from '@fault-tracker/contract';
 import { expect, test } from 'vitest';
 
 import { fates } from './support/network';
@@ -62,4 +63,18 @@ test('writes get through on a signal too weak for a sync', async () => {
   phone.goOnline();
 
   await expect.poll(() => textsOn(railway)).toEqual(['Small']);
+});
+
+test("a proxy's 502 on one read does not take the phone offline", async () => {
+  const phone = await newPhone(await newRailway());
+  const connections = new Set();
+  phone.core.sync.view.subscribe(({ connection }) =>
+    connections.add(connection),
+  );
+  phone.network.on(/GET \/alarms/, fates.answer(502, '<html>'));
+
+  const read = await phone.core.api.call(alarmsApi.list, { query: {} });
+  await phone.settle();
+  expect(read.error.kind).toBe('unexpectedReply');
+  expect([...connections]).toEqual(['online']);
 });

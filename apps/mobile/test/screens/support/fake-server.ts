@@ -3,6 +3,8 @@ import {
   ALARM_COMMAND_KINDS,
   alarmsApi,
   API_BASE,
+  API_VERSION,
+  API_VERSION_HEADER,
   applyAlarmCommand,
   DEFAULT_RESOLUTION_CODES,
   type Endpoint,
@@ -14,6 +16,8 @@ import {
 import { AxiosError } from 'axios';
 
 import { aUser, smallRailway } from '../../support/records';
+
+const headers = { [API_VERSION_HEADER]: API_VERSION };
 
 /** Thrown by a handler, it becomes the server's answer. */
 export const problem = (code, more = {}) => ({
@@ -89,13 +93,13 @@ export function fakeServer(given = {}) {
         };
         calls.push(call);
         try {
-          return { status: 200, data: await handle(call), headers: {}, config };
+          return { status: 200, data: await handle(call), headers, config };
         } catch (thrown) {
           if (thrown instanceof Error) throw thrown;
-          return { status: thrown.status, data: thrown, headers: {}, config };
+          return { status: thrown.status, data: thrown, headers, config };
         }
       }
-      return { status: 503, data: problem('unavailable'), headers: {}, config };
+      return { status: 503, data: problem('unavailable'), headers, config };
     },
   };
 

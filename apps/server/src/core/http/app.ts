@@ -17,6 +17,7 @@ import { version } from '../../../package.json';
 import { mediaDirOf } from '../config';
 import { assertDiskRoom } from '../disk';
 import type { Services } from '../services';
+import { checkApiVersions } from './api-version';
 import { useContractJson } from './json';
 import { sendProblem } from './send-problem';
 import { MIN_PACKED_BYTES } from './shared-answers';
@@ -47,6 +48,7 @@ export async function createApp({
   });
   app.setErrorHandler(sendProblem);
   useContractJson(app);
+  checkApiVersions(app);
 
   await app.register(helmet, {
     contentSecurityPolicy: { directives: CONTENT_POLICY },

@@ -5,7 +5,7 @@ import fastifyStatic from '@fastify/static';
 import { API_BASE } from '@fault-tracker/contract';
 import type { FastifyInstance } from 'fastify';
 
-import { notFound, ProblemError } from '../problem';
+import { ProblemError } from '../problem';
 import { CONSOLE_DIR, WEB_APP_DIR } from '../shipped-files';
 
 const CONSOLE_BASE = '/console';
@@ -41,7 +41,7 @@ export async function serveWebApps(app: FastifyInstance) {
       !isBelow(API_BASE, pathname) &&
       (!path.extname(pathname) ||
         request.headers.accept?.includes('text/html'));
-    if (!wantsPage) throw notFound('Route');
+    if (!wantsPage) throw new ProblemError('unknown_call', 'Route not found');
 
     const root = isBelow(CONSOLE_BASE, pathname) ? CONSOLE_DIR : WEB_APP_DIR;
     if (!existsSync(path.join(root, 'index.html'))) {

@@ -2,13 +2,14 @@ import {
   type Actor,
   type AlarmCommand,
   COMMAND_REFUSALS,
+  type CommandRefusal,
   findConflict,
   MAX_HOLD_MS,
   refusalOf,
 } from '@fault-tracker/contract';
 import { and, eq } from 'drizzle-orm';
 
-import { invalidField, ProblemError } from '../../core/problem';
+import { ProblemError } from '../../core/problem';
 import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
 import { users } from '../accounts/tables';
@@ -43,6 +44,12 @@ export async function requirePossible(
   }
 }
 
+const invalidField = (
+  field: string,
+  reason: CommandRefusal,
+  detail: string = COMMAND_REFUSALS[reason],
+) => new ProblemError('invalid_request', `${field}: ${detail}`, { reason });
+
 /** Checks the fields that only the server can judge, for a command done `at`. */
 export async function requireValidFields(
   tx: Writer,
@@ -52,19 +59,23 @@ export async function requireValidFields(
   if (command.kind === 'assign') {
     const isAssignee = and(eq(users.id, command.assigneeId), isAdmitted);
     if (!(await tx.find(users, isAssignee))) {
-      throw invalidField('assigneeId', 'No active, licensed user has this id');
+      throw invalidField('assigneeId', 'unknown_assignee');
     }
   } else if (command.kind === 'close') {
     const { resolutionCodes } = await readOrgConfig(tx);
     if (!resolutionCodes.includes(command.resolutionCode)) {
       const known = resolutionCodes.join(', ');
-      throw invalidField('resolutionCode', `Use one of ${known}`);
+      throw invalidField(
+        'resolutionCode',
+        'unknown_resolution_code',
+        `Use one of ${known}`,
+      );
     }
   } else if (command.kind === 'hold') {
     // A hold that ran out while it was queued is still part of the history.
     const until = Date.parse(command.until);
     if (until <= Date.parse(at) || until > Date.parse(tx.now) + MAX_HOLD_MS) {
-      throw invalidField('until', 'A hold must end within the next 7 days');
+      throw invalidField('until', 'invalid_hold_end');
     }
   }
 }

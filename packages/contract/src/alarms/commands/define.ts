@@ -21,6 +21,9 @@ export const COMMAND_REFUSALS = {
   managers_only: 'Only a manager may do this',
   not_assignee: 'Only the assignee or a manager may do this',
   unassigned: 'Nobody has the alarm',
+  unknown_assignee: 'No active, licensed user has this id',
+  unknown_resolution_code: 'The organisation has no such code',
+  invalid_hold_end: 'A hold must end within the next 7 days',
 } as const;
 export type CommandRefusal = keyof typeof COMMAND_REFUSALS;
 

@@ -36,3 +36,13 @@ export const useAlarmWrites = (alarmId: string) =>
 
 export const useAlarmMark = (alarmId: string) =>
   useView(({ alarms }) => markOf(alarms.writesOn(alarmId)));
+
+/** The user's last close of this alarm that was refused, and is not yet dealt with. */
+export function useRefusedClose(alarmId: string) {
+  const write = useAlarmWrites(alarmId).findLast(
+    ({ command, refusal }) => command.kind === 'close' && refusal,
+  );
+  return write?.command.kind === 'close'
+    ? { ...write.command, writeId: write.id }
+    : undefined;
+}

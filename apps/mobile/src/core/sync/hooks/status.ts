@@ -1,6 +1,6 @@
 import type { QueuedWrite } from '../queue/queued-write';
-import { remedyIn } from '../view/selectors';
-import { useView } from './use-view';
+import { remediesIn } from '../view/selectors';
+import { useView, useViewList } from './use-view';
 
 /** Null until the first sync is complete. */
 export const useLastSyncAt = () => useView(({ lastSyncAt }) => lastSyncAt);
@@ -19,6 +19,6 @@ export const useQueuedWrites = () => useView(({ writes }) => writes);
 export const useSetback = (writeId: string) =>
   useView(({ setbacks }) => setbacks.get(writeId));
 
-/** What `sync.retry` would do for this write; null if nothing can be done. */
-export const useRemedy = (write: QueuedWrite) =>
-  useView((view) => remedyIn(view, write)?.kind ?? null);
+/** What `sync.retry` can do for this write, the most fitting first. */
+export const useRemedies = (write: QueuedWrite) =>
+  useViewList((view) => remediesIn(view, write).map(({ kind }) => kind));

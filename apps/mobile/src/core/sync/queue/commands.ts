@@ -104,6 +104,23 @@ export function typedTextOf(command: Command): string | undefined {
   return 'text' in command ? command.text : undefined;
 }
 
+/** The logbook entry that keeps what a refused alarm command had to say. */
+export function asEntry(
+  command: QueuedAlarmCommand,
+  assetId: string,
+  describeLostClose: (resolutionCode: string) => string,
+): CommandOf<'create_entry'> {
+  const close = command.kind === 'close' ? command : undefined;
+  const heading = close && describeLostClose(close.resolutionCode);
+  return {
+    kind: 'create_entry',
+    assetId,
+    alarmId: command.alarmId,
+    text: [heading, typedTextOf(command)].filter(Boolean).join('\n'),
+    guidedPath: close?.guidedPath,
+  };
+}
+
 /** An unsent write's content with a later edit taken in. */
 export function withEdit<
   Earlier extends CommandOf<'create_entry' | 'edit_entry'>,

@@ -8,6 +8,7 @@ const refusalSchema = z.object({
   kind: z.enum(FAILURE_KINDS),
   detail: z.string().optional(),
   changedBy: problemSchema.shape.changedBy,
+  reason: problemSchema.shape.reason,
   /** The photo that could not be uploaded. */
   photo: z.string().optional(),
   /** A close that lost to another was saved as a logbook entry. */

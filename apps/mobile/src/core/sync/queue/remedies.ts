@@ -2,47 +2,104 @@ import {
   type Actor,
   type Alarm,
   type LogbookEntry,
+  type OrgConfig,
   refusalOf,
 } from '@fault-tracker/contract';
 
-import { type Command, withoutPhoto } from './commands';
-import type { QueuedWrite } from './queued-write';
+import {
+  type Command,
+  type CommandOf,
+  isAlarmCommand,
+  type QueuedAlarmCommand,
+  typedTextOf,
+  withoutPhoto,
+} from './commands';
+import type { QueuedWrite, Refusal } from './queued-write';
 
-/** The one tap that gets a refused write through, with what it then sends. */
-export interface Remedy {
-  kind: 'retry' | 'applyAgain' | 'saveAsEntry' | 'sendWithoutPhoto';
-  command: Command;
-}
+/** One tap that gets a refused write through, with what it then sends. */
+export type Remedy =
+  | {
+      kind: 'retry' | 'applyAgain' | 'saveAsEntry' | 'sendWithoutPhoto';
+      command: Command;
+    }
+  | { kind: 'acknowledgeAndClose'; command: QueuedAlarmCommand<'close'> }
+  | { kind: 'saveInLogbook'; command: QueuedAlarmCommand; assetId: string };
 
 export interface RemedyContext {
   actor: Actor;
+  orgConfig: OrgConfig | null;
   /** The records that the write is about, as they stand now. */
   alarm: Alarm | undefined;
   entry: LogbookEntry | undefined;
 }
 
-/** Null where the action is no longer possible. */
-export function remedyOf(
+/** What can be done for a write, the most fitting first; it may be nothing. */
+export function remediesOf(
   { command, refusal }: QueuedWrite,
-  { actor, alarm, entry }: RemedyContext,
-): Remedy | null {
-  if (!refusal) return { kind: 'retry', command };
-  if (refusal.keptAsEntry) return null;
+  context: RemedyContext,
+): Remedy[] {
+  const retry = { kind: 'retry', command } as const;
+  if (!refusal) return [retry];
+  if (refusal.keptAsEntry) return [];
   if (refusal.photo) {
     const lighter = withoutPhoto(command, refusal.photo);
-    return { kind: 'sendWithoutPhoto', command: lighter };
+    const without = { kind: 'sendWithoutPhoto', command: lighter } as const;
+    return refusal.kind === 'tooLargeForProxy' ? [retry, without] : [without];
   }
+  if (!isAlarmCommand(command)) return otherRemedies(command, refusal, context);
+
+  const { alarm } = context;
+  if (!alarm) return [retry];
+  const remedies = repeatsOf(command, refusal, { ...context, alarm });
+  return command.kind === 'close' || typedTextOf(command)
+    ? [...remedies, { kind: 'saveInLogbook', command, assetId: alarm.assetId }]
+    : remedies;
+}
+
+/** The way to do an alarm command after all, if the server would now take it. */
+function repeatsOf(
+  refused: QueuedAlarmCommand,
+  { kind, reason }: Refusal,
+  { actor, alarm, orgConfig }: RemedyContext & { alarm: Alarm },
+): Remedy[] {
+  const hasUnknownValue =
+    refused.kind === 'close'
+      ? !orgConfig?.resolutionCodes.includes(refused.resolutionCode)
+      : kind === 'invalid' && !!reason;
+  if (hasUnknownValue) return [];
+
+  // Only a refusal that said what changed lets the write build on the change.
+  const isToldOfChange = kind === 'conflict' || kind === 'forbidden';
+  const command =
+    isToldOfChange && 'updatedAt' in refused
+      ? { ...refused, updatedAt: alarm.updatedAt }
+      : refused;
+  const obstacle = refusalOf(alarm, command.kind, actor);
+  if (command.kind === 'close' && obstacle === 'not_acknowledged') {
+    return [{ kind: 'acknowledgeAndClose', command }];
+  }
+  if (obstacle) return [];
+  return [{ kind: isToldOfChange ? 'applyAgain' : 'retry', command }];
+}
+
+const saveAsEntry = (
+  content: Omit<CommandOf<'create_entry'>, 'kind'>,
+): Remedy => ({
+  kind: 'saveAsEntry',
+  command: { kind: 'create_entry', ...content },
+});
+
+function otherRemedies(
+  command: Command,
+  refusal: Refusal,
+  { alarm, entry }: RemedyContext,
+): Remedy[] {
   const isConflict = refusal.kind === 'conflict';
   const isPastChanging =
     refusal.kind === 'notFound' ||
     refusal.kind === 'editWindowClosed' ||
     (isConflict && !entry);
 
-  if ('updatedAt' in command && isConflict) {
-    if (!alarm || refusalOf(alarm, command.kind, actor)) return null;
-    const { updatedAt } = alarm;
-    return { kind: 'applyAgain', command: { ...command, updatedAt } };
-  }
   if (command.kind === 'edit_entry' && isPastChanging) {
     const { assetId, alarmId, guidedFix } = command.entry;
     const { text, photos, guidedPath = command.entry.guidedPath } = command;
@@ -50,27 +107,21 @@ export function remedyOf(
     const content = guidedFix
       ? { assetId, alarmId, text: text || guidedFix.faultCode, photos }
       : { assetId, alarmId, guidedPath, text, photos };
-    return {
-      kind: 'saveAsEntry',
-      command: { kind: 'create_entry', ...content },
-    };
+    return [saveAsEntry(content)];
   }
   // Its alarm was a report that was discarded, or was lost in a restore.
   const hasLostAlarm = refusal.kind === 'notFound' && !alarm;
   if (command.kind === 'create_entry' && command.alarmId && hasLostAlarm) {
-    return { kind: 'saveAsEntry', command: { ...command, alarmId: null } };
+    return [saveAsEntry({ ...command, alarmId: null })];
   }
   if (command.kind === 'record_fix' && hasLostAlarm) {
     const { assetId, guidedPath, guidedFix } = command;
     const content = { assetId, guidedPath, text: guidedFix.faultCode };
-    return {
-      kind: 'saveAsEntry',
-      command: { kind: 'create_entry', ...content },
-    };
+    return [saveAsEntry(content)];
   }
-  if (command.kind === 'delete_entry' && isPastChanging) return null;
+  if (command.kind === 'delete_entry' && isPastChanging) return [];
   if ('entry' in command && isConflict && entry) {
-    return { kind: 'applyAgain', command: { ...command, entry } };
+    return [{ kind: 'applyAgain', command: { ...command, entry } }];
   }
-  return { kind: 'retry', command };
+  return [{ kind: 'retry', command }];
 }

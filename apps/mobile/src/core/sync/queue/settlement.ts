@@ -3,11 +3,12 @@ import {
   alarmSchema,
   logbookEntrySchema,
   type LogbookEntry,
+  readTolerantly,
 } from '@fault-tracker/contract';
 import { ok } from 'neverthrow';
 
 import type { Failure, Outcome } from '../../failures';
-import { type CommandOf, withEdit } from './commands';
+import { asEntry, type CommandOf, withEdit } from './commands';
 import type { QueueStore } from './queue-store';
 import { entryIdOf, type QueuedWrite, type Refusal } from './queued-write';
 import type { Reply } from './requests';
@@ -38,8 +39,8 @@ export class Settlement {
     if (!photo && leavesNothingToDo(write, failure)) {
       return this.accept(write, reply);
     }
-    const { kind, detail, changedBy } = failure;
-    const refusal: Refusal = { kind, detail, changedBy, photo };
+    const { kind, detail, changedBy, reason } = failure;
+    const refusal: Refusal = { kind, detail, changedBy, reason, photo };
 
     return this.store.transact(async () => {
       this.applyReply(reply);
@@ -100,25 +101,18 @@ export class Settlement {
 
   private async keepAsEntry(
     close: QueuedWrite,
-    { resolutionCode, resolutionNote, guidedPath }: CommandOf<'close'>,
+    command: CommandOf<'close'>,
     alarm: Alarm,
   ) {
     const id = siblingId(close.id);
     if (this.store.has(id)) return ok();
-    const heading = this.describeLostClose(resolutionCode);
     return this.store.put({
       ...close,
       id,
       position: this.store.nextPosition(),
       attempted: false,
       refusal: null,
-      command: {
-        kind: 'create_entry',
-        assetId: alarm.assetId,
-        alarmId: alarm.id,
-        text: resolutionNote ? `${heading}\n${resolutionNote}` : heading,
-        guidedPath,
-      },
+      command: asEntry(command, alarm.assetId, this.describeLostClose),
     });
   }
 }
@@ -133,8 +127,8 @@ function replyInRefusal({ command }: QueuedWrite, failure: Failure): Reply {
     return { removedEntryId: command.entry.id };
   }
   return {
-    alarm: alarmSchema.safeParse(failure.current).data,
-    entry: logbookEntrySchema.safeParse(failure.current).data,
+    alarm: readTolerantly(alarmSchema, failure.current).data,
+    entry: readTolerantly(logbookEntrySchema, failure.current).data,
   };
 }
 

@@ -3,8 +3,15 @@ import { err, ok } from 'neverthrow';
 
 import type { Outcome } from '../../failures';
 import { isLocalPhoto, type PhotoStore } from '../../media/photo-store';
+import type { CorePorts } from '../../ports/types';
 import type { Clock } from '../../time/clock';
-import { type Command, type CommandOf, photosOf, withEdit } from './commands';
+import {
+  asEntry,
+  type Command,
+  type CommandOf,
+  photosOf,
+  withEdit,
+} from './commands';
 import type { QueueStore } from './queue-store';
 import { entryIdOf, isWaiting, type QueuedWrite } from './queued-write';
 import type { Remedy } from './remedies';
@@ -18,10 +25,11 @@ export class WriteQueue {
     private readonly store: QueueStore,
     private readonly clock: Clock,
     private readonly photos: PhotoStore,
+    private readonly ports: Pick<CorePorts, 'newId' | 'describeLostClose'>,
     private readonly syncedEntry: (id: string) => LogbookEntry | undefined,
   ) {}
 
-  async add(command: Command, id: string): Outcome<void> {
+  async add(command: Command, id: string, replaces?: string): Outcome<void> {
     const write = this.newWrite(command, id);
     const invalid = findInvalid(write);
     if (invalid) return err(invalid);
@@ -30,6 +38,7 @@ export class WriteQueue {
       if (this.store.has(id)) return ok();
       const placed = { ...write, position: this.store.nextPosition() };
       if (command.kind === 'record_fix') return this.recordFix(placed, command);
+      if (replaces) return this.replace(replaces, placed);
       return 'entry' in command
         ? this.changeEntry(placed, command)
         : this.store.put(placed);
@@ -37,25 +46,44 @@ export class WriteQueue {
   }
 
   /**
-   * Puts a refused write back in the queue. The server does not remember a
-   * refusal, so the id can stay and the change is a single step on disk.
+   * Puts a refused write back in the queue, with the time at which it was first
+   * done. The server does not remember a refusal, so the id can stay.
    */
-  revive(id: string, { kind, command }: Remedy): Outcome<void> {
+  revive(id: string, remedy: Remedy): Outcome<void> {
     return this.store.transact(async () => {
-      const write = await this.store.reread(id);
-      if (!write || isWaiting(write)) return ok();
-      if (kind === 'retry') {
-        // A restored server may have lost the uploads.
-        for (const photo of photosOf(command).filter(isLocalPhoto)) {
-          await this.photos.forgetUpload(photo);
+      const refused = await this.store.reread(id);
+      if (!refused || isWaiting(refused)) return ok();
+      const write = { ...refused, attempted: false, refusal: null };
+      const putLast = (command: Command, writeId = id) =>
+        this.store.put({
+          ...write,
+          id: writeId,
+          command,
+          position: this.store.nextPosition(),
+        });
+
+      switch (remedy.kind) {
+        case 'applyAgain':
+          return putLast(remedy.command);
+        case 'acknowledgeAndClose': {
+          const { alarmId, updatedAt } = remedy.command;
+          const first = { kind: 'acknowledge', alarmId, updatedAt } as const;
+          const queued = await putLast(first, this.ports.newId());
+          return queued.isErr() ? queued : putLast(remedy.command);
         }
+        case 'saveInLogbook': {
+          const { command, assetId } = remedy;
+          return putLast(
+            asEntry(command, assetId, this.ports.describeLostClose),
+          );
+        }
+        case 'retry':
+          // A restored server may have lost the uploads.
+          for (const photo of photosOf(remedy.command).filter(isLocalPhoto)) {
+            await this.photos.forgetUpload(photo);
+          }
       }
-      const position = this.store.nextPosition();
-      return this.store.put(
-        kind === 'applyAgain'
-          ? { ...this.newWrite(command, id), position }
-          : { ...write, command, attempted: false, refusal: null },
-      );
+      return this.store.put({ ...write, command: remedy.command });
     });
   }
 
@@ -67,6 +95,20 @@ export class WriteQueue {
       );
       return this.store.remove([...dependants.map((write) => write.id), id]);
     });
+  }
+
+  /**
+   * A write that only corrects an invalid value keeps the first one's time.
+   * After any other refusal, filling in the form again is new work.
+   */
+  private async replace(refusedId: string, write: QueuedWrite) {
+    const refused = await this.store.reread(refusedId);
+    if (!refused?.refusal) return this.store.put(write);
+    const { occurredAt, madeAt } =
+      refused.refusal.kind === 'invalid' ? refused : write;
+    const stored = await this.store.put({ ...write, occurredAt, madeAt });
+    if (stored.isOk()) await this.store.remove([refusedId]);
+    return stored;
   }
 
   private newWrite(command: Command, id: string): QueuedWrite {

@@ -30,6 +30,7 @@ const manifestSchema = z.object({
     isComplete: z.boolean(),
     lastSyncAt: z.string().nullable(),
     feed: feedHealthSchema.nullable(),
+    apiVersion: z.number().default(1),
   }),
   reference: chunkKeysSchema,
   tables: z.record(z.enum(TABLE_NAMES), z.array(chunkKeysSchema)),

@@ -1,16 +1,18 @@
-import type {
-  Alarm,
-  Colleague,
-  EquipmentDocument,
-  FeedHealth,
-  Guide,
-  LogbookEntry,
-  Message,
-  OrgConfig,
-  PlannedWork,
-  RosterEntry,
-  SyncPage,
-  User,
+import {
+  API_VERSION,
+  type Alarm,
+  type Colleague,
+  type EquipmentDocument,
+  type FeedHealth,
+  type Guide,
+  type LogbookEntry,
+  type Message,
+  type OrgConfig,
+  type PlannedWork,
+  readAssetRowTolerantly,
+  type RosterEntry,
+  type SyncPage,
+  type User,
 } from '@fault-tracker/contract';
 
 import type { Reply } from '../queue/requests';
@@ -41,6 +43,8 @@ export interface Progress {
   /** The server's time at the end of the last complete sync. */
   lastSyncAt: string | null;
   feed: FeedHealth | null;
+  /** That of the app that read up to this cursor. */
+  apiVersion: number;
 }
 
 const byId = ({ id }: { id: string }) => id;
@@ -69,6 +73,7 @@ export class Replica {
     isComplete: false,
     lastSyncAt: null,
     feed: null,
+    apiVersion: API_VERSION,
   };
 
   constructor(user: User) {
@@ -91,7 +96,7 @@ export class Replica {
     this.refer({ user, orgConfig, colleagues, documents, tracksVersion });
     const { plannedWork, roster, messages } = page;
     this.refer({ plannedWork, roster, messages });
-    for (const row of page.assets) this.assets.put(row);
+    for (const row of page.assets) this.assets.put(readAssetRowTolerantly(row));
     for (const alarm of page.alarms) putIfNewer(this.alarms, alarm);
     for (const faultCode of page.removed.guides) this.guides.remove(faultCode);
     for (const guide of page.guides) this.guides.put(guide);
@@ -104,6 +109,7 @@ export class Replica {
       isComplete: !page.hasMore,
       lastSyncAt: page.hasMore ? lastSyncAt : page.serverTime,
       feed: isSame(feed, page.feed) ? feed : page.feed,
+      apiVersion: API_VERSION,
     };
   }
 

@@ -11,7 +11,7 @@ import {
   isWaiting,
   type QueuedWrite,
 } from '../queue/queued-write';
-import { type Remedy, remedyOf } from '../queue/remedies';
+import { remediesOf, type Remedy } from '../queue/remedies';
 import type { View } from './view-store';
 
 /** Works a list out once, however many screens read it. */
@@ -79,10 +79,12 @@ export function markOf(writes: readonly QueuedWrite[]): QueueMark {
   return writes.every(isWaiting) ? 'queued' : 'refused';
 }
 
-export const remedyIn = (view: View, write: QueuedWrite): Remedy | null =>
-  view.user &&
-  remedyOf(write, {
-    actor: view.user,
-    alarm: view.alarms.get(relatedAlarmIdOf(write) ?? ''),
-    entry: view.logbook.get(entryIdOf(write) ?? ''),
-  });
+export const remediesIn = (view: View, write: QueuedWrite): Remedy[] =>
+  view.user
+    ? remediesOf(write, {
+        actor: view.user,
+        orgConfig: view.orgConfig,
+        alarm: view.alarms.get(relatedAlarmIdOf(write) ?? ''),
+        entry: view.logbook.get(entryIdOf(write) ?? ''),
+      })
+    : [];

@@ -17,7 +17,9 @@ const closeDraftSchema = resolution.extend({
 });
 export type CloseDraft = z.infer<typeof closeDraftSchema>;
 
-const hasOwnNote = ({ resolutionNote, suggested }: CloseDraft) =>
+type CloseContent = Omit<CloseDraft, 'id' | 'alarmId'>;
+
+const hasOwnNote = ({ resolutionNote, suggested }: CloseContent) =>
   !['', suggested.resolutionNote].includes(resolutionNote.trim());
 
 /** One for each alarm. A typed note outlasts a close by someone else. */
@@ -32,9 +34,24 @@ export const CLOSE_DRAFTS: DraftKind<CloseDraft> = {
     !hasOwnNote(draft) && alarms.get(draft.alarmId)?.state === 'closed',
 };
 
+/** A refused close as a draft. A fix's note that it already has is not added. */
+export const draftOfRefused = (
+  {
+    resolutionCode,
+    resolutionNote = '',
+  }: { resolutionCode: string; resolutionNote?: string },
+  suggested: Resolution,
+): CloseContent => ({
+  resolutionCode,
+  resolutionNote,
+  suggested: resolutionNote.includes(suggested.resolutionNote)
+    ? suggested
+    : { resolutionCode: '', resolutionNote: '' },
+});
+
 /** A fix that ended after the draft was left sets the code, and adds its note. */
 export function resumeClose(
-  kept: CloseDraft | undefined,
+  kept: CloseContent | undefined,
   suggested: Resolution,
 ): Resolution {
   if (!kept) return suggested;

@@ -25,11 +25,11 @@ import {
   useDraft,
   useDraftForm,
 } from '@/core/drafts';
-import { useAsset, useOrgConfig } from '@/core/sync';
+import { useAsset, useOrgConfig, useRefusedClose } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
 import { useServices } from '@/wiring';
 
-import { type CloseDraft, resumeClose } from '../domain/drafts';
+import { type CloseDraft, draftOfRefused, resumeClose } from '../domain/drafts';
 
 interface CloseSheetProps {
   alarm: Alarm;
@@ -67,7 +67,11 @@ function CloseForm({
     resolutionCode: offered(initial?.resolutionCode),
     resolutionNote: initial?.resolutionNote ?? '',
   };
-  const { resolutionCode, resolutionNote } = resumeClose(draft.kept, suggested);
+  const refused = useRefusedClose(alarm.id);
+  const { resolutionCode, resolutionNote } = resumeClose(
+    draft.kept ?? (refused && draftOfRefused(refused, suggested)),
+    suggested,
+  );
   const { control, submit, isSubmitting, isAtRisk } = useDraftForm({
     draft,
     initial: {
@@ -82,8 +86,9 @@ function CloseForm({
       alarmId: alarm.id,
       updatedAt,
       ...resolution,
-      guidedPath,
+      guidedPath: guidedPath?.length ? guidedPath : refused?.guidedPath,
     }),
+    replaces: refused?.writeId,
     onSubmitted: onClosed,
     failureTitle: t('detail.notSaved'),
   });

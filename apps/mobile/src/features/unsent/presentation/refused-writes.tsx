@@ -10,7 +10,7 @@ export function RefusedWrites({ alarmId }: { alarmId: string }) {
   return (
     <Column gap="sm" role="alert">
       {refused.map((write) => (
-        <WriteCard key={write.id} write={write} />
+        <WriteCard key={write.id} write={write} isOnAlarm />
       ))}
     </Column>
   );

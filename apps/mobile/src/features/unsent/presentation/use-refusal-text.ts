@@ -1,3 +1,4 @@
+import { COMMAND_REFUSALS, type CommandRefusal } from '@fault-tracker/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useFailureText } from '@/core/failures/use-failure-text';
@@ -15,6 +16,8 @@ const OVERTAKING_EVENTS = [
   'worsened',
 ] as const;
 
+const RULES = Object.keys(COMMAND_REFUSALS) as CommandRefusal[];
+
 /** Why the server refused a write: for a conflict, who did what and when. */
 export function useRefusalText({ command, refusal }: QueuedWrite) {
   const { t } = useTranslation('sync');
@@ -24,7 +27,8 @@ export function useRefusalText({ command, refusal }: QueuedWrite) {
 
   const { changedBy } = refusal;
   const event = OVERTAKING_EVENTS.find((kind) => kind === changedBy?.kind);
-  let reason = failureText(refusal);
+  const rule = RULES.find((one) => one === refusal.reason);
+  let reason = rule ? t(`refusal.rule.${rule}`) : failureText(refusal);
   if (changedBy?.kind === 'edited') {
     reason = t('refusal.changedElsewhere');
   } else if (
@@ -32,6 +36,8 @@ export function useRefusalText({ command, refusal }: QueuedWrite) {
     ('entry' in command && refusal.kind === 'notFound')
   ) {
     reason = t('refusal.deletedElsewhere');
+  } else if (changedBy?.kind === 'released' && !changedBy.userId) {
+    reason = t('refusal.releasedByServer', { time: format.when(changedBy.at) });
   } else if (changedBy && event) {
     reason = t(`refusal.${event}`, {
       name: changedBy.displayName ?? t('refusal.someone'),

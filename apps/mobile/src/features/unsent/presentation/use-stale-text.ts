@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { isUnreachable } from '@/core/failures';
+import { type Failure, isUnreachable } from '@/core/failures';
 import { useIsOnline, useLastSyncAt, useSyncFailure } from '@/core/sync';
 import { useFormat } from '@/core/translations';
+
+function causeOf(failure: Failure) {
+  const { kind } = failure;
+  if (kind === 'appOutdated' || kind === 'serverOutdated') return kind;
+  return isUnreachable(failure) ? 'offline' : 'failing';
+}
 
 /** "Offline – data as of 14:02"; null while the data is live. */
 export function useStaleText(): string | null {
@@ -13,8 +19,7 @@ export function useStaleText(): string | null {
   const lastSyncAt = useLastSyncAt();
 
   if (isOnline && !failure) return null;
-  const cause =
-    isOnline && failure && !isUnreachable(failure) ? 'failing' : 'offline';
+  const cause = isOnline && failure ? causeOf(failure) : 'offline';
   return lastSyncAt
     ? t(`bar.${cause}`, { time: format.when(lastSyncAt) })
     : t(`bar.${cause}NoData`);

@@ -1,18 +1,31 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirm, Row } from '@/core/components';
+import { Button, Column, confirm, Row } from '@/core/components';
 import { useFailureNotice } from '@/core/failures/use-failure-notice';
-import { type QueuedWrite, typedTextOf, useRemedy } from '@/core/sync';
+import { type QueuedWrite, typedTextOf, useRemedies } from '@/core/sync';
 import { useServices } from '@/wiring';
 
-export function WriteActions({ write }: { write: QueuedWrite }) {
+export interface WriteProps {
+  write: QueuedWrite;
+  /** It is shown on the page of its alarm. */
+  isOnAlarm?: boolean;
+}
+
+export function WriteActions({ write, isOnAlarm }: WriteProps) {
   const { t } = useTranslation(['sync', 'common']);
   const { sync } = useServices();
   const noticeFailure = useFailureNotice();
-  const remedy = useRemedy(write);
+  const remedies = useRemedies(write);
   const { id, command, refusal, attempted } = write;
+  // Another code is chosen in the close form, which the write fills again.
+  const alarmToOpen =
+    !isOnAlarm &&
+    command.kind === 'close' &&
+    refusal?.reason === 'unknown_resolution_code' &&
+    command.alarmId;
   const holdsNothing =
-    refusal?.keptAsEntry || (!remedy && !typedTextOf(command));
+    refusal?.keptAsEntry || (remedies.length === 0 && !typedTextOf(command));
 
   async function discard() {
     const isSure =
@@ -26,26 +39,44 @@ export function WriteActions({ write }: { write: QueuedWrite }) {
     if (isSure) noticeFailure(await sync.discard(id));
   }
 
+  // One remedy fits beside Discard; more stand one below the other.
+  const isStacked = remedies.length > 1 || !!alarmToOpen;
+  const Actions = isStacked ? Column : Row;
   return (
-    <Row align="stretch">
-      {remedy && (
+    <Actions gap="sm" align="stretch">
+      {alarmToOpen && (
         <Button
           compact
-          fill
-          variant={refusal ? 'primary' : 'raised'}
-          label={t(`remedy.${remedy}`)}
-          onPress={async () => noticeFailure(await sync.retry(id))}
+          label={t('remedy.openAlarm')}
+          onPress={() =>
+            router.push({
+              pathname: '/alarm/[id]',
+              params: { id: alarmToOpen },
+            })
+          }
         />
       )}
+      {remedies.map((remedy, index) => (
+        <Button
+          key={remedy}
+          compact
+          fill={!isStacked}
+          variant={
+            refusal && index === 0 && !alarmToOpen ? 'primary' : 'raised'
+          }
+          label={t(`remedy.${remedy}`)}
+          onPress={async () => noticeFailure(await sync.retry(id, remedy))}
+        />
+      ))}
       <Button
         compact
-        fill
+        fill={!isStacked}
         variant="raised"
         label={t(
           holdsNothing ? 'common:action.dismiss' : 'common:action.discard',
         )}
         onPress={discard}
       />
-    </Row>
+    </Actions>
   );
 }

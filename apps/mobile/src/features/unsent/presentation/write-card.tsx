@@ -20,7 +20,7 @@ import { dotted, useFormat } from '@/core/translations';
 
 import { assetIdOf } from '../domain/asset-of-command';
 import { useRefusalText } from './use-refusal-text';
-import { WriteActions } from './write-actions';
+import { WriteActions, type WriteProps } from './write-actions';
 
 /** Enough to recognise a waiting write; a refused one shows all it holds. */
 const WAITING_LINES = 3;
@@ -28,9 +28,8 @@ const WAITING_LINES = 3;
 /** A waiting or refused write: what it is, why it is here, what can be done. */
 export const WriteCard = memo(function WriteCard({
   write,
-}: {
-  write: QueuedWrite;
-}) {
+  isOnAlarm,
+}: WriteProps) {
   const { t } = useTranslation('sync');
   const { command, refusal } = write;
   const typed = typedTextOf(command);
@@ -56,7 +55,7 @@ export const WriteCard = memo(function WriteCard({
           <Reason write={write} />
         </Column>
       </Row>
-      <WriteActions write={write} />
+      <WriteActions write={write} isOnAlarm={isOnAlarm} />
     </Card>
   );
 });
@@ -99,13 +98,13 @@ function Reason({ write }: { write: QueuedWrite }) {
       </Text>
     );
   }
-  const { kind, detail } = write.refusal;
+  const { kind, detail, reason } = write.refusal;
   return (
     <>
       <Text variant="detail" tone="critical" strong>
         {refusalText}
       </Text>
-      {kind === 'invalid' && !!detail && (
+      {kind === 'invalid' && !reason && !!detail && (
         <Text variant="caption" muted selectable>
           {detail}
         </Text>

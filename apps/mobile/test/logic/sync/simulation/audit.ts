@@ -9,6 +9,9 @@ const EVENT_OF_COMMAND = {
   report: 'raised',
   start: 'started',
   assign: 'assigned',
+  take: 'taken',
+  release: 'released',
+  hold: 'held',
   close: 'closed',
   contact_support: 'support_contacted',
 };
@@ -53,7 +56,9 @@ export async function quietServer(railway, phones, tally) {
 /** Judged by the server's records alone, not by what the phones were told. */
 export function expectEachOnceOrRefused({ phones, ledger }, server) {
   const refused = byId(phones.flatMap((phone) => phone.refused));
-  const standing = ledger.filter(({ id }) => !refused[id]);
+  const standing = ledger.filter(
+    ({ id, isSavedAsEntry }) => !refused[id] && !isSavedAsEntry,
+  );
   const done = (kind, alarmId, userId) => `${kind} ${alarmId} ${userId}`;
   const history = server.history
     .filter(({ actorId }) => actorId)
@@ -67,6 +72,12 @@ export function expectEachOnceOrRefused({ phones, ledger }, server) {
   expect(
     history.filter((one) => counted.includes(one.split(' ')[0])).sort(),
   ).toEqual(expected.sort());
+  // What was typed into a command that stands is in exactly one event.
+  const typed = server.history.map(({ note, reason }) => note ?? reason);
+  for (const { command, mark } of standing) {
+    if (command.note ?? command.reason)
+      expect(timesIn(typed, mark), mark).toBe(1);
+  }
   const logged = server.history.flatMap(({ entryId }) => entryId ?? []);
   expect(new Set(logged).size).toBe(logged.length);
 
@@ -80,14 +91,14 @@ export function expectEachOnceOrRefused({ phones, ledger }, server) {
   );
 
   ledger.forEach((write) => {
-    const { id, mark, command, phone } = write;
+    const { id, mark, command, phone, isSavedAsEntry } = write;
     const label = `${mark} ${command.kind}`;
     const entryId = command.entry?.id ?? id;
     if (command.kind === 'acknowledge' && !refused[id]) {
       expect(history, label).toContain(
         done('acknowledged', command.alarmId, phone.view.user.id),
       );
-    } else if (command.kind === 'close' && refused[id]?.refusal.keptAsEntry) {
+    } else if (isSavedAsEntry || refused[id]?.refusal.keptAsEntry) {
       const copies = timesIn(texts, mark);
       const wasDeleted = deletions.some((one) =>
         one.command.entry.text.includes(mark),

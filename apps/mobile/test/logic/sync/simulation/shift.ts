@@ -5,11 +5,17 @@ import {
 
 import { isCurrent, refusalOf } from '@fault-tracker/contract';
 
-import { eventOf } from '../../../../../server/test/support/railway';
+import { remediesIn } from '@/core/sync/view/selectors';
+
+import {
+  eventOf,
+  minutesAgo,
+} from '../../../../../server/test/support/railway';
 import { fates } from '../support/network';
 import { newPhone } from '../support/phone';
 
 const ASSETS = ['P1', 'P2', 'S1'];
+const SEVERITIES = ['info', 'minor', 'minor', 'major'];
 const TIMING = { firstRetry: 20, probe: 40, poll: 200, cacheSave: 60 };
 
 /** People rival each other only over the few newest records. */
@@ -78,6 +84,9 @@ async function nextCommand(phone, mark, random, railway) {
     assign: {
       assigneeId: random.pick([railway.maintainer, railway.colleague]).id,
     },
+    take: { note: mark },
+    release: { note: mark },
+    hold: { reason: mark, until: minutesAgo(-24 * 60) },
     close: { resolutionCode: 'REPAIRED', resolutionNote: mark },
     contact_support: { channel: 'call' },
   };
@@ -89,8 +98,8 @@ async function nextCommand(phone, mark, random, railway) {
 }
 
 /**
- * A maintainer with two phones and a manager with one make `size` writes, while
- * calls fail, apps are killed and the feed raises and clears faults.
+ * A maintainer with two phones, a colleague and a manager make `size` writes,
+ * while calls fail, apps are killed and the feed raises and clears faults.
  */
 export async function workShift(railway, { seed, size, tally }) {
   const random = randomOf(seed);
@@ -99,6 +108,7 @@ export async function workShift(railway, { seed, size, tally }) {
   for (const user of [
     railway.maintainer,
     railway.maintainer,
+    railway.colleague,
     railway.manager,
   ]) {
     const phone = await newPhone(railway, user, { timing: TIMING });
@@ -124,15 +134,22 @@ export async function workShift(railway, { seed, size, tally }) {
       const fault = {
         assetId: random.pick(ASSETS),
         faultCode,
-        severity: 'minor',
+        severity: random.pick(SEVERITIES),
       };
       await railway.post(
         eventOf(random.pick(['raise', 'raise', 'clear']), fault),
       );
     }
     const last = phone.refused.at(-1);
-    if (last && 'updatedAt' in last.command && random.chance(0.1)) {
-      await phone.core.sync.retry(last.id);
+    if (last && 'updatedAt' in last.command && random.chance(0.2)) {
+      const remedy = random.pick(remediesIn(phone.view, last))?.kind;
+      if (remedy) {
+        tally(remedy);
+        await phone.core.sync.retry(last.id, remedy);
+        if (remedy === 'saveInLogbook') {
+          ledger.find(({ id }) => id === last.id).isSavedAsEntry = true;
+        }
+      }
     }
 
     const mark = `<${step}>`;

@@ -19,7 +19,7 @@ const seeds = Array.from(
 );
 
 test.each(seeds)(
-  `three phones make ${SHIFT_SIZE} writes, each applied once or shown as refused (seed %i)`,
+  `four phones make ${SHIFT_SIZE} writes, each applied once or shown as refused (seed %i)`,
   async (seed) => {
     const faults = {};
     const tally = (name) => (faults[name] = (faults[name] ?? 0) + 1);

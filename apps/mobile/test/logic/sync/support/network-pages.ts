@@ -31,7 +31,9 @@ export async function syncWith(phone, records) {
   const end = phone.network.on(/sync/, async (config, forward) => {
     const page = JSON.parse((await forward()).data);
     end();
-    return fates.answer(200, { ...page, ...records })(config);
+    // A shared page keeps its time for a moment, and this one is new.
+    const serverTime = new Date().toISOString();
+    return fates.answer(200, { ...page, serverTime, ...records })(config);
   });
   await phone.settle();
 }

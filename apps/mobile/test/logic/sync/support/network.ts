@@ -1,10 +1,17 @@
+import { API_VERSION, API_VERSION_HEADER } from '@fault-tracker/contract';
 import axios, { AxiosError } from 'axios';
 
 const send = axios.getAdapter('http');
 
 const failure = (code, config) => new AxiosError(code, code, config);
 
-const reply = (config, status, data) => ({ config, status, data, headers: {} });
+/** JSON is from our server, of this version unless told; text is a proxy's. */
+const reply = (config, status, data, version = API_VERSION) => ({
+  config,
+  status,
+  data,
+  headers: typeof data === 'object' ? { [API_VERSION_HEADER]: version } : {},
+});
 
 /** Ends only as the call's own time-out or abort would end it. */
 const hang = (config) =>
@@ -35,7 +42,8 @@ export const fates = {
     if (config.headers.Authorization) config.headers.Authorization += 'x';
     return forward();
   },
-  answer: (status, data) => async (config) => reply(config, status, data),
+  answer: (status, data, version?) => async (config) =>
+    reply(config, status, data, version),
   problem: (status, code) =>
     fates.answer(status, { status, code, title: code, detail: code }),
 };
