@@ -14,7 +14,6 @@ import { migrate } from './database/migrations';
 import { openPostgres } from './database/postgres';
 import { OperatorError } from './errors';
 import { INSTALLATION_ID } from './jobs/job';
-import { KeyedQueue } from './keyed-queue';
 import { createLog, type Logger } from './log';
 import { Scope, type Storage } from './scope/scope';
 import { loadSecretKey, secretKeyFileOf } from './secret-key';
@@ -86,7 +85,6 @@ export async function openRuntime(
     database,
     clock,
     changes: new Changes(),
-    writeQueue: new KeyedQueue(),
   };
   const close = async () => {
     await storage.changes.close();

@@ -51,6 +51,39 @@ test('a query leaves the event loop free', async () => {
   expect(await Promise.race([query, setTimeout(20, 'timer')])).toBe('timer');
 });
 
+test("a person's reads and write wait for one of the feed's writes, not for one each", async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  const order = [];
+  const write = (name, priority) =>
+    database.write('railway', priority, async () => order.push(name));
+  async function request() {
+    await database.query('select 1');
+    await database.query('select 2');
+    await write('person', 'urgent');
+  }
+  await Promise.all([
+    database.write('railway', 'normal', async () => {
+      order.push('first');
+      void request();
+    }),
+    write('second', 'normal'),
+  ]);
+  expect(order).toEqual(['first', 'person', 'second']);
+});
+
+test('reads without end do not keep a write waiting for ever', async () => {
+  let isWritten = false;
+  const read = async () => {
+    while (!isWritten) await database.query('select 1');
+  };
+  await Promise.all([
+    read(),
+    read(),
+    database.write('railway', 'normal', async () => (isWritten = true)),
+  ]);
+  expect(isWritten).toBe(true);
+});
+
 test('a snapshot is of one moment, and writes go on while it is made and read', async () => {
   await database.query(`
     create table accounts as select id, 0 as balance from generate_series(0, 19999) id;

@@ -1,7 +1,12 @@
 import { accountsApi, feedApi } from '@fault-tracker/contract';
 import pg from 'pg';
+import { pino } from 'pino';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import {
+  openPostgres,
+  WRITE_TIMEOUT_MS,
+} from '../../src/core/database/postgres';
 import {
   clientOf,
   newInstallation,
@@ -85,16 +90,30 @@ describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
     expect((await unlucky).status).toBe(503);
   });
 
-  test('a transaction that outlasts its time is given up, and stores nothing', async () => {
-    const { database } = (await quietRailway()).server.runtime;
+  test("a write whose connection hangs is given up, and the organisation's next one runs", async () => {
+    const { DATABASE_URL } = await newInstallation();
+    const database = await openPostgres(
+      DATABASE_URL,
+      pino({ level: 'silent' }),
+    );
+    onTestFinished(database.close);
     await database.query('create table notes (text text)');
-    await expect(
-      database.transaction(async (tx) => {
-        await tx.query(`insert into notes values ('late')`);
-        await tx.query('select pg_sleep(1)');
-      }, 100),
-    ).rejects.toThrow('timed out');
-    // The lock waits for that transaction to end.
-    expect(await database.query('lock notes; table notes')).toEqual([]);
+    const note = (tx, text) =>
+      tx.query('insert into notes values ($1)', [text]);
+
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const hung = database.write('railway', 'normal', async (tx) => {
+      await note(tx, 'lost');
+      vi.advanceTimersByTime(WRITE_TIMEOUT_MS);
+      await tx.query('select pg_sleep(1)');
+    });
+    const next = database.write('railway', 'normal', (tx) => note(tx, 'next'));
+    await expect(hung).rejects.toThrow('timed out');
+    await next;
+    // The lock waits for the first transaction to end.
+    expect(await database.query('lock notes; table notes')).toEqual([
+      { text: 'next' },
+    ]);
   });
 });

@@ -14,25 +14,31 @@ export interface Connection {
   query<Row>(text: string, values?: unknown[]): Promise<Row[]>;
 }
 
+export type Work<Result> = (connection: Connection) => Promise<Result>;
+
+/**
+ * How long a write of each priority can give way to others. A person waits
+ * for an urgent write, and nobody for one in the background.
+ */
+export const PATIENCE_MS = { urgent: 0, normal: 2000, background: 60_000 };
+export type Priority = keyof typeof PATIENCE_MS;
+
 export interface Database extends Connection {
   /** Embedded means that no other process has it open. */
   embedded: boolean;
-  /**
-   * Inside, use only the given connection: the outer one would wait forever.
-   * After `timeoutMs`, a connection to PostgreSQL is taken to be lost.
-   */
-  transaction<Result>(
-    work: (connection: Connection) => Promise<Result>,
-    timeoutMs?: number,
+  /** Inside, use only the given connection: the outer one would wait forever. */
+  transaction<Result>(work: Work<Result>): Promise<Result>;
+  /** A transaction that waits, by priority, for its organisation's others. */
+  write<Result>(
+    orgId: string,
+    priority: Priority,
+    work: Work<Result>,
   ): Promise<Result>;
   /**
    * Reads the data as of one moment, for as long as it takes, while others
    * write. `scratch` names a new folder that may hold a copy meanwhile.
    */
-  snapshot<Result>(
-    read: (connection: Connection) => Promise<Result>,
-    scratch: string,
-  ): Promise<Result>;
+  snapshot<Result>(read: Work<Result>, scratch: string): Promise<Result>;
   /** Rejects if the disk is too full to count on the next write. */
   checkSpace(): Promise<void>;
   /** Resolves if only a restart can help. Call it once migrations are over. */

@@ -3,17 +3,22 @@ import { withTimeout } from 'es-toolkit';
 import pg from 'pg';
 
 import { codeOf, OperatorError } from '../errors';
+import { KeyedQueue } from '../keyed-queue';
 import type { Logger } from '../log';
 import {
   dialect,
+  PATIENCE_MS,
   RolledBackError,
   VALUE_PARSERS,
   type Connection,
   type Database,
+  type Work,
 } from './database';
 
 /** No transaction waits for anything but the database, so this is generous. */
 const FROZEN_AFTER_MS = 5000;
+/** A connection that hangs must not hold up the organisation's other writes. */
+export const WRITE_TIMEOUT_MS = 30_000;
 
 export const connectionOptions = (url: string): pg.ClientConfig => ({
   connectionString: url,
@@ -65,7 +70,7 @@ export async function openPostgres(
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${reason}`);
   }
 
-  const transaction: Database['transaction'] = async (work, timeoutMs) => {
+  async function transaction<Result>(work: Work<Result>, timeoutMs?: number) {
     const client = await pool.connect();
     let hasEnded = false;
     const end = async (statement: string) => {
@@ -90,12 +95,21 @@ export async function openPostgres(
       // A connection in the midst of a transaction is closed, not reused.
       client.release(!hasEnded);
     }
-  };
+  }
+
+  // Writes wait here, so that they do not each hold a connection meanwhile.
+  const writes = new KeyedQueue();
 
   return {
     ...connectionOf(pool),
     embedded: false,
     transaction,
+    write: (orgId, priority, work) =>
+      writes.add(
+        orgId,
+        () => transaction(work, WRITE_TIMEOUT_MS),
+        -PATIENCE_MS[priority],
+      ),
     snapshot: (read) =>
       transaction(async (tx) => {
         await tx.query(`

@@ -1,8 +1,7 @@
 import { CHANGE_CHANNEL, type Change, type Changes } from '../changes';
 import { type Clock, iso } from '../clock';
-import type { Connection, Database } from '../database/database';
+import type { Connection, Database, Priority } from '../database/database';
 import { storeJobs } from '../jobs/store-jobs';
-import type { KeyedQueue } from '../keyed-queue';
 import { Reader } from './reader';
 import { together } from './together';
 import { Writer } from './writer';
@@ -17,18 +16,10 @@ const ADVANCE_CLOCK = `
 const NOTE_TABLES = `
   update clocks set table_revisions = table_revisions || $2::jsonb where org_id = $1`;
 
-/** A person waits for an urgent write, and nobody for one in the background. */
-const PRIORITIES = { urgent: 1, normal: 0, background: -1 };
-
-/** A connection that hangs must not hold up the organisation's other writes. */
-const WRITE_TIMEOUT_MS = 30_000;
-
 export interface Storage {
   database: Database;
   clock: Clock;
   changes: Changes;
-  /** Writes wait here, so that they do not each hold a connection meanwhile. */
-  writeQueue: KeyedQueue;
 }
 
 /** All that a feature gets of the database: one organisation's part. */
@@ -46,22 +37,21 @@ export class Scope extends Reader {
   }
 
   /**
-   * Runs one transaction, after the organisation's waiting writes of the same
-   * or a higher priority. Inside it, read through `tx`, never this scope.
+   * Runs one transaction, when no other of the organisation runs. Inside it,
+   * read through `tx`, never this scope.
    */
   async write<Result>(
     work: (tx: Writer) => Promise<Result>,
-    priority: keyof typeof PRIORITIES = 'normal',
+    priority: Priority = 'normal',
   ): Promise<Result> {
-    const { database, changes, writeQueue } = this.#storage;
-    const [result, change] = await writeQueue.add(
+    const { database, changes } = this.#storage;
+    const [result, change] = await database.write(
       this.orgId,
-      () =>
-        database.transaction(async (connection) => {
-          const tx = await this.#begin(connection);
-          return [await work(tx), await this.#finish(connection, tx)] as const;
-        }, WRITE_TIMEOUT_MS),
-      PRIORITIES[priority],
+      priority,
+      async (connection) => {
+        const tx = await this.#begin(connection);
+        return [await work(tx), await this.#finish(connection, tx)] as const;
+      },
     );
     if (change) changes.emit('change', change);
     return result;
@@ -104,11 +94,10 @@ export class Scope extends Reader {
     const change = { orgId: this.orgId, tables };
     const revisions = tables.map((table) => [table, tx.revision]);
     await together([
-      tables.length > 0 &&
-        connection.query(NOTE_TABLES, [
-          this.orgId,
-          JSON.stringify(Object.fromEntries(revisions)),
-        ]),
+      connection.query(NOTE_TABLES, [
+        this.orgId,
+        JSON.stringify(Object.fromEntries(revisions)),
+      ]),
       !database.embedded &&
         connection.query('select pg_notify($1, $2)', [
           CHANGE_CHANNEL,
