@@ -22,6 +22,9 @@ test.each([
   [{ areaId: 'west-halt' }, ['N41']],
   [{ assetStatus: 'failed' }, []],
   [{ search: 'signal n' }, ['N41']],
+  [{ search: 'halt lamp' }, ['N41']],
+  [{ search: 'p214a' }, ['P214A']],
+  [{ search: 'wo 20001' }, ['N41']],
   [{ search: 'no-det' }, ['P214A']],
   [{ search: 'k7m2px94qd' }, ['P214A']],
   [{ severity: 'dire', from: '2999-01-01' }, ['P214A', 'N41']],
@@ -31,6 +34,7 @@ test.each([
     severity: 'major',
     faultCode: 'SIG-LAMP',
     reference: 'B2C3D4E5F6',
+    workOrderId: 'WO-20001',
   });
   expect(filtered([anAlarm(), lamp], params)).toEqual(expected);
 });

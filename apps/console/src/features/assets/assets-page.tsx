@@ -62,7 +62,7 @@ export function AssetsPage() {
           type="search"
           maxLength={200}
           aria-label="Search assets"
-          placeholder="Search by name or ID"
+          placeholder="Search by name, ID or place"
           value={typed}
           onChange={(event) => setTyped(event.target.value)}
         />

@@ -1,4 +1,4 @@
-import { partsOf } from '@fault-tracker/contract';
+import { filterBySearch, partsOf } from '@fault-tracker/contract';
 import {
   adminGuidesApi,
   type StoredGuide,
@@ -72,11 +72,7 @@ export function GuidesPage() {
 
 function GuideTable({ guides }: { guides: StoredGuide[] }) {
   const [search, setSearch] = useState('');
-  const rows = guides
-    .map(({ guide }) => guide)
-    .filter(({ faultCode }) =>
-      faultCode.toLowerCase().includes(search.trim().toLowerCase()),
-    );
+  const rows = filterBySearch(guides.map(({ guide }) => guide), search, ({ faultCode }) => [faultCode]);
   return (
     <>
       <TextInput

@@ -12,6 +12,12 @@ interface Props {
   onChange: (areaIds: string[]) => void;
 }
 
+const CUT_SHORT = {
+  value: '',
+  label: 'There are more areas. Type to narrow them down.',
+  disabled: true,
+};
+
 /** The server searches, since a national network has thousands of areas. */
 export function AreaPicker({ initial, value, error, onChange }: Props) {
   const [chosen, setChosen] = useState(initial);
@@ -41,7 +47,10 @@ export function AreaPicker({ initial, value, error, onChange }: Props) {
       // Left open, the list would cover the dialog's buttons.
       onOptionSubmit={list.close}
       filter={({ options }) => options}
-      data={[...known.values()].map(({ id, label }) => ({ value: id, label }))}
+      data={[
+...[...known.values()].map(({ id, label }) => ({ value: id, label })),
+...(found.hasNextPage ? [CUT_SHORT] : []),
+]}
       searchValue={typed}
       onSearchChange={setTyped}
       value={value}

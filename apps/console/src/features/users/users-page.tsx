@@ -1,3 +1,4 @@
+import { filterBySearch } from '@fault-tracker/contract';
 import {
   type ManagedUser,
   type PasswordLink,
@@ -20,10 +21,6 @@ export function UsersPage() {
   const [search, setSearch] = useState('');
   const [editing, setEditing] = useState<ManagedUser | 'new'>();
   const [link, setLink] = useState<PasswordLink>();
-  const matches = ({ displayName, email }: ManagedUser) =>
-    `${displayName} ${email}`
-      .toLowerCase()
-      .includes(search.trim().toLowerCase());
 
   return (
     <Page
@@ -42,7 +39,7 @@ export function UsersPage() {
         {(all) => (
           <DataTable
             label="Users"
-            rows={all.filter(matches)}
+            rows={filterBySearch(all, search, (user) => [user.displayName, user.email])}
             rowKey={(user) => user.id}
             pageSize={50}
             empty="No user matches."

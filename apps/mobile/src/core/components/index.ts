@@ -6,6 +6,7 @@ export * from './basics/stacks';
 export * from './basics/text';
 export * from './content/badge';
 export * from './content/card';
+export * from './content/cut-short-note';
 export * from './content/empty-state';
 export * from './content/list-row';
 export * from './content/section';

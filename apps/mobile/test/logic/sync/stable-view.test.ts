@@ -49,6 +49,8 @@ test('the asset index follows moves, retirements and statuses', async () => {
     'A10',
   ]);
   expect(assets.search('sud weiche 1', 9)).toEqual(['A1', 'A10']);
+  expect(assets.search('sued harbour', 9)).toEqual(['A1', 'A2', 'A10']);
+  expect(assets.search('a1', 1)).toEqual(['A1']);
   expect(assets.counts().ok).toBe(3);
 
   await syncWith(phone, {

@@ -66,8 +66,9 @@ export function usePrepareSearch() {
 export function useAssetSearch(text: string, limit = 50) {
   const layout = useAssetLayout();
   const ids = useMemo(
-    () => layout.assets.search(text, limit),
+    () => layout.assets.search(text, limit + 1),
     [layout, text, limit],
   );
-  return useViewList(({ assets }) => assets.getEach(ids));
+  const found = useViewList(({ assets }) => assets.getEach(ids.slice(0, limit)));
+  return { found, isCutShort: ids.length > limit };
 }

@@ -6,6 +6,7 @@ import {
 } from '@fault-tracker/contract';
 
 import { AssetRows, idOf } from './asset-rows';
+import { AssetSearch } from './asset-search';
 
 /** Where a piece of equipment is. */
 type Place = Pick<Asset, 'id' | 'lat' | 'lng'>;
@@ -19,7 +20,6 @@ export interface AssetSummary {
 }
 
 const parentOf = (row: AssetRow) => row[1];
-const nameOf = (row: AssetRow) => row[3];
 const statusOf = (row: AssetRow) => row[5];
 const isRetired = (row: AssetRow) => row[13];
 const isEquipment = (row: AssetRow) => row[2] === 'asset' && !isRetired(row);
@@ -31,15 +31,6 @@ let lastLayoutVersion = 0;
 
 const collator = new Intl.Collator(undefined, { numeric: true });
 const byName = (a: Asset, b: Asset) => collator.compare(a.name, b.name);
-
-/** No stored text has this character. */
-const SEPARATOR = '\0';
-
-const searchable = (text: string) =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
 
 /**
  * The asset tree. A change costs the same in any size of network: whatever
@@ -53,7 +44,7 @@ export class AssetIndex {
   private readonly assets = new WeakMap<AssetRow, Asset>();
   private readonly sortedChildren = new Map<string | null, Asset[]>();
   private childIds?: Map<string | null, string[]>;
-  private searchIndex?: { ids: string[]; texts: string[] };
+  private searchIndex?: AssetSearch;
   private places?: Place[];
   private tally?: AssetCounts;
 
@@ -147,23 +138,11 @@ export class AssetIndex {
     return [...this.ancestors(id).map((node) => node.id), id];
   }
 
-  /** The ids of equipment whose name or id has every word, best first. */
+  /** The ids of the equipment that a search finds, best first. */
   search(text: string, limit: number): string[] {
-    const phrase = searchable(text).trim();
-    if (!phrase) return [];
-    const words = phrase.split(/\s+/);
-    const { ids, texts } = this.prepareSearch();
-
-    const wholeWords = ` ${phrase} `;
-    const exact: string[] = [];
-    const partial: string[] = [];
-    texts.some((candidate, at) => {
-      if (!words.every((word) => candidate.includes(word))) return false;
-      const group = candidate.includes(wholeWords) ? exact : partial;
-      if (group.length < limit) group.push(ids[at] ?? '');
-      return exact.length === limit;
-    });
-    return [exact, partial]
+    if (!text.trim()) return [];
+    return this.prepareSearch()
+      .find(text, limit)
       .flatMap((group) => this.getEach(group).sort(byName))
       .slice(0, limit)
       .map((asset) => asset.id);
@@ -171,13 +150,12 @@ export class AssetIndex {
 
   /** Does the slow part of a first search. */
   prepareSearch() {
-    if (this.searchIndex) return this.searchIndex;
-    const rows = this.equipment();
-    // Folding one long text is many times quicker than folding each name.
-    const texts = searchable(
-      rows.map((row) => ` ${nameOf(row)} ${idOf(row)} `).join(SEPARATOR),
-    ).split(SEPARATOR);
-    return (this.searchIndex = { ids: rows.map(idOf), texts });
+    return (this.searchIndex ??= new AssetSearch(
+      this.rows
+        .whole()
+        .all()
+        .filter((row) => !isRetired(row)),
+    ));
   }
 
   getEach(ids: readonly string[]): Asset[] {

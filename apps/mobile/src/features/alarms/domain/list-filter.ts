@@ -5,10 +5,13 @@ import {
   type Asset,
   assetStatusSchema,
   isStillFailing,
+  searchWordsOf,
 } from '@fault-tracker/contract';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
+
+import { isFoundBy } from './alarm-search';
 
 /** A value that makes no sense is dropped: these come from links. */
 const lenient = <Schema extends z.ZodType>(schema: Schema) =>
@@ -79,11 +82,11 @@ export function filterAlarms(
   findAsset: FindAsset,
 ): Alarm[] {
   const { from, to } = toHistoryFilter(filter);
+  const words = searchWordsOf(filter.search ?? '');
   const needsAsset = [
     filter.assetType,
     filter.assetStatus,
     filter.areaId,
-    filter.search,
   ].some(Boolean);
   return alarms.filter((alarm) => {
     const asset = needsAsset ? findAsset(alarm.assetId) : undefined;
@@ -96,7 +99,7 @@ export function filterAlarms(
       (!from || Date.parse(alarm.raisedAt) >= Date.parse(from)) &&
       (!to || Date.parse(alarm.raisedAt) <= Date.parse(to)) &&
       (!filter.areaId || liesIn(filter.areaId, asset, findAsset)) &&
-      (!filter.search || isFoundBy(filter.search, alarm, asset))
+      (words.length === 0 || isFoundBy(words, alarm, findAsset))
     );
   });
 }
@@ -112,15 +115,5 @@ function liesIn(
   if (node?.id === areaId) return true;
   return (
     !!node?.parentId && liesIn(areaId, findAsset(node.parentId), findAsset)
-  );
-}
-
-function isFoundBy(search: string, alarm: Alarm, asset: Asset | undefined) {
-  const text = search.toLowerCase();
-  return (
-    alarm.reference.toLowerCase() === text ||
-    [alarm.faultCode, asset?.name].some((field) =>
-      field?.toLowerCase().includes(text),
-    )
   );
 }

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, List } from '@/core/components';
+import { CutShortNote, EmptyState, List } from '@/core/components';
 import { useAssetSearch } from '@/core/sync';
 
 import { AssetListRow } from './asset-list-row';
@@ -16,11 +16,13 @@ interface AssetMatchesProps {
 export function AssetMatches({ text, onPick }: AssetMatchesProps) {
   const { t } = useTranslation('assets');
   const searched = useDeferredValue(text);
+  const { found, isCutShort } = useAssetSearch(searched);
   return (
     <List
-      data={useAssetSearch(searched)}
+      data={found}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <AssetListRow id={item.id} onPress={onPick} />}
+      ListFooterComponent={isCutShort ? <CutShortNote /> : null}
       ListEmptyComponent={
         <EmptyState
           icon={Search}

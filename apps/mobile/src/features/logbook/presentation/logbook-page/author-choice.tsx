@@ -1,3 +1,4 @@
+import { filterBySearch } from '@fault-tracker/contract';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,6 @@ export function AuthorChoice({ value, onChange }: AuthorChoiceProps) {
     { id: user.id, displayName: t('list.mine') },
     ...colleagues.filter(({ id }) => id !== user.id),
   ];
-  const wanted = search.trim().toLowerCase();
 
   return (
     <>
@@ -53,9 +53,7 @@ export function AuthorChoice({ value, onChange }: AuthorChoiceProps) {
           onChangeText={setSearch}
         />
         <List
-          data={authors.filter(({ displayName }) =>
-            displayName.toLowerCase().includes(wanted),
-          )}
+          data={filterBySearch(authors, search, ({ displayName }) => [displayName])}
           keyExtractor={({ id }) => id ?? ''}
           renderItem={({ item }) => (
             <ListRow

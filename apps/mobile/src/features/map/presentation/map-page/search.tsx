@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
-import { FrostedPanel, SearchField, Text } from '@/core/components';
+import { CutShortNote, FrostedPanel, SearchField, Text } from '@/core/components';
 import { useAssetSearch, usePrepareSearch } from '@/core/sync';
 import { radii, sizes, spacing } from '@/core/theme';
 
@@ -15,7 +15,7 @@ export function Search({ onChoose }: { onChoose: (asset: Asset) => void }) {
   const { t } = useTranslation('map');
   const [text, setText] = useState('');
   const query = text.trim();
-  const results = useAssetSearch(query, MAX_RESULTS);
+  const { found: results, isCutShort } = useAssetSearch(query, MAX_RESULTS);
 
   function choose(asset: Asset) {
     setText('');
@@ -46,6 +46,7 @@ export function Search({ onChoose }: { onChoose: (asset: Asset) => void }) {
               {t('noMatch')}
             </Text>
           )}
+          {isCutShort && <CutShortNote />}
         </ScrollView>
       )}
     </FrostedPanel>
