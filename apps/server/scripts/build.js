@@ -13,6 +13,7 @@ await build({
   entryPoints: {
     main: 'src/cli/main.ts',
     'pglite-worker': 'src/core/database/embedded/worker.ts',
+    'task-worker': 'src/worker-tasks.ts',
   },
   outdir: 'dist/cli',
   bundle: true,

@@ -31,11 +31,15 @@ test('every word must be found, and none across two values', () => {
 });
 
 test('any text finds itself, and is folded alike alone and among others', () => {
-  const name = fc.string({ unit: 'grapheme' }).filter((text) => !text.includes('\0'));
+  const name = fc
+    .string({ unit: 'grapheme' })
+    .filter((text) => !text.includes('\0'));
   fc.assert(
     fc.property(name, name, (first, second) => {
       expect(finds(first, first)).toBe(true);
-      expect(searchTextsOf([first, second])[1]).toBe(searchTextsOf([second])[0]);
+      expect(searchTextsOf([first, second])[1]).toBe(
+        searchTextsOf([second])[0],
+      );
     }),
     { seed: 1, numRuns: 300 },
   );

@@ -1,6 +1,13 @@
 import { expect, test } from 'vitest';
 
-import { readDecimal, readKmPost } from '../../src/features/asset-import/cells';
+import {
+  readDecimal,
+  readKmPost,
+} from '../../src/features/asset-import/file/cells';
+import {
+  readCoordinate,
+  readPosition,
+} from '../../src/features/asset-import/file/coordinates';
 
 test.each([
   ['12.48', 12.48],
@@ -28,6 +35,45 @@ test.each([
 ])('the number %s is %s', (cell, value) => {
   expect(readDecimal(cell)).toBe(value);
 });
+
+test.each([
+  ['48°08\'24.0"N', 'lat', 48.14],
+  ['48° 8′ 24″ s', 'lat', -48.14],
+  ['N48 08.400', 'lat', 48.14],
+  ['48,14 N', 'lat', 48.14],
+  ['48.14°', 'lat', 48.14],
+  ["-0°30'", 'lng', -0.5],
+  ['W3 15.000', 'lng', -3.25],
+  ['3.25 w', 'lng', -3.25],
+  ['3.25 W', 'lat', undefined],
+  ['-3.25 W', 'lng', undefined],
+  ['3.25 O', 'lng', undefined],
+  ["48°61'", 'lat', undefined],
+  ["48.5°30'", 'lat', undefined],
+  ['48.14 3.25', 'lat', undefined],
+  ["90°01'N", 'lat', undefined],
+])('%s as %s is %s', (cell, axis, degrees) => {
+  expect(readCoordinate(cell, axis)).toBe(degrees);
+});
+
+test.each([
+  '48.14, -3.25',
+  '(48.14,-3.25)',
+  '48.14 -3.25',
+  '48,14; -3,25',
+  '48,14, -3,25',
+  'N48 08.400 W3 15.000',
+  '48°08\'24"N 3°15\'0"W',
+])('%s is one position', (cell) => {
+  expect(readPosition(cell)).toEqual({ lat: 48.14, lng: -3.25 });
+});
+
+test.each(['48,14', '48,14,3', '3.25 W, 48.14 N', 'POINT(3.25 48.14)'])(
+  '%s is no clear position',
+  (cell) => {
+    expect(readPosition(cell)).toBeUndefined();
+  },
+);
 
 test('a very long run of digits is refused without searching it twice over', () => {
   expect(readKmPost(`${'1'.repeat(1_000_000)}x`)).toBeUndefined();

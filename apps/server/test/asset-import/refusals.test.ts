@@ -1,5 +1,7 @@
 import { IMPORT_LIMITS } from '@fault-tracker/contract/admin';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
 
 import { newImporter } from './import-file';
 
@@ -19,6 +21,8 @@ test('each bad row is named with its reason, and the rest import', async () => {
       'E,Lost,52,1,,near the bridge',
       'F,Half,52,1,,,52',
       'G,Unquoted,52,5,1,25,,7',
+      '4.00512E+11,Rounded,52,1',
+      'H,Nowhere,0,0',
     ].join('\n'),
   );
 
@@ -33,6 +37,8 @@ test('each bad row is named with its reason, and the rest import', async () => {
       [9, 'kmPost: "near the bridge"'],
       [10, 'both accessLat and accessLng'],
       [11, 'More cells than the header'],
+      [12, 'a spreadsheet has rounded it'],
+      [13, '0, 0 is no position'],
     ].map(([row, text]) => ({ row, detail: expect.stringContaining(text) })),
   );
 });
@@ -48,6 +54,8 @@ test.each([
   ['PK\x03\x04 cut off', {}, 'not an xlsx workbook'],
   [good, { columns: '{' }, 'columns: Not valid JSON'],
   [good, { columns: '{"id":"Nr"}' }, 'columns.id: no column is called "Nr"'],
+  [good, { encoding: 'latin-99' }, 'encoding: Not an encoding'],
+  [good, { columns: '{"lat":null}' }, 'No column for lat'],
   [good, { dryrun: 'true' }, 'dryrun'],
 ])('%j with %j is refused', async (file, fields, detail) => {
   const { send } = await newImporter();
@@ -58,12 +66,65 @@ test.each([
   });
 });
 
-test('a file with too many rows is refused whole', async () => {
-  const { send } = await newImporter();
-  const file = `name,lat,lng\n${'A,1,2\n'.repeat(IMPORT_LIMITS.rows + 1)}`;
+const workbookWith = async (change) => {
+  const parts = unzipSync(
+    await writeXlsxFile([
+      ['name', 'lat', 'lng'],
+      ['A', 1, 2],
+    ]).toBuffer(),
+  );
+  const sheet = 'xl/worksheets/sheet1.xml';
+  return Buffer.from(
+    zipSync({ ...parts, [sheet]: strToU8(change(strFromU8(parts[sheet]))) }),
+  );
+};
 
-  expect(await send(file)).toMatchObject({
-    status: 413,
-    body: { detail: expect.stringContaining('200000 rows') },
+const withCellAt = (column, row) =>
+  workbookWith((xml) =>
+    xml.replace(
+      '</sheetData>',
+      `<row r="${row}"><c r="${column}${row}"><v>1</v></c></row></sheetData>`,
+    ),
+  );
+
+/** Changes the size that the archive's directory gives for its last part. */
+function declaring(bytes, archive) {
+  archive.writeUInt32LE(bytes, archive.lastIndexOf('PK\x01\x02') + 24);
+  return archive;
+}
+
+const tooLarge = {
+  '200000 rows': () =>
+    `name,lat,lng\n${'A,1,2\n'.repeat(IMPORT_LIMITS.rows + 1)}`,
+  'Line 3 has more than 100000 characters': () =>
+    `${good}\n${','.repeat(200_000)}`,
+  'Row 3 has more than 1000 columns': () => `${good}\n${','.repeat(1000)}`,
+  '10000000 cells': () => `${good}\n${`${','.repeat(999)}\n`.repeat(10_020)}`,
+  'cell XFD1048576, the workbook has more than 1000 columns': () =>
+    withCellAt('XFD', 1_048_576),
+  'cell Z900000, the workbook has more than 10000000 cells': () =>
+    withCellAt('Z', 900_000),
+  'once it is unpacked': async () =>
+    declaring(300 * 2 ** 20, await withCellAt('A', 3)),
+};
+
+test.each(Object.keys(tooLarge))(
+  'a file is refused whole with "%s"',
+  async (detail) => {
+    const { send } = await newImporter();
+
+    expect(await send(await tooLarge[detail]())).toMatchObject({
+      status: 413,
+      body: { detail: expect.stringContaining(detail) },
+    });
+  },
+);
+
+test('a workbook that unpacks to more than it declares is refused', async () => {
+  const { send } = await newImporter();
+
+  expect(await send(declaring(10, await withCellAt('A', 3)))).toMatchObject({
+    status: 400,
+    body: { detail: expect.stringContaining('damaged') },
   });
 });

@@ -80,3 +80,48 @@ test('foreign headers are mapped, and constants fill a column', async () => {
     lng: 9.25,
   });
 });
+
+test('a recognised header that is "not in the file" is left unread', async () => {
+  const { run, asset } = await newImporter();
+  await run('ID,Name,Type,lat,lng\n1,First register,signal,50,8');
+  const columns = JSON.stringify({ id: null, type: null });
+
+  expect(
+    await run('ID,Name,Type,lat,lng\n1,Second register,Ks-Signal,51,9', {
+      columns,
+    }),
+  ).toEqual({
+    created: 1,
+    updated: 0,
+    unchanged: 0,
+    rejected: [],
+  });
+  expect((await asset('1')).name).toBe('First register');
+});
+
+test('without ids, a corrected position updates its asset and a possible double is named', async () => {
+  const { run } = await newImporter();
+  await run('name,lat,lng\nA,52,1\nB,52,1\nC,52,1\nD,52,1');
+  const file =
+    'name,lat,lng\nA,52.00001,1\nB,52.002,1\nC,53,1\nD,52,1\nD,52.00001,1';
+
+  const counts = { created: 3, updated: 1, unchanged: 1 };
+  expect(await run(file, { dryRun: 'true' })).toMatchObject({
+    ...counts,
+    preview: {
+      nearMatches: [
+        { row: 2, detail: expect.stringContaining('corrects its position') },
+        { row: 3, detail: expect.stringMatching(/223 m .* a second one/) },
+      ],
+    },
+  });
+  expect(await run(file)).toMatchObject(counts);
+  expect(await run(file)).toMatchObject({ created: 0, unchanged: 5 });
+});
+
+test('two imports of one file at once store each asset once', async () => {
+  const { run, asset } = await newImporter();
+  const results = await Promise.all([run(full), run(full)]);
+  expect(results.map(({ created }) => created).sort()).toEqual([0, 1]);
+  expect((await asset('P1')).name).toBe('Points 1');
+});

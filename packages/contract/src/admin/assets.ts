@@ -57,6 +57,16 @@ export const assetAdminApi = {
     query: pageQuerySchema.extend({ search: searchSchema }),
     response: pageOf(areaSchema),
   },
+  uncovered: {
+    method: 'GET',
+    path: '/admin/areas/uncovered',
+    summary: 'How many assets no maintainer covers, and where most of them are',
+    access: 'admin',
+    response: z.object({
+      assets: z.number(),
+      areas: z.array(areaSchema.extend({ assets: z.number() })),
+    }),
+  },
   update: {
     method: 'PATCH',
     path: '/admin/assets/:id',

@@ -1,13 +1,15 @@
 import { assetImportApi } from '@fault-tracker/contract/admin';
 import { Button, Group, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Link } from 'react-router';
 
 import { call } from '../../core/api';
 import { Failure } from '../../core/components/loaded';
 import { countOf } from '../../core/format';
 import { useWrite } from '../../core/queries';
+import { UncoveredAssets } from '../assets/uncovered-assets';
+import { DecodedSamples } from './encoding-choice';
 import { ImportOutcome, ImportProgress } from './import-outcome';
 import { fieldsOf, type Inspection, isComplete, type Mapping } from './mapping';
 import { MappingForm } from './mapping-form';
@@ -15,18 +17,21 @@ import { Steps } from './steps';
 
 interface Props {
   file: File;
+  encoding: string;
   inspection: Inspection;
+  /** The control for choosing the encoding. */
+  encodingChoice: ReactNode;
   mapping: Mapping;
   onMapping: (mapping: Mapping) => void;
   onRestart: () => void;
 }
 
 export function FileImport(props: Props) {
-  const { file, inspection, mapping, onRestart } = props;
+  const { file, encoding, inspection, mapping, onRestart } = props;
   const [tried, setTried] = useState(false);
   const send = (dryRun: boolean) =>
     call(assetImportApi.run, {
-      upload: { file, fields: { ...fieldsOf(mapping), dryRun } },
+      upload: { file, fields: { ...fieldsOf(mapping), encoding, dryRun } },
     });
   const preview = useMutation({ mutationFn: () => send(true) });
   const run = useWrite(() => send(false), { inlineError: true });
@@ -35,6 +40,7 @@ export function FileImport(props: Props) {
     return (
       <>
         <Steps active={4} />
+        <UncoveredAssets />
         <ImportOutcome
           title="The import is finished"
           result={run.data}
@@ -88,6 +94,8 @@ export function FileImport(props: Props) {
   return (
     <>
       <Steps active={1} />
+      {inspection.decoding && props.encodingChoice}
+      <DecodedSamples decoding={inspection.decoding} />
       <MappingForm
         inspection={inspection}
         mapping={mapping}

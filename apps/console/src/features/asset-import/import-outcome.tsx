@@ -5,11 +5,12 @@ import {
 import { Group, Paper, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
-import { DataTable } from '../../core/components/data-table';
 import { Section } from '../../core/components/page';
 import { countOf, formatNumber } from '../../core/format';
 import { useCall } from '../../core/queries';
 import type { Tone } from '../../core/theme';
+import { DecodedSamples } from './encoding-choice';
+import { PreviewNotes, RowNotes } from './preview-notes';
 
 interface Props {
   title: string;
@@ -20,7 +21,7 @@ interface Props {
 }
 
 export function ImportOutcome({ title, result, rowCount, children }: Props) {
-  const { created, updated, unchanged, rejected } = result;
+  const { created, updated, unchanged, rejected, preview } = result;
   const repeats = rowCount - created - updated - unchanged - rejected.length;
   const figures: [string, number, Tone][] = [
     ['New', created, 'green'],
@@ -54,22 +55,15 @@ export function ImportOutcome({ title, result, rowCount, children }: Props) {
             </Paper>
           ))}
         </Group>
+        {preview && <DecodedSamples decoding={preview.decoding} />}
         <Group gap="xs">{children}</Group>
       </Section>
-      {rejected.length > 0 && (
-        <Section
-          title="Refused rows"
-          description="These are left out. Correct them in the file and import it again."
-        >
-          <DataTable
-            label="Refused rows"
-            rows={rejected}
-            rowKey={(_, index) => index}
-            pageSize={50}
-            columns={{ Row: ({ row }) => row, Reason: ({ detail }) => detail }}
-          />
-        </Section>
-      )}
+      {preview && <PreviewNotes {...preview} />}
+      <RowNotes
+        title="Refused rows"
+        description="These are left out. Correct them in the file and import it again."
+        notes={rejected}
+      />
     </>
   );
 }

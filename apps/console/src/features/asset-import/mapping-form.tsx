@@ -33,8 +33,11 @@ const FIELDS: Record<AssetColumn, { label: string; hint?: string }> = {
   line: { label: 'Line' },
   section: { label: 'Station or section' },
   group: { label: 'Asset group' },
-  lat: { label: 'Latitude', hint: 'In degrees, WGS 84' },
-  lng: { label: 'Longitude', hint: 'In degrees, WGS 84' },
+  lat: { label: 'Latitude', hint: 'WGS 84, such as 52.52 or 52°31′12″N' },
+  lng: {
+    label: 'Longitude',
+    hint: 'If one column holds both, choose it for both.',
+  },
   accessLat: { label: 'Access point latitude' },
   accessLng: { label: 'Access point longitude' },
   kmPost: { label: 'Kilometre post', hint: 'Such as 12.48, 12,48 or 243+710' },

@@ -3,6 +3,7 @@ import {
   ASSET_COLUMNS,
   type AssetColumn,
   type assetImportApi,
+  type ColumnChoices,
   type ColumnMap,
   REQUIRED_ASSET_COLUMNS,
 } from '@fault-tracker/contract/admin';
@@ -33,12 +34,13 @@ export const isComplete = (mapping: Mapping) =>
 
 /** The import's `columns` and `values` fields. */
 export function fieldsOf(mapping: Mapping) {
-  const columns: ColumnMap = {};
+  const columns: ColumnChoices = {};
   const values: ColumnMap = {};
   for (const column of ASSET_COLUMNS) {
     const source = mapping[column];
-    if (source && 'header' in source) columns[column] = source.header;
-    else if (source) values[column] = source.constant;
+    // Without the null, the server would use a header that it recognises.
+    columns[column] = source && 'header' in source ? source.header : null;
+    if (source && 'constant' in source) values[column] = source.constant;
   }
   return { columns, values };
 }

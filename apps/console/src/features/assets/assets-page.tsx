@@ -21,6 +21,7 @@ import { ASSET_TYPE_LABELS, optionsOf } from '../../core/format';
 import { usePages, useWrite } from '../../core/queries';
 import type { Tone } from '../../core/theme';
 import { AssetDialog } from './asset-dialog';
+import { UncoveredAssets } from './uncovered-assets';
 
 const STATUSES: Record<AssetStatus, { children: string; color: Tone }> = {
   failed: { children: 'Failed', color: 'red' },
@@ -56,6 +57,7 @@ export function AssetsPage() {
         </>
       }
     >
+      <UncoveredAssets />
       <Group>
         <TextInput
           flex="1 1 12rem"

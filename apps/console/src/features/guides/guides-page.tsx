@@ -72,7 +72,11 @@ export function GuidesPage() {
 
 function GuideTable({ guides }: { guides: StoredGuide[] }) {
   const [search, setSearch] = useState('');
-  const rows = filterBySearch(guides.map(({ guide }) => guide), search, ({ faultCode }) => [faultCode]);
+  const rows = filterBySearch(
+    guides.map(({ guide }) => guide),
+    search,
+    ({ faultCode }) => [faultCode],
+  );
   return (
     <>
       <TextInput

@@ -48,9 +48,9 @@ export function AreaPicker({ initial, value, error, onChange }: Props) {
       onOptionSubmit={list.close}
       filter={({ options }) => options}
       data={[
-...[...known.values()].map(({ id, label }) => ({ value: id, label })),
-...(found.hasNextPage ? [CUT_SHORT] : []),
-]}
+        ...[...known.values()].map(({ id, label }) => ({ value: id, label })),
+        ...(found.hasNextPage ? [CUT_SHORT] : []),
+      ]}
       searchValue={typed}
       onSearchChange={setTyped}
       value={value}

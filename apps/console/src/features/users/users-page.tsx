@@ -12,6 +12,7 @@ import { Loaded } from '../../core/components/loaded';
 import { Page } from '../../core/components/page';
 import { languageName } from '../../core/format';
 import { useAll } from '../../core/queries';
+import { UncoveredAssets } from '../assets/uncovered-assets';
 import { LinkDialog } from './link-dialog';
 import { UserActions } from './user-actions';
 import { ROLE_LABELS, UserDialog } from './user-dialog';
@@ -28,6 +29,7 @@ export function UsersPage() {
       description="Whoever runs the server sets the licence, with fault-tracker licence."
       actions={<Button onClick={() => setEditing('new')}>Invite a user</Button>}
     >
+      <UncoveredAssets />
       <TextInput
         type="search"
         aria-label="Search users"
@@ -39,7 +41,10 @@ export function UsersPage() {
         {(all) => (
           <DataTable
             label="Users"
-            rows={filterBySearch(all, search, (user) => [user.displayName, user.email])}
+            rows={filterBySearch(all, search, (user) => [
+              user.displayName,
+              user.email,
+            ])}
             rowKey={(user) => user.id}
             pageSize={50}
             empty="No user matches."

@@ -18,6 +18,7 @@ import { invalidField, ProblemError } from '../../core/problem';
 import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
 import { alarmIsOpen, alarms } from '../alarms/tables';
+import { readPathNames, toAreas } from '../assets/places';
 import {
   readAsset,
   readNode,
@@ -29,7 +30,7 @@ import { rollUp } from '../assets/rollup';
 import { idsWithWords, storeSearchTexts, textHas } from '../assets/search';
 import { assets } from '../assets/tables';
 import { requireOwnMedia } from '../media/store';
-import { readPathNames, toAreas } from './places';
+import { readUncovered } from './coverage';
 
 const AREA_LEVELS = ASSET_LEVELS.filter((level) => level !== 'asset');
 
@@ -144,6 +145,8 @@ export const assetRoutes = [
     const page = await findPage(scope, groups, query);
     return { ...page, items: await toAreas(scope, page.items) };
   }),
+
+  route(assetAdminApi.uncovered, ({ scope }) => readUncovered(scope)),
 
   route(assetAdminApi.update, ({ commit, params, body }) =>
     commit((tx) => updateAsset(tx, params.id, body)),

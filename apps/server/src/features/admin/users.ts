@@ -22,10 +22,10 @@ import {
 } from '../accounts/users';
 import { releaseAlarmsOf } from '../alarms/release-all';
 import { alarmIsOpen, alarms } from '../alarms/tables';
+import { readAreas } from '../assets/places';
 import { organisations } from '../organisations/tables';
 import { requireExpectedValues } from './expected-values';
 import { dropPasswordLink, issuePasswordLink } from './password-links';
-import { readAreas } from './places';
 import { passwordLinks } from './tables';
 
 const hasPassword = isNotNull(users.passwordHash);

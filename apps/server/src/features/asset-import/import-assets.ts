@@ -1,8 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
-
 import type { ImportResult } from '@fault-tracker/contract/admin';
 import { sql } from 'drizzle-orm';
-import { partition, pick } from 'es-toolkit';
+import { chunk, partition, pick } from 'es-toolkit';
 
 import type { Scope } from '../../core/scope/scope';
 import type { Writer } from '../../core/scope/writer';
@@ -10,45 +8,84 @@ import { addNodes } from '../assets/register';
 import { rollUp } from '../assets/rollup';
 import { storeSearchTexts } from '../assets/search';
 import { assets } from '../assets/tables';
-import type { DraftRow } from './draft';
-import { emptyResult, IMPORTED_FIELDS, planImport } from './plan';
+import type { DraftRow } from './file/draft';
+import {
+  addSuccessorAreas,
+  describeAreaChanges,
+  leaveEmptiedNodes,
+} from './follow-moves';
+import { Moves } from './moves';
+import {
+  emptyResult,
+  IMPORTED_FIELDS,
+  type ImportPlan,
+  planImport,
+} from './plan';
 import { assetImports } from './tables';
 
 /** Alarms are written between the batches, so a batch is kept short. */
-const BATCH_ROWS = 1000;
+const BATCH_ROWS = 500;
 
 async function inBatches(
   rows: DraftRow[],
-  work: (batch: DraftRow[], done: number) => Promise<{ result: ImportResult }>,
+  work: (batch: DraftRow[], done: number) => Promise<ImportPlan>,
 ) {
   const total = emptyResult();
-  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
-    const batch = rows.slice(start, start + BATCH_ROWS);
-    const { result } = await work(batch, start + batch.length);
+  let done = 0;
+  for (const batch of chunk(rows, BATCH_ROWS)) {
+    const { result } = await work(batch, (done += batch.length));
     total.created += result.created;
     total.updated += result.updated;
     total.unchanged += result.unchanged;
     total.rejected.push(...result.rejected);
-    await setImmediate();
   }
   return total;
 }
 
-export const previewImport = (scope: Scope, rows: DraftRow[]) =>
-  inBatches(rows, (batch) => planImport(scope, batch));
+/** What the whole import would do, with the rows that would change something. */
+async function planWhole(scope: Scope, rows: DraftRow[]) {
+  const moves = new Moves();
+  const changing: DraftRow[] = [];
+  const result = await inBatches(rows, async (batch) => {
+    const plan = await planImport(scope, batch);
+    moves.add(plan);
+    const ids = new Set(plan.leaves.map(({ after }) => after.id));
+    changing.push(...batch.filter(({ draft }) => ids.has(draft.id)));
+    return plan;
+  });
+  await moves.readCounts(scope);
+  return { result, moves, changing };
+}
+
+export async function previewImport(scope: Scope, rows: DraftRow[]) {
+  const { result, moves } = await planWhole(scope, rows);
+  return { result, areaChanges: await describeAreaChanges(scope, moves) };
+}
 
 /** An import that was cut off is completed by running it again. */
-export const importAssets = (scope: Scope, rows: DraftRow[]) =>
-  inBatches(rows, (batch, done) =>
+export async function importAssets(
+  scope: Scope,
+  rows: DraftRow[],
+): Promise<ImportResult> {
+  const { result, moves, changing } = await planWhole(scope, rows);
+  await scope.write((tx) => addSuccessorAreas(tx, moves));
+  const stored = await inBatches(changing, (batch, done) =>
     scope.write(async (tx) => {
       await tx.insertMany(
         assetImports,
-        [{ done, total: rows.length, updatedAt: tx.now }],
+        [{ done, total: changing.length, updatedAt: tx.now }],
         { onConflict: { key: ['orgId'] } },
       );
       return storeBatch(tx, batch);
-    }),
+    }, 'background'),
   );
+  await scope.write((tx) => leaveEmptiedNodes(tx, moves));
+  return {
+    ...stored,
+    unchanged: result.unchanged + stored.unchanged,
+    rejected: [...result.rejected, ...stored.rejected],
+  };
+}
 
 export async function storeBatch(tx: Writer, batch: DraftRow[]) {
   const plan = await planImport(tx, batch);

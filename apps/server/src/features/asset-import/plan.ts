@@ -7,7 +7,8 @@ import { readNodes } from '../assets/records';
 import type { Placement } from '../assets/rollup';
 import { readNames } from '../assets/search';
 import { assets } from '../assets/tables';
-import { type AssetDraft, derivedId, type DraftRow } from './draft';
+import { derivedId } from './derived-id';
+import type { AssetDraft, DraftRow } from './file/draft';
 
 /** The levels above an asset, and the node used where a row names none. */
 const LEVELS = [

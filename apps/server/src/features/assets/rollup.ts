@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { anyOf } from '../../core/database/columns';
 import { recordsetOf } from '../../core/scope/bulk';
+import type { Reader } from '../../core/scope/reader';
 import { together } from '../../core/scope/together';
 import type { Writer } from '../../core/scope/writer';
 import { assets, assetStatuses } from './tables';
@@ -95,9 +96,18 @@ const WORST_FIRST = ASSET_STATUSES.map(
   (status) => `when ${countOf(status)} > 0 then '${status}'`,
 );
 const ROLLUP = sql.raw(`case ${WORST_FIRST.join(' ')} else 'unknown' end`);
-const IS_EMPTY = sql.raw(
-  `(${ASSET_STATUSES.map((status) => `${status}_below`).join(' + ')} = 0)`,
+const TOTAL = sql.raw(
+  `(${ASSET_STATUSES.map((status) => `${status}_below`).join(' + ')})`,
 );
+const IS_EMPTY = sql`(${TOTAL} = 0)`;
+
+/** How many assets in service lie below each of some nodes. */
+export async function readAssetCounts(scope: Reader, ids: Iterable<string>) {
+  const rows = await scope.rowsAsJson<{ id: string; total: number }>(sql`
+    select id, ${TOTAL} as total from ${assetStatuses}
+    where ${scope.owns(assetStatuses, anyOf(assetStatuses.id, ids))}`);
+  return new Map(rows.map(({ id, total }) => [id, total]));
+}
 
 /**
  * Updates the counts of the nodes above some assets, and resolves to their ids.

@@ -69,6 +69,8 @@ export function useAssetSearch(text: string, limit = 50) {
     () => layout.assets.search(text, limit + 1),
     [layout, text, limit],
   );
-  const found = useViewList(({ assets }) => assets.getEach(ids.slice(0, limit)));
+  const found = useViewList(({ assets }) =>
+    assets.getEach(ids.slice(0, limit)),
+  );
   return { found, isCutShort: ids.length > limit };
 }

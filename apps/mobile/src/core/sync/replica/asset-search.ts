@@ -19,7 +19,9 @@ export class AssetSearch {
 
   constructor(rows: AssetRow[]) {
     const names = searchTextsOf(rows.map((row) => row[3]));
-    const ids = searchTextsOf(rows.map((row) => (row[2] === 'asset' ? row[0] : '')));
+    const ids = searchTextsOf(
+      rows.map((row) => (row[2] === 'asset' ? row[0] : '')),
+    );
     const parents = new Map<string | null, number>();
     rows.forEach((row, at) => row[2] !== 'asset' && parents.set(row[0], at));
 
@@ -57,7 +59,9 @@ export class AssetSearch {
 
     for (const { id, own, text } of this.entries) {
       if (!hasEveryWord(text, words)) continue;
-      groups.find(({ fits, ids }) => ids.length < limit && fits(own))?.ids.push(id);
+      groups
+        .find(({ fits, ids }) => ids.length < limit && fits(own))
+        ?.ids.push(id);
     }
     return groups.map(({ ids }) => ids);
   }

@@ -83,11 +83,9 @@ export function filterAlarms(
 ): Alarm[] {
   const { from, to } = toHistoryFilter(filter);
   const words = searchWordsOf(filter.search ?? '');
-  const needsAsset = [
-    filter.assetType,
-    filter.assetStatus,
-    filter.areaId,
-  ].some(Boolean);
+  const needsAsset = [filter.assetType, filter.assetStatus, filter.areaId].some(
+    Boolean,
+  );
   return alarms.filter((alarm) => {
     const asset = needsAsset ? findAsset(alarm.assetId) : undefined;
     return (

@@ -53,7 +53,9 @@ export function AuthorChoice({ value, onChange }: AuthorChoiceProps) {
           onChangeText={setSearch}
         />
         <List
-          data={filterBySearch(authors, search, ({ displayName }) => [displayName])}
+          data={filterBySearch(authors, search, ({ displayName }) => [
+            displayName,
+          ])}
           keyExtractor={({ id }) => id ?? ''}
           renderItem={({ item }) => (
             <ListRow

@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
-import { CutShortNote, FrostedPanel, SearchField, Text } from '@/core/components';
+import {
+  CutShortNote,
+  FrostedPanel,
+  SearchField,
+  Text,
+} from '@/core/components';
 import { useAssetSearch, usePrepareSearch } from '@/core/sync';
 import { radii, sizes, spacing } from '@/core/theme';
 

@@ -20,11 +20,9 @@ export function readDecimal(cell: string): number | undefined {
   const text = cell.replace('−', '-').replace(/\s/g, ' ');
   const [, whole, , fraction] = GROUPED.exec(text) ?? [];
   const plain = whole ? `${whole.replace(/[.,' ]/, '')}.${fraction}` : text;
-  return DECIMAL.test(plain) ? Number(plain.replace(',', '.')) : undefined;
+  const value = DECIMAL.test(plain) ? Number(plain.replace(',', '.')) : NaN;
+  return Number.isFinite(value) ? value : undefined;
 }
-
-export const readDegrees = (cell: string) =>
-  readDecimal(cell.replace(/\s*°$/, ''));
 
 /** Kilometres, with any metres after a plus: `12,48`, `173,1 + 13`. */
 export function readKmPost(cell: string): number | undefined {

@@ -2,8 +2,8 @@ import type { Area } from '@fault-tracker/contract/admin';
 
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
-import { readNames } from '../assets/search';
-import { assets } from '../assets/tables';
+import { readNames } from './search';
+import { assets } from './tables';
 
 interface TreeNode {
   id: string;
@@ -18,20 +18,20 @@ export async function readPathNames(scope: Reader, nodes: TreeNode[]) {
 
 export async function toAreas(
   scope: Reader,
-  nodes: TreeNode[],
+  nodes: (TreeNode & { retired: boolean })[],
 ): Promise<Area[]> {
   const nameOf = await readPathNames(scope, nodes);
-  return nodes.map(({ id, ancestorIds }) => ({
+  return nodes.map(({ id, ancestorIds, retired }) => ({
     id,
-    label: nameOf([...ancestorIds, id]),
+    label: nameOf([...ancestorIds, id]) + (retired ? ' (has no assets)' : ''),
   }));
 }
 
 /** Those of some nodes that exist, by id. */
 export async function readAreas(scope: Reader, ids: string[]) {
-  const { id, ancestorIds } = assets;
+  const { id, ancestorIds, retired } = assets;
   const nodes = await scope.selectFields(
-    { id, ancestorIds },
+    { id, ancestorIds, retired },
     assets,
     anyOf(id, new Set(ids)),
   );

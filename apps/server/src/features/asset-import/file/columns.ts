@@ -1,15 +1,17 @@
 import {
   ASSET_COLUMNS,
   type AssetColumn,
+  type ColumnChoices,
   type ColumnMap,
   REQUIRED_ASSET_COLUMNS,
 } from '@fault-tracker/contract/admin';
+import { compact } from 'es-toolkit';
 
-import { invalidField, invalidFile } from '../../core/problem';
+import { invalidField, invalidFile } from '../../../core/problem';
 import { keyOf } from './cells';
 
 export interface Mapping {
-  columns: ColumnMap;
+  columns: ColumnChoices;
   values: ColumnMap;
 }
 
@@ -35,9 +37,9 @@ export function recogniseColumns(headers: string[]): ColumnMap {
   );
 }
 
-/** Gives a function that picks our columns' filled cells out of a row. */
+/** `pick` takes our columns' filled cells out of a row. */
 export function columnPicker(headers: string[], { columns, values }: Mapping) {
-  const mapped = new Set(Object.values(columns).map(keyOf));
+  const mapped = new Set(compact(Object.values(columns)).map(keyOf));
   const sources = {
     ...recogniseColumns(headers.filter((name) => !mapped.has(keyOf(name)))),
     ...columns,
@@ -53,14 +55,21 @@ export function columnPicker(headers: string[], { columns, values }: Mapping) {
 
   const indexes = Object.entries(sources)
     .filter(([column]) => column in columns || !(column in values))
-    .map(([column, name]) => [column, indexOf(headers, column, name)] as const);
-  return (cells: string[]) => {
+    .flatMap(([column, name]) =>
+      name ? [[column, indexOf(headers, column, name)] as const] : [],
+    );
+  const pick = (cells: string[]) => {
     const picked: Record<string, string> = { ...values };
     for (const [column, index] of indexes) {
       if (cells[index]) picked[column] = cells[index];
     }
     return picked;
   };
+  const indexByColumn = new Map(indexes);
+  const shareColumn = (first: AssetColumn, second: AssetColumn) =>
+    indexByColumn.has(first) &&
+    indexByColumn.get(first) === indexByColumn.get(second);
+  return { pick, shareColumn };
 }
 
 function indexOf(headers: string[], column: string, name: string) {

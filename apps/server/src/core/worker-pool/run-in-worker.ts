@@ -1,0 +1,49 @@
+import { Piscina } from 'piscina';
+
+import { hasCode } from '../errors';
+import { ProblemError } from '../problem';
+import type { Outcome, Task } from './task-handler';
+
+const LIMITS = { waiting: 4, heapMb: 640, seconds: 120 };
+
+// One thread bounds the memory. It ends when idle, which gives that back.
+const pool = new Piscina<unknown, Outcome>({
+  filename: new URL('./task-worker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 3000,
+  maxQueue: LIMITS.waiting,
+  resourceLimits: { maxOldGenerationSizeMb: LIMITS.heapMb },
+});
+
+/**
+ * Runs a task of `src/worker-tasks.ts` off the thread that takes alarms. Its
+ * result is copied back in one go, so pack a large one into strings or buffers.
+ */
+export async function runInWorker<Work extends Task>(
+  name: string,
+  input: Parameters<Work>[0],
+): Promise<Awaited<ReturnType<Work>>> {
+  if (pool.queueSize >= LIMITS.waiting) {
+    throw new ProblemError(
+      'rate_limited',
+      'The server is reading other files. Try again in a minute.',
+    );
+  }
+  const signal = AbortSignal.timeout(LIMITS.seconds * 1000);
+  const outcome = await pool
+    .run({ name, input }, { signal })
+    .catch((error: unknown) => {
+      if (!signal.aborted && !hasCode(error, 'ERR_WORKER_OUT_OF_MEMORY'))
+        throw error;
+      const limit = signal.aborted
+        ? `${LIMITS.seconds} seconds`
+        : `${LIMITS.heapMb} MB of memory`;
+      throw new ProblemError(
+        'too_large',
+        `Reading the file takes more than ${limit}. Split it.`,
+      );
+    });
+  if ('code' in outcome) throw new ProblemError(outcome.code, outcome.detail);
+  return outcome.result as Awaited<ReturnType<Work>>;
+}
