@@ -104,7 +104,7 @@ test.each([
   await scope.write((tx) =>
     tx.update(idempotencyRecords, undefined, { createdAt }),
   );
-  await forgetOldKeys.run({ scope }, []);
+  await forgetOldKeys.run({ scope }, scope.now);
   await send({ name: 'a' });
   expect(await added()).toBe(changes);
 });
