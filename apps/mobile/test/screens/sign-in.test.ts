@@ -1,5 +1,6 @@
 import { accountsApi } from '@fault-tracker/contract';
 import { screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import {
   anAlarm,
@@ -65,4 +66,30 @@ test("an invitation's link fills in the server, for the user to check", async ()
   );
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('new+1@rail.test');
   await screen.findByText(/This address came from the link/);
+});
+
+test.each([
+  [
+    'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.',
+    /certificate is not trusted/,
+  ],
+  [
+    'Das Zertifikat für diesen Server ist ungültig.',
+    /certificate is not trusted/,
+  ],
+  [
+    'CLEARTEXT communication to faults.test not permitted by network security policy',
+    /does not allow addresses that begin with http/,
+  ],
+  [
+    'SSL handshake aborted: ssl=0x7b: I/O error during system call, Connection reset by peer',
+    'Cannot sign in, check connection',
+  ],
+])("the system's message %j gives its cause", async (responseText, cause) => {
+  const { server } = await openApp('/', { signedIn: false });
+  server.on(accountsApi.signIn, () => {
+    throw new AxiosError('Network Error', 'ERR_NETWORK', {}, { responseText });
+  });
+  await signIn();
+  await screen.findByText(cause);
 });

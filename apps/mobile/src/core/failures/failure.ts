@@ -4,6 +4,8 @@ import { err, ok, type Result } from 'neverthrow';
 export const FAILURE_KINDS = [
   'offline',
   'timeout',
+  'untrustedCertificate',
+  'plainHttp',
   'unexpectedReply',
   'serverError',
   'appOutdated',
@@ -58,9 +60,14 @@ export async function attempt<Value>(
   }
 }
 
+/** Whether the phone itself refused the connection as unsafe. */
+export const isUnsafeConnection = ({ kind }: Failure) =>
+  kind === 'untrustedCertificate' || kind === 'plainHttp';
+
 /** Whether our server was not heard from; a captive portal is not our server. */
-export const isUnreachable = ({ kind }: Failure) =>
-  kind === 'offline' || kind === 'timeout' || kind === 'unexpectedReply';
+export const isUnreachable = (failure: Failure) =>
+  isUnsafeConnection(failure) ||
+  ['offline', 'timeout', 'unexpectedReply'].includes(failure.kind);
 
 /** Whether the server has turned this user away, whatever they ask. */
 export const endsSession = ({ kind }: Failure) =>

@@ -7,11 +7,12 @@ import {
   type RequestOf,
   type ResponseOf,
 } from '@fault-tracker/contract';
-import axios, { type AxiosAdapter, isAxiosError } from 'axios';
+import axios, { type AxiosAdapter } from 'axios';
 
 import { fail, type Outcome } from '../failures';
 import type { Timing } from '../timing';
 import type { CallOptions } from './api';
+import { connectionFailureOf } from './connection-failure';
 import { resultOfReply, withVersionChecked } from './replies';
 
 interface RequestParts {
@@ -59,8 +60,7 @@ export function createTransport(
       const result = resultOfReply(endpoint, status, data);
       return withVersionChecked(result, data, headers[API_VERSION_HEADER]);
     } catch (error) {
-      const timedOut = isAxiosError(error) && error.code === 'ETIMEDOUT';
-      return fail(timedOut ? 'timeout' : 'offline');
+      return fail(connectionFailureOf(error));
     }
   };
 }
