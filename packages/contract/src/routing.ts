@@ -19,6 +19,8 @@ const positionTextSchema = z
   .pipe(positionSchema);
 
 export const maneuverSchema = z.enum([
+  /** The way to the first mapped road: a straight line, not a route. */
+  'unmapped',
   'depart',
   'straight',
   'slight_left',

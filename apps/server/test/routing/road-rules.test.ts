@@ -36,8 +36,8 @@ test('a speed limit in miles an hour is converted', () => {
 });
 
 test('a route starts and ends at the nearest point, between two vertices', () => {
-  expect(drive(block(), [200, -40], [700, 30]).route.distanceM).toBe(500);
-  expect(drive(block(), [700, -40], [200, 30]).route.distanceM).toBe(500);
+  expect(drive(block(), [200, -35], [700, 30]).route.distanceM).toBe(500);
+  expect(drive(block(), [700, -35], [200, 30]).route.distanceM).toBe(500);
 });
 
 test('a place just behind on a one-way street is reached round the block', () => {
@@ -53,13 +53,17 @@ test('a private road is used to reach a place on it', () => {
 test('a yard that joins no road gives way to the nearest road that does', () => {
   const ways = [...block(), way({}, [480, -60], [520, -60])];
   expect(drive(ways, [0, 0], [500, -55]).route.distanceM).toBe(500);
-  expect(drive(ways, [500, -55], [0, 0]).route.distanceM).toBe(500);
+  expect(drive(ways, [500, -55], [0, 0]).route.distanceM).toBe(55 + 500);
 });
 
 test('a one-way street with no way out is an end, but not a start', () => {
   const ways = [...block(), way({ oneway: 'yes' }, [0, 0], [0, -400])];
   expect(drive(ways, [100, 0], [0, -200]).route.distanceM).toBe(300);
-  expect(drive(ways, [0, -200], [100, 0]).route.distanceM).toBe(100);
+  expect(drive(ways, [0, -200], [100, 0]).route.steps).toMatchObject([
+    { maneuver: 'unmapped', distanceM: 200 },
+    { maneuver: 'depart', distanceM: 100 },
+    { maneuver: 'arrive' },
+  ]);
 });
 
 test('separate districts are routed within, but not between', () => {

@@ -41,6 +41,22 @@ test("a route speaks the user's language, unless another is asked for", async ()
   expect(steps[1].instruction).toMatch(/^Tourner à droite/);
 });
 
+test('the way to the first mapped road is part of the route', async () => {
+  const query = { from: place(100, -1050), to: trip.from, language: 'en' };
+  const route = await driver.call(routingApi.route, { query });
+  expect(route).toMatchObject({ distanceM: 1051, durationS: 252 });
+  expect(route.steps).toMatchObject([
+    { maneuver: 'unmapped', instruction: 'Head north', distanceM: 1051 },
+    { maneuver: 'arrive', pointIndex: 2 },
+  ]);
+
+  const onward = await driver.call(routingApi.route, {
+    query: { ...query, to: trip.to },
+  });
+  expect(onward.distanceM).toBe(1651);
+  expect(onward.steps[1]).toMatchObject({ maneuver: 'depart', pointIndex: 1 });
+});
+
 test.each([
   [{ to: place(0, 2400) }, 422, 'no_road_nearby', 'to'],
   [{ from: '90,180' }, 422, 'no_road_nearby', 'from'],

@@ -60,8 +60,9 @@ test('in a town of one-way streets and footpaths, every drive keeps to roads, th
       const router = createRouter(
         JSON.stringify({ type: 'FeatureCollection', features }),
       );
-      const { coordinates } = router(from, to, 'fr').route.geometry;
-      const moves = segmentsOf(coordinates.slice(1, -1));
+      const { geometry, steps } = router(from, to, 'fr').route;
+      const firstOnRoad = steps[0].maneuver === 'unmapped' ? 1 : 0;
+      const moves = segmentsOf(geometry.coordinates.slice(firstOnRoad + 1, -1));
       const legal = legalMoves(features);
       expect(moves.filter(([a, b]) => !legal.has(`${a} ${b}`))).toEqual([]);
       checked += moves.length;

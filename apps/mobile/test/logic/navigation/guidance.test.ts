@@ -77,7 +77,15 @@ test('a retry asks again from the same place', async () => {
   findRoute.mockResolvedValueOnce(fail('timeout'));
   await driveTo(0, 0);
   expect((await driveTo(1, 0)).status).toBe('noRoute');
+  let answer;
+  findRoute.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
   retry();
+  // The straight line stays for as long as the call hangs.
+  expect(await driveTo(1, 0)).toMatchObject({
+    status: 'noRoute',
+    isRetrying: true,
+  });
+  answer(ok(eastThenNorth));
   expect((await driveTo(1, 0)).status).toBe('driving');
 });
 
@@ -103,4 +111,17 @@ test.each([
   const { driveTo } = startTrip(trip);
   await driveTo(0, 0);
   expect((await driveTo(1000, 500)).status).toBe('roadEnded');
+});
+
+test('the way to the first road counts down, and then the road begins', async () => {
+  const route = routeThrough([0, -1050], [0, 0], [500, 0]);
+  route.steps[0].maneuver = 'unmapped';
+  route.steps[1].maneuver = 'depart';
+  const { driveTo } = startTrip({ destination: at(500, 10) }, route);
+  await driveTo(0, -1050);
+  const { progress } = await driveTo(0, -400);
+  expect(progress.stepsAhead[0].maneuver).toBe('unmapped');
+  expect(progress.toNextStepM).toBeCloseTo(400, 0);
+  expect(progress.remainingM).toBeCloseTo(900, 0);
+  expect((await driveTo(5, 0)).progress.stepsAhead[0].maneuver).toBe('depart');
 });

@@ -7,7 +7,7 @@ import {
 
 import { invalidFile } from '../../core/problem';
 import { readLines } from '../tracks/geojson';
-import { describeDrive } from './directions';
+import { describeDrive, withWayToRoad } from './directions';
 import { buildRoadGraph } from './road-graph';
 import { createSearch } from './search';
 import { createSnapper } from './snapping';
@@ -57,7 +57,9 @@ export function createRouter(geoJson: string): Router {
     for (const { origin, goal } of pairs) {
       const path = search(origin, goal);
       if (path) {
-        return { kind: 'found', route: describeDrive(graph, path, language) };
+        const drive = describeDrive(graph, path, language);
+        const route = withWayToRoad(drive, toLngLat(from), origin, language);
+        return { kind: 'found', route };
       }
     }
     return { kind: 'no_route' };

@@ -6,6 +6,11 @@ export interface Fix extends Position {
   accuracyM: number | null;
 }
 
+const COARSE_M = 50;
+
+/** Whether it is too imprecise to say that the user has reached anything. */
+export const isCoarse = ({ accuracyM }: Fix) => (accuracyM ?? 0) > COARSE_M;
+
 export type LocationState =
   | { status: 'searching' }
   /** The user has not allowed it. */

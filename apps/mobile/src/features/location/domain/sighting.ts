@@ -1,6 +1,8 @@
 import type { Position } from '@fault-tracker/contract';
 import { getDistance, getGreatCircleBearing } from 'geolib';
 
+import { type Fix, isCoarse } from './location';
+
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 /** A place as the crow flies, which says nothing of a safe way to it. */
@@ -22,3 +24,7 @@ export function sight(from: Position, to: Position): Sighting {
     compassPoint: COMPASS_POINTS[Math.round(bearing / 45)] ?? 'n',
   };
 }
+
+/** Whether the fix is good enough to give a distance and direction to a place. */
+export const canSight = (from: Fix, to: Position) =>
+  !isCoarse(from) || metresBetween(from, to) > 2 * (from.accuracyM ?? 0);

@@ -35,6 +35,10 @@ export function RouteMap({ asset, route, fix, places }: RouteMapProps) {
     () => padBounds(boundsOf([fix, ...places]), MARGIN_M),
     [fix, places],
   );
+  // The way to the first road is no route, so no line suggests one.
+  const road = route?.geometry.coordinates.slice(
+    route.steps[0]?.maneuver === 'unmapped' ? 1 : 0,
+  );
   return (
     <View style={styles.frame}>
       <MapCanvas
@@ -44,9 +48,9 @@ export function RouteMap({ asset, route, fix, places }: RouteMapProps) {
         onViewportChange={setViewport}
       >
         {viewport && <TrackLayer viewport={viewport} />}
-        {route && (
+        {road && (
           <MapLine
-            points={route.geometry.coordinates}
+            points={road}
             color={tones.action.fill}
             width={sizes.line.route}
             layer={1}

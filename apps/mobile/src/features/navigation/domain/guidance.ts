@@ -7,7 +7,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Failure, Outcome } from '@/core/failures';
 
-import type { Fix } from '@/features/location/domain/location';
+import { type Fix, isCoarse } from '@/features/location/domain/location';
 import { followRoute, type Progress } from './progress';
 import { metresBetween } from '@/features/location/domain/sighting';
 
@@ -16,7 +16,7 @@ export type GuidanceState =
   | { status: 'driving' | 'rerouting'; route: RoadRoute; progress: Progress }
   /** The road goes no nearer; it is for the user to start the walk. */
   | { status: 'roadEnded'; route: RoadRoute }
-  | { status: 'noRoute'; failure: Failure }
+  | { status: 'noRoute'; failure: Failure; isRetrying: boolean }
   | { status: 'arrived' };
 
 export interface Trip {
@@ -48,9 +48,7 @@ export function createGuidance(trip: Trip) {
   const metresLeft = (from: Position) => metresBetween(from, trip.destination);
 
   const hasArrived = (at: Fix) =>
-    trip.isAccessPoint &&
-    metresLeft(at) <= ARRIVAL_M &&
-    (at.accuracyM ?? 0) <= ARRIVAL_M;
+    trip.isAccessPoint && metresLeft(at) <= ARRIVAL_M && !isCoarse(at);
 
   const hasMovedSinceAsking = (at: Fix) =>
     !askedFrom || metresBetween(at, askedFrom) > OFF_COURSE_M;
@@ -69,7 +67,7 @@ export function createGuidance(trip: Trip) {
         return { status: hasArrived(at) ? 'arrived' : 'roadEnded', route };
       }
       const isOnRoute = progress.offsetM <= OFF_COURSE_M + (at.accuracyM ?? 0);
-      // A route may begin some way off, at the road nearest to a yard.
+      // A route that was just found counts, even if it begins a little way off.
       const isFresh = !isAsking && !failure && !hasMovedSinceAsking(at);
       if (isOnRoute || isFresh) return { status: 'driving', route, progress };
       if (!failure) return { status: 'rerouting', route, progress };
@@ -77,12 +75,13 @@ export function createGuidance(trip: Trip) {
     if (!failure) return { status: 'routing' };
     return hasArrived(at)
       ? { status: 'arrived' }
-      : { status: 'noRoute', failure };
+      : { status: 'noRoute', failure, isRetrying: isAsking };
   }
 
   async function ask(from: Fix) {
     isAsking = true;
     askedFrom = from;
+    update();
     const result = await trip.findRoute(from);
     isAsking = false;
     // The old route outlives a failure: with no signal one can still rejoin it.
@@ -110,10 +109,9 @@ export function createGuidance(trip: Trip) {
       fix = next;
       update();
     },
-    /** After a failure, asks again without waiting for the van to move. */
+    /** Asks again from the same place. The failure stands until the answer. */
     retry() {
-      if (!failure) return;
-      failure = undefined;
+      if (!failure || isAsking) return;
       askedFrom = undefined;
       update();
     },

@@ -7,6 +7,6 @@ export function placesToShow(state: GuidanceState, destination: Position) {
   if (!('progress' in state)) return [destination];
   const points = state.route.geometry.coordinates;
   const [next] = state.progress.stepsAhead;
-  const turn = next && next.maneuver !== 'depart' && points[next.pointIndex];
+  const turn = next && next.pointIndex > 0 && points[next.pointIndex];
   return turn ? [toPosition(turn)] : [destination, ...points.map(toPosition)];
 }

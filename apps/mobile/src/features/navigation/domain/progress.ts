@@ -16,7 +16,7 @@ export interface Progress {
   offsetM: number;
   remainingM: number;
   remainingS: number;
-  /** The steps still to come; the first is `toNextStepM` away. */
+  /** The steps still to come; the first on a road is `toNextStepM` away. */
   stepsAhead: RouteStep[];
   toNextStepM: number;
 }
@@ -63,18 +63,25 @@ export function followRoute({ geometry, steps }: RoadRoute) {
       if (endM <= alongM) return 0;
       return step.durationS * Math.min(1, (endM - alongM) / (endM - startM));
     };
-    const stepsAhead = steps.filter((step) =>
-      step.maneuver === 'depart'
-        ? alongM < DEPARTED_M
-        : step.maneuver === 'arrive' || startOf(step) > alongM,
-    );
+    const isAhead = (step: RouteStep) => {
+      switch (step.maneuver) {
+        case 'unmapped':
+          return alongM < step.distanceM - DEPARTED_M;
+        case 'depart':
+          return alongM < startOf(step) + DEPARTED_M;
+        default:
+          return step.maneuver === 'arrive' || startOf(step) > alongM;
+      }
+    };
+    const stepsAhead = steps.filter(isAhead);
+    const turn = stepsAhead.find(({ maneuver }) => maneuver !== 'unmapped');
     return {
       alongM,
       offsetM,
       remainingM: totalM - alongM,
       remainingS: steps.map(secondsLeftOn).reduce((sum, s) => sum + s, 0),
       stepsAhead,
-      toNextStepM: Math.max(0, startOf(stepsAhead[0]) - alongM),
+      toNextStepM: Math.max(0, startOf(turn) - alongM),
     };
   };
 }

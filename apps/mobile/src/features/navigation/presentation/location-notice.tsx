@@ -3,14 +3,31 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, EmptyState } from '@/core/components';
-
+import { useFormat } from '@/core/translations';
+import { isCoarse } from '@/features/location/domain/location';
 import { openLocationSettings } from '@/features/location/presentation/open-location-settings';
 import type { Location } from '@/features/location/presentation/use-location';
 
-/** Says why the position is missing or old; nothing while it is live. */
+/** Says why the position is missing, old or imprecise; otherwise nothing. */
 export function LocationNotice({ status, fix, request }: Location) {
   const { t } = useTranslation(['navigation', 'common']);
-  if (status === 'found') return null;
+  const format = useFormat();
+  if (status === 'found') {
+    if (!fix || !isCoarse(fix)) return null;
+    const distance = format.distance(fix.accuracyM ?? 0);
+    return (
+      <Banner
+        tone="major"
+        icon={LocateOff}
+        title={t('location.coarse.title', { distance })}
+        message={t('location.coarse.message')}
+        action={{
+          label: t('common:action.openSettings'),
+          onPress: openLocationSettings,
+        }}
+      />
+    );
+  }
   if (fix) {
     return (
       <Banner

@@ -1,7 +1,8 @@
-import type { Maneuver } from '@fault-tracker/contract';
+import type { Maneuver, RouteStep } from '@fault-tracker/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Compass from 'lucide-react-native/icons/compass';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Flag from 'lucide-react-native/icons/flag';
@@ -26,6 +27,7 @@ import { dotted, useFormat, useNow } from '@/core/translations';
 import type { Progress } from '../../domain/progress';
 
 const MANEUVER_ICONS: Record<Maneuver, Glyph> = {
+  unmapped: Compass,
   depart: Navigation,
   straight: ArrowUp,
   slight_left: ArrowUpLeft,
@@ -40,6 +42,13 @@ const MANEUVER_ICONS: Record<Maneuver, Glyph> = {
 /** A figure that changes with every metre cannot be read at a glance. */
 const roughly = (metres: number) => Math.round(metres / 10) * 10;
 
+/** The router words the last step as done, and a route may end short of the goal. */
+function useInstruction() {
+  const { t } = useTranslation('navigation');
+  return ({ maneuver, instruction }: RouteStep) =>
+    maneuver === 'arrive' ? t('navigate.lastStep') : instruction;
+}
+
 interface NextStepProps {
   status: 'driving' | 'rerouting';
   progress: Progress;
@@ -49,6 +58,7 @@ export function NextStep({ status, progress }: NextStepProps) {
   const { t } = useTranslation('navigation');
   const format = useFormat();
   const now = useNow();
+  const instructionOf = useInstruction();
   const step = status === 'driving' ? progress.stepsAhead[0] : undefined;
   const remainingMs = progress.remainingS * 1000;
   return (
@@ -66,10 +76,15 @@ export function NextStep({ status, progress }: NextStepProps) {
             </Text>
           )}
           <Text variant="subheading" aria-live="polite">
-            {step?.instruction ?? t('navigate.rerouting')}
+            {step ? instructionOf(step) : t('navigate.rerouting')}
           </Text>
         </Column>
       </Row>
+      {step?.maneuver === 'unmapped' && (
+        <Text variant="detail" strong>
+          {t('navigate.unmapped')}
+        </Text>
+      )}
       {step && (
         <Text variant="detail">
           {dotted(
@@ -86,6 +101,7 @@ export function NextStep({ status, progress }: NextStepProps) {
 export function StepsAhead({ stepsAhead }: Progress) {
   const { t } = useTranslation('navigation');
   const format = useFormat();
+  const instructionOf = useInstruction();
   if (stepsAhead.length < 2) return null;
   return (
     <Section title={t('navigate.then')}>
@@ -94,7 +110,7 @@ export function StepsAhead({ stepsAhead }: Progress) {
           key={step.pointIndex}
           icon={MANEUVER_ICONS[step.maneuver]}
           tone="action"
-          title={step.instruction}
+          title={instructionOf(step)}
           subtitle={t('navigate.after', {
             distance: format.distance(stepsAhead[index]?.distanceM ?? 0),
           })}

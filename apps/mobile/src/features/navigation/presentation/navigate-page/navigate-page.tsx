@@ -8,11 +8,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Fact, Page } from '@/core/components';
 import { AssetRoute } from '@/features/assets/presentation/asset-route';
+import { canSight } from '@/features/location/domain/sighting';
+import { useLocation } from '@/features/location/presentation/use-location';
 
 import { placesToShow } from '../../domain/places-to-show';
 import { LocationNotice } from '../location-notice';
-import { useLocation } from '@/features/location/presentation/use-location';
 import { NextStep, StepsAhead } from './directions';
+import { OpenInMaps } from './open-in-maps';
 import { StraightLine } from './straight-line';
 import { useGuidance } from './use-guidance';
 
@@ -30,6 +32,11 @@ function Navigate({ asset }: { asset: Asset }) {
   const { fix } = location;
   const { state, destination, retry } = useGuidance(asset, fix);
   const { status } = state;
+  const isGuiding = !!fix && canSight(fix, destination);
+  const isAsking =
+    status === 'routing' ||
+    status === 'rerouting' ||
+    (status === 'noRoute' && state.isRetrying);
   const goal = t(asset.accessPoint ? 'accessPoint' : 'assetPosition');
 
   useEffect(() => {
@@ -40,7 +47,7 @@ function Navigate({ asset }: { asset: Asset }) {
     <Page
       title={t('navigate.title')}
       subtitle={asset.name}
-      loading={!!fix && (status === 'routing' || status === 'rerouting')}
+      loading={!!fix && isAsking}
       footer={
         <Button
           variant={status === 'roadEnded' ? 'primary' : 'secondary'}
@@ -51,8 +58,8 @@ function Navigate({ asset }: { asset: Asset }) {
       }
     >
       <LocationNotice {...location} />
-      {fix && 'progress' in state && <NextStep {...state} />}
-      {fix && (status === 'noRoute' || status === 'roadEnded') && (
+      {isGuiding && 'progress' in state && <NextStep {...state} />}
+      {isGuiding && (status === 'noRoute' || status === 'roadEnded') && (
         <StraightLine {...{ state, fix, destination, goal, retry }} />
       )}
       {!asset.accessPoint && (
@@ -73,7 +80,8 @@ function Navigate({ asset }: { asset: Asset }) {
           />
         </Suspense>
       )}
-      {fix && 'progress' in state && <StepsAhead {...state.progress} />}
+      <OpenInMaps destination={destination} />
+      {isGuiding && 'progress' in state && <StepsAhead {...state.progress} />}
       <Fact
         label={goal}
         value={`${destination.lat.toFixed(5)}, ${destination.lng.toFixed(5)}`}

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Column, Fact, Page } from '@/core/components';
 import { useFormat } from '@/core/translations';
 import { AssetRoute } from '@/features/assets/presentation/asset-route';
+import { canSight } from '@/features/location/domain/sighting';
+import { useLocation } from '@/features/location/presentation/use-location';
 
 import { LocationNotice } from '../location-notice';
-import { useLocation } from '@/features/location/presentation/use-location';
 import { BearingCard } from './bearing-card';
 import { Landmarks } from './landmarks';
 
@@ -18,7 +19,7 @@ function Trackside({ asset }: { asset: Asset }) {
   return (
     <Page title={t('trackside.title')} subtitle={asset.name}>
       <LocationNotice {...location} />
-      {location.fix && (
+      {location.fix && canSight(location.fix, asset) && (
         <>
           <BearingCard fix={location.fix} target={asset} />
           <Banner
