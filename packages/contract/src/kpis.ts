@@ -4,15 +4,20 @@ import { isSerious, type Severity } from './alarms/alarm';
 
 const HOUR_MS = 3_600_000;
 
-export const kpisSchema = z.object({
+const availabilitySchema = z.object({
+  availabilityPercent: z.number(),
+  downtimeHours: z.number(),
+});
+
+export const kpisSchema = availabilitySchema.extend({
   /** Null when no alarm was closed in the period. */
   mttrHours: z.number().nullable(),
   /** Null when there was no failure in the period. */
   mtbfHours: z.number().nullable(),
-  availabilityPercent: z.number(),
   failures: z.number(),
   repairs: z.number(),
-  downtimeHours: z.number(),
+  /** Counts until now each closed fault that still fails; null without one. */
+  byMonitoring: availabilitySchema.nullable(),
 });
 export type Kpis = z.infer<typeof kpisSchema>;
 
@@ -26,6 +31,8 @@ export interface KpiAlarm {
   severity: Severity;
   raisedAt: number;
   closedAt: number | null;
+  /** Whether monitoring still reports the fault, closed or not. */
+  isStillFailing: boolean;
   /** Each time the fault was live, and its clear if there was one. */
   spells: { startedAt: number; clearedAt: number | null }[];
 }
@@ -61,23 +68,36 @@ export function computeKpis(
 
   const serious = alarms.filter((alarm) => isSerious(alarm.severity));
   const failures = serious.filter((alarm) => within(alarm.raisedAt)).length;
-  const downtimeMs = coveredMs(
-    serious.flatMap(({ spells, closedAt }) =>
-      spells.map(({ startedAt, clearedAt }) => ({
+  /** `endOf` ends a spell that was not cleared. */
+  function availability(endOf: (alarm: KpiAlarm) => number) {
+    const spans = serious.flatMap((alarm) =>
+      alarm.spells.map(({ startedAt, clearedAt }) => ({
         from: startedAt,
-        to: clearedAt ?? closedAt ?? now,
+        to: clearedAt ?? endOf(alarm),
       })),
-    ),
-    period,
+    );
+    const downtimeMs = coveredMs(spans, period);
+    return {
+      availabilityPercent:
+        Math.round(((periodMs - downtimeMs) * 1000) / periodMs) / 10,
+      downtimeHours: downtimeMs / HOUR_MS,
+    };
+  }
+  const closeOrNow = ({ closedAt }: KpiAlarm) => closedAt ?? now;
+  const hasClosedFailure = serious.some(
+    (alarm) => alarm.isStillFailing && closeOrNow(alarm) < period.to,
   );
 
   return {
     mttrHours: repairsMs.length ? repairMs / repairsMs.length / HOUR_MS : null,
     mtbfHours: failures ? periodMs / failures / HOUR_MS : null,
-    availabilityPercent:
-      Math.round(((periodMs - downtimeMs) * 1000) / periodMs) / 10,
     failures,
     repairs: repairsMs.length,
-    downtimeHours: downtimeMs / HOUR_MS,
+    ...availability(closeOrNow),
+    byMonitoring: hasClosedFailure
+      ? availability((alarm) =>
+          alarm.isStillFailing ? now : closeOrNow(alarm),
+        )
+      : null,
   };
 }

@@ -42,9 +42,12 @@ export type PointsPrediction = z.infer<typeof pointsPredictionSchema>;
 
 export type RiskBand = 'high' | 'raised' | 'low';
 
+/** The probability from which a machine counts as at risk. */
+export const RAISED_RISK = 0.3;
+
 export function riskBandOf(failureProb7d: number): RiskBand {
   if (failureProb7d >= 0.6) return 'high';
-  return failureProb7d >= 0.3 ? 'raised' : 'low';
+  return failureProb7d >= RAISED_RISK ? 'raised' : 'low';
 }
 
 export const pointsAnalysisSchema = z.object({
@@ -82,6 +85,14 @@ export const pointsApi = {
     access: 'user',
     params,
     response: pointsPredictionSchema,
+  },
+  atRisk: {
+    method: 'GET',
+    path: '/points/at-risk',
+    summary: 'The machines with a raised or high risk, highest first',
+    access: 'user',
+    query: pageQuerySchema,
+    response: pageOf(pointsPredictionSchema),
   },
   analysis: {
     method: 'GET',

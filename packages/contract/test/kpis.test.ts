@@ -11,6 +11,7 @@ const alarm = (raised, closed, rest = {}) => ({
   severity: rest.severity ?? 'critical',
   raisedAt: at(raised),
   closedAt: at(closed),
+  isStillFailing: rest.isStillFailing ?? false,
   spells: (rest.spells ?? [[raised, null]]).map(([start, clear]) => ({
     startedAt: at(start),
     clearedAt: at(clear),
@@ -24,6 +25,21 @@ test('alarms of 1 h and 3 h in 30 days give 2 h, 360 h and 99.4 %', () => {
     mtbfHours: 360,
     availabilityPercent: 99.4,
   });
+});
+
+test('a closed fault that still fails has a second availability, equal to the one after its clear', () => {
+  const failing = kpisOf([alarm(600, 601, { isStillFailing: true })]);
+  expect(failing).toMatchObject({
+    availabilityPercent: 99.9,
+    byMonitoring: { availabilityPercent: 83.3, downtimeHours: 120 },
+  });
+  expect(kpisOf([alarm(600, 601, { spells: [[600, 720]] })])).toMatchObject({
+    availabilityPercent: 83.3,
+    byMonitoring: null,
+  });
+  expect(
+    kpisOf([alarm(600, null, { isStillFailing: true })]).byMonitoring,
+  ).toBeNull();
 });
 
 test('with nothing to average there is no mean', () => {

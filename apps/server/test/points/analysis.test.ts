@@ -1,7 +1,9 @@
-import { pointsApi } from '@fault-tracker/contract';
+import { alarmsApi, pointsApi } from '@fault-tracker/contract';
 import { expect, test } from 'vitest';
 
 import { MAX_SERIES_POINTS } from '../../src/features/points/throws';
+import { startTimedServer } from '../support';
+import { newRailway } from '../support/railway';
 import { DAY, newMachine } from './machine';
 
 const analyse = ({ maintainer, params }, query = {}) =>
@@ -22,6 +24,25 @@ test('the figures cover the alarms of the chosen period', async () => {
   expect((await analyse(machine, { days: 10, to })).kpis).toMatchObject({
     mttrHours: 8,
     downtimeHours: 2,
+  });
+});
+
+test('a fault closed before the period counts by monitoring while it still fails', async () => {
+  const { server, clock } = await startTimedServer();
+  const railway = await newRailway({}, server);
+  const alarm = await railway.raise({ severity: 'critical' });
+  await railway.manager.call(alarmsApi.close, {
+    params: { id: alarm.id },
+    body: { updatedAt: alarm.updatedAt, resolutionCode: 'REPAIRED' },
+  });
+  await clock.jump(2 * DAY);
+  const { kpis } = await analyse(
+    { ...railway, params: { assetId: alarm.assetId } },
+    { days: 1 },
+  );
+  expect(kpis).toMatchObject({
+    availabilityPercent: 100,
+    byMonitoring: { availabilityPercent: 0, downtimeHours: 24 },
   });
 });
 
@@ -77,7 +98,7 @@ test('samples come in pages, none twice even at one instant', async () => {
 test("another organisation's machine is not found", async () => {
   const { params } = await newMachine('theirs');
   const { maintainer } = await newMachine('ours');
-  for (const call of Object.values(pointsApi)) {
+  for (const call of Object.values(pointsApi).filter((call) => call.params)) {
     expect((await maintainer.send(call, { params })).status).toBe(404);
   }
 });

@@ -1,10 +1,13 @@
 import { pointsApi, riskBandOf } from '@fault-tracker/contract';
+import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { assets } from '../../src/features/assets/tables';
 import { pointsSamples } from '../../src/features/feed/tables';
 import { predictFailures } from '../../src/features/points/predict';
 import { assessRisk } from '../../src/features/points/risk';
+import { pointsPredictions } from '../../src/features/points/tables';
 import { newMachine } from './machine';
 
 async function predict({ scope, maintainer, params }) {
@@ -94,4 +97,30 @@ test('more drift or more faults never lower the risk', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('the machines at risk are listed highest first, without the retired', async () => {
+  const { scope, manager, addMachines } = await newMachine();
+  const risks = { A: 0.29, B: 0.3, C: 0.9, D: 0.3, retired: 0.95 };
+  await addMachines(Object.keys(risks));
+  await scope.write(async (tx) => {
+    await tx.update(assets, eq(assets.id, 'retired'), { retired: true });
+    await tx.insertMany(
+      pointsPredictions,
+      Object.entries(risks).map(([assetId, failureProb7d]) => ({
+        assetId,
+        failureProb7d,
+        computedAt: tx.now,
+        drivers: [],
+      })),
+    );
+  });
+  const page = (cursor) =>
+    manager.call(pointsApi.atRisk, { query: { limit: 2, cursor } });
+  const first = await page();
+  const second = await page(first.nextCursor);
+  expect([...first.items, ...second.items].map((item) => item.assetId)).toEqual(
+    ['C', 'D', 'B'],
+  );
+  expect(second.nextCursor).toBeNull();
 });

@@ -5,7 +5,7 @@ import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import { spellsOf } from './spells';
 import { iso } from './stored-alarm';
-import { alarmIsClosed, alarmIsOpen, alarms, settledSpells } from './tables';
+import { alarmIsClosed, alarmIsLive, alarms, settledSpells } from './tables';
 
 /** An asset's alarms that touch a period, each with its spells of failure. */
 export async function readKpiAlarms(
@@ -17,12 +17,12 @@ export async function readKpiAlarms(
   const { id, severity, raisedAt, closedAt, clearedAt, signals } = alarms;
   const lastedInto = sql`greatest(${closedAt}, ${clearedAt}) >= ${from}`;
   const rows = await scope.selectFields(
-    { id, severity, raisedAt, closedAt, signals },
+    { id, severity, raisedAt, closedAt, clearedAt, signals },
     alarms,
     and(
       eq(alarms.assetId, assetId),
       lte(raisedAt, to),
-      or(alarmIsOpen, and(alarmIsClosed, lastedInto)),
+      or(alarmIsLive, and(alarmIsClosed, lastedInto)),
     ),
   );
   const settled = await scope.select(
@@ -41,6 +41,7 @@ export async function readKpiAlarms(
     severity: row.severity,
     raisedAt: Date.parse(row.raisedAt),
     closedAt: row.closedAt === null ? null : Date.parse(row.closedAt),
+    isStillFailing: row.clearedAt === null,
     spells: [
       ...settled
         .filter(({ alarmId }) => alarmId === row.id)

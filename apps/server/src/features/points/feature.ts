@@ -8,6 +8,7 @@ import { scheduled } from '../../core/jobs/worker';
 import { readKpiAlarms } from '../alarms/kpi-alarms';
 import { iso } from '../alarms/stored-alarm';
 import { readAsset } from '../assets/records';
+import { listAtRisk } from './at-risk';
 import { predictFailures } from './predict';
 import { pointsPredictions } from './tables';
 import { listThrows, summariseThrows } from './throws';
@@ -19,7 +20,7 @@ const analysisRoute = route(
   pointsApi.analysis,
   async ({ scope, params: { assetId }, query }) => {
     await readAsset(scope, assetId);
-    const now = Date.now();
+    const now = Date.parse(scope.now);
     // Time that has not passed yet would count as time in service.
     const to = query.to ? Math.min(Date.parse(query.to), now) : now;
     const period = { from: to - query.days * millisecondsInDay, to };
@@ -48,6 +49,7 @@ export const pointsFeature: Feature = {
     route(pointsApi.prediction, ({ scope, params }) =>
       scope.get(pointsPredictions, predictionOf(params.assetId), 'Prediction'),
     ),
+    route(pointsApi.atRisk, ({ scope, query }) => listAtRisk(scope, query)),
     analysisRoute,
   ],
   workers: [

@@ -53,7 +53,7 @@ async function predictPage(scope: Scope, assetIds: string[], now: number) {
 
 /** Renews an organisation's predictions, and drops those it cannot renew. */
 export async function predictFailures(scope: Scope, signal?: AbortSignal) {
-  const now = Date.now();
+  const now = Date.parse(scope.now);
   const machines = await scope.selectFields(
     { id: assets.id },
     assets,

@@ -1,6 +1,5 @@
 import type { Page } from '@fault-tracker/contract';
 import {
-  keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
   useQuery,
@@ -13,14 +12,7 @@ import type { Failure, Outcome } from '../../failures';
 interface ReadOptions {
   enabled?: boolean;
   staleTime?: number;
-  /** Shows the last key's data while the new key's is loading. */
-  keepPrevious?: boolean;
 }
-
-const queryOptionsOf = ({ keepPrevious, ...options }: ReadOptions) => ({
-  ...options,
-  placeholderData: keepPrevious ? keepPreviousData : undefined,
-});
 
 async function valueOf<Value>(outcome: Outcome<Value>): Promise<Value> {
   const result = await outcome;
@@ -37,7 +29,7 @@ export function useServerQuery<Value>(
   const { data, error, isLoading, isFetching, refetch } = useQuery<
     Value,
     Failure
-  >({ queryKey, queryFn: () => valueOf(read()), ...queryOptionsOf(options) });
+  >({ queryKey, queryFn: () => valueOf(read()), ...options });
   return { data, failure: error, isLoading, isFetching, refetch };
 }
 
@@ -52,7 +44,7 @@ export function useServerPages<Item>(
     queryFn: ({ pageParam }) => valueOf(read(pageParam)),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    ...queryOptionsOf(options),
+    ...options,
   });
   const { data, isLoading, isFetching, hasNextPage, refetch } = query;
   return {

@@ -11,6 +11,7 @@ import {
   Row,
 } from '@/core/components';
 import { LogbookSection } from '@/features/logbook/presentation/logbook-section';
+import { PointsRiskBadge } from '@/features/points/presentation/risk-badge';
 
 import { AssetRoute } from '@/features/assets/presentation/asset-route';
 import { navigateTo } from '@/features/assets/presentation/open-asset';
@@ -43,6 +44,7 @@ function AssetDetail({ asset }: { asset: Asset }) {
       <Row wrap>
         <AssetStatusBadge status={asset.status} />
         <Badge label={t(`common:assetType.${asset.type}`)} />
+        {asset.type === 'points' && <PointsRiskBadge assetId={id} />}
         {asset.retired && <Badge label={t('retired')} />}
       </Row>
       <AssetActions asset={asset} />

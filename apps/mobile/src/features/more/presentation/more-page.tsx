@@ -6,6 +6,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Phone from 'lucide-react-native/icons/phone';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
@@ -23,12 +24,13 @@ const LINKS = [
   { title: 'support', icon: Phone, path: '/support' },
   { title: 'common:action.logbook', icon: NotebookPen, path: '/logbook' },
   { title: 'common:action.documents', icon: BookOpen, path: '/documents' },
+  { title: 'points:atRisk.title', icon: TrendingUp, path: '/points-at-risk' },
   { title: 'sync:unsent.title', icon: CloudUpload, path: '/unsent' },
   { title: 'notifications', icon: Bell, path: '/notifications' },
 ] as const;
 
 export function MorePage() {
-  const { t } = useTranslation(['more', 'common', 'sync']);
+  const { t } = useTranslation(['more', 'common', 'points', 'sync']);
   const user = useUser();
   const organisation = useOrgConfig();
   const serverUrl = useServerUrl();

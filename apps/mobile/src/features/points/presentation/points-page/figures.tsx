@@ -1,7 +1,8 @@
 import type { Kpis } from '@fault-tracker/contract';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { Column, ListRow, Text } from '@/core/components';
+import { Banner, Column, ListRow, Text } from '@/core/components';
 import { useFormat } from '@/core/translations';
 
 const NO_VALUE = '–';
@@ -13,7 +14,16 @@ export function Figures({ kpis }: { kpis: Kpis }) {
     value === null
       ? NO_VALUE
       : t('common:unit.hours', { value: format.number(value, 1) });
+  const availability = (
+    title: string,
+    of: NonNullable<Kpis['byMonitoring']>,
+  ) => ({
+    title,
+    basis: t('kpi.downtime', { hours: hours(of.downtimeHours) }),
+    value: t('percent', { value: format.number(of.availabilityPercent, 1) }),
+  });
 
+  const { byMonitoring } = kpis;
   const figures = [
     {
       title: t('kpi.mttr'),
@@ -25,26 +35,33 @@ export function Figures({ kpis }: { kpis: Kpis }) {
       basis: t('kpi.failures', { count: kpis.failures }),
       value: hours(kpis.mtbfHours),
     },
-    {
-      title: t('kpi.availability'),
-      basis: t('kpi.downtime', { hours: hours(kpis.downtimeHours) }),
-      value: t('percent', {
-        value: format.number(kpis.availabilityPercent, 1),
-      }),
-    },
+    availability(t('kpi.availability'), kpis),
+    ...(byMonitoring
+      ? [availability(t('kpi.byMonitoring'), byMonitoring)]
+      : []),
   ];
   return (
-    <Column role="list">
-      {figures.map(({ title, basis, value }) => (
-        <ListRow
-          key={title}
-          role="listitem"
-          accessible
-          title={title}
-          subtitle={basis}
-          badges={<Text variant="heading">{value}</Text>}
+    <>
+      <Column role="list">
+        {figures.map(({ title, basis, value }) => (
+          <ListRow
+            key={title}
+            role="listitem"
+            accessible
+            title={title}
+            subtitle={basis}
+            badges={<Text variant="heading">{value}</Text>}
+          />
+        ))}
+      </Column>
+      {byMonitoring && (
+        <Banner
+          tone="major"
+          icon={TriangleAlert}
+          title={t('stillFailing.title')}
+          message={t('stillFailing.message')}
         />
-      ))}
-    </Column>
+      )}
+    </>
   );
 }

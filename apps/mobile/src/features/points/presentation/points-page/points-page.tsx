@@ -29,8 +29,10 @@ function PointsAnalysis({ asset }: { asset: Asset }) {
   const { data, failure, isFetching, refetch } = useServerQuery(
     ['points', asset.id, days],
     () => points.analyse(asset.id, days),
-    { keepPrevious: true },
   );
+  // It is the same for every period, so it stays while another one loads.
+  const [prediction, setPrediction] = useState(data?.prediction);
+  if (data && data.prediction !== prediction) setPrediction(data.prediction);
 
   return (
     <Page
@@ -39,7 +41,7 @@ function PointsAnalysis({ asset }: { asset: Asset }) {
       loading={isFetching}
       onRefresh={refetch}
     >
-      {data && <Prediction prediction={data.prediction} />}
+      {prediction !== undefined && <Prediction prediction={prediction} />}
       <SegmentedControl
         label={t('period')}
         value={days}

@@ -1,25 +1,18 @@
 import {
   type PointsPrediction,
   PREDICTION_DRIVERS,
-  riskBandOf,
 } from '@fault-tracker/contract';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Column, Icon, Row, Text } from '@/core/components';
+import { Card, Column, Icon, Row, Text } from '@/core/components';
 import { useFormat } from '@/core/translations';
 
-const BAND_LOOKS = {
-  high: { tone: 'critical', icon: OctagonAlert },
-  raised: { tone: 'major', icon: TriangleAlert },
-} as const;
+import { RiskBadge } from '../risk-badge';
 
 function Risk({ failureProb7d, drivers, computedAt }: PointsPrediction) {
   const { t } = useTranslation('points');
   const format = useFormat();
-  const band = riskBandOf(failureProb7d);
   // A newer server may name drivers that this app has no words for.
   const known = drivers.flatMap((name) =>
     PREDICTION_DRIVERS.filter((driver) => driver === name),
@@ -30,9 +23,7 @@ function Risk({ failureProb7d, drivers, computedAt }: PointsPrediction) {
         <Text variant="title">
           {t('percent', { value: format.number(failureProb7d * 100) })}
         </Text>
-        {band !== 'low' && (
-          <Badge label={t(`prediction.${band}`)} {...BAND_LOOKS[band]} />
-        )}
+        <RiskBadge failureProb7d={failureProb7d} />
       </Row>
       {known.map((driver) => (
         <Row key={driver}>

@@ -1,0 +1,1 @@
+export { AtRiskPage as default } from '@/features/points/presentation/at-risk-page';
