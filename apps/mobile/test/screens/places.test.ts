@@ -6,6 +6,7 @@ import { pointsApi, routingApi, tracksApi } from '@fault-tracker/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { fakeLocation } from '../support/fake-location';
@@ -30,6 +31,7 @@ jest.mock('expo-constants', () => {
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openSettings: jest.fn(),
+  openURL: jest.fn(async () => true),
 }));
 
 beforeEach(() => {
@@ -82,6 +84,38 @@ describe('Map', () => {
     await screen.findByText('2 assets at this place');
     await tap(/Signal N42/);
     await screen.findByRole('button', { name: 'Details' });
+  });
+
+  test('every asset of a crowded place can be reached', async () => {
+    const server = railway();
+    for (let n = 0; n < 13; n += 1) {
+      server.data.assets.push(
+        anAsset({ id: `R${n}`, name: `Relay ${n}`, ...at(0, 0) }),
+      );
+    }
+    await openApp('/map', { server });
+    await showMap();
+    const pin = await screen.findByLabelText(/^15 assets/);
+    await act(async () => fireEvent.press(pin));
+    await tap('Show 3 more');
+    expect(
+      screen.getAllByRole('button', { name: /Relay|Signal/ }),
+    ).toHaveLength(15);
+  });
+
+  test('"Show on map" returns to the one set of tabs, whatever the id holds', async () => {
+    const server = railway();
+    server.data.assets.push(
+      anAsset({ id: 'K%20/1', name: 'Relay K1', ...at(500, 300) }),
+    );
+    await openApp('/equipment', { server });
+    await type(/^Search/, 'K1');
+    await tap(/Relay K1/);
+    await tap('Show on map');
+    await screen.findByRole('button', { name: 'Details' });
+    expect(router.canDismiss()).toBe(false);
+    await tap('Details');
+    await screen.findByText('K%20/1');
   });
 
   test('it centres on the user, with track lines stored before signal was lost', async () => {
@@ -146,6 +180,39 @@ describe('Navigate', () => {
     await screen.findByText(/^As close as GPS can tell/);
   });
 
+  test("the last leg is no arrival, and the phone's maps app can take over", async () => {
+    const moveTo = await drive(railway(), byRoad);
+    await screen.findByText('Step 0: depart');
+    await moveTo(1000, 100);
+    await screen.findByText('End of the route');
+    expect(screen.queryByText(/Step 2/)).toBeNull();
+
+    await tap('Open in Maps');
+    const { lat, lng } = at(1000, 510);
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      Platform.OS === 'ios'
+        ? `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=d`
+        : `geo:${lat},${lng}?q=${lat},${lng}`,
+    );
+  });
+
+  test.each(['navigate', 'trackside'])(
+    'with an imprecise position, %s gives no distance and says how to mend it',
+    async (page) => {
+      const location = fakeLocation();
+      location.moveTo(at(1000, 3400), 3000);
+      const server = railway();
+      server.on(routingApi.route, () =>
+        routeThrough([1000, 3400], [1000, 500]),
+      );
+      await openApp(`/asset/P214A/${page}`, { server, ports: { location } });
+      await screen.findByText(
+        /too imprecise \(±3\.0 km\).*Allow precise location/,
+      );
+      expect(screen.queryByText(/As close as|2\.[89] km/)).toBeNull();
+    },
+  );
+
   test('with no access point it says so, and stays', async () => {
     const moveTo = await drive(railway({ accessPoint: null }), byRoad);
     await screen.findByText('No access point is recorded.');
@@ -186,6 +253,7 @@ describe('Points Analysis', () => {
       failures: 0,
       repairs: 0,
       downtimeHours: 0,
+      byMonitoring: null,
     },
     movements: { normal: 0, reverse: 0 },
     series: [],
@@ -220,6 +288,52 @@ describe('Points Analysis', () => {
       await screen.findByLabelText('Throw time (s): between 4.0 and 6.5'),
     );
     expect(screen.UNSAFE_getAllByProps({ content: '6.0' })).not.toEqual([]);
+  });
+
+  test('a closed fault that still fails shows both availabilities', async () => {
+    const byMonitoring = { availabilityPercent: 83.3, downtimeHours: 120 };
+    const kpis = { ...empty.kpis, availabilityPercent: 99.9, byMonitoring };
+    await openAnalysis(() => ({ ...empty, kpis }));
+    for (const text of [
+      '99.9 %',
+      '83.3 %',
+      /A closed fault is still failing/,
+    ]) {
+      await screen.findByText(text);
+    }
+  });
+
+  test('the points at risk are listed, and marked on Asset Detail', async () => {
+    const prediction = {
+      assetId: 'P214A',
+      computedAt: minutesAgo(60),
+      failureProb7d: 0.86,
+      drivers: [],
+    };
+    const server = fakeServer();
+    server.on(pointsApi.atRisk, () => ({
+      items: [prediction],
+      nextCursor: null,
+    }));
+    server.on(pointsApi.prediction, () => prediction);
+    await openApp('/more', { server });
+    await tap('Points at risk');
+    expect(
+      await screen.findByRole('button', { name: /Points 214A/ }),
+    ).toHaveTextContent(/High risk86\s%/);
+    await act(async () => router.replace('/asset/P214A'));
+    await screen.findByRole('button', { name: 'Points Analysis' });
+    await screen.findByText('High risk');
+  });
+
+  test("a period that is loading does not show another's figures", async () => {
+    await openAnalysis(({ query }) =>
+      query.days === 30 ? empty : new Promise(() => undefined),
+    );
+    await screen.findByText('100.0 %');
+    await tap('90 days', 'radio');
+    expect(screen.queryByText('100.0 %')).toBeNull();
+    expect(screen.getByText('No prediction yet')).toBeVisible();
   });
 
   test("a period that cannot be loaded does not show another's figures", async () => {

@@ -31,7 +31,7 @@ export const sizes = {
   icon: { sm: 16, md: 22, lg: 32 },
   disc: { sm: 34, md: 46, lg: 72 },
   pin: { dot: 16, failure: 28, cluster: 32 },
-  line: { track: 2, route: 5 },
+  line: { track: 3, route: 5 },
   insetMap: 280,
   chart: 180,
   pageWidth: 720,

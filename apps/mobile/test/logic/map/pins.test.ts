@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { uncovered } from '@/features/map/domain/bounds';
 import { createClusterer, MAX_PINS } from '@/features/map/domain/clusters';
 import { pinOf, worstAssetsOf } from '@/features/map/domain/pin';
 
@@ -54,4 +55,13 @@ test('assets at one place stay one pin, so that none covers another', () => {
   expect(twins(viewAround(place, 22))).toMatchObject([
     { assetIds: ['a', 'b'] },
   ]);
+});
+
+test('what lies behind the panels is not in view', () => {
+  const view = { west: 0, east: 10, south: 0, north: 60 };
+  const open = uncovered(view, { top: 0, bottom: 0.5, left: 0.4 });
+  expect(open.west).toBe(4);
+  // Halfway up a Mercator map from the equator to 60° north.
+  expect(open.south).toBeCloseTo(35.26, 2);
+  expect(open.north).toBeCloseTo(60, 6);
 });

@@ -1,9 +1,9 @@
 import { type Alarm, isCurrent } from '@fault-tracker/contract';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BelowFold, Page } from '@/core/components';
+import { useRouteParams } from '@/core/routing';
 import { useAlarmLookup, useAsset } from '@/core/sync';
 import { usePlace } from '@/features/assets/presentation/use-place';
 import { CorrectiveActions } from '@/features/guides/presentation/corrective-actions';
@@ -29,7 +29,7 @@ import { SideActions } from './side-actions';
 
 export function AlarmPage() {
   const { t } = useTranslation('alarms');
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   const { alarm, failure, refetch } = useAlarmLookup(id);
   if (alarm) return <AlarmDetail key={id} alarm={alarm} />;
   return (

@@ -1,5 +1,5 @@
 import { faultReportSchema } from '@fault-tracker/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -12,6 +12,7 @@ import {
   useDraftForm,
   useDraftList,
 } from '@/core/drafts';
+import { useRouteParams } from '@/core/routing';
 import { useAsset } from '@/core/sync';
 import { AssetPicker } from '@/features/assets/presentation/asset-picker';
 import { useServices } from '@/wiring';
@@ -28,7 +29,7 @@ const formSchema = faultReportSchema.extend({
 
 export function ReportFaultPage() {
   const { t } = useTranslation('alarms');
-  const { assetId = '' } = useLocalSearchParams<{ assetId?: string }>();
+  const { assetId = '' } = useRouteParams<{ assetId?: string }>();
   const { reportDrafts } = useServices();
   const left = useDraftList(reportDrafts);
   // Opened for no asset, it goes on with a report that was begun anywhere.

@@ -6,6 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
 import { ActionTile, Row } from '@/core/components';
+import { openTab } from '@/core/routing';
 
 export function AssetActions({ asset: { id, type } }: { asset: Asset }) {
   const { t } = useTranslation('assets');
@@ -14,9 +15,7 @@ export function AssetActions({ asset: { id, type } }: { asset: Asset }) {
       <ActionTile
         icon={MapPin}
         label={t('showOnMap')}
-        onPress={() =>
-          router.navigate({ pathname: '/map', params: { assetId: id } })
-        }
+        onPress={() => openTab({ pathname: '/map', params: { assetId: id } })}
       />
       <ActionTile
         icon={Footprints}

@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Section, Text } from '@/core/components';
+import { openTab } from '@/core/routing';
 import { useCurrentAlarms } from '@/core/sync';
 import { AlarmRow } from '@/features/alarms/presentation/alarm-row';
 import { useHistory } from '@/features/alarms/presentation/use-history';
@@ -57,7 +58,7 @@ export function AlarmHistory({ assetId }: { assetId: string }) {
           variant="plain"
           label={t('history.all')}
           onPress={() =>
-            router.push({
+            openTab({
               pathname: '/alarms',
               params: { view: 'historic', assetId },
             })

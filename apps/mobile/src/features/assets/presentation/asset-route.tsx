@@ -1,10 +1,10 @@
 import type { Asset } from '@fault-tracker/contract';
-import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, goBack, Page } from '@/core/components';
+import { useRouteParams } from '@/core/routing';
 import { useAsset } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
@@ -17,7 +17,7 @@ interface AssetRouteProps {
 /** Opens a page on the asset that the route's `id` names. */
 export function AssetRoute({ title, page: AssetPage }: AssetRouteProps) {
   const { t } = useTranslation(['map', 'common']);
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   const asset = useAsset(id);
   if (asset) return <AssetPage key={asset.id} asset={asset} />;
   return (

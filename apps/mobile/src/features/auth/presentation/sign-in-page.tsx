@@ -1,5 +1,6 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 
+import { useRouteParams } from '@/core/routing';
 import { useSession } from '@/core/session';
 
 import { SignInForm } from './sign-in-form';
@@ -14,7 +15,7 @@ export function SignInPage() {
     next = '',
     server,
     email,
-  } = useLocalSearchParams<{
+  } = useRouteParams<{
     next?: string;
     server?: string;
     email?: string;

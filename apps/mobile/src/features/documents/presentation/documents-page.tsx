@@ -1,9 +1,9 @@
 import { assetTypeSchema } from '@fault-tracker/contract';
-import { useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, List, Page } from '@/core/components';
+import { useRouteParams } from '@/core/routing';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
 import { DocumentRow } from './document-row';
@@ -11,7 +11,7 @@ import { useDocumentsFor } from './use-documents-for';
 
 export function DocumentsPage() {
   const { t } = useTranslation(['documents', 'common']);
-  const type = assetTypeSchema.safeParse(useLocalSearchParams().assetType).data;
+  const type = assetTypeSchema.safeParse(useRouteParams().assetType).data;
   const documents = useDocumentsFor(type);
   return (
     <Page

@@ -50,3 +50,25 @@ export const overlaps = (a: Bounds, b: Bounds) =>
   a.east >= b.west &&
   a.south <= b.north &&
   a.north >= b.south;
+
+/** The part of a view that is left when panels cover these shares of it. */
+export function uncovered(
+  view: Bounds,
+  covered: { top: number; bottom: number; left: number },
+): Bounds {
+  // Latitude is not linear on a Mercator map.
+  const radians = Math.PI / 180;
+  const yOf = (lat: number) => Math.asinh(Math.tan(lat * radians));
+  const [south, north] = [yOf(view.south), yOf(view.north)];
+  const latAt = (share: number) =>
+    Math.atan(Math.sinh(south + (north - south) * share)) / radians;
+  return {
+    west: view.west + (view.east - view.west) * covered.left,
+    east: view.east,
+    south: latAt(covered.bottom),
+    north: latAt(1 - covered.top),
+  };
+}
+
+export const contains = (box: Bounds, { lat, lng }: Position) =>
+  lng >= box.west && lng <= box.east && lat >= box.south && lat <= box.north;

@@ -1,5 +1,7 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useCallback, useMemo } from 'react';
+
+import { useRouteParams } from '@/core/routing';
 
 import { type ListFilter, parseListFilter } from '../../domain/list-filter';
 
@@ -11,7 +13,7 @@ export interface FilterProps {
 /** The filter lives in the route, so that any page can link to a filtered list. */
 export function useListFilter(): FilterProps {
   const navigation = useNavigation<{ setParams: FilterProps['onChange'] }>();
-  const params = JSON.stringify(useLocalSearchParams());
+  const params = JSON.stringify(useRouteParams());
   return {
     filter: useMemo(() => parseListFilter(JSON.parse(params)), [params]),
     onChange: useCallback(

@@ -1,9 +1,9 @@
 import { assetStatusSchema } from '@fault-tracker/contract';
-import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page, SearchField } from '@/core/components';
+import { useRouteParams } from '@/core/routing';
 import { useAssetCounts, usePrepareSearch } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
@@ -16,9 +16,7 @@ import { AssetsOfStatus } from './assets-of-status';
 
 export function AssetsPage() {
   const { t } = useTranslation(['assets', 'common']);
-  const status = assetStatusSchema.safeParse(
-    useLocalSearchParams().status,
-  ).data;
+  const status = assetStatusSchema.safeParse(useRouteParams().status).data;
   const count = Object.values(useAssetCounts()).reduce((a, b) => a + b);
   return (
     <Page

@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useKeepAwake } from 'expo-keep-awake';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, goBack, Page } from '@/core/components';
+import { useRouteParams } from '@/core/routing';
 import { useAlarmLookup, useGuide } from '@/core/sync';
 import { AlarmNotOpened } from '@/features/alarms/presentation/alarm-not-opened';
 
@@ -12,7 +12,7 @@ import { FixFlow } from './fix-flow';
 import { useFixOnScreen } from './use-fix-on-screen';
 
 export function FixPage() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   const { t } = useTranslation(['guides', 'common']);
   const { alarm, failure, refetch } = useAlarmLookup(id);
   const guide = useGuide(alarm?.faultCode ?? '');

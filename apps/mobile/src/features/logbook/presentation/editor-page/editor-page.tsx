@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, goBack, Page } from '@/core/components';
 import { type OpenDraft, useDraft } from '@/core/drafts';
+import { useRouteParams } from '@/core/routing';
 import { useLastSyncAt } from '@/core/sync';
 import { useServices } from '@/wiring';
 
@@ -18,7 +18,7 @@ import {
 import { EntryForm } from './entry-form';
 
 export function EditorPage() {
-  const target = useLocalSearchParams<Record<keyof EditorTarget, string>>();
+  const target = useRouteParams<Record<keyof EditorTarget, string>>();
   const draft = useDraft(useServices().logbook.drafts, keyOf(target));
   if (!draft) return <NoForm target={target} isLoading />;
   return <Editor key={draft.id} target={target} draft={draft} />;

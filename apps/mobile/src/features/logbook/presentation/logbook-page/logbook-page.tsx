@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, List, Page } from '@/core/components';
+import { useRouteParams } from '@/core/routing';
 import { useAlarm, useAsset, useUser } from '@/core/sync';
 import { dotted } from '@/core/translations';
 
@@ -18,7 +18,7 @@ import { PartialListNote } from './partial-list-note';
 export function LogbookPage() {
   const { t } = useTranslation('logbook');
   const user = useUser();
-  const { assetId, alarmId, ...params } = useLocalSearchParams<{
+  const { assetId, alarmId, ...params } = useRouteParams<{
     assetId?: string;
     alarmId?: string;
     authorId?: string;

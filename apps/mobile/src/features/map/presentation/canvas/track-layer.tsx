@@ -25,7 +25,7 @@ export const TrackLayer = memo(function TrackLayer({
     <MapLine
       key={id}
       points={points}
-      color={colors.outline}
+      color={colors.muted}
       width={sizes.line.track}
       layer={0}
     />

@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useFeedHealth } from '@/core/sync';
 import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
 
-import type { Viewport } from '../../domain/bounds';
+import { contains, uncovered, type Viewport } from '../../domain/bounds';
 import { keyOf } from '../../domain/pin';
 import { MapCanvas } from '../canvas/map-canvas';
 import { UserMarker } from '../canvas/symbols';
@@ -27,22 +27,27 @@ export function NetworkMap() {
   const window = useWindowDimensions();
   const [height, setHeight] = useState(window.height);
   const [headHeight, setHeadHeight] = useState(0);
-  const layout = layOutPanels({
-    width: window.width,
-    height,
-    headHeight,
-    hasBanner: useFeedHealth()?.silent ?? false,
-  });
+  // It only grows, since the title's height depends on the count that it shows.
+  const [titleHeight, setTitleHeight] = useState(0);
+  const hasBanner = useFeedHealth()?.silent ?? false;
+  const screen = { width: window.width, height, hasBanner };
+  const layout = layOutPanels({ ...screen, headHeight });
+  const { covered } = layOutPanels({ ...screen, headHeight: titleHeight });
 
   const [viewport, setViewport] = useState<Viewport>();
   const { user, locate } = useUserPosition();
   const camera = useCamera(user);
   const { asset, stack } = camera;
-  const { pins, listed } = usePins(viewport, asset?.id, stack);
+  const { pins, stackPin } = usePins(viewport, asset?.id, stack);
+  const inView = viewport && uncovered(viewport, covered);
+  const listed = stackPin
+    ? [stackPin]
+    : pins.filter((pin) => inView && contains(inView, pin));
 
   function measureHead(measured: number) {
     if (measured === 0 || measured === headHeight) return;
     setHeadHeight(measured);
+    if (!asset) setTitleHeight(Math.max(titleHeight, measured));
     camera.reframe();
   }
 
@@ -91,7 +96,11 @@ export function NetworkMap() {
         {asset ? (
           <FurtherAlarms asset={asset} />
         ) : (
-          <PinsList pins={listed} onChoose={camera.showAsset} />
+          <PinsList
+            pins={listed}
+            isOnePlace={!!stack}
+            onChoose={camera.showAsset}
+          />
         )}
       </Panels>
     </GestureHandlerRootView>

@@ -16,6 +16,8 @@ export interface PanelLayout {
   /** The heights at which the sheet rests. */
   snaps: [number, number, number];
   inset: Inset;
+  /** The shares of the map behind the search field and the lowest panel. */
+  covered: { top: number; bottom: number; left: number };
 }
 
 interface Screen {
@@ -41,11 +43,21 @@ export function layOutPanels(screen: Screen): PanelLayout {
   if (width >= sizes.wide) {
     const left = sizes.sidePanel + 2 * EDGE;
     const inset = { top: EDGE, right: EDGE, bottom: EDGE, left };
-    return { isWide: true, snaps, inset };
+    const covered = {
+      top: 0,
+      bottom: 0,
+      left: (sizes.sidePanel + spacing.gutter) / width,
+    };
+    return { isWide: true, snaps, inset, covered };
   }
   const top = SEARCH_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0) + spacing.gutter;
   // A map cannot fit anything into no room at all.
   const bottom = Math.min(low + 2 * EDGE, height - top - sizes.touch);
   const inset = { top, right: EDGE, bottom: Math.round(bottom), left: EDGE };
-  return { isWide: false, snaps, inset };
+  const covered = {
+    top: (SEARCH_HEIGHT - spacing.gutter) / height,
+    bottom: low / height,
+    left: 0,
+  };
+  return { isWide: false, snaps, inset, covered };
 }

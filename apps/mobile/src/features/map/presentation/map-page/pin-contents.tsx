@@ -1,15 +1,17 @@
 import { type Asset, ASSET_STATUSES } from '@fault-tracker/contract';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Text, TitleBlock } from '@/core/components';
+import { Button, IconButton, Text, TitleBlock } from '@/core/components';
 import { useAssetLayout } from '@/core/sync';
 
 import { type Pin, worstAssetsOf } from '../../domain/pin';
 import { AssetRow } from './asset-row';
 import { useStatusSummary } from './use-status-summary';
 
-const MAX_ROWS = 12;
+const FIRST_ROWS = 12;
+const FURTHER_ROWS = 50;
 
 const sizeOf = (pins: Pin[]) =>
   pins.reduce((sum, pin) => sum + pin.assetIds.length, 0);
@@ -40,19 +42,31 @@ export function PinsTitle({ pins, onClose }: PinsTitleProps) {
 
 interface PinsListProps {
   pins: Pin[];
+  /** Zooming cannot part these assets, so the list must reach them all. */
+  isOnePlace: boolean;
   onChoose: (asset: Asset) => void;
 }
 
 /** What the pins show, for a screen reader and for a glove. */
-export function PinsList({ pins, onChoose }: PinsListProps) {
+export function PinsList({ pins, isOnePlace, onChoose }: PinsListProps) {
   const { t } = useTranslation('map');
-  const assets = worstAssetsOf(pins, useAssetLayout().assets, MAX_ROWS);
+  const [rows, setRows] = useState(FIRST_ROWS);
+  const assets = worstAssetsOf(pins, useAssetLayout().assets, rows);
+  const hidden = sizeOf(pins) - assets.length;
   return (
     <>
       {assets.map((asset) => (
         <AssetRow key={asset.id} asset={asset} onPress={onChoose} />
       ))}
-      {sizeOf(pins) > assets.length && (
+      {hidden > 0 && isOnePlace && (
+        <Button
+          compact
+          variant="plain"
+          label={t('showMore', { number: Math.min(hidden, FURTHER_ROWS) })}
+          onPress={() => setRows(rows + FURTHER_ROWS)}
+        />
+      )}
+      {hidden > 0 && !isOnePlace && (
         <Text variant="caption" muted centered>
           {t('more')}
         </Text>

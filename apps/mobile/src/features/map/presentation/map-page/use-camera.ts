@@ -1,7 +1,8 @@
 import type { Asset, Position } from '@fault-tracker/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import { useRouteParams } from '@/core/routing';
 import { useAsset, useAssetLookup } from '@/core/sync';
 import { useServices } from '@/wiring';
 
@@ -26,7 +27,7 @@ const setAssetId = (assetId: string | undefined) =>
 export function useCamera(user: Position | undefined) {
   const { sync } = useServices();
   const lookUp = useAssetLookup();
-  const { assetId } = useLocalSearchParams<{ assetId?: string }>();
+  const { assetId } = useRouteParams<{ assetId?: string }>();
   const asset = useAsset(assetId ?? '');
 
   const network = () =>

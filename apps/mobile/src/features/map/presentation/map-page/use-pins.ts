@@ -9,7 +9,7 @@ import type { Viewport } from '../../domain/bounds';
 import { createClusterer } from '../../domain/clusters';
 import { type Cluster, pinOf, without } from '../../domain/pin';
 
-/** The pins in view but for the chosen asset, and those that the panel lists. */
+/** The pins in view but for the chosen asset, and the pin that was opened. */
 export function usePins(
   viewport: Viewport | undefined,
   chosenId: string | undefined,
@@ -29,7 +29,7 @@ export function usePins(
   );
   return useMemo(() => {
     const pins = clusters.map((cluster) => pinOf(cluster, layout.assets));
-    const listed = stack ? [pinOf(stack, layout.assets)] : pins;
-    return { statuses, pins, listed };
+    const stackPin = stack && pinOf(stack, layout.assets);
+    return { statuses, pins, stackPin };
   }, [layout, clusters, stack, statuses]);
 }
