@@ -5,6 +5,34 @@ import i18next from 'eslint-plugin-i18next';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
+// What Node and Chromium have, and the Hermes of React Native 0.86 lacks.
+const NOT_IN_HERMES = {
+  methods: ['toSorted', 'formatRange'],
+  members: {
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+  },
+  globals: [
+    'Atomics',
+    'Buffer',
+    'FinalizationRegistry',
+    'Iterator',
+    'SharedArrayBuffer',
+    'WebAssembly',
+  ],
+  message: "The phone's JavaScript engine lacks this.",
+};
+const { methods, members, message } = NOT_IN_HERMES;
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'data', 'demo-data', 'test-results']),
   js.configs.recommended,
@@ -60,6 +88,30 @@ export default defineConfig(
           ].join(),
           message:
             'A memoised render would keep this time. Use useNow(), or clock.now() outside a render.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['{apps/mobile,packages/contract}/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...methods.map((property) => ({ property, message })),
+        ...Object.entries(members).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message })),
+        ),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...NOT_IN_HERMES.globals.map((name) => ({ name, message })),
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'expo-router',
+          importNames: ['useLocalSearchParams'],
+          message: 'It decodes twice. Use useRouteParams.',
         },
       ],
     },
