@@ -58,9 +58,11 @@ export async function newMachine(assetId = 'P 1/A') {
   function addFault({ daysAgo, hours, lateHours = 0, severity = 'critical' }) {
     const raised = now - daysAgo * DAY;
     const fault = { assetId, faultCode: 'F', severity, description: 'Fault' };
+    const at = raised + hours * HOUR;
     const [cleared] = applyClear(
       [newAlarm(fault, raised)],
-      raised + hours * HOUR,
+      { at, statedAt: at },
+      now,
     );
     const after = withCommand(
       cleared,
