@@ -2,6 +2,10 @@ import { createCore } from '@/core/create-core';
 import { createDrafts } from '@/core/drafts/drafts';
 import type { CorePorts } from '@/core/ports/types';
 import type { Timing } from '@/core/timing';
+import {
+  HOLD_DRAFTS,
+  RELEASE_DRAFTS,
+} from '@/features/alarm-detail/domain/drafts';
 import { createAlarmHistory } from '@/features/alarms/data/alarm-history';
 import { CLOSE_DRAFTS, REPORT_DRAFTS } from '@/features/alarms/domain/drafts';
 import { type AlertPorts, createAlerts } from '@/features/alerts/data/alerts';
@@ -51,6 +55,8 @@ export function createServices(ports: AppPorts, timing?: Timing) {
     guidePictures,
     logbook: createLogbookRepository(core),
     closeDrafts: createDrafts(core, CLOSE_DRAFTS),
+    holdDrafts: createDrafts(core, HOLD_DRAFTS),
+    releaseDrafts: createDrafts(core, RELEASE_DRAFTS),
     reportDrafts: createDrafts(core, REPORT_DRAFTS),
     feedbackDrafts: createDrafts(core, FEEDBACK_DRAFTS),
     alerts: createAlerts(core, ports),

@@ -4,6 +4,18 @@ import { type Alarm, type AlarmEvent, compareSeverity } from './alarm';
 export const isUntaken = (alarm: Pick<Alarm, 'state'>) =>
   alarm.state === 'raised';
 
+/** When the alarm last became untaken. */
+export function untakenSince({ events, raisedAt }: Alarm) {
+  let since: string | null = raisedAt;
+  for (const { kind, at } of events) {
+    if (kind === 'acknowledged' || kind === 'cleared') since = null;
+    if (kind === 'released' || kind === 'worsened' || kind === 'returned') {
+      since ??= at;
+    }
+  }
+  return since ?? raisedAt;
+}
+
 export type Hold = Extract<AlarmEvent, { kind: 'held' }>;
 
 const ENDS_A_HOLD: ReadonlySet<AlarmEvent['kind']> = new Set([

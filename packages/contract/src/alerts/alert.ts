@@ -6,7 +6,7 @@ import {
   type TimedReason,
 } from '../alarms/alarm';
 import { isHandover, loserOf } from '../alarms/handovers';
-import { holdOf, isUntaken } from '../alarms/standing';
+import { holdOf, isUntaken, untakenSince } from '../alarms/standing';
 
 export type AlertReason =
   | 'raised'
@@ -104,20 +104,6 @@ function isFirstStart(start: AlarmEvent, { events }: Alarm) {
     .some(
       ({ kind, actorId }) => kind === 'started' && actorId === start.actorId,
     );
-}
-
-/** When the alarm last became untaken. */
-function untakenSince({ events, raisedAt }: Alarm) {
-  let since: string | null = raisedAt;
-  for (const event of events) {
-    if (event.kind === 'acknowledged' || event.kind === 'cleared') since = null;
-    const makesItUntaken =
-      event.kind === 'released' ||
-      event.kind === 'worsened' ||
-      event.kind === 'returned';
-    if (makesItUntaken) since ??= event.at;
-  }
-  return since ?? raisedAt;
 }
 
 /** The alerts that a cause sends. Whoever lost the alarm hears that first. */

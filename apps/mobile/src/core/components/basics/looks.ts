@@ -8,12 +8,12 @@ import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
 import Box from 'lucide-react-native/icons/box';
 import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Construction from 'lucide-react-native/icons/construction';
 import Cpu from 'lucide-react-native/icons/cpu';
+import Diamond from 'lucide-react-native/icons/diamond';
 import Hand from 'lucide-react-native/icons/hand';
 import Info from 'lucide-react-native/icons/info';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -36,7 +36,7 @@ export interface Look {
 export const SEVERITY_LOOKS: Record<Severity, Look> = {
   critical: { tone: 'critical', icon: OctagonAlert },
   major: { tone: 'major', icon: TriangleAlert },
-  minor: { tone: 'minor', icon: CircleAlert },
+  minor: { tone: 'minor', icon: Diamond },
   info: { tone: 'neutral', icon: Info },
 };
 

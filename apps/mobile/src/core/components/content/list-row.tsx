@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   type AccessibilityProps,
   useWindowDimensions,
@@ -10,7 +10,7 @@ import { makeStyles, sizes, spacing, type Tone } from '@/core/theme';
 
 import { type Glyph, Icon, RoundIcon } from '../basics/icon';
 import { Press } from '../basics/press';
-import { Column } from '../basics/stacks';
+import { Column, Row } from '../basics/stacks';
 import { Text } from '../basics/text';
 
 export interface ListRowProps extends AccessibilityProps {
@@ -19,7 +19,7 @@ export interface ListRowProps extends AccessibilityProps {
   subtitle?: ReactNode;
   icon?: Glyph | undefined;
   tone?: Tone | undefined;
-  /** Beside the title, or below it where there is no room. */
+  /** At the row's end, or below its text where the text is large. */
   badges?: ReactNode;
   /** A chevron, where the row can be pressed and nothing else is given. */
   trailing?: ReactNode;
@@ -27,6 +27,10 @@ export interface ListRowProps extends AccessibilityProps {
   /** More below the subtitle. */
   children?: ReactNode;
 }
+
+/** Window widths, at the usual text size, below which a row with badges changes. */
+const DROPS_ICON_BELOW = 360;
+const STACKS_BELOW = 300;
 
 export function ListRow({
   title,
@@ -40,22 +44,29 @@ export function ListRow({
   ...access
 }: ListRowProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const room = badges ? width / fontScale : Infinity;
+  const isCheckbox = access.role === 'checkbox';
+  const showsIcon = isCheckbox || room >= DROPS_ICON_BELOW;
+  const isStacked = room < (isCheckbox ? DROPS_ICON_BELOW : STACKS_BELOW);
   const content = (
     <>
-      {icon && <RoundIcon icon={icon} tone={tone} />}
+      {icon && showsIcon && <RoundIcon icon={icon} tone={tone} />}
       <Column fill>
-        {badges ? (
-          <BadgedTitle title={title}>{badges}</BadgedTitle>
-        ) : (
-          <Text strong>{title}</Text>
-        )}
+        <Text strong>{title}</Text>
         {!!subtitle && (
           <Text variant="detail" muted>
             {subtitle}
           </Text>
         )}
         {children}
+        {isStacked && <Row wrap>{badges}</Row>}
       </Column>
+      {!!badges && !isStacked && (
+        <Column gap="hair" align="flex-end" style={styles.badges}>
+          {badges}
+        </Column>
+      )}
       {trailing ??
         (onPress && !badges && <Icon icon={ChevronRight} tone="neutral" />)}
     </>
@@ -67,32 +78,6 @@ export function ListRow({
   ) : (
     <View {...access} style={styles.row}>
       {content}
-    </View>
-  );
-}
-
-/** The width that a title keeps for itself: a long word's. */
-const TITLE_WIDTH = 100;
-
-function BadgedTitle({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>) {
-  const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  return (
-    <View style={styles.badged}>
-      <Text
-        strong
-        style={{
-          flexGrow: 1,
-          flexShrink: 1,
-          flexBasis: TITLE_WIDTH * fontScale,
-        }}
-      >
-        {title}
-      </Text>
-      {children}
     </View>
   );
 }
@@ -122,13 +107,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  badged: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.hair,
-  },
+  badges: { maxWidth: '42%' },
   fact: {
     minHeight: 0,
     flexWrap: 'wrap',

@@ -122,7 +122,9 @@ const useStyles = makeStyles(({ colors, scheme }) => ({
     backgroundColor: colors.block,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touch,
     minHeight: sizes.touch,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -12,18 +12,25 @@ import {
   Text,
 } from '@/core/components';
 import { useFormat } from '@/core/translations';
+import { AlarmMarks } from '@/features/alarms/presentation/alarm-marks';
 
-import { WriteMark } from '@/features/alarms/presentation/write-mark';
 import { Assignment } from './assignment';
+import type { AlarmActions } from './use-alarm-actions';
 
-export function AlarmSummary({ alarm }: { alarm: Alarm }) {
+export function AlarmSummary({
+  alarm,
+  actions,
+}: {
+  alarm: Alarm;
+  actions: AlarmActions;
+}) {
   return (
     <Column gap="sm">
       <Row wrap>
         <SeverityBadge severity={alarm.severity} />
         <AlarmStateBadge state={alarm.state} />
         <Badge label={alarm.faultCode} />
-        <WriteMark alarmId={alarm.id} />
+        <AlarmMarks alarm={alarm} />
       </Row>
       {alarm.closedAt ? (
         <Outcome alarm={alarm} closedAt={alarm.closedAt} />
@@ -32,7 +39,7 @@ export function AlarmSummary({ alarm }: { alarm: Alarm }) {
           <Text headingLevel={2} variant="heading">
             {alarm.description}
           </Text>
-          <Assignment alarm={alarm} />
+          <Assignment alarm={alarm} actions={actions} />
         </Column>
       )}
     </Column>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, QueuedBadge, Section, Timeline } from '@/core/components';
 import { useAlarmWrites, useLogbookEntries } from '@/core/sync';
 import { useFormat } from '@/core/translations';
+import { usePersonName } from '@/features/alarms/presentation/use-person-name';
 
 import { describeEvent } from './describe-event';
-import { usePersonName } from './use-person-name';
 
 /** A chattering fault has hundreds: the raise and the latest are shown first. */
 const LATEST_SHOWN = 12;
@@ -32,7 +32,12 @@ export function AlarmTimeline({ alarm }: { alarm: Alarm }) {
       showsAll || index === 0 || index >= events.length - LATEST_SHOWN,
   );
   const stops = shown.map((event, index) => {
-    const { note, ...look } = describeEvent(event, t, nameOf, stepsIn);
+    const { note, ...look } = describeEvent(event, {
+      t,
+      nameOf,
+      when: format.when,
+      stepsIn,
+    });
     const actor = event.actorId && nameOf(event.actorId);
     return {
       ...look,

@@ -1,32 +1,30 @@
-import { type Alarm, refusalOf } from '@fault-tracker/contract';
-import Check from 'lucide-react-native/icons/check';
-import UserIcon from 'lucide-react-native/icons/user';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
+import { type Alarm, isUntaken, untakenSince } from '@fault-tracker/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  EmptyState,
-  Icon,
-  List,
-  ListRow,
-  Row,
-  SearchField,
-  Sheet,
-  Text,
-} from '@/core/components';
-import { useColleagues, useUser } from '@/core/sync';
+import { Button, Column, DoubleTapGuard, Row, Text } from '@/core/components';
+import { useUser } from '@/core/sync';
+import { spacing } from '@/core/theme';
+import { dotted, useFormat, useNow } from '@/core/translations';
+import { usePersonName } from '@/features/alarms/presentation/use-person-name';
 
-import { useAlarmCommand } from '@/features/alarms/presentation/use-alarm-command';
-import { usePersonName } from './use-person-name';
+import type { AlarmActions } from './use-alarm-actions';
 
-export function Assignment({ alarm }: { alarm: Alarm }) {
+interface AssignmentProps {
+  alarm: Alarm;
+  actions: AlarmActions;
+}
+
+/** Who has the alarm, and the ways to change that. */
+export function Assignment({ alarm, actions }: AssignmentProps) {
   const { t } = useTranslation('alarms');
+  const format = useFormat();
+  const now = useNow();
   const user = useUser();
   const nameOf = usePersonName();
-  const [isChoosing, setChoosing] = useState(false);
+  const names = actions.others.filter(
+    (name) => name !== 'fix' && name !== 'close',
+  );
   function describe(assigneeId: string | null) {
     if (assigneeId === null) return t('detail.unassigned');
     return assigneeId === user.id
@@ -34,87 +32,37 @@ export function Assignment({ alarm }: { alarm: Alarm }) {
       : t('detail.assignedTo', { name: nameOf(assigneeId) });
   }
   return (
-    <Row wrap style={styles.row}>
-      <Text variant="detail" muted style={styles.text}>
-        {describe(alarm.assigneeId)}
-      </Text>
-      {!refusalOf(alarm, 'assign', user) && (
-        <Button
-          compact
-          variant="plain"
-          icon={UserPlus}
-          label={t('action.assign')}
-          onPress={() => setChoosing(true)}
-        />
-      )}
-      {isChoosing && (
-        <AssignSheet alarm={alarm} onClose={() => setChoosing(false)} />
-      )}
-    </Row>
-  );
-}
-
-function AssignSheet({
-  alarm,
-  onClose,
-}: {
-  alarm: Alarm;
-  onClose: () => void;
-}) {
-  const { t } = useTranslation(['alarms', 'common']);
-  const send = useAlarmCommand();
-  const [text, setText] = useState('');
-  const [updatedAt] = useState(alarm.updatedAt);
-  const people = useColleagues()
-    .filter(
-      ({ active, displayName }) =>
-        active && displayName.toLowerCase().includes(text.trim().toLowerCase()),
-    )
-    .sort(
-      (a, b) =>
-        a.role.localeCompare(b.role) ||
-        a.displayName.localeCompare(b.displayName),
-    );
-
-  function assign(assigneeId: string) {
-    onClose();
-    if (assigneeId === alarm.assigneeId) return;
-    void send({ kind: 'assign', alarmId: alarm.id, updatedAt, assigneeId });
-  }
-
-  return (
-    <Sheet visible scroll={false} title={t('assign.title')} onClose={onClose}>
-      <SearchField
-        label={t('assign.search')}
-        value={text}
-        onChangeText={setText}
-      />
-      <List
-        data={people}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ListRow
-            icon={UserIcon}
-            tone="action"
-            title={item.displayName}
-            subtitle={t(`common:role.${item.role}`)}
-            trailing={
-              item.id === alarm.assigneeId && (
-                <Icon icon={Check} tone="action" />
-              )
-            }
-            onPress={() => assign(item.id)}
-          />
+    <Column>
+      <Text variant="detail" muted>
+        {dotted(
+          describe(alarm.assigneeId),
+          isUntaken(alarm) &&
+            t('row.untaken', {
+              age: format.elapsed(now - Date.parse(untakenSince(alarm))),
+            }),
         )}
-        ListEmptyComponent={
-          <EmptyState icon={UserIcon} title={t('assign.none')} />
-        }
-      />
-    </Sheet>
+      </Text>
+      <DoubleTapGuard subject={names.join()}>
+        <Row wrap style={styles.buttons}>
+          {names.map((name) => (
+            <Button
+              key={name}
+              compact
+              variant="plain"
+              {...actions.buttons[name]}
+            />
+          ))}
+        </Row>
+      </DoubleTapGuard>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between', rowGap: 0 },
-  text: { flexShrink: 1 },
+  // A plain button's padding lies outside, so that its icon lines up with the text.
+  buttons: {
+    gap: 0,
+    marginHorizontal: -spacing.gutter,
+    marginBottom: -spacing.sm,
+  },
 });

@@ -1,4 +1,4 @@
-import type { AlarmEvent } from '@fault-tracker/contract';
+import { type AlarmEvent, loserOf } from '@fault-tracker/contract';
 import type { TFunction } from 'i18next';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -30,13 +30,23 @@ const stop = (
   note?: string,
 ): Description => ({ icon, tone, title, note });
 
+interface Wording {
+  t: TFunction<['alarms', 'common']>;
+  nameOf: (id: string) => string;
+  when: (at: string) => string;
+  /** The length of an entry's path now; the event has only its first. */
+  stepsIn: (entryId: string) => number | undefined;
+}
+
+const listed = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(', ');
+
 export function describeEvent(
   event: AlarmEvent,
-  t: TFunction<['alarms', 'common']>,
-  nameOf: (id: string) => string,
-  /** The length of an entry's path now; the event has only its first. */
-  stepsIn: (entryId: string) => number | undefined,
+  { t, nameOf, when, stepsIn }: Wording,
 ): Description {
+  const loserId = loserOf(event);
+  const takenFrom = loserId && t('event.previous', { name: nameOf(loserId) });
   switch (event.kind) {
     case 'raised':
     case 'acknowledged':
@@ -48,7 +58,13 @@ export function describeEvent(
     case 'cleared':
       return { ...ALARM_STATE_LOOKS.cleared, title: t('event.cleared') };
     case 'started':
-      return { ...ALARM_STATE_LOOKS.in_progress, title: t('event.started') };
+      return {
+        ...ALARM_STATE_LOOKS.in_progress,
+        title: t('event.started'),
+        note:
+          event.sharedWithId &&
+          t('event.assignee', { name: nameOf(event.sharedWithId) }),
+      };
     case 'worsened':
       return stop(
         TrendingUp,
@@ -80,14 +96,38 @@ export function describeEvent(
         User,
         'action',
         t('event.assigned'),
-        t('event.assignee', { name: nameOf(event.assigneeId) }),
+        listed(
+          t('event.assignee', { name: nameOf(event.assigneeId) }),
+          takenFrom,
+        ),
       );
     case 'taken':
-      return stop(User, 'action', t('event.taken'), event.note ?? undefined);
+      return stop(
+        User,
+        'action',
+        t(
+          loserId
+            ? 'event.takenOver'
+            : event.previousAssigneeId
+              ? 'event.resumed'
+              : 'event.taken',
+        ),
+        listed(takenFrom, event.note),
+      );
     case 'released':
-      return stop(UserX, 'major', t('event.released'), event.note ?? undefined);
+      return stop(
+        UserX,
+        'major',
+        t(event.actorId ? 'event.released' : 'event.releasedByServer'),
+        listed(takenFrom, event.note),
+      );
     case 'held':
-      return stop(Pause, 'neutral', t('event.held'), event.reason);
+      return stop(
+        Pause,
+        'neutral',
+        t('event.held'),
+        listed(t('event.until', { time: when(event.until) }), event.reason),
+      );
     case 'logged': {
       if (event.guidedSteps === 0)
         return stop(NotebookPen, 'action', t('event.logged'));
@@ -96,7 +136,12 @@ export function describeEvent(
       return stop(NotebookPen, 'action', t('event.guidedFix'), steps);
     }
     case 'escalated':
-      return stop(Headset, 'major', t('event.escalated'), event.steps.at(-1));
+      return stop(
+        Headset,
+        'major',
+        t('event.escalated'),
+        event.steps.map((step) => `\n${step}`).join(''),
+      );
     case 'support_contacted':
       return stop(
         event.channel === 'call' ? Phone : Mail,

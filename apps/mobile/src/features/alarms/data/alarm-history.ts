@@ -11,4 +11,5 @@ export const createAlarmHistory = (api: Api): AlarmHistory => ({
     api.call(alarmsApi.list, {
       query: { ...filter, cursor, limit: PAGE_SIZE },
     }),
+  summary: (query) => api.call(alarmsApi.summary, { query }),
 });

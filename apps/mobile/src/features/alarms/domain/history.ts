@@ -1,4 +1,9 @@
-import type { Alarm, AlarmFilter, Page } from '@fault-tracker/contract';
+import type {
+  Alarm,
+  AlarmFilter,
+  AlarmSummary,
+  Page,
+} from '@fault-tracker/contract';
 
 import type { Outcome } from '@/core/failures';
 import { newestFirst } from '@/core/sync/replica/alarm-order';
@@ -6,6 +11,7 @@ import { newestFirst } from '@/core/sync/replica/alarm-order';
 /** The server's alarms, which go back further than the replica's. */
 export interface AlarmHistory {
   page(filter: AlarmFilter, cursor?: string): Outcome<Page<Alarm>>;
+  summary(filter: AlarmFilter): Outcome<AlarmSummary>;
 }
 
 export const REPEAT_WINDOW_DAYS = 30;
@@ -30,6 +36,20 @@ export function mergeHistory(
   return [...byId.values()]
     .filter((alarm) => raised(alarm) >= oldest)
     .sort(newestFirst);
+}
+
+/** The server's summary of a list, for closed alarms that are all on the phone. */
+export function summaryOf(closed: readonly Alarm[]): AlarmSummary {
+  const totalMs = closed.reduce(
+    (sum, alarm) => sum + Date.parse(alarm.closedAt ?? '') - raised(alarm),
+    0,
+  );
+  const count = closed.length;
+  return {
+    count,
+    mttrHours: count > 0 ? totalMs / count / 3_600_000 : null,
+    isCutShort: false,
+  };
 }
 
 /** The last time that the same fault was closed, and how often it has come. */

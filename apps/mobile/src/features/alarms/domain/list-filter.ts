@@ -21,8 +21,13 @@ const { severity, assetType, assetId, areaId, search } =
   alarmFilterSchema.shape;
 const day = z.iso.date().refine((value) => value > '1971' && value < '9999');
 
+/** Whose current alarms are listed. */
+export const SCOPES = ['mine', 'untaken', 'all'] as const;
+export type Scope = (typeof SCOPES)[number];
+
 const paramsSchema = z.object({
   view: lenient(z.enum(['current', 'historic'])),
+  scope: lenient(z.enum(SCOPES)),
   severity: lenient(severity),
   assetType: lenient(assetType),
   assetId: lenient(assetId),
@@ -37,12 +42,11 @@ const paramsSchema = z.object({
 /** What the Alarms tab shows, as its route's parameters hold it. */
 export type ListFilter = z.infer<typeof paramsSchema>;
 
-/** Every parameter but the view, unset. */
+/** Every parameter but the view and the scope, unset. */
 export const NO_FILTER: ListFilter = Object.fromEntries(
-  Object.keys(paramsSchema.omit({ view: true }).shape).map((key) => [
-    key,
-    undefined,
-  ]),
+  Object.keys(paramsSchema.omit({ view: true, scope: true }).shape).map(
+    (key) => [key, undefined],
+  ),
 );
 
 /** Keeps only what applies to the view: dates are for history, status is not. */
@@ -54,12 +58,13 @@ export function parseListFilter(params: object): ListFilter {
     : { ...filter, assetStatus };
 }
 
-export const isNarrowed = ({ view, ...filter }: ListFilter) =>
+export const isNarrowed = ({ view, scope, ...filter }: ListFilter) =>
   Object.values(filter).some(Boolean);
 
 /** The filter for the server's history. Days are the phone's, and whole. */
 export function toHistoryFilter({
   view,
+  scope,
   assetStatus,
   stillFailing,
   from,

@@ -1,20 +1,34 @@
-import { type Alarm, isCurrent, isStillFailing } from '@fault-tracker/contract';
+import {
+  type Alarm,
+  isCurrent,
+  isStillFailing,
+  standingOf,
+  untakenSince,
+} from '@fault-tracker/contract';
 import { router } from 'expo-router';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   AlarmStateBadge,
   ASSET_TYPE_ICONS,
+  Badge,
   ListRow,
+  Row,
   SEVERITY_LOOKS,
   Strong,
   Text,
 } from '@/core/components';
-import { useAsset } from '@/core/sync';
-import { dotted, useFormat, useNow } from '@/core/translations';
+import { useAsset, useAssetAncestors, useUser } from '@/core/sync';
+import { spacing } from '@/core/theme';
+import { dotted, useFormat } from '@/core/translations';
 
-import { WriteMark } from './write-mark';
+import { AlarmMarks } from './alarm-marks';
+import { usePersonName } from './use-person-name';
+import { useStandingContext } from './use-standing';
 
 export const openAlarm = (id: string) =>
   router.push({ pathname: '/alarm/[id]', params: { id } });
@@ -23,18 +37,28 @@ interface AlarmRowProps {
   alarm: Alarm;
   /** Names the fault instead of the asset, where the page is the asset's. */
   ofAsset?: boolean;
+  /** How many other alarms were raised with it in its section. */
+  relatedCount?: number | undefined;
+  /** Makes the row a checkbox, which opens nothing. */
+  onToggle?: ((id: string) => void) | undefined;
+  isSelected?: boolean;
 }
 
+/** What and where on the left, and on the right its state and who has it. */
 export const AlarmRow = memo(function AlarmRow({
   alarm,
   ofAsset,
+  relatedCount: count,
+  onToggle,
+  isSelected = false,
 }: AlarmRowProps) {
   const { t } = useTranslation(['alarms', 'common']);
   const format = useFormat();
-  const now = useNow();
   const asset = useAsset(alarm.assetId);
+  const place = useAssetAncestors(alarm.assetId).findLast(
+    ({ level }) => level !== 'group',
+  )?.name;
   const { tone } = SEVERITY_LOOKS[alarm.severity];
-  const age = isCurrent(alarm) && format.age(now - Date.parse(alarm.raisedAt));
   return (
     <ListRow
       icon={ASSET_TYPE_ICONS[asset?.type ?? 'other']}
@@ -43,30 +67,73 @@ export const AlarmRow = memo(function AlarmRow({
       subtitle={
         <>
           <Strong tone={tone}>{t(`common:severity.${alarm.severity}`)}</Strong>
-          {` · ${dotted(alarm.faultCode, age)}`}
+          {` · ${alarm.faultCode}`}
         </>
       }
       badges={
         <>
           <AlarmStateBadge state={alarm.state} />
-          <WriteMark alarmId={alarm.id} />
+          <Responsible alarm={alarm} />
         </>
       }
-      onPress={() => openAlarm(alarm.id)}
+      onPress={() => (onToggle ?? openAlarm)(alarm.id)}
+      {...(onToggle && {
+        role: 'checkbox',
+        'aria-checked': isSelected,
+        icon: isSelected ? SquareCheck : Square,
+        tone: isSelected ? 'action' : 'neutral',
+      })}
     >
-      {alarm.resolutionCode && (
-        <Text variant="detail" muted>
-          {dotted(
-            format.when(alarm.raisedAt),
-            format.resolution(alarm.resolutionCode),
-          )}
-        </Text>
-      )}
-      {!isCurrent(alarm) && isStillFailing(alarm) && (
-        <Text variant="caption" strong tone="major">
-          {t('stillFailing')}
-        </Text>
-      )}
+      <Text variant="detail" muted>
+        {dotted(
+          !ofAsset && (count ? t('related.more', { count, place }) : place),
+          format.when(alarm.raisedAt),
+          alarm.resolutionCode && format.resolution(alarm.resolutionCode),
+        )}
+      </Text>
+      <Row wrap gap="xs" style={styles.marks}>
+        {!isCurrent(alarm) && isStillFailing(alarm) && (
+          <Badge tone="major" label={t('stillFailing')} />
+        )}
+        <AlarmMarks alarm={alarm} />
+      </Row>
     </ListRow>
   );
+});
+
+/** Who has the alarm, and how long it has waited if nobody has answered. */
+function Responsible({ alarm }: { alarm: Alarm }) {
+  const { t } = useTranslation('alarms');
+  const format = useFormat();
+  const user = useUser();
+  const nameOf = usePersonName();
+  const context = useStandingContext();
+  const { assigneeId } = alarm;
+  const isMine = assigneeId === user.id;
+  return (
+    <>
+      {assigneeId && (
+        <Text
+          variant="caption"
+          muted={!isMine}
+          strong={isMine}
+          numberOfLines={1}
+        >
+          {isMine ? t('row.yours') : nameOf(assigneeId)}
+        </Text>
+      )}
+      {standingOf(alarm, context) === 'untaken' && (
+        <Text variant="caption" tone="critical" style={styles.wait}>
+          {t('row.untaken', {
+            age: format.age(context.nowMs - Date.parse(untakenSince(alarm))),
+          })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { marginTop: spacing.hair },
+  wait: { textAlign: 'right' },
 });

@@ -6,33 +6,31 @@ import {
 } from '@fault-tracker/contract';
 import Activity from 'lucide-react-native/icons/activity';
 import Check from 'lucide-react-native/icons/check';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  Button,
   ChoiceChips,
-  confirmDiscard,
   FieldError,
   FormTextField,
-  Sheet,
 } from '@/core/components';
-import {
-  DraftNotices,
-  type OpenDraft,
-  useDraft,
-  useDraftForm,
-} from '@/core/drafts';
-import { useAsset, useOrgConfig, useRefusedClose } from '@/core/sync';
+import { type OpenDraft, useDraft, useDraftForm } from '@/core/drafts';
+import { useAsset, useOrgConfig, useRefusedClose, useUser } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
 import { useServices } from '@/wiring';
 
 import { type CloseDraft, draftOfRefused, resumeClose } from '../domain/drafts';
+import { isColleagues } from '../domain/ownership';
+import { DraftSheet } from './draft-sheet';
+import { useClosingOthers } from './use-closing-others';
 
 interface CloseSheetProps {
   alarm: Alarm;
+  /** Closed with it, as they are here, with the same code and note. */
+  others?: readonly Alarm[];
   /** What a guided fix has found, so that closing takes one more tap. */
   initial?: Partial<Omit<Resolution, 'guidedPath'>>;
   guidedPath?: string[];
@@ -50,6 +48,7 @@ export function CloseSheet(props: CloseSheetProps) {
 function CloseForm({
   draft,
   alarm,
+  others = [],
   initial,
   guidedPath,
   onCancel,
@@ -57,6 +56,7 @@ function CloseForm({
 }: CloseSheetProps & { draft: OpenDraft<CloseDraft> }) {
   const { t } = useTranslation('alarms');
   const format = useFormat();
+  const user = useUser();
   const asset = useAsset(alarm.assetId);
   const codes = useOrgConfig()?.resolutionCodes ?? [];
   // What happens behind the open sheet is unseen, so it must count as a conflict.
@@ -72,8 +72,8 @@ function CloseForm({
     draft.kept ?? (refused && draftOfRefused(refused, suggested)),
     suggested,
   );
-  const { control, submit, isSubmitting, isAtRisk } = useDraftForm({
-    draft,
+  const form = useDraftForm({
+    draft: useClosingOthers(draft, others),
     initial: {
       alarmId: alarm.id,
       suggested,
@@ -92,40 +92,53 @@ function CloseForm({
     onSubmitted: onClosed,
     failureTitle: t('detail.notSaved'),
   });
+  const { control } = form;
   const { errors } = useFormState({ control });
 
-  async function cancel() {
-    if (!isAtRisk || (await confirmDiscard())) onCancel();
-  }
+  const all = [alarm, ...others];
+  const isSeveral = others.length > 0;
+  const failingCount = all.filter(isStillFailing).length;
+  const colleaguesCount = all.filter((each) =>
+    isColleagues(each, user.id),
+  ).length;
 
   return (
-    <Sheet
-      visible
-      title={t('action.closeAlarm')}
-      subtitle={dotted(asset?.name, alarm.faultCode)}
-      onClose={cancel}
-      footer={
-        <>
-          {/* Here it is seen even when the codes are scrolled out of view. */}
-          {errors.resolutionCode && (
-            <FieldError message={t('close.codeInvalid')} />
-          )}
-          <Button
-            icon={Check}
-            label={t('action.closeAlarm')}
-            busy={isSubmitting}
-            onPress={submit}
-          />
-        </>
+    <DraftSheet
+      action={{
+        icon: Check,
+        label: isSeveral
+          ? t('close.several', { value: all.length })
+          : t('action.closeAlarm'),
+      }}
+      subtitle={
+        isSeveral
+          ? t('close.severalHint')
+          : dotted(asset?.name, alarm.faultCode)
       }
+      draft={draft}
+      form={form}
+      footnote={
+        errors.resolutionCode && <FieldError message={t('close.codeInvalid')} />
+      }
+      onCancel={onCancel}
     >
-      <DraftNotices draft={draft} isAtRisk={isAtRisk} />
-      {isStillFailing(alarm) && (
+      {failingCount > 0 && (
         <Banner
           tone="major"
           icon={Activity}
-          title={t('detail.stillFailing')}
-          message={t('close.stillFailing')}
+          title={
+            isSeveral
+              ? t('close.severalFailing', { value: failingCount })
+              : t('detail.stillFailing')
+          }
+          message={isSeveral ? undefined : t('close.stillFailing')}
+        />
+      )}
+      {isSeveral && colleaguesCount > 0 && (
+        <Banner
+          tone="major"
+          icon={Users}
+          title={t('close.severalColleagues', { value: colleaguesCount })}
         />
       )}
       <Controller
@@ -151,6 +164,6 @@ function CloseForm({
         hint={t('close.noteHint')}
         invalidMessage={t('close.noteInvalid')}
       />
-    </Sheet>
+    </DraftSheet>
   );
 }

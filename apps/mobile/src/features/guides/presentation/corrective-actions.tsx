@@ -21,7 +21,13 @@ import { openFix } from './routes';
 import { useFixes, useSaveCheck } from './use-fix';
 
 /** A fault's actions, best first, for those who need no guide. */
-export function CorrectiveActions({ alarm }: { alarm: Alarm }) {
+interface CorrectiveActionsProps {
+  alarm: Alarm;
+  /** Calls `start` if the fix may begin. */
+  onStart: (start: () => void) => void;
+}
+
+export function CorrectiveActions({ alarm, onStart }: CorrectiveActionsProps) {
   const { t, i18n } = useTranslation('guides');
   const { fixes } = useServices();
   const check = useSaveCheck();
@@ -48,7 +54,7 @@ export function CorrectiveActions({ alarm }: { alarm: Alarm }) {
         <ActionRow
           key={action.id}
           action={action}
-          onPress={() => open(action.id)}
+          onPress={() => onStart(() => open(action.id))}
         />
       ))}
     </Section>

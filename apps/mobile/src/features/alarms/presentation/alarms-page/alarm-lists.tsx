@@ -1,67 +1,123 @@
 import type { Alarm, AssetStatus } from '@fault-tracker/contract';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
   ASSET_STATUS_LOOKS,
   Banner,
+  Column,
   EmptyState,
+  IconButton,
   List,
   ListRow,
+  Row,
+  SegmentedControl,
   Shimmer,
 } from '@/core/components';
-import {
-  useAssetCounts,
-  useAssetLookup,
-  useCurrentAlarms,
-  useRefresh,
-} from '@/core/sync';
+import { useAssetCounts, useRefresh } from '@/core/sync';
 import { spacing } from '@/core/theme';
 import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
 
-import { filterAlarms, isNarrowed, NO_FILTER } from '../../domain/list-filter';
+import {
+  isNarrowed,
+  NO_FILTER,
+  type Scope,
+  SCOPES,
+} from '../../domain/list-filter';
 import { AlarmRow } from '../alarm-row';
 import { NoActiveAlarms } from '../no-active-alarms';
+import type { Selection } from '../selection/use-selection';
 import { useHistory } from '../use-history';
+import { useRelatedAlarms } from '../use-related';
 import type { FilterProps } from './use-list-filter';
 
-const rows = {
-  keyExtractor: (alarm: Alarm) => alarm.id,
-  renderItem: ({ item }: { item: Alarm }) => <AlarmRow alarm={item} />,
-};
+const idOf = (alarm: Alarm) => alarm.id;
 
-export function CurrentList({ filter, onChange }: FilterProps) {
-  const current = useCurrentAlarms();
-  const findAsset = useAssetLookup();
-  const alarms = useMemo(
-    () => filterAlarms(current, filter, findAsset),
-    [current, filter, findAsset],
-  );
+interface CurrentListProps extends FilterProps {
+  alarms: Alarm[];
+  selection: Selection;
+}
+
+export function CurrentList({
+  filter,
+  onChange,
+  alarms,
+  selection,
+}: CurrentListProps) {
+  const { t } = useTranslation('alarms');
+  const relatedTo = useRelatedAlarms();
+  const { scope = 'all' } = filter;
+  const { ids, toggle } = selection;
   return (
     <List
-      {...rows}
       {...useRefresh()}
       subject={JSON.stringify(filter)}
       data={alarms}
+      keyExtractor={idOf}
+      renderItem={({ item }) => (
+        <AlarmRow
+          alarm={item}
+          relatedCount={relatedTo(item).otherCount}
+          isSelected={!!ids?.has(item.id)}
+          onToggle={ids ? toggle : undefined}
+        />
+      )}
       ListHeaderComponent={
-        filter.assetStatus && <AssetsLink status={filter.assetStatus} />
+        <>
+          <Row>
+            <Column fill>
+              <SegmentedControl
+                label={t('scope.label')}
+                options={SCOPES.map((value) => ({
+                  value,
+                  label: t(`scope.${value}`),
+                }))}
+                value={scope}
+                onChange={(scope) => onChange({ scope })}
+              />
+            </Column>
+            <IconButton
+              icon={ListChecks}
+              label={t('select.start')}
+              disabled={!!ids || alarms.length === 0}
+              onPress={selection.start}
+            />
+          </Row>
+          {filter.assetStatus && <AssetsLink status={filter.assetStatus} />}
+        </>
       }
       ListEmptyComponent={
         isNarrowed(filter) ? (
           <NoMatch onChange={onChange} />
         ) : (
-          <>
-            <SilentFeedBanner />
-            <NoActiveAlarms />
-          </>
+          <NoneIn scope={scope} />
         )
       }
     />
+  );
+}
+
+function NoneIn({ scope }: { scope: Scope }) {
+  const { t } = useTranslation('alarms');
+  return (
+    <Column style={{ marginTop: spacing.sm }}>
+      <SilentFeedBanner />
+      {scope === 'all' ? (
+        <NoActiveAlarms />
+      ) : (
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          title={t(`empty.${scope}`)}
+        />
+      )}
+    </Column>
   );
 }
 
@@ -83,7 +139,8 @@ export function HistoricList({ filter, onChange }: FilterProps) {
         <Banner tone="neutral" icon={CloudOff} title={t('olderMissing')} />
       )}
       <List
-        {...rows}
+        keyExtractor={idOf}
+        renderItem={({ item }) => <AlarmRow alarm={item} />}
         subject={JSON.stringify(filter)}
         data={alarms}
         refreshing={false}

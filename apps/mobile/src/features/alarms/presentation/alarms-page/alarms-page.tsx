@@ -3,11 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page, SegmentedControl } from '@/core/components';
-import { useCurrentAlarms, useLastSyncAt } from '@/core/sync';
+import { useAssetLookup, useCurrentAlarms, useLastSyncAt } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
+import { filterAlarms } from '../../domain/list-filter';
+import {
+  SelectionActions,
+  StopSelecting,
+} from '../selection/selection-actions';
+import { useSelection } from '../selection/use-selection';
+import { useAlarmsIn } from '../use-standing';
 import { CurrentList, HistoricList } from './alarm-lists';
 import { FilterBar } from './filter-bar';
+import { useHistorySummary } from './use-history-summary';
 import { useListFilter } from './use-list-filter';
 
 const VIEWS = ['current', 'historic'] as const;
@@ -15,26 +23,47 @@ const VIEWS = ['current', 'historic'] as const;
 export function AlarmsPage() {
   const { t } = useTranslation(['alarms', 'common']);
   const filtering = useListFilter();
-  const count = useCurrentAlarms().length;
+  const { filter } = filtering;
+  const { view = 'current', scope = 'all' } = filter;
+  const total = useCurrentAlarms().length;
+  const inScope = useAlarmsIn(scope);
+  const findAsset = useAssetLookup();
+  const alarms =
+    view === 'current' ? filterAlarms(inScope, filter, findAsset) : [];
+  const selection = useSelection(alarms);
+  const historySummary = useHistorySummary(filter);
   const hasSynced = useLastSyncAt() !== null;
-  const { view = 'current' } = filtering.filter;
-  const subtitle =
-    view === 'current' ? t('count', { count }) : t('historicOrder');
+
+  function describeList() {
+    if (view === 'historic') return historySummary;
+    if (selection.ids)
+      return t('select.count', { value: selection.selected.length });
+    return alarms.length < total
+      ? t('countOf', { shown: alarms.length, count: total })
+      : t('count', { count: total });
+  }
+
+  const isSelecting = view === 'current' && !!selection.ids;
   return (
     <Page
       tab
       scroll={false}
       title={t('common:tabs.alarms')}
-      subtitle={hasSynced ? subtitle : undefined}
+      subtitle={hasSynced ? describeList() : undefined}
       loading={!hasSynced}
       action={
-        <IconButton
-          icon={Plus}
-          tone="action"
-          label={t('report.title')}
-          onPress={() => router.push('/report-fault')}
-        />
+        isSelecting ? (
+          <StopSelecting selection={selection} />
+        ) : (
+          <IconButton
+            icon={Plus}
+            tone="action"
+            label={t('report.title')}
+            onPress={() => router.push('/report-fault')}
+          />
+        )
       }
+      footer={isSelecting && <SelectionActions selection={selection} />}
     >
       <SegmentedControl
         label={t('view.label')}
@@ -45,7 +74,7 @@ export function AlarmsPage() {
       <FilterBar {...filtering} />
       <AfterFirstSync>
         {view === 'current' ? (
-          <CurrentList {...filtering} />
+          <CurrentList {...filtering} alarms={alarms} selection={selection} />
         ) : (
           <HistoricList {...filtering} />
         )}

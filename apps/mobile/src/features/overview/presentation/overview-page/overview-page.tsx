@@ -19,6 +19,7 @@ import { UnsentOrdersBanner } from '@/features/work-orders/presentation/unsent-o
 import { RejectedEventsBanner, StillFailingBanner } from './banners';
 import { EquipmentBar } from './equipment-bar';
 import { NewestAlarms } from './newest-alarms';
+import { UntakenBanner, YourAlarms } from './responsibilities';
 import { SeverityCounts } from './severity-counts';
 
 export function OverviewPage() {
@@ -57,6 +58,8 @@ export function OverviewPage() {
         <UnsentOrdersBanner />
         {hasAssets ? (
           <>
+            <UntakenBanner />
+            <YourAlarms />
             <SeverityCounts />
             <EquipmentBar />
             <StillFailingBanner />

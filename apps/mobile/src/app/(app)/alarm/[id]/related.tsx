@@ -1,0 +1,1 @@
+export { RelatedPage as default } from '@/features/alarms/presentation/related-page';

@@ -1,0 +1,57 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Sheet, Text } from '@/core/components';
+import { useAlarmCommand } from '@/features/alarms/presentation/use-alarm-command';
+import { usePersonName } from '@/features/alarms/presentation/use-person-name';
+import { useFix } from '@/features/guides/presentation/use-fix';
+
+import type { AlarmSheetProps } from './props';
+
+/** Asked before a guide's first step on a colleague's alarm. */
+export function ColleagueSheet({
+  alarm,
+  onClose,
+  onAgreed,
+}: AlarmSheetProps & { onAgreed: () => void }) {
+  const { t } = useTranslation('alarms');
+  const send = useAlarmCommand();
+  const name = usePersonName()(alarm.assigneeId ?? '');
+  const hasFix = !!useFix(alarm.id);
+  const { id: alarmId, updatedAt } = alarm;
+
+  async function choose(kind: 'take' | 'start') {
+    onClose();
+    // A new fix records its own start, which tells the colleague.
+    const isRecorded =
+      (kind === 'start' && !hasFix) ||
+      (await send({ kind, alarmId, updatedAt })).isOk();
+    if (isRecorded) onAgreed();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('colleague.title', { name })}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            icon={UserCheck}
+            label={t('action.takeOver')}
+            onPress={() => void choose('take')}
+          />
+          <Button
+            icon={Users}
+            label={t('colleague.workWith')}
+            onPress={() => void choose('start')}
+          />
+        </>
+      }
+    >
+      <Text muted>{t('colleague.message')}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,19 @@
+import { type Alarm, isCurrent, isHandover } from '@fault-tracker/contract';
+
+export const isColleagues = ({ assigneeId }: Alarm, userId: string) =>
+  assigneeId !== null && assigneeId !== userId;
+
+/**
+ * A colleague's alarm is taken over instead. Acknowledging it would stop the
+ * reminders and leave it with someone who has not answered.
+ */
+export const canAcknowledge = (alarm: Alarm, userId: string) =>
+  isCurrent(alarm) &&
+  alarm.acknowledgedAt === null &&
+  !isColleagues(alarm, userId);
+
+/** Whether the user has started on the alarm since it last changed hands. */
+export const hasJoined = ({ events }: Alarm, userId: string) =>
+  events
+    .slice(events.findLastIndex(isHandover) + 1)
+    .some(({ kind, actorId }) => kind === 'started' && actorId === userId);
