@@ -5,7 +5,6 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { DeviceEventEmitter } from 'react-native';
 
-import { durations } from '@/core/theme';
 
 import { memoryPorts } from '../support/memory-ports';
 import { anAlarm, fakeServer, openApp, tap, type } from './support';
@@ -18,8 +17,6 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openURL: jest.fn(async () => true),
 }));
-
-beforeEach(() => void jest.replaceProperty(durations, 'doubleTap', 0));
 
 function clockAhead(minutes) {
   const now = () => Date.now() + minutes * 60_000;
@@ -53,6 +50,7 @@ async function openAlarm(page = '/fix', data = {}) {
     await act(async () => screen.unmount());
     const ports = memoryPorts(disk);
     ports.clock = clockAhead(minutesLater);
+    server.now = ports.clock.wallMs;
     await openApp(url, { server, signedIn: false, ports });
   }
   const expectPaths = (...paths) =>
@@ -163,11 +161,14 @@ test('the keyboard leaves room for the reading and for Next', async () => {
 });
 
 test('a fix resumes with the guide it began with, and asks for safety after 15 minutes', async () => {
-  const { server, sync, alarm, restart } = await openAlarm();
+  const { server, ports, sync, alarm, restart } = await openAlarm();
   await answer('Yes', 'No');
   await enter('12');
   server.data.guides = [aGuide(2, 'A new question?')];
   await sync();
+  await waitFor(() =>
+    expect([...ports.disk.values.values()].join()).toMatch('A new question?'),
+  );
   server.isReachable = false;
 
   await restart('/', 14);
