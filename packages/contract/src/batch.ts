@@ -26,6 +26,7 @@ const QUEUED_ENDPOINTS = [
   logbookApi.recordFix,
   logbookApi.remove,
   workOrdersApi.retry,
+  workOrdersApi.decide,
   workOrdersApi.retryAll,
 ];
 

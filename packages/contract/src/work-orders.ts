@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { alarmSchema } from './alarms/alarm';
-import { queuedWriteSchema, uuidParamsSchema } from './common';
+import { type Alarm, alarmSchema, needsManualRetry } from './alarms/alarm';
+import { queuedWriteSchema, text, uuidParamsSchema } from './common';
 import type { Endpoint } from './endpoint';
 
 /** Why a work order was not sent. The app has words for each. */
@@ -15,6 +15,12 @@ export const workOrderErrorCodeSchema = z.enum([
   'identifier_too_long',
   'host_not_allowed',
   'not_configured',
+  /** A create may still commit, so the server only searches for now. */
+  'checking',
+  /** The order exists, but completing it failed. */
+  'not_completed',
+  'system_changed',
+  'search_ignored',
 ]);
 export type WorkOrderErrorCode = z.infer<typeof workOrderErrorCodeSchema>;
 
@@ -36,6 +42,17 @@ export function parseWorkOrderError(stored: string): WorkOrderError {
     : { code: 'unexpected_answer', detail: stored };
 }
 
+/** The server cannot find out whether the order arrived, so a manager decides. */
+export const needsDecision = (
+  alarm: Pick<Alarm, 'workOrderSync' | 'workOrderRetryAt' | 'workOrderError'>,
+) =>
+  needsManualRetry(alarm) &&
+  ['system_changed', 'search_ignored'].includes(
+    parseWorkOrderError(alarm.workOrderError ?? '').code,
+  );
+
+export const workOrderNumberSchema = text(1, 100);
+
 export const workOrdersApi = {
   retry: {
     method: 'POST',
@@ -44,6 +61,18 @@ export const workOrdersApi = {
     access: 'user',
     params: uuidParamsSchema,
     body: queuedWriteSchema.nullish(),
+    response: alarmSchema,
+  },
+  decide: {
+    method: 'POST',
+    path: '/alarms/:id/work-order-decision',
+    summary:
+      'Give the number of an order that did arrive, or none to send it again',
+    access: 'manager',
+    params: uuidParamsSchema,
+    body: queuedWriteSchema.extend({
+      workOrderId: workOrderNumberSchema.optional(),
+    }),
     response: alarmSchema,
   },
   unsent: {

@@ -29,6 +29,7 @@ const settingsSchema = z.object({
     .pipe(z.array(milliseconds).min(1))
     .default([2000, 8000, 30_000]),
   MMS_ALLOWED_HOSTS: list.default([]),
+  MMS_SETTLE_MS: milliseconds.default(10 * 60_000),
   MMS_TIMEOUT_MS: milliseconds.default(15_000),
   REMINDER_MS: list
     .pipe(z.array(milliseconds.pipe(z.number().min(100))))
@@ -68,6 +69,7 @@ export function loadConfig(env: Record<string, string | undefined>) {
     roadsFile: settings.ROADS_FILE,
     workOrderBackoffMs: settings.WORK_ORDER_BACKOFF_MS,
     mmsAllowedHosts: settings.MMS_ALLOWED_HOSTS,
+    mmsSettleMs: settings.MMS_SETTLE_MS,
     mmsTimeoutMs: settings.MMS_TIMEOUT_MS,
     reminderMs: {
       critical: settings.REMINDER_MS[0],

@@ -64,7 +64,12 @@ export function outboundHttp(limits: {
       const answer = await axios.request({
         method,
         url: url + queryString(query),
-        headers: { Accept: 'application/json', ...headers },
+        headers: {
+          Accept: 'application/json',
+          // Axios would call a POST with no body a form.
+          'Content-Type': json === undefined ? false : 'application/json',
+          ...headers,
+        },
         data: json,
         proxy: false,
         maxRedirects: 0,

@@ -1,3 +1,4 @@
+import { mmsInputSchema } from '@fault-tracker/contract/admin';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
@@ -13,7 +14,7 @@ import {
 async function connect({ start }, changes = {}) {
   const standIn = await start();
   onTestFinished(standIn.close);
-  const settings = { timeZone: 'UTC', ...standIn.settings, ...changes };
+  const settings = mmsInputSchema.parse({ ...standIn.settings, ...changes });
   const system =
     settings.type === 'adapterA'
       ? maximo(settings, settings.apiKey, loopbackHttp())
@@ -27,9 +28,11 @@ describe.each(SYSTEMS)('$name', (kind) => {
   test('finds the order that it created, with the whole story', async () => {
     const { standIn, system } = await connect(kind);
     const order = sampleOrder();
-    expect(await system.find(order.reference)).toBeNull();
-    const number = await system.create(order);
-    expect(await system.find(order.reference)).toBe(number);
+    expect(await system.search(order.reference)).toEqual([]);
+    const { number } = await system.create(order);
+    expect(await system.search(order.reference)).toMatchObject([
+      { number, reference: order.reference },
+    ]);
     for (const part of [
       'Points 214A (P-214A)',
       'PTS-NO-DET, critical',
@@ -71,7 +74,7 @@ describe.each(SYSTEMS)('$name', (kind) => {
   test("passes on the system's own message", async () => {
     const { standIn, system } = await connect(kind);
     standIn.controls.behave = () => 'fail';
-    await expect(system.find('K7M2P9Q4RS')).rejects.toMatchObject({
+    await expect(system.search('K7M2P9Q4RS')).rejects.toMatchObject({
       code: 'system_error',
       detail: expect.stringMatching(/not available|exception/),
     });
@@ -79,7 +82,7 @@ describe.each(SYSTEMS)('$name', (kind) => {
 
   test('names refused credentials', async () => {
     const { system } = await connect(kind, { apiKey: 'x', password: 'x' });
-    await expect(system.find('K7M2P9Q4RS')).rejects.toMatchObject({
+    await expect(system.search('K7M2P9Q4RS')).rejects.toMatchObject({
       code: 'sign_in_refused',
     });
   });
@@ -89,8 +92,8 @@ const [MAXIMO, SAP] = SYSTEMS;
 
 test('Maximo: a repeated create gives the first order', async () => {
   const { standIn, system } = await connect(MAXIMO);
-  const number = await system.create(sampleOrder());
-  expect(await system.create(sampleOrder())).toBe(number);
+  const first = await system.create(sampleOrder());
+  expect(await system.create(sampleOrder())).toEqual(first);
   expect(standIn.orders).toHaveLength(1);
 });
 
@@ -102,11 +105,51 @@ test("Maximo: a user's text does not become markup", async () => {
   );
 });
 
+test.each([
+  [MAXIMO, {}, { assetnum: 'P-214A', worktype: 'CM' }],
+  [
+    MAXIMO,
+    { assetsAs: 'location', workType: 'EM', priorities: { critical: '9' } },
+    { location: 'P-214A', worktype: 'EM', wopriority: 9 },
+  ],
+  [
+    SAP,
+    {},
+    {
+      TechObjIsEquipOrFuncnlLoc: 'EAMS_EQUI',
+      NotificationType: 'M2',
+      MaintPriority: '1',
+    },
+  ],
+  [
+    SAP,
+    {
+      assetsAs: 'location',
+      notificationType: 'M3',
+      priorities: { critical: 'A' },
+    },
+    {
+      TechObjIsEquipOrFuncnlLoc: 'EAMS_FL',
+      NotificationType: 'M3',
+      MaintPriority: 'A',
+    },
+  ],
+])(
+  '$0.name: an order follows the settings $1',
+  async (kind, settings, fields) => {
+    const { standIn, system } = await connect(kind, settings);
+    await system.create(sampleOrder());
+    expect(standIn.orders[0].fields).toMatchObject(fields);
+  },
+);
+
 test('SAP: a stale CSRF token is fetched again', async () => {
   const { standIn, system } = await connect(SAP);
-  await system.find('K7M2P9Q4RS');
+  await system.search('K7M2P9Q4RS');
   standIn.expireSessions();
-  expect(await system.create(sampleOrder())).toBe('10000001');
+  expect(await system.create(sampleOrder())).toMatchObject({
+    number: '10000001',
+  });
 });
 
 test('SAP: dates and times are those of its time zone', async () => {

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { alarmsApi, workOrdersApi } from '@fault-tracker/contract';
-import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 
 import {
@@ -13,7 +12,7 @@ import {
 } from '../support';
 import { act, eventOf } from '../support/railway';
 import { SYSTEMS } from '../support/work-order-systems';
-import { connectedRailway } from './support';
+import { connectedRailway, seededBehaviour } from './support';
 
 /** The full run is `CHAOS_CLOSES=500`. */
 const CLOSES = Number(process.env.CHAOS_CLOSES ?? 12);
@@ -21,25 +20,11 @@ const CLOSES_PER_KILL = 170;
 const CLOSES_AT_ONCE = 20;
 const PATIENCE_MS = 90_000 + CLOSES * 2000;
 
-const MISHAPS = [
-  'fail',
-  'hang',
-  'commit_late',
-  'drop_reply',
-  'commit_and_fail',
-];
-
-function seededBehaviour() {
-  const choices = fc.constantFrom(...MISHAPS, ...Array(7).fill('ok'));
-  const script = fc.sample(choices, { seed: 5, numRuns: 5000, unbiased: true });
-  let next = 0;
-  return () => script[next++ % script.length];
-}
-
 /** A railway with open alarms, whose server is no longer running. */
 async function prepare(start) {
   const server = await startTestServer({
     MMS_TIMEOUT_MS: '800',
+    MMS_SETTLE_MS: '1500',
     WORK_ORDER_BACKOFF_MS: '20,50,1500',
   });
   const railway = await connectedRailway(start, server);
@@ -132,6 +117,7 @@ test.for(SYSTEMS)(
       )
       .toEqual([]);
     await pause(system.controls.lateCommitMs);
+    system.catchUp();
 
     expect(system.orders).toHaveLength(CLOSES);
     expect(

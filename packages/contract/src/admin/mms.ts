@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { severitySchema } from '../alarms/alarm';
 import { text } from '../common';
 import type { Endpoint } from '../endpoint';
 import { workOrderErrorCodeSchema } from '../work-orders';
@@ -21,13 +22,29 @@ const timeZoneSchema = text(1, 64).refine((timeZone) => {
 
 const noneSchema = z.object({ type: z.literal('none') });
 
-const maximoSchema = z.object({
-  type: z.literal('adapterA'),
-  baseUrl: baseUrlSchema.endsWith('/maximo', 'Must end in /maximo'),
-  siteId: text(1, 8),
+const orderSettingsSchema = z.object({
+  /** What an asset's id names in the other system. */
+  assetsAs: z.enum(['equipment', 'location']).default('equipment'),
+  sendAsCompleted: z.boolean().default(true),
+  /** The resolution codes that leave work to do. Their orders stay open. */
+  leaveOpenFor: z.array(text(1, 100)).max(100).default(['TEMPORARY_REPAIR']),
 });
 
-const sapSchema = z.object({
+const maximoSchema = orderSettingsSchema.extend({
+  type: z.literal('adapterA'),
+  baseUrl: baseUrlSchema.endsWith('/maximo', 'Must end in /maximo'),
+  siteId: text(1, 8).regex(/^[^"%]*$/, 'Must not contain " or %'),
+  workType: text(1, 5).default('CM'),
+  /** A severity that is left out gets Maximo's own default. */
+  priorities: z
+    .partialRecord(
+      severitySchema,
+      z.string().regex(/^\d{1,3}$/, 'Must be 0 to 999'),
+    )
+    .default({}),
+});
+
+const sapSchema = orderSettingsSchema.extend({
   type: z.literal('adapterB'),
   baseUrl: baseUrlSchema,
   username: text(1, 100).regex(/^[^:]*$/, 'Must not contain a colon'),
@@ -37,7 +54,28 @@ const sapSchema = z.object({
     .optional(),
   /** The zone in which SAP reads a malfunction's date and time of day. */
   timeZone: timeZoneSchema.default('UTC'),
+  notificationType: text(1, 2).default('M2'),
+  priorities: z
+    .partialRecord(severitySchema, text(1, 1))
+    .default({ critical: '1', major: '2', minor: '3', info: '4' }),
 });
+
+const ORDER_SCHEMAS = {
+  none: orderSettingsSchema,
+  adapterA: maximoSchema.omit({ type: true, baseUrl: true, siteId: true }),
+  adapterB: sapSchema.omit({
+    type: true,
+    baseUrl: true,
+    username: true,
+    timeZone: true,
+  }),
+};
+
+/** How orders are written in a kind of system until an administrator says otherwise. */
+export const orderDefaultsOf = (
+  type: MmsSettings['type'],
+): { priorities?: object } & z.infer<typeof orderSettingsSchema> =>
+  ORDER_SCHEMAS[type].parse({});
 
 /** The maintenance system as it is read back: without its secret. */
 export const mmsSettingsSchema = z.discriminatedUnion('type', [
@@ -46,6 +84,9 @@ export const mmsSettingsSchema = z.discriminatedUnion('type', [
   sapSchema,
 ]);
 export type MmsSettings = z.infer<typeof mmsSettingsSchema>;
+
+export type MaximoSettings = z.infer<typeof maximoSchema>;
+export type SapSettings = z.infer<typeof sapSchema>;
 
 /**
  * With `apiKey` or `password` left out, the stored one is kept, but only while
@@ -85,7 +126,11 @@ export const mmsApi = {
     access: 'admin',
     body: mmsInputSchema,
     response: z.discriminatedUnion('ok', [
-      z.object({ ok: z.literal(true) }),
+      z.object({
+        ok: z.literal(true),
+        /** What a search cannot show, in English. */
+        unproven: z.array(z.string()),
+      }),
       z.object({
         ok: z.literal(false),
         code: workOrderErrorCodeSchema,

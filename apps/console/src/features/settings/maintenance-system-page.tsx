@@ -1,13 +1,10 @@
 import type { MmsType } from '@fault-tracker/contract';
-import {
-  mmsApi,
-  mmsInputSchema,
-  type MmsSettings,
-} from '@fault-tracker/contract/admin';
+import { mmsApi, type MmsSettings } from '@fault-tracker/contract/admin';
 import {
   Alert,
   Button,
   Group,
+  List,
   NativeSelect,
   PasswordInput,
   Stack,
@@ -15,7 +12,6 @@ import {
   type TextInputProps,
 } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import * as z from 'zod';
 
 import { call } from '../../core/api';
 import { LeaveGuard } from '../../core/components/leave-guard';
@@ -24,30 +20,14 @@ import { Page } from '../../core/components/page';
 import { optionsOf } from '../../core/format';
 import { useSchemaForm } from '../../core/forms';
 import { useCall, useWrite } from '../../core/queries';
+import { formSchema, orderValuesOf, valuesOf } from './maintenance-system-form';
+import { WorkOrderFields } from './work-order-fields';
 
 const SYSTEMS: Record<MmsType, string> = {
   none: 'None',
   adapterA: 'IBM Maximo',
   adapterB: 'SAP Plant Maintenance',
 };
-
-const valuesOf = (settings: MmsSettings): Record<string, string> => ({
-  baseUrl: '',
-  siteId: '',
-  apiKey: '',
-  username: '',
-  password: '',
-  client: '',
-  timeZone: 'UTC',
-  ...settings,
-});
-
-// An empty field is left out, which keeps a stored secret.
-const formSchema = z.preprocess(
-  (values: Record<string, string>) =>
-    Object.fromEntries(Object.entries(values).filter(([, value]) => value)),
-  mmsInputSchema,
-);
 
 export function MaintenanceSystemPage() {
   const settings = useCall(mmsApi.get, {}, { gcTime: 0 });
@@ -94,7 +74,11 @@ function ConnectionForm({ stored }: { stored: MmsSettings }) {
         <NativeSelect
           label="System"
           data={optionsOf(SYSTEMS)}
-          {...form.getInputProps('type')}
+          value={type as MmsType}
+          onChange={({ currentTarget }) => {
+            const chosen = currentTarget.value as MmsType;
+            form.setValues({ type: chosen, ...orderValuesOf(chosen) });
+          }}
         />
         {type !== 'none' && (
           <AddressField
@@ -135,11 +119,19 @@ function ConnectionForm({ stored }: { stored: MmsSettings }) {
             />
           </>
         )}
+        {type !== 'none' && <WorkOrderFields form={form} />}
         {test.variables === form.values && (
           <>
             <Failure error={test.error} />
             {test.data?.ok && (
-              <Alert color="green" title="The connection works" />
+              <Alert color="blue" title="Signing in and searching work">
+                The test creates nothing. Close one alarm to find out the rest:
+                <List size="sm" mt="xs">
+                  {test.data.unproven.map((line) => (
+                    <List.Item key={line}>{line}</List.Item>
+                  ))}
+                </List>
+              </Alert>
             )}
             {test.data?.ok === false && (
               <Alert color="red" title="The connection failed">

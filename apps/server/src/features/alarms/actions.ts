@@ -8,7 +8,7 @@ import {
 import { correctedTime } from '../../core/corrected-time';
 import type { Writer } from '../../core/scope/writer';
 import { readOrgConfig } from '../organisations/organisations';
-import { queueWorkOrders } from '../work-orders/outbox';
+import { queueWorkOrders } from '../work-orders/send-order-job';
 import { refreshAssetStatus } from './asset-status';
 import { commitAlarm } from './commit-alarms';
 import { tellOfEscalation } from './escalation';

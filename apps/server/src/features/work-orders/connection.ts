@@ -23,6 +23,15 @@ export async function readSettings(scope: Reader): Promise<MmsSettings> {
   return (await readConnection(scope))?.settings ?? { type: 'none' };
 }
 
+/** Names the set of orders that a connection reaches. */
+const systemIdOf = (settings: Connection['settings']) =>
+  [
+    settings.baseUrl,
+    settings.type === 'adapterA' ? settings.siteId : settings.client,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
 /** Checks an administrator's input, and fills in the stored secret. */
 export async function connectionFrom(
   scope: Reader,
@@ -76,7 +85,7 @@ export function connect(
   connection: Connection | undefined,
   { config, secrets }: Tools,
   signal?: AbortSignal,
-): MaintenanceSystem {
+): MaintenanceSystem & { id: string } {
   if (!connection) throw new WorkOrderFailure('not_configured');
   let secret;
   try {
@@ -93,7 +102,9 @@ export function connect(
     signal,
   });
   const { settings } = connection;
-  return settings.type === 'adapterA'
-    ? maximo(settings, secret, http)
-    : sap(settings, secret, http);
+  const system =
+    settings.type === 'adapterA'
+      ? maximo(settings, secret, http)
+      : sap(settings, secret, http);
+  return { ...system, id: systemIdOf(settings) };
 }

@@ -5,8 +5,13 @@ import { route } from '../../core/http/route';
 import { worker } from '../../core/jobs/worker';
 import { attemptWorkOrder } from './attempt';
 import { afterFirstAttempt } from './first-attempt';
-import { sendOrderJob } from './outbox';
-import { countUnsent, retryAllWorkOrders, retryWorkOrder } from './retry';
+import { sendOrderJob } from './send-order-job';
+import {
+  countUnsent,
+  decideWorkOrder,
+  retryAllWorkOrders,
+  retryWorkOrder,
+} from './retry';
 import { settingsRoutes } from './settings-routes';
 
 export const workOrdersFeature: Feature = {
@@ -17,6 +22,20 @@ export const workOrdersFeature: Feature = {
         const retry = { actorId: user.id, times: body ?? {} };
         const alarm = await commit((tx) =>
           retryWorkOrder(tx, params.id, retry),
+        );
+        return afterFirstAttempt(scope, alarm);
+      },
+    ),
+
+    route(
+      workOrdersApi.decide,
+      async ({ commit, scope, user, params, body }) => {
+        const { workOrderId, ...times } = body;
+        const alarm = await commit((tx) =>
+          decideWorkOrder(tx, params.id, workOrderId, {
+            actorId: user.id,
+            times,
+          }),
         );
         return afterFirstAttempt(scope, alarm);
       },
@@ -35,5 +54,9 @@ export const workOrdersFeature: Feature = {
 
     ...settingsRoutes,
   ],
-  workers: [worker(sendOrderJob, attemptWorkOrder, { concurrency: 8 })],
+  workers: [
+    worker(sendOrderJob, (context, [id]) => attemptWorkOrder(context, id), {
+      concurrency: 8,
+    }),
+  ],
 };

@@ -1,5 +1,7 @@
 import {
   formatWorkOrderError,
+  needsDecision,
+  parseWorkOrderError,
   type WorkOrderError,
 } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
@@ -8,18 +10,20 @@ import { iso } from '../../core/clock';
 import type { Writer } from '../../core/scope/writer';
 import { readStoredAlarm, updateAlarms } from '../alarms/store';
 import { withEvent } from '../alarms/stored-alarm';
-import { sendOrderJob } from './outbox';
+import { tell } from '../alerts/tell';
+import { sendOrderJob } from './send-order-job';
 import { unsentOrders } from './tables';
 
-const RETRIES = 3;
+export const MAX_ATTEMPTS = 4;
 
-function retryIn(tx: Writer, id: string, delayMs: number) {
-  tx.enqueue(sendOrderJob, id, { key: id, delayMs });
-  return iso(Date.parse(tx.now) + delayMs);
-}
-
-export async function recordSent(tx: Writer, id: string, workOrderId: string) {
-  if ((await tx.delete(unsentOrders, eq(unsentOrders.id, id))) === 0) return;
+/** With an `actorId`, it was a person who found the number. */
+export async function recordSent(
+  tx: Writer,
+  id: string,
+  workOrderId: string,
+  actorId?: string,
+) {
+  await tx.delete(unsentOrders, eq(unsentOrders.id, id));
   await updateAlarms(tx, [id], (alarm) =>
     withEvent(
       {
@@ -32,47 +36,94 @@ export async function recordSent(tx: Writer, id: string, workOrderId: string) {
       },
       { kind: 'work_order_sent', workOrderId },
       tx.now,
+      actorId,
     ),
   );
 }
 
-/** Plans the next retry or, after the last, leaves the order for a person. */
+/**
+ * Counts a failed attempt, and plans the next or leaves the order for a person.
+ * With `checkUntil`, the searches go on even after the last attempt.
+ */
 export async function recordFailure(
   tx: Writer,
   id: string,
-  outcome: {
-    failure: WorkOrderError;
-    holdUntil: string | null;
-    backoffMs: number[];
-  },
+  failure: WorkOrderError,
+  backoffMs: number[],
+  checkUntil?: string,
 ) {
-  const { failure, holdUntil, backoffMs } = outcome;
   const attempts = (await readStoredAlarm(tx, id)).workOrderAttempts + 1;
-  const delayMs = backoffMs[attempts - 1] ?? Math.max(...backoffMs);
-  const retryAt = attempts <= RETRIES ? retryIn(tx, id, delayMs) : null;
+  if (attempts >= MAX_ATTEMPTS && !checkUntil)
+    return giveUp(tx, id, failure, attempts);
 
-  await tx.update(unsentOrders, eq(unsentOrders.id, id), {
-    holdUntil,
-  });
+  const delayMs = backoffMs[attempts - 1] ?? Math.max(...backoffMs);
+  const { code, detail } = failure;
+  tx.enqueue(sendOrderJob, id, { key: id, delayMs });
+  await updateAlarms(tx, [id], (alarm) => ({
+    ...alarm,
+    workOrderSync: 'failed',
+    workOrderAttempts: attempts,
+    workOrderRetryAt: checkUntil ?? iso(Date.parse(tx.now) + delayMs),
+    workOrderError: formatWorkOrderError({
+      code: checkUntil ? 'checking' : code,
+      detail,
+    }),
+  }));
+}
+
+/** Plans the next search while an earlier create may commit. It uses up no retry. */
+export async function keepChecking(
+  tx: Writer,
+  id: string,
+  until: number,
+  backoffMs: number[],
+) {
+  const delayMs = Math.min(until - Date.parse(tx.now), Math.max(...backoffMs));
+  tx.enqueue(sendOrderJob, id, { key: id, delayMs });
   await updateAlarms(tx, [id], (alarm) => {
-    const failed = {
+    if (alarm.workOrderRetryAt === iso(until)) return alarm;
+    const { detail } = parseWorkOrderError(alarm.workOrderError ?? '');
+    return {
       ...alarm,
-      workOrderSync: 'failed' as const,
-      workOrderAttempts: attempts,
-      workOrderRetryAt: retryAt,
-      workOrderError: formatWorkOrderError(failure),
+      workOrderSync: 'failed',
+      workOrderRetryAt: iso(until),
+      workOrderError: formatWorkOrderError({ code: 'checking', detail }),
     };
-    return retryAt
-      ? failed
-      : withEvent(failed, { kind: 'work_order_failed', attempts }, tx.now);
   });
 }
 
-/** Puts the attempt off until a create is safe. That uses up no retry. */
-export async function waitOutHold(tx: Writer, id: string, holdUntil: string) {
-  const delayMs = Math.max(0, Date.parse(holdUntil) - Date.parse(tx.now));
-  const retryAt = retryIn(tx, id, delayMs);
-  await updateAlarms(tx, [id], (alarm) =>
-    alarm.workOrderRetryAt ? { ...alarm, workOrderRetryAt: retryAt } : alarm,
-  );
+/** Leaves the order for a person, and tells whoever closed the alarm. */
+export async function giveUp(
+  tx: Writer,
+  id: string,
+  failure: WorkOrderError,
+  attemptCount?: number,
+) {
+  const stopped = await updateAlarms(tx, [id], (alarm) => {
+    const attempts = attemptCount ?? Math.max(1, alarm.workOrderAttempts);
+    return withEvent(
+      {
+        ...alarm,
+        workOrderSync: 'failed',
+        workOrderAttempts: attempts,
+        workOrderRetryAt: null,
+        workOrderError: formatWorkOrderError(failure),
+      },
+      { kind: 'work_order_failed', attempts },
+      tx.now,
+    );
+  });
+  for (const alarm of stopped) {
+    const closerId = alarm.events.find(
+      ({ kind }) => kind === 'closed',
+    )?.actorId;
+    await tell(
+      tx,
+      {
+        userIds: closerId ? [closerId] : [],
+        ...(needsDecision(alarm) && { managers: true }),
+      },
+      { kind: 'work_order_not_sent', alarmId: id },
+    );
+  }
 }

@@ -1,9 +1,10 @@
 import {
   type Alarm,
+  needsDecision,
   needsManualRetry,
   type QueuedWriteTimes,
 } from '@fault-tracker/contract';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { correctedTime } from '../../core/corrected-time';
 import { ProblemError } from '../../core/problem';
@@ -12,7 +13,9 @@ import type { Writer } from '../../core/scope/writer';
 import { readAlarm, updateAlarms } from '../alarms/store';
 import { withEvent } from '../alarms/stored-alarm';
 import { alarms } from '../alarms/tables';
-import { queueWorkOrders } from './outbox';
+import { queueWorkOrders } from './send-order-job';
+import { recordSent } from './outcomes';
+import { unsentOrders } from './tables';
 
 interface Retry {
   actorId: string;
@@ -44,6 +47,30 @@ export async function retryWorkOrder(
   return readAlarm(tx, id);
 }
 
+/** Records the number that a manager found, or without one sends the order again. */
+export async function decideWorkOrder(
+  tx: Writer,
+  id: string,
+  workOrderId: string | undefined,
+  retry: Retry,
+): Promise<Alarm> {
+  const current = await readAlarm(tx, id);
+  if (!needsDecision(current)) {
+    throw new ProblemError(
+      'impossible_transition',
+      'This work order does not wait for a decision',
+      { current },
+    );
+  }
+  if (workOrderId === undefined) {
+    await tx.update(unsentOrders, eq(unsentOrders.id, id), { sentTo: null });
+    await startRound(tx, [id], retry);
+  } else {
+    await recordSent(tx, id, workOrderId, retry.actorId);
+  }
+  return readAlarm(tx, id);
+}
+
 export async function retryAllWorkOrders(tx: Writer, retry: Retry) {
   const rows = await tx.selectFields(
     { id: alarms.id },
@@ -70,7 +97,7 @@ async function startRound(
         workOrderError: null,
       },
       { kind: 'work_order_retried' },
-      correctedTime(times, tx.now, alarm.updatedAt),
+      correctedTime(times, tx.now, alarm.events.at(-1)?.at),
       actorId,
     ),
   );

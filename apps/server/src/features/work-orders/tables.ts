@@ -18,6 +18,8 @@ export const unsentOrders = pgTable(
     id: uuid().notNull(),
     /** Until then an earlier create may still commit, so no other goes out. */
     holdUntil: timeColumn(),
+    /** The system that may have the order, although it has not said so. */
+    sentTo: text(),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.id] })],
 );

@@ -31,7 +31,7 @@ export function shortText(order: WorkOrder, max: number): string {
   return cutText(text.replace(/\s+/g, ' '), max);
 }
 
-/** The whole story. Where room is short, the longest parts are cut first. */
+/** The whole story. Where space is short, the longest parts are cut first. */
 export function longText(order: WorkOrder, max: number): string {
   const time = (date: Date | null) => date && isoWithOffset(date);
   const parts = Object.entries({
@@ -55,14 +55,14 @@ export function longText(order: WorkOrder, max: number): string {
   return parts.map((part) => cutText(part, limit)).join('\n');
 }
 
-/** The greatest length for one part that lets all of them fit the room. */
-function fairShare(parts: string[], room: number): number {
+/** The greatest length for one part that lets all of them fit into `total`. */
+function fairShare(parts: string[], total: number): number {
   const lengths = parts.map(({ length }) => length).sort((a, b) => a - b);
-  let left = room;
+  let left = total;
   for (const [index, length] of lengths.entries()) {
     const share = Math.floor(left / (lengths.length - index));
     if (length > share) return share;
     left -= length;
   }
-  return room;
+  return total;
 }

@@ -8,13 +8,32 @@ import {
 } from '../../../core/outbound-http';
 import type { WorkOrder } from '../work-order';
 
-/** Both calls reject with an error that {@link failureOf} explains. */
-export interface MaintenanceSystem {
-  /** The number of the order that carries this alarm reference, if any. */
-  find(reference: string): Promise<string | null>;
-  /** Creates the order and gives its number. */
-  create(order: WorkOrder): Promise<string>;
+/** An order as the other system has it. */
+export interface RemoteOrder {
+  number: string;
+  reference: string;
+  /** Whether it waits for a second call to complete it. */
+  isOutstanding?: boolean;
 }
+
+/** The calls reject with an error that {@link failureOf} explains. */
+export interface MaintenanceSystem {
+  /** What a search for an alarm's reference gives, which may be other orders. */
+  search(reference: string): Promise<RemoteOrder[]>;
+  create(order: WorkOrder): Promise<RemoteOrder>;
+  /** For a system that cannot create an order as completed. */
+  complete?(order: WorkOrder, remote: RemoteOrder): Promise<void>;
+}
+
+/** A found order counts only if it carries the alarm's reference. */
+export const ownOrder = (found: RemoteOrder[], reference: string) =>
+  found.find((order) => order.reference.toUpperCase() === reference);
+
+export const isToBeCompleted = (
+  { resolutionCode }: WorkOrder,
+  settings: { sendAsCompleted: boolean; leaveOpenFor: string[] },
+) =>
+  settings.sendAsCompleted && !settings.leaveOpenFor.includes(resolutionCode);
 
 const MAX_DETAIL_LENGTH = 300;
 
@@ -29,13 +48,6 @@ export class WorkOrderFailure extends Error {
     const printable = detail.replace(/[\p{Cc}\p{Surrogate}]+/gu, ' ');
     this.detail = cutText(printable.trim(), MAX_DETAIL_LENGTH);
   }
-
-  /** Whether a create that failed this way may have made its order anyway. */
-  get leavesOutcomeUnknown() {
-    return ['no_answer', 'system_error', 'unexpected_answer'].includes(
-      this.code,
-    );
-  }
 }
 
 /** Rethrows what is no fault of the other system or of the settings. */
@@ -48,7 +60,11 @@ export function failureOf(error: unknown): WorkOrderFailure {
   );
 }
 
-function codeOfStatus(status: number): WorkOrderErrorCode {
+function codeOfStatus(status: number, isOwnError: boolean): WorkOrderErrorCode {
+  // A proxy answered, and the system behind it may still be at work.
+  if (status === 502 || status === 504 || (status >= 500 && !isOwnError)) {
+    return 'no_answer';
+  }
   if (status === 401 || status === 403) return 'sign_in_refused';
   if (status >= 500 || status === 408 || status === 429) return 'system_error';
   return status >= 400 ? 'refused' : 'unexpected_answer';
@@ -63,7 +79,10 @@ export function readAnswer<Body>(
   const parsed = bodySchema.safeParse(body);
   if (status < 300 && parsed.success) return parsed.data;
   const message = errorMessageSchema.safeParse(body).data;
-  throw new WorkOrderFailure(codeOfStatus(status), message ?? `HTTP ${status}`);
+  throw new WorkOrderFailure(
+    codeOfStatus(status, message !== undefined),
+    message ?? `HTTP ${status}`,
+  );
 }
 
 /** An id cut short could name another asset, so one too long is an error. */

@@ -1,4 +1,5 @@
-import { text } from '@fault-tracker/contract';
+import { workOrderNumberSchema } from '@fault-tracker/contract';
+import type { MaximoSettings } from '@fault-tracker/contract/admin';
 import * as z from 'zod';
 
 import type { OutboundHttp } from '../../../core/outbound-http';
@@ -9,17 +10,24 @@ import {
   type WorkOrder,
 } from '../work-order';
 import {
+  isToBeCompleted,
   type MaintenanceSystem,
+  ownOrder,
   readAnswer,
   wholeIdentifier,
   WorkOrderFailure,
 } from './maintenance-system';
 
 /** The usual field lengths; a site may have widened them. */
-const MAX = { assetnum: 25, description: 100, longDescription: 32_000 };
-const CORRECTIVE_MAINTENANCE = 'CM';
+const MAX = { assetId: 25, description: 100, longDescription: 32_000 };
+const ASSET_FIELDS = { equipment: 'assetnum', location: 'location' };
 
-const orderSchema = z.object({ wonum: text(1, 100) });
+const orderSchema = z
+  .object({ wonum: workOrderNumberSchema, externalrefid: z.string().nullish() })
+  .transform(({ wonum, externalrefid }) => ({
+    number: wonum,
+    reference: externalrefid ?? '',
+  }));
 const searchSchema = z.object({ member: z.array(orderSchema) });
 const errorMessageSchema = z
   .object({ Error: z.object({ message: z.string() }) })
@@ -27,43 +35,50 @@ const errorMessageSchema = z
 
 /** adapterA: a work order through IBM Maximo's REST API. */
 export function maximo(
-  settings: { baseUrl: string; siteId: string },
+  settings: MaximoSettings,
   apikey: string,
   http: OutboundHttp,
 ): MaintenanceSystem {
   const url = `${settings.baseUrl}/api/os/mxapiwodetail`;
+  const siteid = settings.siteId.toUpperCase();
 
-  async function find(reference: string) {
+  async function search(reference: string) {
     const answer = await http({
       method: 'GET',
       url,
       query: {
         lean: '1',
-        'oslc.where': `externalrefid="${reference}"`,
-        'oslc.select': 'wonum',
+        'oslc.where': `siteid="${siteid}" and externalrefid="${reference}"`,
+        'oslc.select': 'wonum,externalrefid',
+        'oslc.pageSize': '1',
       },
       headers: { apikey },
     });
-    const { member } = readAnswer(answer, searchSchema, errorMessageSchema);
-    return member[0]?.wonum ?? null;
+    return readAnswer(answer, searchSchema, errorMessageSchema).member;
   }
 
   async function create(order: WorkOrder) {
+    const priority = settings.priorities[order.severity];
     const answer = await http({
       method: 'POST',
       url,
       query: { lean: '1' },
       headers: {
         apikey,
-        properties: 'wonum,status',
+        properties: 'wonum,externalrefid',
         transactionid: order.alarmId,
       },
       json: {
-        siteid: settings.siteId,
-        assetnum: wholeIdentifier(order.assetId, MAX.assetnum),
+        siteid,
+        [ASSET_FIELDS[settings.assetsAs]]: wholeIdentifier(
+          order.assetId,
+          MAX.assetId,
+        ),
         description: shortText(order, MAX.description),
         description_longdescription: longDescription(order),
-        worktype: CORRECTIVE_MAINTENANCE,
+        worktype: settings.workType,
+        ...(priority && { wopriority: Number(priority) }),
+        ...(isToBeCompleted(order, settings) && { status: 'COMP' }),
         externalrefid: order.reference,
         reportdate: isoWithOffset(order.raisedAt),
         actstart: isoWithOffset(startOfWork(order)),
@@ -71,15 +86,15 @@ export function maximo(
       },
     });
     if (answer.status !== 409) {
-      return readAnswer(answer, orderSchema, errorMessageSchema).wonum;
+      return readAnswer(answer, orderSchema, errorMessageSchema);
     }
     // Maximo has seen this transactionid: an earlier create went through.
-    const number = await find(order.reference);
-    if (number) return number;
+    const earlier = ownOrder(await search(order.reference), order.reference);
+    if (earlier) return earlier;
     throw new WorkOrderFailure('unexpected_answer', 'HTTP 409');
   }
 
-  return { find, create };
+  return { search, create };
 }
 
 /** A close that waited on a phone may be dated before another's acknowledge. */

@@ -1,4 +1,5 @@
-import { SEVERITIES, text } from '@fault-tracker/contract';
+import { workOrderNumberSchema } from '@fault-tracker/contract';
+import type { SapSettings } from '@fault-tracker/contract/admin';
 import * as z from 'zod';
 
 import type {
@@ -7,17 +8,31 @@ import type {
 } from '../../../core/outbound-http';
 import { longText, shortText, type WorkOrder } from '../work-order';
 import {
+  isToBeCompleted,
   type MaintenanceSystem,
   readAnswer,
   wholeIdentifier,
 } from './maintenance-system';
 
-const PATH = '/sap/opu/odata/sap/API_MAINTNOTIFICATION/MaintenanceNotification';
+const SERVICE = '/sap/opu/odata/sap/API_MAINTNOTIFICATION';
 const MAX = { technicalObject: 40, text: 40, longText: 1333 };
-const MALFUNCTION_REPORT = 'M2';
+const OBJECT_TYPES = { equipment: 'EAMS_EQUI', location: 'EAMS_FL' };
+const OUTSTANDING_PHASE = '1';
 
-const reportSchema = z.object({ MaintenanceNotification: text(1, 100) });
-const createdSchema = z.object({ d: reportSchema });
+type SapRequest = Omit<OutboundRequest, 'url'>;
+
+const reportSchema = z
+  .object({
+    MaintenanceNotification: workOrderNumberSchema,
+    MaintNotifExtReferenceNumber: z.string().default(''),
+    NotifProcessingPhase: z.string().default(OUTSTANDING_PHASE),
+  })
+  .transform((report) => ({
+    number: report.MaintenanceNotification,
+    reference: report.MaintNotifExtReferenceNumber,
+    isOutstanding: report.NotifProcessingPhase === OUTSTANDING_PHASE,
+  }));
+const writtenSchema = z.object({ d: reportSchema });
 const searchSchema = z.object({
   d: z.object({ results: z.array(reportSchema) }),
 });
@@ -27,12 +42,7 @@ const errorMessageSchema = z
 
 /** adapterB: a malfunction report through SAP's OData V2 API. */
 export function sap(
-  settings: {
-    baseUrl: string;
-    username: string;
-    client?: string | undefined;
-    timeZone: string;
-  },
+  settings: SapSettings,
   password: string,
   http: OutboundHttp,
 ): MaintenanceSystem {
@@ -41,13 +51,14 @@ export function sap(
   let csrfToken: string | undefined;
 
   /** A CSRF token is only good with the cookies that came with it. */
-  async function call(request: Omit<OutboundRequest, 'url' | 'headers'>) {
+  async function call(path: string, request: SapRequest) {
     const isRead = request.method === 'GET';
     const answer = await http({
       ...request,
-      url: settings.baseUrl + PATH,
+      url: `${settings.baseUrl}${SERVICE}/${path}`,
       query: { ...request.query, 'sap-client': settings.client },
       headers: {
+        ...request.headers,
         Authorization: `Basic ${credentials.toString('base64')}`,
         'X-CSRF-Token': isRead ? 'Fetch' : (csrfToken ?? ''),
         ...(cookies.size > 0 && { Cookie: [...cookies.values()].join('; ') }),
@@ -62,44 +73,62 @@ export function sap(
     return answer;
   }
 
-  async function find(reference: string) {
-    const answer = await call({
+  async function search(reference: string) {
+    const answer = await call('MaintenanceNotification', {
       method: 'GET',
       query: {
         $filter: `MaintNotifExtReferenceNumber eq '${reference}'`,
-        $select: 'MaintenanceNotification',
+        $select:
+          'MaintenanceNotification,MaintNotifExtReferenceNumber,NotifProcessingPhase',
+        $top: '1',
       },
     });
-    const { d } = readAnswer(answer, searchSchema, errorMessageSchema);
-    return d.results[0]?.MaintenanceNotification ?? null;
+    return readAnswer(answer, searchSchema, errorMessageSchema).d.results;
   }
 
-  async function create(order: WorkOrder) {
-    const json = reportOf(order, settings.timeZone);
-    let answer = await call({ method: 'POST', json });
+  /** A search fetches a new CSRF token, so a stale one is replaced once. */
+  async function post(
+    order: WorkOrder,
+    path: string,
+    request: Omit<SapRequest, 'method'>,
+  ) {
+    const send = () => call(path, { ...request, method: 'POST' });
+    let answer = await send();
     const tokenHeader = String(answer.headers['x-csrf-token']);
     if (answer.status === 403 && /^required$/i.test(tokenHeader)) {
-      // A search is also what fetches a new token.
-      const number = await find(order.reference);
-      if (number) return number;
-      answer = await call({ method: 'POST', json });
+      await search(order.reference);
+      answer = await send();
     }
-    const { d } = readAnswer(answer, createdSchema, errorMessageSchema);
-    return d.MaintenanceNotification;
+    return readAnswer(answer, writtenSchema, errorMessageSchema).d;
   }
 
-  return { find, create };
+  return {
+    search,
+    create: async (order) =>
+      post(order, 'MaintenanceNotification', {
+        json: reportOf(order, settings),
+      }),
+    async complete(order, { number, isOutstanding }) {
+      // A report that a planner has taken in hand is left to them.
+      if (!isOutstanding || !isToBeCompleted(order, settings)) return;
+      await post(order, 'CompleteMaintNotification', {
+        query: { MaintenanceNotification: `'${number}'` },
+        headers: { 'If-Match': '*' },
+      });
+    },
+  };
 }
 
-function reportOf(order: WorkOrder, timeZone: string) {
+function reportOf(order: WorkOrder, settings: SapSettings) {
+  const { timeZone } = settings;
   const start = dateAndTime(order.raisedAt, timeZone);
   const end = dateAndTime(order.clearedAt ?? order.closedAt, timeZone);
   return {
-    NotificationType: MALFUNCTION_REPORT,
+    NotificationType: settings.notificationType,
     NotificationText: shortText(order, MAX.text),
-    MaintPriority: String(SEVERITIES.indexOf(order.severity) + 1),
+    MaintPriority: settings.priorities[order.severity],
     TechnicalObject: wholeIdentifier(order.assetId, MAX.technicalObject),
-    TechObjIsEquipOrFuncnlLoc: 'EAMS_EQUI',
+    TechObjIsEquipOrFuncnlLoc: OBJECT_TYPES[settings.assetsAs],
     MaintNotifLongTextForEdit: longText(order, MAX.longText),
     MaintNotifExtReferenceNumber: order.reference,
     MalfunctionStartDate: start.date,
@@ -110,7 +139,7 @@ function reportOf(order: WorkOrder, timeZone: string) {
 }
 
 /** SAP keeps a local date, written as its midnight UTC, and a time of day. */
-function dateAndTime(moment: Date, timeZone: string) {
+function dateAndTime(time: Date, timeZone: string) {
   const parts = new Intl.DateTimeFormat('en', {
     timeZone,
     year: 'numeric',
@@ -120,7 +149,7 @@ function dateAndTime(moment: Date, timeZone: string) {
     minute: '2-digit',
     second: '2-digit',
     hourCycle: 'h23',
-  }).formatToParts(moment);
+  }).formatToParts(time);
   const { year, month, day, hour, minute, second } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
   );
