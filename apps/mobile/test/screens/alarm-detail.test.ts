@@ -109,3 +109,20 @@ test('after midnight, the times of the day before gain their date', async () => 
   await sync();
   expect(await screen.findByText('Raised · 5 Jan, 23:50')).toBeVisible();
 });
+
+test('a manager clears a fault that monitoring will never clear', async () => {
+  const alarm = aClosedAlarm(1, { clearedAt: null });
+  alarm.events = [{ ...anAlarm().events[0], doubtfulTime: true }];
+  const user = aUser({ role: 'manager' });
+  const { server } = await openAlarm(alarm, { user });
+  await screen.findByText(/monitoring’s time was doubtful/);
+  server.isReachable = false;
+
+  await tap('Clear by hand');
+  await tap('Clear fault');
+  await screen.findByText(/Give a reason/);
+  await type('Reason', 'Sensor removed');
+  await tap('Clear fault');
+  await screen.findByText(/you, Sensor removed/);
+  expect(screen.queryByText(/Monitoring still reports/)).toBeNull();
+});

@@ -16,6 +16,8 @@ test('a count opens the alarms that it counts', async () => {
     anAlarm({ assetId: 'N41', severity: 'major' }),
     aClosedAlarm(1, { clearedAt: null }),
     aClosedAlarm(2),
+    // The same fault, closed once more, counts once.
+    aClosedAlarm(3, { clearedAt: null, faultCode: 'pts-no-det' }),
   ];
   await openApp('/', { server: fakeServer({ alarms }) });
   await tap('1 Major');
@@ -32,6 +34,7 @@ test('a silent feed does not look like health', async () => {
   const feed = {
     lastContactAt: minutesAgo(30),
     silent: true,
+    silentKeys: ['Depot'],
     rejectedCount: 2,
   };
   await openApp('/', {
@@ -39,6 +42,7 @@ test('a silent feed does not look like health', async () => {
   });
   await screen.findByText('No active alarms');
   expect(screen.getByText(/No word from monitoring since/)).toBeVisible();
+  expect(screen.getByText(/Silent: Depot/)).toBeVisible();
   expect(screen.getByText(/2 monitoring events were rejected/)).toBeVisible();
 });
 

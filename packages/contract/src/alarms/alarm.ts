@@ -63,6 +63,7 @@ export const alarmEventSchema = z.discriminatedUnion('kind', [
   event('raised', { severity: severitySchema, ...raiseFlags }),
   event('worsened', { severity: severitySchema, ...raiseFlags }),
   event('cleared', {}),
+  event('cleared_by_hand', { reason: z.string() }),
   /** The fault came back after a clear; chatter alerts nobody. */
   event('returned', { chatter: z.boolean(), ...raiseFlags }),
   /** With `userCount` 0, nobody could be notified. */

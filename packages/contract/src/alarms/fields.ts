@@ -16,6 +16,7 @@ export const alarmDescriptionSchema = text(1, MAX_DESCRIPTION_LENGTH);
 export const resolutionCodeSchema = text(1, 40);
 export const handoverNoteSchema = text(0, 2000);
 export const holdReasonSchema = text(1, 500);
+export const clearReasonSchema = text(1, 500);
 
 /** How far ahead a hold may end. */
 export const MAX_HOLD_MS = 7 * 24 * 60 * 60 * 1000;

@@ -1,5 +1,5 @@
 import type { FeedHealth } from '@fault-tracker/contract';
-import { feedAdminApi } from '@fault-tracker/contract/admin';
+import { feedAdminApi, type FeedKeyState } from '@fault-tracker/contract/admin';
 import { Alert, Anchor, Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 
@@ -13,6 +13,13 @@ import { useCall, usePages } from '../../core/queries';
 import { NewKeyDialog } from './new-key-dialog';
 
 const LIVE = { refetchInterval: 5000 };
+
+const KEY_STATES: Record<FeedKeyState, string> = {
+  unused: 'Not used yet',
+  reporting: 'Reporting',
+  silent: 'Silent',
+  no_heartbeat: 'No heartbeat, so silence goes unnoticed',
+};
 
 export function FeedPage() {
   const health = useCall(feedAdminApi.health, {}, LIVE);
@@ -39,7 +46,12 @@ export function FeedPage() {
   );
 }
 
-function LastContact({ lastContactAt, silent, rejectedCount }: FeedHealth) {
+function LastContact({
+  lastContactAt,
+  silent,
+  silentKeys,
+  rejectedCount,
+}: FeedHealth) {
   if (lastContactAt === null) {
     return (
       <Alert color="gray" role="status" title="The feed has not called yet">
@@ -53,6 +65,7 @@ function LastContact({ lastContactAt, silent, rejectedCount }: FeedHealth) {
       color={silent ? 'orange' : 'green'}
       title={`${silent ? 'Silent since' : 'Last contact'} ${formatTime(lastContactAt)}`}
     >
+      {silent && `No word from: ${silentKeys?.join(', ')}. `}
       {countOf(rejectedCount, 'event')} rejected in the last 24 hours.
     </Alert>
   );
@@ -71,6 +84,7 @@ function Keys() {
             empty="No keys yet. Make one for each system that reports."
             columns={{
               Name: (key) => key.name,
+              State: ({ state }) => KEY_STATES[state],
               Made: (key) => formatTime(key.createdAt),
               'Last used': ({ lastContactAt }) =>
                 lastContactAt ? formatTime(lastContactAt) : 'Never',
@@ -95,7 +109,7 @@ function RejectedEvents() {
   return (
     <Section
       title="Rejected events"
-      description="None of these raised an alarm."
+      description="Events that were rejected, and calls that were refused whole. None of these raised an alarm."
     >
       <Loaded query={rejected}>
         {(rows) => (

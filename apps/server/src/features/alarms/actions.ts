@@ -10,6 +10,7 @@ import type { Writer } from '../../core/scope/writer';
 import { readOrgConfig } from '../organisations/organisations';
 import { queueWorkOrders } from '../work-orders/send-order-job';
 import { refreshAssetStatus } from './asset-status';
+import { clearRestOfFault } from './clear-by-hand';
 import { commitAlarm } from './commit-alarms';
 import { tellOfEscalation } from './escalation';
 import { requirePossible, requireValidFields } from './refusals';
@@ -60,6 +61,9 @@ export async function actOnAlarm(
     command.kind === 'close'
       ? await commitClose(tx, before, after)
       : await commitAlarm(tx, { before, after });
+  if (command.kind === 'clear') {
+    await clearRestOfFault(tx, stored, command, actor);
+  }
   if (stored.clearedAt !== before.clearedAt) {
     await refreshAssetStatus(tx, stored.assetId);
   }

@@ -6,7 +6,7 @@ import { readMonitoredAssets } from '../assets/monitored';
 import { changeStatuses } from '../assets/rollup';
 import { alarmIsLive, alarms } from './tables';
 
-/** Brings an asset's status up to date after a report was made or closed. */
+/** Brings an asset's status up to date after a person raised or ended a fault. */
 export async function refreshAssetStatus(tx: Writer, assetId: string) {
   const live = await tx.selectFields(
     { severity: alarms.severity, clearedAt: alarms.clearedAt },

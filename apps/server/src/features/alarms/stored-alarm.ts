@@ -12,7 +12,7 @@ import {
 } from '@fault-tracker/contract';
 import { v7 as uuidV7 } from 'uuid';
 
-import { type Signals, withSignals } from './spells';
+import { lastRaiseOf, type Signals, withSignals } from './spells';
 
 /** An alarm with what only the server needs to know of it. */
 export interface StoredAlarm extends Alarm {
@@ -98,8 +98,9 @@ export function withCommand(
   const context = { actor, at, recordedAt: alarm.updatedAt };
   const next = { ...alarm, ...applyAlarmCommand(alarm, command, context) };
   if (next.clearedAt === alarm.clearedAt) return next;
-  const signals = withSignals(alarm.signals, { clears: [Date.parse(at)] });
-  return { ...next, signals };
+  // A queued clear can be dated before a repeat that arrived meanwhile.
+  const end = Math.max(Date.parse(at), lastRaiseOf(alarm.signals) + 1);
+  return { ...next, signals: withSignals(alarm.signals, { clears: [end] }) };
 }
 
 /** The record that clients get, from a stored alarm or a row of `alarms`. */

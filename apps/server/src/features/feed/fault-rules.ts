@@ -48,7 +48,7 @@ function closeCovers(alarm: StoredAlarm, raise: Raise, now: number) {
   // A close in the future was dated by a server clock that was wrong.
   return (
     isStillFailing(alarm) &&
-    raise.at <= closedAt &&
+    raise.statedAt <= closedAt &&
     closedAt <= now &&
     !raise.doubtfulTime &&
     (raise.endedAt === undefined || liesInSpell(alarm.signals, raise.at))

@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit';
+
 import { seededRandom } from '../../../src/demo/random';
 import { auditor } from './auditor';
 import { DAY, equipment, MINUTE } from './equipment';
@@ -5,6 +7,7 @@ import { DAY, equipment, MINUTE } from './equipment';
 /** In minutes. Most events arrive at once. */
 const DELAYS = [...Array(20).fill(0), 1, 1, 2, 5, 9, 12, 30];
 const SERVER_CLOCK_ERRORS = [DAY, DAY, -DAY, 60 * MINUTE, -60 * MINUTE];
+const TELLING_FIELDS = ['faultCode', 'severity', 'state', 'closedAt', 'signals'];
 
 /**
  * Runs a railway minute by minute against a system, and audits every asset
@@ -53,7 +56,9 @@ export async function simulate(system, { seed, events, serverClockJumps }) {
       const fault = auditors.get(asset.id).audit(asset, system.pushedWeight);
       if (!fault) continue;
       const when = new Date(system.now()).toISOString();
-      const state = JSON.stringify(asset);
+      const state = JSON.stringify(
+        asset.alarms.map((alarm) => pick(alarm, TELLING_FIELDS)),
+      );
       throw new Error(`${fault}; after ${counts.events} at ${when}: ${state}`);
     }
     await system.check?.(assets);

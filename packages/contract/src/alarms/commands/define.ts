@@ -18,6 +18,7 @@ export const COMMAND_REFUSALS = {
   closed: 'The alarm is closed',
   already_acknowledged: 'Someone else has acknowledged the alarm',
   not_acknowledged: 'Acknowledge the alarm before closing it',
+  not_failing: 'Monitoring does not report this fault',
   managers_only: 'Only a manager may do this',
   not_assignee: 'Only the assignee or a manager may do this',
   unassigned: 'Nobody has the alarm',

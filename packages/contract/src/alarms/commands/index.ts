@@ -2,6 +2,7 @@ import type { Alarm, AlarmEvent } from '../alarm';
 import { unseenChanges } from '../conflicts';
 import { acknowledge } from './acknowledge';
 import { assign } from './assign';
+import { clear } from './clear';
 import { close } from './close';
 import { contactSupport } from './contact-support';
 import type {
@@ -28,6 +29,7 @@ export const ALARM_COMMANDS = {
   take,
   release,
   hold,
+  clear,
   close,
   contact_support: contactSupport,
   escalate,

@@ -1,4 +1,4 @@
-import type { Alarm, Asset } from '@fault-tracker/contract';
+import { type Alarm, type Asset, isCurrent } from '@fault-tracker/contract';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,6 +10,8 @@ import {
 } from '@/core/components';
 import { dotted, useFormat } from '@/core/translations';
 import { openAsset } from '@/features/assets/presentation/open-asset';
+
+import { ClearByHand } from './clear-by-hand';
 
 export function AlarmFacts({
   alarm,
@@ -44,6 +46,7 @@ export function AlarmFacts({
           value={format.number(alarm.occurrences)}
         />
       )}
+      {isCurrent(alarm) && <ClearByHand alarm={alarm} />}
     </Section>
   );
 }

@@ -15,6 +15,7 @@ import { useFormat } from '@/core/translations';
 import { AlarmMarks } from '@/features/alarms/presentation/alarm-marks';
 
 import { Assignment } from './assignment';
+import { ClearByHand } from './clear-by-hand';
 import type { AlarmActions } from './use-alarm-actions';
 
 export function AlarmSummary({
@@ -75,6 +76,7 @@ function Outcome({ alarm, closedAt }: { alarm: Alarm; closedAt: string }) {
           message={t('detail.stillFailingMessage')}
         />
       )}
+      <ClearByHand alarm={alarm} />
     </>
   );
 }

@@ -39,11 +39,15 @@ export function AlarmTimeline({ alarm }: { alarm: Alarm }) {
       stepsIn,
     });
     const actor = event.actorId && nameOf(event.actorId);
+    const doubt =
+      'doubtfulTime' in event && event.doubtfulTime && t('event.doubtfulTime');
     return {
       ...look,
       key: String(index),
       at: event.at,
-      detail: [format.when(event.at), actor, note].filter(Boolean).join(', '),
+      detail: [format.when(event.at), actor, note, doubt]
+        .filter(Boolean)
+        .join(', '),
       extra: queuedTimes.includes(event.at) && <QueuedBadge />,
     };
   });

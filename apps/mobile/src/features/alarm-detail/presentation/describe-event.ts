@@ -57,6 +57,12 @@ export function describeEvent(
       };
     case 'cleared':
       return { ...ALARM_STATE_LOOKS.cleared, title: t('event.cleared') };
+    case 'cleared_by_hand':
+      return {
+        ...ALARM_STATE_LOOKS.cleared,
+        title: t('clear.event'),
+        note: event.reason,
+      };
     case 'started':
       return {
         ...ALARM_STATE_LOOKS.in_progress,

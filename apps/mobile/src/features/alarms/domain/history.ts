@@ -1,8 +1,9 @@
-import type {
-  Alarm,
-  AlarmFilter,
-  AlarmSummary,
-  Page,
+import {
+  type Alarm,
+  type AlarmFilter,
+  type AlarmSummary,
+  isSameFaultCode,
+  type Page,
 } from '@fault-tracker/contract';
 
 import type { Outcome } from '@/core/failures';
@@ -55,7 +56,7 @@ export function summaryOf(closed: readonly Alarm[]): AlarmSummary {
 /** The last time that the same fault was closed, and how often it has come. */
 export function recurrenceOf(alarm: Alarm, earlier: readonly Alarm[]) {
   const same = earlier
-    .filter(({ faultCode }) => faultCode === alarm.faultCode)
+    .filter(({ faultCode }) => isSameFaultCode(faultCode, alarm.faultCode))
     .sort(newestFirst);
   const [last] = same;
   if (!last) return null;

@@ -4,7 +4,6 @@ import {
   type AlarmFilter,
   type Asset,
   assetStatusSchema,
-  isStillFailing,
   searchWordsOf,
 } from '@fault-tracker/contract';
 import { endOfDay } from 'date-fns/endOfDay';
@@ -12,6 +11,7 @@ import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 
 import { isFoundBy } from './alarm-search';
+import { stillFailingFaults } from './still-failing';
 
 /** A value that makes no sense is dropped: these come from links. */
 const lenient = <Schema extends z.ZodType>(schema: Schema) =>
@@ -91,14 +91,16 @@ export function filterAlarms(
   const needsAsset = [filter.assetType, filter.assetStatus, filter.areaId].some(
     Boolean,
   );
-  return alarms.filter((alarm) => {
+  const candidates = filter.stillFailing
+    ? stillFailingFaults(alarms, findAsset)
+    : alarms;
+  return candidates.filter((alarm) => {
     const asset = needsAsset ? findAsset(alarm.assetId) : undefined;
     return (
       allows(filter.severity, alarm.severity) &&
       allows(filter.assetId, alarm.assetId) &&
       allows(filter.assetType, asset?.type) &&
       allows(filter.assetStatus, asset?.status) &&
-      (!filter.stillFailing || isStillFailing(alarm)) &&
       (!from || Date.parse(alarm.raisedAt) >= Date.parse(from)) &&
       (!to || Date.parse(alarm.raisedAt) <= Date.parse(to)) &&
       (!filter.areaId || liesIn(filter.areaId, asset, findAsset)) &&

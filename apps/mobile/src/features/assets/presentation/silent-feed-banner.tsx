@@ -14,12 +14,13 @@ export function SilentFeedBanner() {
   const title = feed.lastContactAt
     ? t('silent.since', { time: format.when(feed.lastContactAt) })
     : t('silent.never');
+  const names = feed.silentKeys?.join(', ');
   return (
     <Banner
       tone="major"
       icon={RadioTower}
       title={title}
-      message={t('silent.message')}
+      message={names ? t('silent.sources', { names }) : t('silent.message')}
     />
   );
 }

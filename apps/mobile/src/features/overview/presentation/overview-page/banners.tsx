@@ -1,16 +1,21 @@
-import { isStillFailing } from '@fault-tracker/contract';
 import Activity from 'lucide-react-native/icons/activity';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/core/components';
-import { useClosedAlarms, useFeedHealth, useUser } from '@/core/sync';
+import {
+  useAssetLookup,
+  useClosedAlarms,
+  useFeedHealth,
+  useUser,
+} from '@/core/sync';
+import { stillFailingFaults } from '@/features/alarms/domain/still-failing';
 
 import { openAlarms } from './open-alarms';
 
 export function StillFailingBanner() {
   const { t } = useTranslation('overview');
-  const value = useClosedAlarms().filter(isStillFailing).length;
+  const value = stillFailingFaults(useClosedAlarms(), useAssetLookup()).length;
   if (value === 0) return null;
   return (
     <Banner
