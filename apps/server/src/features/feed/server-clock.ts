@@ -17,6 +17,7 @@ import type { EventTime } from './event-times';
 const TOLERANCE_MS = 10 * 60_000;
 
 const isAhead = (at: number, now: number) => at > now + TOLERANCE_MS;
+const isRight = (at: number, now: number) => Math.abs(at - now) <= TOLERANCE_MS;
 
 /** Whether both clocks were fast at a status, and are right at a later one. */
 export const wasDatedAhead = (
@@ -25,7 +26,7 @@ export const wasDatedAhead = (
   now: number,
 ) =>
   isAhead(Math.min(last.at, last.arrivedAt ?? last.at), now) &&
-  !isAhead(statedAt, now);
+  isRight(statedAt, now);
 
 /** Moves an alarm's future raises and clears to just before `next`. */
 export function withoutFutureTimes(
@@ -45,7 +46,7 @@ export function withoutFutureTimes(
     { raises: [raise], clears: isStillFailing(alarm) ? [] : [clear] },
   );
   const stated = statedRaiseOf(signals);
-  const wasAheadToo = isAhead(stated, now) && !isAhead(next.statedAt, now);
+  const wasAheadToo = isAhead(stated, now) && isRight(next.statedAt, now);
   return {
     ...alarm,
     raisedAt: iso(Math.min(Date.parse(alarm.raisedAt), raise)),

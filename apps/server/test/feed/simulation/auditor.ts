@@ -20,7 +20,9 @@ export function auditor(counts) {
   function hearGoodNews(news) {
     goodNews.push(news);
     standing = standing.filter((bad) => {
-      const isOverruled = bad.channel === news.channel && bad.at < news.at;
+      // What is dated by its arrival is later, even if the server stepped back.
+      const isLater = bad.at < news.at || (news.at !== news.stated && bad.arrivedAt > news.arrivedAt);
+      const isOverruled = bad.channel === news.channel && isLater;
       if (isOverruled && bad.failure.isLive) counts.masked += 1;
       return !isOverruled;
     });
