@@ -73,6 +73,7 @@ export default {
     // An app built with the iOS 27 SDK does not launch without scenes.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@react-native-community/datetimepicker',
+    'expo-background-task',
     'expo-router',
     'expo-video',
     'expo-web-browser',

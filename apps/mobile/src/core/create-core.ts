@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit/function/once';
+
 import { createTransport } from './http/transport';
 import { createMediaLinks } from './media/media-links';
 import { createPhotoStore } from './media/photo-store';
@@ -26,6 +28,9 @@ export function createCore(ports: CorePorts, timing: Timing = DEFAULT_TIMING) {
   const transport = createTransport(timing, ports.httpAdapter);
   const session = createSessionService(ports, transport, write, accountData);
   const serverUrl = () => session.store.getState().serverUrl;
+  let running:
+    | (ReturnType<typeof session.start> & { stopClock(): void; users: number })
+    | undefined;
 
   return {
     session,
@@ -38,16 +43,26 @@ export function createCore(ports: CorePorts, timing: Timing = DEFAULT_TIMING) {
     userStore: createUserStore(ports.storage, write, session.account),
     newId: ports.newId,
 
-    /** `ready` resolves once the session is known and its cache is loaded. */
+    /**
+     * Runs the services until all who started them have stopped. `ready`
+     * resolves once the session is known and its cache is loaded.
+     */
     start() {
-      const stopClock = clock.watch();
-      const running = session.start();
+      const shared = (running ??= {
+        ...session.start(),
+        stopClock: clock.watch(),
+        users: 0,
+      });
+      shared.users += 1;
       return {
-        ready: running.ready,
-        stop() {
-          stopClock();
-          return running.stop();
-        },
+        ready: shared.ready,
+        stop: once(async () => {
+          shared.users -= 1;
+          if (shared.users > 0) return;
+          running = undefined;
+          shared.stopClock();
+          await shared.stop();
+        }),
       };
     },
   };

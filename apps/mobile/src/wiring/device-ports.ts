@@ -13,6 +13,7 @@ import { formattersFor, i18n } from '@/core/translations';
 import { notifier, push } from '@/features/alerts/data/device-push';
 import { pictureFiles } from '@/features/guides/data/device-picture-files';
 import { deviceLocation } from '@/features/location/data/device-location';
+import { background } from '@/features/unsent/data/device-background';
 
 import type { AppPorts } from './services';
 
@@ -30,6 +31,7 @@ export const createDevicePorts = (): AppPorts => ({
   location: deviceLocation,
   push,
   notifier,
+  background,
   newId,
   defaultServerUrl,
   describeLostClose: (code) =>

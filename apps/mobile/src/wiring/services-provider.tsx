@@ -4,8 +4,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { CoreContext, useCore } from '@/core/core-context';
 import { type Failure, isTemporary } from '@/core/failures';
 
-import { createDevicePorts } from './device-ports';
-import { createServices, type Services } from './services';
+import { deviceServices } from './device-services';
+import type { Services } from './services';
 
 const FAILED_READ_RETRY_MS = 15_000;
 
@@ -25,17 +25,9 @@ const createQueryClient = () =>
     },
   });
 
-interface Props {
-  /** Built from the device's own ports when left out. */
-  services?: Services;
-  children: ReactNode;
-}
-
 /** Runs the services for as long as it is mounted. */
-export function ServicesProvider({ services: given, children }: Props) {
-  const [services] = useState(
-    () => given ?? createServices(createDevicePorts()),
-  );
+export function ServicesProvider({ children }: { children: ReactNode }) {
+  const [services] = useState(deviceServices);
   const [queries] = useState(createQueryClient);
 
   useEffect(() => {

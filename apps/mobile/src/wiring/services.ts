@@ -19,11 +19,17 @@ import { createRouteRepository } from '@/features/navigation/data/route-reposito
 import type { LocationPort } from '@/features/location/domain/location';
 import { createPointsRepository } from '@/features/points/data/points-repository';
 import { createLogbookRepository } from '@/features/logbook/data/logbook-repository';
+import { createBackgroundSending } from '@/features/unsent/data/background-sending';
+import type { Background } from '@/features/unsent/domain/background';
 import { createUnsentOrders } from '@/features/work-orders/data/unsent-orders';
 
 /** Everything that the app needs from the device. */
 export type AppPorts = CorePorts &
-  AlertPorts & { location: LocationPort; pictureFiles: PictureFiles };
+  AlertPorts & {
+    background: Background;
+    location: LocationPort;
+    pictureFiles: PictureFiles;
+  };
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -60,6 +66,7 @@ export function createServices(ports: AppPorts, timing?: Timing) {
     reportDrafts: createDrafts(core, REPORT_DRAFTS),
     feedbackDrafts: createDrafts(core, FEEDBACK_DRAFTS),
     alerts: createAlerts(core, ports),
+    backgroundSending: createBackgroundSending(core, ports),
     unsentOrders: createUnsentOrders(core.api),
     alarmHistory: createAlarmHistory(core.api),
   };

@@ -120,6 +120,11 @@ export function memoryPorts(disk = emptyDisk()) {
       announce: () => undefined,
       onNews: () => () => undefined,
     },
+    background: {
+      registerTask: async () => undefined,
+      scheduleReminder: async () => undefined,
+      cancelReminder: async () => undefined,
+    },
     location: fakeLocation(),
     newId: () => randomUUID(),
     defaultServerUrl: 'http://127.0.0.1:8080',

@@ -177,7 +177,10 @@ export function createSessionService(
         ready: inTurn(resume),
         stop() {
           for (const stop of stops) stop();
-          return inTurn(() => leave({ forget: false }));
+          return inTurn(async () => {
+            await leave({ forget: false });
+            store.setState({ session: { status: 'starting' } });
+          });
         },
       };
     },

@@ -1,4 +1,5 @@
 import {
+  accountsApi,
   type Alarm,
   alarmsApi,
   API_VERSION,
@@ -20,7 +21,7 @@ import { LiveUpdates } from './live-updates';
 import { Puller } from './puller';
 import type { Command } from './queue/commands';
 import { QueueStore } from './queue/queue-store';
-import { relatedAlarmIdOf } from './queue/queued-write';
+import { isWaiting, relatedAlarmIdOf } from './queue/queued-write';
 import type { Remedy } from './queue/remedies';
 import type { Reply } from './queue/requests';
 import { Sender } from './queue/sender';
@@ -127,10 +128,12 @@ export class AccountSync {
     this.listeners.push(
       ports.connectivity.onChange((connected) => {
         this.link.hint(connected);
-        if (connected) this.resume();
+        if (!connected) return;
+        this.resume();
+        if (!ports.foreground.isActive()) void this.sendQueue();
       }),
       ports.foreground.onChange((active) =>
-        active ? this.resume() : void this.saves.now(),
+        active ? this.resume() : this.leave(),
       ),
       ports.tabs.onNews((news) => news === 'queue' && void this.followTab()),
     );
@@ -159,6 +162,20 @@ export class AccountSync {
     const result = await this.puller.hurry();
     this.show({ isSyncing: false });
     return result;
+  }
+
+  /** Uses no timer, since Android stops those when the app is left. */
+  async sendQueue() {
+    if (
+      this.link.connection === 'offline' &&
+      this.store.writes.some(isWaiting)
+    ) {
+      await this.link.call(accountsApi.me, {});
+    }
+    this.sender.hurry();
+    await this.sender.idle();
+    this.publish();
+    if (this.listeners) await this.saves.now();
   }
 
   async enqueue(
@@ -211,6 +228,11 @@ export class AccountSync {
   private resume() {
     this.live.disconnect();
     void this.syncNow();
+  }
+
+  private leave() {
+    void this.saves.now();
+    void this.sendQueue();
   }
 
   private connectionChanged(connection: Connection) {

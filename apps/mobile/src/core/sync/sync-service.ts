@@ -29,6 +29,8 @@ export interface SyncService {
   /** The replica with the queue laid over it, and the state of the sync. */
   view: ViewStore;
   syncNow(): Outcome<void>;
+  /** Resolves once every write that can go now has been tried. */
+  sendQueue(): Promise<void>;
   /** Brings an alarm into the replica, so that it can be shown and acted on. */
   fetchAlarm(id: string): Outcome<Alarm>;
   /** Sends a waiting write now, or applies a refused one's remedy: the first, unless told. */
@@ -49,6 +51,7 @@ export function createSyncService(parts: SyncParts) {
   const sync: SyncService = {
     view,
     syncNow: () => signedIn((account) => account.syncNow()),
+    sendQueue: async () => current?.sendQueue(),
     fetchAlarm: (id) => signedIn((account) => account.fetchAlarm(id)),
     retry: (id, remedy) => signedIn((account) => account.retry(id, remedy)),
     discard: (id) => signedIn((account) => account.discard(id)),

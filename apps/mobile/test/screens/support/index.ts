@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 import { dismissOverlays } from '@/core/components';
 import { durations } from '@/core/theme';
 import { createServices } from '@/wiring';
-import { createDevicePorts } from '@/wiring/device-ports';
+import { deviceServices } from '@/wiring/device-services';
 
 import { memoryPorts } from '../../support/memory-ports';
 import { fakeServer } from './fake-server';
@@ -27,7 +27,7 @@ afterEach(async () => {
 });
 
 /** Leaves a session and a filled replica on the disk, as an earlier run would. */
-async function signInBefore(ports) {
+export async function signInBefore(ports) {
   const services = createServices(ports);
   const running = services.start();
   await running.ready;
@@ -47,7 +47,7 @@ export async function openApp(
 ) {
   const ports = { ...memoryPorts(), httpAdapter: server.adapter, ...overrides };
   if (signedIn) await signInBefore(ports);
-  jest.mocked(createDevicePorts).mockReturnValue(ports);
+  jest.mocked(deviceServices).mockReturnValue(createServices(ports));
   renderRouter('src/app', { initialUrl: url });
   jest.useRealTimers();
   await screen.findAllByRole('button');

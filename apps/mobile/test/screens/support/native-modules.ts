@@ -4,7 +4,7 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
-jest.mock('@/wiring/device-ports', () => ({ createDevicePorts: jest.fn() }));
+jest.mock('@/wiring/device-services', () => ({ deviceServices: jest.fn() }));
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),

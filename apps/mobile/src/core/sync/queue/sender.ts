@@ -49,6 +49,7 @@ interface SenderParts {
 /** Moves each ready write on by one step at a time: a photo, or the write. */
 export class Sender {
   private readonly running = new Set<string>();
+  private readonly calls = new Set<Promise<void>>();
   private readonly free = { ...SLOTS };
   private readonly setbacks = new Map<string, Setback>();
   private stopped = false;
@@ -69,7 +70,11 @@ export class Sender {
     for (const slot of Object.keys(SLOTS) as Slot[]) {
       const waiting = ready.filter((write) => this.slotOf(write) === slot);
       while (waiting.length > 0 && this.free[slot] > 0) {
-        void this.run(slot, waiting.splice(0, this.groupSize(slot, waiting)));
+        const group = waiting.splice(0, this.groupSize(slot, waiting));
+        const call = this.run(slot, group).finally(() =>
+          this.calls.delete(call),
+        );
+        this.calls.add(call);
       }
     }
   }
@@ -78,6 +83,11 @@ export class Sender {
   hurry() {
     this.endRests();
     this.wake();
+  }
+
+  /** Resolves when nothing is under way, and nothing more can start yet. */
+  async idle() {
+    while (this.calls.size > 0) await Promise.all(this.calls);
   }
 
   stop() {
