@@ -88,7 +88,9 @@ export async function writeBackup(
       },
       Object.values(ENTRIES),
     );
-    syncToDisk(archive);
+    // Not `syncToDisk`, which would hold up requests for a file of this size.
+    const written = await fs.open(archive);
+    await written.sync().finally(() => written.close());
     await fs.rename(archive, file);
     syncToDisk(path.dirname(file));
     return manifest;
