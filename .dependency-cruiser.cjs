@@ -4,7 +4,7 @@ const feature = `${features}[^/]+`;
 // A feature of the app may import only those in the rows above its own.
 const FEATURE_LAYERS = [
   ['assets', 'auth', 'documents', 'location', 'support', 'unsent'],
-  ['alarms', 'logbook', 'points'],
+  ['alarms', 'logbook', 'planned-work', 'points'],
   ['alerts', 'asset-detail', 'feedback', 'guides', 'map', 'work-orders'],
   ['alarm-detail', 'more', 'navigation', 'overview'],
 ];

@@ -17,6 +17,7 @@ import type { PictureFiles } from '@/features/guides/domain/picture-files';
 import { createTrackRepository } from '@/features/map/data/track-repository';
 import { createRouteRepository } from '@/features/navigation/data/route-repository';
 import type { LocationPort } from '@/features/location/domain/location';
+import { createPlannedWorkRepository } from '@/features/planned-work/data/planned-work-repository';
 import { createPointsRepository } from '@/features/points/data/points-repository';
 import { createLogbookRepository } from '@/features/logbook/data/logbook-repository';
 import { createBackgroundSending } from '@/features/unsent/data/background-sending';
@@ -56,6 +57,7 @@ export function createServices(ports: AppPorts, timing?: Timing) {
     tracks,
     location: ports.location,
     routes: createRouteRepository(core.api),
+    plannedWork: createPlannedWorkRepository(core),
     points: createPointsRepository(core.api),
     fixes,
     guidePictures,

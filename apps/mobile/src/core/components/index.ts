@@ -24,6 +24,7 @@ export * from './forms/form-text-field';
 export * from './forms/search-field';
 export * from './forms/select-field';
 export * from './forms/text-field';
+export * from './forms/time-sheet';
 export * from './forms/use-discard-guard';
 export * from './layout/below-fold';
 export * from './layout/body';

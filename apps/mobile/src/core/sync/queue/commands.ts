@@ -74,6 +74,7 @@ const otherCommandSchema = z.discriminatedUnion('kind', [
   command('update_settings', {
     language: z.string().optional(),
     notifications: notificationSettingsSchema.optional(),
+    offDutyUntil: z.string().nullish(),
   }),
 ]);
 

@@ -11,6 +11,7 @@ import map from './map.json';
 import more from './more.json';
 import navigation from './navigation.json';
 import overview from './overview.json';
+import plannedWork from './plannedWork.json';
 import points from './points.json';
 import support from './support.json';
 import sync from './sync.json';
@@ -30,6 +31,7 @@ export const fr = {
   more,
   navigation,
   overview,
+  plannedWork,
   points,
   support,
   sync,

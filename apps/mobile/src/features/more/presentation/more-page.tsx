@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -15,6 +16,7 @@ import { Button, Column, ListRow, Page, Text } from '@/core/components';
 import { useServerUrl } from '@/core/session';
 import { useOrgConfig, useUser } from '@/core/sync';
 import { dotted } from '@/core/translations';
+import { OffDutySwitch } from '@/features/alerts/presentation/off-duty-switch';
 import { openFeedbackOn } from '@/features/feedback/presentation/use-open-feedback';
 import { useSignOut } from '@/features/unsent/presentation/use-sign-out';
 
@@ -30,7 +32,7 @@ const LINKS = [
 ] as const;
 
 export function MorePage() {
-  const { t } = useTranslation(['more', 'common', 'points', 'sync']);
+  const { t } = useTranslation(['more', 'common', 'plannedWork', 'points', 'sync']);
   const user = useUser();
   const organisation = useOrgConfig();
   const serverUrl = useServerUrl();
@@ -43,6 +45,15 @@ export function MorePage() {
           title={user.displayName}
           subtitle={dotted(t(`common:role.${user.role}`), user.email)}
         />
+        <OffDutySwitch />
+        {user.role === 'manager' && (
+          <ListRow
+            icon={HardHat}
+            tone="action"
+            title={t('plannedWork:title')}
+            onPress={() => router.push('/planned-work')}
+          />
+        )}
         {LINKS.map(({ title, icon, path }) => (
           <ListRow
             key={path}

@@ -1,0 +1,1 @@
+export { PlannedWorkPage as default } from '@/features/planned-work/presentation/planned-work-page';

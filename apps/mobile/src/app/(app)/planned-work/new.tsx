@@ -1,0 +1,1 @@
+export { PlanWorkPage as default } from '@/features/planned-work/presentation/plan-work-page';
