@@ -11,22 +11,7 @@ import {
   test,
   text,
 } from './support';
-
-/** Keeps the page's notifications at hand, since no test can click the real. */
-const recordNotifications = (page) =>
-  page.addInitScript(() => {
-    globalThis.shown = [];
-    globalThis.Notification = class extends globalThis.Notification {
-      static permission = 'granted';
-      constructor(title, options) {
-        super(title, options);
-        globalThis.shown.push(this);
-      }
-    };
-  });
-
-const shownTitles = (page) => () =>
-  page.evaluate(() => globalThis.shown.map(({ title }) => title));
+import { recordNotifications, shownTitles } from './support/notifications';
 
 test('check 2: a critical alarm reaches a closed app and opens its detail', async ({
   page,

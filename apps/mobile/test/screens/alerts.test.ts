@@ -1,6 +1,7 @@
 import {
   accountsApi,
   alarmsApi,
+  applyAlarmCommand,
   pushApi,
   syncApi,
 } from '@fault-tracker/contract';
@@ -130,4 +131,38 @@ test('the settings go to the server, and a test says what came of it', async () 
   expect(ports.pushScript.shown).toMatchObject([
     { title: 'Test notification' },
   ]);
+});
+
+test('a later notice hides no unread one, and the worst is first', async () => {
+  const ports = createScriptedPush();
+  ports.pushScript.permission = 'denied';
+  await openApp('/', { ports });
+  for (const [alarmId, severity] of [
+    ['First', 'major'],
+    ['Worst', 'critical'],
+    ['Last', 'major'],
+  ]) {
+    await act(async () => ports.pushScript.receive({ alarmId, severity }));
+    await screen.findByText(alarmId);
+  }
+  const titles = screen.getAllByText(/^(First|Worst|Last)$/);
+  expect(titles.map(({ props }) => props.children)).toEqual([
+    'Worst',
+    'First',
+    'Last',
+  ]);
+});
+
+test('whoever loses an alarm is told on the open screen', async () => {
+  const user = aUser();
+  const colleague = aUser({ id: 'colleague', displayName: 'Colleague' });
+  const alarm = anAlarm({ state: 'acknowledged', assigneeId: user.id });
+  const server = fakeServer({ user, colleagues: [colleague], alarms: [alarm] });
+  const { sync } = await openApp('/more', { server });
+
+  const at = new Date().toISOString();
+  const context = { actor: colleague, at, recordedAt: at };
+  server.data.alarms = [applyAlarmCommand(alarm, { kind: 'take' }, context)];
+  await sync();
+  await screen.findByText(/^Colleague took over from you/);
 });

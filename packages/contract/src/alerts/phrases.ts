@@ -70,24 +70,24 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       worsened: 'Hochgestuft',
       returned: 'Erneut aufgetreten',
       released: `${actor} hat abgegeben`,
-      reminder: `Seit ${wait} nicht übernommen`,
+      reminder: `Seit ${wait} unbesetzt`,
       assigned: 'Ihnen zugewiesen',
       taken_over: `${actor} hat von Ihnen übernommen`,
       lost: `${actor} hat Sie von diesem Alarm abgezogen`,
       joined: `${actor} arbeitet auch daran`,
       stalled: 'Seit einer Stunde kein Fortschritt',
-      still_failing: 'Geschlossen, weiter gestört',
+      still_failing: 'Abgeschlossen, weiter gestört',
       hold_ended: 'Zurückstellung beendet',
       planned_work_ended: 'Nach geplanten Arbeiten weiter gestört',
     }),
     someone: 'Jemand',
     section: (count, name) => `${count} Alarme in ${name}`,
-    reminders: (count) => `${count} Alarme sind noch nicht übernommen`,
+    reminders: (count) => `${count} Alarme sind noch unbesetzt`,
     summary: (count) => `${count} Alarme erfordern Aufmerksamkeit`,
     othersUntaken: (count) =>
       count === 1
-        ? '1 weiterer ernster Alarm ist nicht übernommen'
-        : `${count} weitere ernste Alarme sind nicht übernommen`,
+        ? '1 weiterer ernster Alarm ist unbesetzt'
+        : `${count} weitere ernste Alarme sind unbesetzt`,
     noMaintainer: 'Niemand von der Instandhaltung ist erreichbar',
     units: { hours: 'Std.', minutes: 'Min.' },
     test: {
@@ -106,24 +106,24 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       worsened: 'Aggravée',
       returned: 'Réapparue',
       released: `${actor} l’a libérée`,
-      reminder: `Non prise depuis ${wait}`,
+      reminder: `À prendre depuis ${wait}`,
       assigned: 'Vous est attribuée',
       taken_over: `${actor} a pris votre relais`,
       lost: `${actor} vous a retiré cette alarme`,
       joined: `${actor} y travaille aussi`,
       stalled: 'Aucun progrès depuis une heure',
-      still_failing: 'Clôturée, toujours en défaut',
+      still_failing: 'Clôturée, toujours en dérangement',
       hold_ended: 'Fin de la mise en attente',
-      planned_work_ended: 'Toujours en défaut après les travaux',
+      planned_work_ended: 'Toujours en dérangement après les travaux',
     }),
     someone: 'Quelqu’un',
     section: (count, name) => `${count} alarmes à ${name}`,
-    reminders: (count) => `${count} alarmes ne sont toujours pas prises`,
+    reminders: (count) => `${count} alarmes sont toujours à prendre`,
     summary: (count) => `${count} alarmes demandent votre attention`,
     othersUntaken: (count) =>
       count === 1
-        ? '1 autre alarme grave n’est pas prise'
-        : `${count} autres alarmes graves ne sont pas prises`,
+        ? '1 autre alarme grave est à prendre'
+        : `${count} autres alarmes graves sont à prendre`,
     noMaintainer: 'Aucun agent de maintenance n’est joignable',
     units: { hours: 'h', minutes: 'min' },
     test: {

@@ -55,14 +55,14 @@ export const MESSAGE_WORDING: Record<AppLanguage, Wording> = {
   fr: {
     feed_silent: ({ keyName, minutes }) => ({
       title: dotted('La supervision est muette', keyName),
-      body: `Rien n’est arrivé depuis ${minutes} min. De nouveaux défauts peuvent passer inaperçus.`,
+      body: `Rien n’est arrivé depuis ${minutes} min. De nouveaux dérangements peuvent passer inaperçus.`,
     }),
     raise_rejected: ({ assetId, detail }) => ({
-      title: dotted('Un défaut grave a été rejeté', assetId),
+      title: dotted('Un dérangement grave a été rejeté', assetId),
       body: `Aucune alarme n’a été créée. La console le répertorie.\n${detail}`,
     }),
     escalated: ({ assetName, actorName, summary }) => ({
-      title: dotted(`Escaladée par ${actorName}`, assetName),
+      title: dotted(`Remontée par ${actorName}`, assetName),
       body: summary,
     }),
     work_order_not_sent: ({ assetName, reference }) => ({

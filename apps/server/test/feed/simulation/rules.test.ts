@@ -14,10 +14,15 @@ test(
     const options = { seed, events, serverClockJumps: 0.01 };
     const { stuck, ...counts } = await simulate(system, options);
     if (process.env.FEED_SIMULATION_EVENTS) {
-      console.log({ ...counts, pushes: system.pushes });
+      console.log({
+        ...counts,
+        pushes: system.pushes,
+        reminders: system.watch.reminders,
+      });
     }
 
     expect(stuck).toEqual([]);
+    expect(system.watch.reminders).toBeGreaterThan(0);
     expect(Math.min(...Object.values(counts))).toBeGreaterThan(0);
     expect(counts.checks).toBeGreaterThan(events);
   },

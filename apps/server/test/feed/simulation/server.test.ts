@@ -8,6 +8,7 @@ import { startGatewayStandIn } from '../../support/gateway-stand-in';
 import { act, newRailway } from '../../support/railway';
 import { startTimedServer } from '../../support/server';
 import { weightOf } from './equipment';
+import { silenceWatch } from './silence-watch';
 import { simulate } from './simulate';
 
 const events = Number(process.env.FEED_SIMULATION_EVENTS ?? 200);
@@ -26,12 +27,25 @@ async function serverSystem() {
   await maintainer.call(pushApi.registerToken, { body });
 
   const assetIds = ['P1', 'P2', 'S1'];
+  const watch = silenceWatch();
   let live = [];
   return {
     assetIds,
     now: () => clock.now(),
-    advance: (ms) => clock.advance(ms),
-    jump: (ms) => clock.jump(ms),
+    advance(ms) {
+      watch.advance(ms);
+      return clock.advance(ms);
+    },
+    jump(ms) {
+      watch.jump(ms);
+      return clock.jump(ms);
+    },
+    check(assets) {
+      const pushes = gateway.delivered.splice(0);
+      if (watch.check(assets, clock.now()).length > 0) {
+        expect(pushes).not.toEqual([]);
+      }
+    },
     post: (batch) => post(...batch),
     async read() {
       await clock.settle();

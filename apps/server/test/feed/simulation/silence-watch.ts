@@ -44,7 +44,8 @@ export function silenceWatch() {
         const allowed =
           interval * (entry.reminders < 3 ? 1 : 12) +
           (entry.wasAhead ? interval : 0);
-        const isClockSettled = !clockError && minutes - clockSetAt > LOOK_MINUTES;
+        const isClockSettled =
+          !clockError && minutes - clockSetAt > LOOK_MINUTES;
         if (interval && isClockSettled && minutes - entry.since > allowed) {
           throw new Error(`Untaken and silent: ${JSON.stringify(alarm)}`);
         }

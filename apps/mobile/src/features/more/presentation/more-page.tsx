@@ -32,7 +32,13 @@ const LINKS = [
 ] as const;
 
 export function MorePage() {
-  const { t } = useTranslation(['more', 'common', 'plannedWork', 'points', 'sync']);
+  const { t } = useTranslation([
+    'more',
+    'common',
+    'plannedWork',
+    'points',
+    'sync',
+  ]);
   const user = useUser();
   const organisation = useOrgConfig();
   const serverUrl = useServerUrl();

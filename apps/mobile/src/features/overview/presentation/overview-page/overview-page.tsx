@@ -10,10 +10,12 @@ import {
 } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { useFormat } from '@/core/translations';
+import { NoMaintainerBanner } from '@/features/alerts/presentation/no-maintainer-banner';
 import { NotificationBanner } from '@/features/alerts/presentation/notification-banner';
 import { NoAssets } from '@/features/assets/presentation/no-assets';
 import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
 import { OpenFixes } from '@/features/guides/presentation/open-fixes';
+import { PlannedWorkBanners } from '@/features/planned-work/presentation/planned-work-banners';
 import { UnsentOrdersBanner } from '@/features/work-orders/presentation/unsent-orders-banner';
 
 import { RejectedEventsBanner, StillFailingBanner } from './banners';
@@ -54,6 +56,8 @@ export function OverviewPage() {
         <OpenFixes />
         <SilentFeedBanner />
         <NotificationBanner />
+        <NoMaintainerBanner />
+        <PlannedWorkBanners />
         <RejectedEventsBanner />
         <UnsentOrdersBanner />
         {hasAssets ? (
