@@ -78,7 +78,7 @@ function NodeSearch({ onPick }: { onPick: (nodeId: string) => void }) {
     searched,
     ({ name }) => [name],
   );
-  const assets = useAssetSearch(searched);
+  const { found: assets, isCutShort } = useAssetSearch(searched);
   return (
     <>
       <SearchField
