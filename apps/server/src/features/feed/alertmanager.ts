@@ -13,7 +13,7 @@ import { parseBatch } from './screening';
 
 const USUAL_NAMES: Record<Severity, string[]> = {
   critical: 'critical crit fatal emergency disaster page p1'.split(' '),
-  major: 'major error err high p2'.split(' '),
+  major: 'major error high p2'.split(' '),
   minor: 'minor warning warn medium moderate average low p3 p4'.split(' '),
   info: 'info information informational notice debug none p5'.split(' '),
 };

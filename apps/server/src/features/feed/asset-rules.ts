@@ -33,12 +33,11 @@ export function applyAssetEvents<Asset extends AssetCondition>(
   events: readonly ConditionEvent[],
   now: number,
 ): { asset: Asset; alarms: AlarmChange[] } {
-  const [first = { at: now, statedAt: now }] = events;
   const draft = new AssetDraft(
     asset.id,
     alarms
       .filter(({ source }) => source === 'feed')
-      .map((alarm) => withoutFutureTimes(alarm, first, now)),
+      .map((alarm) => withoutFutureTimes(alarm, events, now)),
     now,
   );
   const clears = events.filter((event) => event.kind === 'clear');

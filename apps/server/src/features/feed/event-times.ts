@@ -6,6 +6,8 @@ export interface EventTime {
   statedAt: number;
   /** The time that is recorded and shown, which is never in the future. */
   at: number;
+  /** How far monitoring's time is ahead of the server's; negative if behind. */
+  aheadMs: number;
 }
 
 /** A valid event with what the intake knows about it. */
@@ -39,13 +41,13 @@ export function inTimeOrder(
 ): TimedEvent[] {
   const timed = events.map((event) => {
     const at = Date.parse(event.at);
-    return { statedAt: at, ...event, at };
+    return { statedAt: at, aheadMs: at - now, ...event, at };
   });
   const future = timed.map(({ at }) => at).filter((at) => at > now);
   const newestFirst = [...new Set(future)].sort((a, b) => b - a);
   for (const event of timed) {
     if (event.at > now) event.at = now - newestFirst.indexOf(event.at);
-    if (event.statedAt > now + millisecondsInDay) event.statedAt = event.at;
+    if (event.aheadMs > millisecondsInDay) event.statedAt = event.at;
   }
   return timed.sort(
     (a, b) => a.statedAt - b.statedAt || TIE_ORDER[a.kind] - TIE_ORDER[b.kind],

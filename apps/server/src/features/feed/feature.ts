@@ -4,7 +4,7 @@ import type { Config } from '../../core/config';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { purge } from '../../core/jobs/purge';
-import { scheduled } from '../../core/jobs/worker';
+import { repeating } from '../../core/jobs/worker';
 import { ProblemError } from '../../core/problem';
 import type { Scope } from '../../core/scope/scope';
 import { callOfWebhook } from './alertmanager';
@@ -46,7 +46,7 @@ export function feedFeature({ feedSilenceMs }: Config): Feature {
       ),
     ],
     workers: [
-      scheduled('report-silent-feeds', '* * * * *', ({ scope }) =>
+      repeating('report-silent-feeds', feedSilenceMs / 10, ({ scope }) =>
         reportSilentKeys(scope, feedSilenceMs),
       ),
       purge('forget-feed-events', seenEvents, seenEvents.receivedAt, 30),

@@ -17,23 +17,27 @@ import type { EventTime } from './event-times';
 const TOLERANCE_MS = 10 * 60_000;
 
 const isAhead = (at: number, now: number) => at > now + TOLERANCE_MS;
-const isRight = (at: number, now: number) => Math.abs(at - now) <= TOLERANCE_MS;
+/** Without this, the server's clock may be slow now rather than fast before. */
+const clocksAgree = ({ aheadMs }: EventTime) =>
+  Math.abs(aheadMs) <= TOLERANCE_MS;
 
-/** Whether both clocks were fast at a status, and are right at a later one. */
+/** Whether both clocks were fast at a status, and are right at the next. */
 export const wasDatedAhead = (
   last: ReportedStatus,
-  statedAt: number,
+  next: EventTime,
   now: number,
 ) =>
   isAhead(Math.min(last.at, last.arrivedAt ?? last.at), now) &&
-  isRight(statedAt, now);
+  clocksAgree(next);
 
-/** Moves an alarm's future raises and clears to just before `next`. */
+/** Moves an alarm's future raises and clears to just before some events. */
 export function withoutFutureTimes(
   alarm: StoredAlarm,
-  next: EventTime,
+  events: readonly EventTime[],
   now: number,
 ): StoredAlarm {
+  const next = events.find(clocksAgree);
+  if (!next) return alarm;
   const { signals, clearedAt } = alarm;
   const end = clearedAt === null ? 0 : Date.parse(clearedAt);
   if (!isAhead(Math.max(lastRaiseOf(signals), end), now)) return alarm;
@@ -46,11 +50,10 @@ export function withoutFutureTimes(
     { raises: [raise], clears: isStillFailing(alarm) ? [] : [clear] },
   );
   const stated = statedRaiseOf(signals);
-  const wasAheadToo = isAhead(stated, now) && isRight(next.statedAt, now);
   return {
     ...alarm,
     raisedAt: iso(Math.min(Date.parse(alarm.raisedAt), raise)),
     clearedAt: clearedAt && iso(clear),
-    signals: withStatedRaise(moved, wasAheadToo ? raise : stated),
+    signals: withStatedRaise(moved, isAhead(stated, now) ? raise : stated),
   };
 }

@@ -40,7 +40,7 @@ export function applyStatuses(
     const { status, statedAt } = event;
     const last = reported;
     const isOlder =
-      !!last && statedAt < last.at && !wasDatedAhead(last, statedAt, now);
+      !!last && statedAt < last.at && !wasDatedAhead(last, event, now);
     const isWorsening = !last || isWorse(status, last.status);
     if (!isWorsening && (isOlder || statedAt === last.at)) continue;
 

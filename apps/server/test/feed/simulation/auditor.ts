@@ -20,9 +20,9 @@ export function auditor(counts) {
   function hearGoodNews(news) {
     goodNews.push(news);
     standing = standing.filter((bad) => {
-      // What is dated by its arrival is later, even if the server stepped back.
-      const isLater = bad.at < news.at || (news.at !== news.stated && bad.arrivedAt > news.arrivedAt);
-      const isOverruled = bad.channel === news.channel && isLater;
+      // A date taken from a server clock that has since stepped back is void.
+      const isVoid = bad.at !== bad.stated && bad.arrivedAt > news.arrivedAt;
+      const isOverruled = bad.channel === news.channel && (bad.at < news.at || isVoid);
       if (isOverruled && bad.failure.isLive) counts.masked += 1;
       return !isOverruled;
     });
@@ -60,7 +60,7 @@ export function auditor(counts) {
       close.weight >= needed &&
       (isStatus
         ? close.sawFailedStatus
-        : report.order <= close.order || report.at <= close.at)
+        : report.order <= close.order || (report.at <= close.at && close.at <= report.arrivedAt))
     );
   }
 

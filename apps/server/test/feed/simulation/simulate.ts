@@ -6,6 +6,7 @@ import { DAY, equipment, MINUTE } from './equipment';
 
 /** In minutes. Most events arrive at once. */
 const DELAYS = [...Array(20).fill(0), 1, 1, 2, 5, 9, 12, 30];
+const CALL_MS = 500;
 const SERVER_CLOCK_ERRORS = [DAY, DAY, -DAY, 60 * MINUTE, -60 * MINUTE];
 const TELLING_FIELDS = ['faultCode', 'severity', 'state', 'closedAt', 'signals'];
 
@@ -90,7 +91,7 @@ export async function simulate(system, { seed, events, serverClockJumps }) {
 
   for (let minute = 0; counts.events < events; minute++) {
     time += MINUTE;
-    await system.advance(MINUTE);
+    await system.advance(MINUTE - 2 * CALL_MS);
     if (random.chance(clockError ? 0.3 : serverClockJumps)) {
       await setServerClock(clockError ? 0 : random.pick(SERVER_CLOCK_ERRORS));
     }
@@ -110,6 +111,7 @@ export async function simulate(system, { seed, events, serverClockJumps }) {
     }
     inTransit.delete(minute);
     for (const reports of calls) {
+      await system.jump(CALL_MS);
       await deliver(reports);
       await letPeopleAct(await audit());
     }
