@@ -119,3 +119,22 @@ describe("the server's clock was a day fast", () => {
     expect(it.alarm.raisedAt < minute(5)).toBe(true);
   });
 });
+
+test('a slow server clock lets no stale clear end a fault', () => {
+  const it = inMemoryAsset().feed(raise(10));
+  it.at(12 - DAY).feed(raise(13));
+  expect(it.at(14).feed(clear(9)).alarm.clearedAt).toBeNull();
+});
+
+test('good news that was stored without its arrival overrules nothing', () => {
+  const it = inMemoryAsset().at(11);
+  const at = Date.parse(minute(10));
+  it.asset.monitoring = {
+    reported: { status: 'ok', at },
+    clears: [['NO-DET', at]],
+  };
+  expect(it.feed(status(9, 'failed'), raise(9)).alarms).toMatchObject([
+    { state: 'raised' },
+    { state: 'raised' },
+  ]);
+});

@@ -49,7 +49,7 @@ const hide = (token) =>
     : `${'*'.repeat(10)}${token.slice(10, -10)}${'*'.repeat(10)}`;
 
 /** A strict stand-in for gorush in its `sync` mode, with tokens masked. */
-export async function startGatewayStandIn() {
+export async function startGatewayStandIn({ checksPayloads = true } = {}) {
   const app = Fastify({ forceCloseConnections: true });
   const gateway = {
     url: '',
@@ -68,7 +68,9 @@ export async function startGatewayStandIn() {
 
   app.post('/api/push', (request, reply) => {
     gateway.calls += 1;
-    const { data, error } = callSchema.safeParse(request.body);
+    const { data, error } = checksPayloads
+      ? callSchema.safeParse(request.body)
+      : { data: request.body, error: undefined };
     if (error) {
       return reply.code(400).send({ code: 400, message: error.message });
     }

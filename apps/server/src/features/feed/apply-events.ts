@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { iso } from '../../core/clock';
+import { together } from '../../core/scope/together';
 import type { Writer } from '../../core/scope/writer';
 import { commitAlarms } from '../alarms/commit-alarms';
 import type { MonitoredAsset } from '../assets/monitored';
@@ -43,27 +44,30 @@ export async function applyEvents(
     ...applyAssetEvents(asset, alarmsOf.get(asset.id) ?? [], events, now),
   }));
 
-  await commitAlarms(
-    tx,
-    results.flatMap(({ alarms }) => alarms),
-  );
-  await changeStatuses(
-    tx,
-    results.map(({ before, asset }) => ({ before, after: asset })),
-  );
-  await tx.insertMany(
-    assetMonitoring,
-    results.flatMap(({ before, asset: { id, monitoring } }) =>
-      monitoring && !isDeepStrictEqual(monitoring, before.monitoring)
-        ? { assetId: id, monitoring }
-        : [],
+  // Each statement is prepared while the database runs the one before.
+  await together([
+    changeStatuses(
+      tx,
+      results.map(({ before, asset }) => ({ before, after: asset })),
     ),
-    { onConflict: { key: ['orgId', 'assetId'], update: ['monitoring'] } },
-  );
-  await tx.insertMany(
-    pointsSamples,
-    timed.flatMap((event) =>
-      event.kind === 'throw' ? { ...event, at: iso(event.at) } : [],
+    commitAlarms(
+      tx,
+      results.flatMap(({ alarms }) => alarms),
     ),
-  );
+    tx.insertMany(
+      assetMonitoring,
+      results.flatMap(({ before, asset: { id, monitoring } }) =>
+        monitoring && !isDeepStrictEqual(monitoring, before.monitoring)
+          ? { assetId: id, monitoring }
+          : [],
+      ),
+      { onConflict: { key: ['orgId', 'assetId'], update: ['monitoring'] } },
+    ),
+    tx.insertMany(
+      pointsSamples,
+      timed.flatMap((event) =>
+        event.kind === 'throw' ? { ...event, at: iso(event.at) } : [],
+      ),
+    ),
+  ]);
 }

@@ -22,7 +22,8 @@ export function auditor(counts) {
     standing = standing.filter((bad) => {
       // A date taken from a server clock that has since stepped back is void.
       const isVoid = bad.at !== bad.stated && bad.arrivedAt > news.arrivedAt;
-      const isOverruled = bad.channel === news.channel && (bad.at < news.at || isVoid);
+      const isOverruled =
+        bad.channel === news.channel && (bad.at < news.at || isVoid);
       if (isOverruled && bad.failure.isLive) counts.masked += 1;
       return !isOverruled;
     });
@@ -60,7 +61,8 @@ export function auditor(counts) {
       close.weight >= needed &&
       (isStatus
         ? close.sawFailedStatus
-        : report.order <= close.order || (report.at <= close.at && close.at <= report.arrivedAt))
+        : report.order <= close.order ||
+          (report.at <= close.at && close.at <= report.arrivedAt))
     );
   }
 

@@ -8,7 +8,13 @@ import { DAY, equipment, MINUTE } from './equipment';
 const DELAYS = [...Array(20).fill(0), 1, 1, 2, 5, 9, 12, 30];
 const CALL_MS = 500;
 const SERVER_CLOCK_ERRORS = [DAY, DAY, -DAY, 60 * MINUTE, -60 * MINUTE];
-const TELLING_FIELDS = ['faultCode', 'severity', 'state', 'closedAt', 'signals'];
+const TELLING_FIELDS = [
+  'faultCode',
+  'severity',
+  'state',
+  'closedAt',
+  'signals',
+];
 
 /**
  * Runs a railway minute by minute against a system, and audits every asset
