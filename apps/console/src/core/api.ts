@@ -75,7 +75,10 @@ async function toFormData({ file, fields = {} }: Upload) {
     });
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
-    form.append(name, JSON.stringify(value));
+    form.append(
+      name,
+      typeof value === 'string' ? value : JSON.stringify(value),
+    );
   }
   form.append('file', file);
   return form;

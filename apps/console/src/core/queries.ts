@@ -1,5 +1,6 @@
 import type { Endpoint } from '@fault-tracker/contract';
 import {
+  hashKey,
   keepPreviousData,
   QueryClient,
   useInfiniteQuery,
@@ -88,8 +89,11 @@ export function useWrite<Output, Input = void>(
     isShown.current = true;
     return () => void (isShown.current = false);
   }, []);
-  return useMutation({
+  const running = useRef(new Set<string>());
+  const mutation = useMutation({
     mutationFn: write,
+    onSettled: (_output, _error, input) =>
+      void running.current.delete(hashKey([input])),
     async onSuccess(output) {
       await queryClient.invalidateQueries();
       if (done) showDone(done);
@@ -99,4 +103,12 @@ export function useWrite<Output, Input = void>(
       if (!inlineError || !isShown.current) showFailure(error);
     },
   });
+  // The second click of a double click comes before the button is disabled.
+  const mutate: typeof mutation.mutate = (...call) => {
+    const key = hashKey([call[0]]);
+    if (running.current.has(key)) return;
+    running.current.add(key);
+    mutation.mutate(...call);
+  };
+  return { ...mutation, mutate };
 }

@@ -44,7 +44,7 @@ export function DecodedSamples({ decoding }: { decoding: Decoding }) {
     <Text c={isGarbled ? 'red' : undefined} role="status">
       Read as {ENCODINGS[encoding] ?? encoding}: {samples.join(' · ')}
       {isGarbled &&
-        '. Some letters are unreadable, so choose another encoding.'}
+        '. Some letters are unreadable, so choose another encoding. Excel’s is usually Windows-1252.'}
     </Text>
   );
 }

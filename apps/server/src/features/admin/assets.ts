@@ -1,81 +1,21 @@
 import {
-  ASSET_LEVELS,
-  assetIdSchema,
-  searchWordsOf,
-  text,
-  type PageQuery,
-} from '@fault-tracker/contract';
-import {
   assetAdminApi,
   type AssetDetails,
 } from '@fault-tracker/contract/admin';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
-import * as z from 'zod';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { route } from '../../core/http/route';
-import { decodeCursor, toPage } from '../../core/paging';
 import { invalidField, ProblemError } from '../../core/problem';
-import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
 import { alarmIsOpen, alarms } from '../alarms/tables';
+import { findNodes } from '../assets/find-nodes';
 import { readPathNames, toAreas } from '../assets/places';
-import {
-  readAsset,
-  readNode,
-  readNodes,
-  toAsset,
-  type TreeNode,
-} from '../assets/records';
+import { readAsset, readNode, toAsset } from '../assets/records';
 import { rollUp } from '../assets/rollup';
-import { idsWithWords, storeSearchTexts, textHas } from '../assets/search';
+import { storeSearchTexts } from '../assets/search';
 import { assets } from '../assets/tables';
 import { requireOwnMedia } from '../media/store';
 import { readUncovered } from './coverage';
-
-const AREA_LEVELS = ASSET_LEVELS.filter((level) => level !== 'asset');
-
-const keySchema = z.tuple([z.int32().min(0), text(0, 500), assetIdSchema]);
-
-/** A page of the nodes in several groups: group after group, each by name. */
-async function findPage(
-  scope: Reader,
-  groups: (SQL | undefined)[],
-  { cursor, limit }: PageQuery,
-) {
-  const [first = 0, ...after] = decodeCursor(cursor, keySchema) ?? [];
-  const order = sql`${assets.name}, ${assets.id}`;
-  const found: (TreeNode & { group: number })[] = [];
-  for (
-    let group = first;
-    group < groups.length && found.length <= limit;
-    group++
-  ) {
-    const rest =
-      group === first && cursor ? sql`(${order}) > ${after}` : undefined;
-    const nodes = await readNodes(scope, and(groups[group], rest), {
-      order,
-      limit: limit + 1 - found.length,
-    });
-    found.push(...nodes.map((node) => ({ ...node, group })));
-  }
-  return toPage(found, limit, ({ group, name, id }) => [group, name, id]);
-}
-
-const hasWords = (scope: Reader, words: string[]) =>
-  words.length > 0
-    ? sql`${assets.id} in (${idsWithWords(scope, words)})`
-    : undefined;
-
-/** Nodes with the words side by side come before those with them apart. */
-function bestFirst(scope: Reader, search: string) {
-  const words = searchWordsOf(search);
-  if (words.length < 2) return [hasWords(scope, words)];
-  const phrase = words.join('');
-  return [
-    hasWords(scope, [phrase]),
-    sql`${assets.id} in (${idsWithWords(scope, words)} and not ${textHas(phrase)})`,
-  ];
-}
 
 async function updateAsset(
   tx: Writer,
@@ -124,10 +64,7 @@ export const assetRoutes = [
       eq(assets.retired, query.service === 'retired'),
       query.type && eq(assets.type, query.type),
     );
-    const groups = bestFirst(scope, query.search).map((group) =>
-      and(passes, group),
-    );
-    const page = await findPage(scope, groups, query);
+    const page = await findNodes(scope, passes, query);
     const nameOf = await readPathNames(scope, page.items);
     const items = page.items.map((row) => ({
       ...toAsset(row),
@@ -137,12 +74,9 @@ export const assetRoutes = [
   }),
 
   route(assetAdminApi.areas, async ({ scope, query }) => {
-    const groups = bestFirst(scope, query.search).flatMap((group) =>
-      AREA_LEVELS.map((level) =>
-        and(eq(assets.level, level), eq(assets.retired, false), group),
-      ),
-    );
-    const page = await findPage(scope, groups, query);
+    const isArea = and(ne(assets.level, 'asset'), eq(assets.retired, false));
+    const depth = sql`cardinality(${assets.ancestorIds})`;
+    const page = await findNodes(scope, isArea, query, depth);
     return { ...page, items: await toAreas(scope, page.items) };
   }),
 

@@ -9,7 +9,7 @@ import { and, eq, gte, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
-import { idsWithWords } from '../assets/search';
+import { textsWithWords } from '../assets/search';
 import { assets } from '../assets/tables';
 import {
   alarmIsClosed,
@@ -46,23 +46,24 @@ export async function newestAlarmsQuery(
   const parts: SQL[] = [];
   for (const match of await matchesOf(scope, filter.search)) {
     const wanted = wantedAssetsQuery(scope, filter, match.assetWords);
-    const select = (state: SQL | undefined, more?: SQL) => sql`
+    const passes = and(ownFilters(filter), after, match.where) ?? sql`true`;
+    const select = (state: SQL | undefined, where: SQL) => sql`
       select id, raised_at, closed_at from ${alarms}
-      where ${scope.owns(alarms, and(state, ownFilters(filter), after, match.where, more))}`;
+      where ${scope.owns(alarms, and(state, where))}`;
     // The planner cannot tell how many assets a text finds, so the query itself
     // chooses. `is true` and `offset 0` keep each half to its own index.
     const halves = (state: SQL | undefined) => [
       sql`select own.* from wanted, unnest(ids) as asset,
-        lateral (${select(state, sql`asset_id = asset`)} offset 0) as own
+        lateral (${select(state, sql`asset_id = asset and (${passes}) is true`)} offset 0) as own
         where cardinality(ids) <= ${FEW_ASSETS}`,
       select(
         state,
-        sql`(select cardinality(ids) > ${FEW_ASSETS} from wanted)
+        sql`${passes} and (select cardinality(ids) > ${FEW_ASSETS} from wanted)
           and (asset_id in (select unnest(ids) from wanted)) is true`,
       ),
     ];
     const found = statesOf(filter)
-      .flatMap((state) => (wanted ? halves(state) : select(state)))
+      .flatMap((state) => (wanted ? halves(state) : select(state, passes)))
       .map(newest);
     parts.push(sql`(
       ${wanted && sql`with wanted as materialized (select array(${wanted}) as ids)`}
@@ -97,7 +98,10 @@ function wantedAssetsQuery(
   { assetType, areaId }: AlarmFilter,
   words: string[],
 ) {
-  const named = words.length > 0 ? idsWithWords(scope, words) : undefined;
+  const named =
+    words.length > 0
+      ? sql`select id from (${textsWithWords(scope, words)}) as texts`
+      : undefined;
   if (!assetType && !areaId) return named;
   const passes = and(
     assetType && eq(assets.type, assetType),

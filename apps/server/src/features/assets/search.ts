@@ -63,10 +63,9 @@ export async function addMissingSearchTexts(scope: Scope) {
 }
 
 /** A word has only letters and digits, so it holds no wildcard. */
-export const textHas = (word: string) =>
-  sql`${assetSearchTexts.text} like ${`%${word}%`}`;
+export const textHas = (word: string) => sql`text like ${`%${word}%`}`;
 
-/** A query for the ids of the nodes that have every word. */
-export const idsWithWords = (scope: Reader, words: string[]): SQL => sql`
-  select id from ${assetSearchTexts}
+/** A query for the `id` and `text` of the nodes that have every word. */
+export const textsWithWords = (scope: Reader, words: string[]): SQL => sql`
+  select id, text from ${assetSearchTexts}
   where ${scope.owns(assetSearchTexts, and(...words.map(textHas)))}`;
