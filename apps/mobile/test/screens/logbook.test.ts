@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { alarmsApi, logbookApi } from '@fault-tracker/contract';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   anAlarm,
@@ -47,6 +47,36 @@ test('an entry needs text, keeps its draft, and is shown as queued', async () =>
   expect(
     screen.getByRole('button', { name: 'Photo 1 of 1' }),
   ).toBeOnTheScreen();
+});
+
+test('a photo removed meanwhile stays removed, and a bad file costs no other', async () => {
+  const { ports } = await openApp('/logbook/edit?assetId=P214A');
+  await tap('Camera');
+  await screen.findByText('1 of 5 photos');
+  const { shrink } = ports.photoPicker;
+  let finishPicking;
+  ports.photoPicker.pick = () => new Promise((resolve) => (finishPicking = resolve));
+  ports.photoPicker.shrink = (uri) => (uri === 'bad' ? Promise.reject(new Error('Unreadable')) : shrink(uri));
+
+  await tap('Library');
+  await tap('Remove photo 1');
+  await act(async () => finishPicking(['good', 'bad', 'good too']));
+  await screen.findByText('2 of 5 photos');
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+});
+
+test("a guided fix's record is shown beside its author's note, which may be empty", async () => {
+  const user = aUser();
+  const entry = anEntry(user, 'Rod bent', 5, {
+    guidedPath: ['Adjust the rod · Not fixed'],
+    guidedFix: { faultCode: 'PTS-NO-DET', result: 'escalated', lineKinds: ['failed'] },
+  });
+  await openApp(`/logbook/edit?entryId=${entry.id}`, { server: fakeServer({ user, logbook: [entry] }) });
+  await screen.findByText('Guided fix · PTS-NO-DET');
+  await screen.findByDisplayValue('Rod bent');
+  await type('Note', '');
+  await tap('Save');
+  await screen.findByText('Newest alarms');
 });
 
 test('only an own entry of the last 24 hours can be changed', async () => {

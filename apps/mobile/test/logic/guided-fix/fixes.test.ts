@@ -8,23 +8,15 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { createFixRepository } from '@/features/guides/data/fix-repository';
 import { createGuidePictures } from '@/features/guides/data/guide-pictures';
-import { GuidedFixes } from '@/features/guides/domain/guided-fixes';
 
-import { eventOf, minutesAgo } from '../../../server/test/support/railway';
-import { aGuide } from '../screens/support/sample-guide';
-import { newPhone, newRailway } from './sync/support/phone';
-import { alarmOn, entriesOn } from './sync/support/server';
+import { eventOf, minutesAgo } from '../../../../server/test/support/railway';
+import { aGuide } from '../../screens/support/sample-guide';
+import { newPhone, newRailway } from '../sync/support/phone';
+import { alarmOn, entriesOn } from '../sync/support/server';
+import { fixesOn } from './fixes-on';
 
 const MINUTE = 60_000;
 const HEADLINE = 'Guided fix for PTS-NO-DET. Stopped before a result.';
-
-async function fixesOn({ core }) {
-  const repository = createFixRepository(core.userStore);
-  const fixes = new GuidedFixes({ ...core, repository });
-  const stop = fixes.run();
-  await expect.poll(() => fixes.store.getState().status).toBe('ready');
-  return { fixes, stop };
-}
 
 /** A fix whose protection is confirmed, at "Does the motor run?". */
 async function setUp() {
