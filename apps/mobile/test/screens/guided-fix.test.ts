@@ -181,9 +181,20 @@ test('a fix resumes with the guide it began with, and asks for safety after 15 m
   await answer('Yes', 'Previous step');
   await heading('Does the motor run?');
   await screen.findByText('Available online only');
-  await screen.findByText('This guide has changed since you began.');
-  await answer('Use the new guide', 'Start again', 'Yes');
+});
+
+test('a change of the guide is told, and the fix can start again with it', async () => {
+  const { server, sync, expectPaths } = await openAlarm();
+  await answer('Yes');
+  server.data.guides = [aGuide(2, 'A new question?')];
+  await sync();
+  await screen.findByText(/^This guide has changed since you began/);
+  await heading('Does the motor run?');
+  await answer('Use the new guide', 'Start again');
+  await heading('Is protection in place?');
+  await answer('Yes');
   await heading('A new question?');
+  await expectPaths([PROTECTED]);
 });
 
 test('a repair that took 20 minutes is reported without a confirmation', async () => {

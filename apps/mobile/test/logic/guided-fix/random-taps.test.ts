@@ -40,9 +40,9 @@ async function expectEscalations({ manager }, { id }, escalations) {
 
 async function expectWorkOrder({ until, system }, alarm, { path, cure }) {
   await until(alarm, SENT);
-  const text = Object.values(system.orders.at(-1)).join('<br>').replaceAll('&#39;', "'");
+  const text = Object.values(system.orders.at(-1).fields).join('<br>');
   expect(text).toContain(alarm.reference);
-  const lines = text.split(/<br ?\/?>/).flatMap((line) => /^\d+\. (.*)/.exec(line)?.[1] ?? []);
+  const lines = text.split('<br>').flatMap((line) => /^\d+\. (.*)/.exec(line)?.[1] ?? []);
   expect(tapped(lines)).toEqual(path);
   expect(/Note: Carried out the action “(.*?)”/.exec(text)?.[1]).toBe(cure?.title);
 }

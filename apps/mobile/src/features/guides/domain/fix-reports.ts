@@ -13,8 +13,6 @@ import { describeFix, stepsTried } from './fix-path';
 export interface ReportServices {
   enqueue: Enqueue;
   sync: Pick<SyncService, 'view'>;
-  newId(): string;
-  clock: { now(): number };
 }
 
 /** What a fix must remember of a report; null when there was nothing new. */

@@ -22,6 +22,9 @@ import {
 
 interface FixServices extends ReportServices {
   repository: FixRepository;
+  newId(): string;
+  /** Breaks are timed by the phone alone, so that no late sync can hide one. */
+  clock: { steadyNow(): number };
 }
 
 type FixesState =
@@ -73,7 +76,7 @@ export class GuidedFixes {
     if (earlier) {
       const isUntouched = guide && earlier.moves.length === 0;
       return this.#change(
-        isUntouched ? { ...earlier, guide } : resumed(earlier, clock.now()),
+        isUntouched ? { ...earlier, guide } : resumed(earlier, clock.steadyNow()),
       );
     }
     if (!guide || alarm.state === 'closed') return ok();
@@ -84,7 +87,7 @@ export class GuidedFixes {
       guide,
       moves: [],
       typed: [],
-      lastActiveAt: clock.now(),
+      lastActiveAt: clock.steadyNow(),
       entryId: newId(),
       logged: null,
       reported: [],
@@ -151,7 +154,7 @@ export class GuidedFixes {
   ): Outcome<void> {
     const fix = this.#find(alarmId);
     if (!fix) return ok();
-    const now = this.#services.clock.now();
+    const now = this.#services.clock.steadyNow();
     const moves = movesOf(fix, now);
     if (moves === fix.moves) return ok();
     return this.#change({ ...fix, moves, lastActiveAt: now });
