@@ -5,9 +5,8 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { DeviceEventEmitter } from 'react-native';
 
-
 import { memoryPorts } from '../support/memory-ports';
-import { anAlarm, fakeServer, openApp, tap, type } from './support';
+import { anAlarm, fakeServer, openApp, press, tap, type } from './support';
 import { aGuide } from './support/sample-guide';
 
 jest.mock('expo-clipboard', () => ({
@@ -60,19 +59,13 @@ async function openAlarm(page = '/fix', data = {}) {
   return { ...app, alarm, restart, expectPaths };
 }
 
-/** Lets a new step begin to take taps. */
-const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
-
 async function answer(...names) {
-  for (const name of names) {
-    await screen.findByRole('button', { name });
-    await settle();
-    await tap(name);
-  }
+  for (const name of names) await tap(name);
 }
 
 async function enter(reading) {
-  await settle();
+  // The field is there before its step takes taps.
+  await press(await screen.findByLabelText('Reading in V'));
   await type('Reading in V', reading);
 }
 

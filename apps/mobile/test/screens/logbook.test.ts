@@ -55,8 +55,10 @@ test('a photo removed meanwhile stays removed, and a bad file costs no other', a
   await screen.findByText('1 of 5 photos');
   const { shrink } = ports.photoPicker;
   let finishPicking;
-  ports.photoPicker.pick = () => new Promise((resolve) => (finishPicking = resolve));
-  ports.photoPicker.shrink = (uri) => (uri === 'bad' ? Promise.reject(new Error('Unreadable')) : shrink(uri));
+  ports.photoPicker.pick = () =>
+    new Promise((resolve) => (finishPicking = resolve));
+  ports.photoPicker.shrink = (uri) =>
+    uri === 'bad' ? Promise.reject(new Error('Unreadable')) : shrink(uri);
 
   await tap('Library');
   await tap('Remove photo 1');
@@ -69,9 +71,15 @@ test("a guided fix's record is shown beside its author's note, which may be empt
   const user = aUser();
   const entry = anEntry(user, 'Rod bent', 5, {
     guidedPath: ['Adjust the rod · Not fixed'],
-    guidedFix: { faultCode: 'PTS-NO-DET', result: 'escalated', lineKinds: ['failed'] },
+    guidedFix: {
+      faultCode: 'PTS-NO-DET',
+      result: 'escalated',
+      lineKinds: ['failed'],
+    },
   });
-  await openApp(`/logbook/edit?entryId=${entry.id}`, { server: fakeServer({ user, logbook: [entry] }) });
+  await openApp(`/logbook/edit?entryId=${entry.id}`, {
+    server: fakeServer({ user, logbook: [entry] }),
+  });
   await screen.findByText('Guided fix · PTS-NO-DET');
   await screen.findByDisplayValue('Rod bent');
   await type('Note', '');

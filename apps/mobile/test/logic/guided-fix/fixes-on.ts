@@ -8,6 +8,8 @@ export async function fixesOn({ core }) {
   const repository = createFixRepository(core.userStore);
   const fixes = new GuidedFixes({ ...core, repository });
   const stop = fixes.run();
-  await expect.poll(() => fixes.store.getState().status, { interval: 1 }).toBe('ready');
+  await expect
+    .poll(() => fixes.store.getState().status, { interval: 1 })
+    .toBe('ready');
   return { fixes, stop };
 }

@@ -9,10 +9,13 @@ import { fixesOn } from './fixes-on';
 import { Witness } from './witness';
 
 const MINUTE = 60_000;
-const READINGS = [-1, 0, 0.5, 1.2, 3, 5, 12, 20, 24, 45, 50, 55, 110, 121.5, 999];
+const READINGS = [
+  -1, 0, 0.5, 1.2, 3, 5, 12, 20, 24, 45, 50, 55, 110, 121.5, 999,
+];
 
 /** A pause is not a tap, so its line is left out of every comparison. */
-export const tapped = (lines) => lines.filter((line) => line !== 'Resumed after a break');
+export const tapped = (lines) =>
+  lines.filter((line) => line !== 'Resumed after a break');
 
 /** What a maintainer can do on one alarm, through the app's own logic. */
 export async function maintainerAt(alarm, guide, phone, clock) {
@@ -29,7 +32,11 @@ export async function maintainerAt(alarm, guide, phone, clock) {
   const done = async (outcome) => (await outcome)._unsafeUnwrap();
   const begin = () => done(fixes.begin(phone.view.alarms.get(alarm.id), guide));
   const summary = () =>
-    stepsTried(entriesMatching({ alarmId: alarm.id })(phone.view.logbook.all()), fix(), 'en');
+    stepsTried(
+      entriesMatching({ alarmId: alarm.id })(phone.view.logbook.all()),
+      fix(),
+      'en',
+    );
   const expectedSummary = () => [
     ...ended.flatMap(({ path, isDeleted }) => (isDeleted ? [] : path)),
     ...witness.pathAt(screen()),
@@ -37,7 +44,8 @@ export async function maintainerAt(alarm, guide, phone, clock) {
 
   async function tap(move) {
     await done(fixes.advance(alarm.id, move));
-    if (screen().kind === 'escalation') escalations.push(expectedSummary().slice(0, -1));
+    if (screen().kind === 'escalation')
+      escalations.push(expectedSummary().slice(0, -1));
   }
 
   function confirm(node, move) {
@@ -49,10 +57,15 @@ export async function maintainerAt(alarm, guide, phone, clock) {
   }
 
   function answer(node, pick) {
-    const reading = node.kind === 'value' ? READINGS[pick % READINGS.length] : undefined;
-    const answerIndex = reading === undefined ? pick % node.answers.length : answerIndexFor(node, reading);
+    const reading =
+      node.kind === 'value' ? READINGS[pick % READINGS.length] : undefined;
+    const answerIndex =
+      reading === undefined
+        ? pick % node.answers.length
+        : answerIndexFor(node, reading);
     const { label } = node.answers[answerIndex];
-    const result = reading === undefined ? label : `${reading} ${node.unit} (${label})`;
+    const result =
+      reading === undefined ? label : `${reading} ${node.unit} (${label})`;
     witness.answered(`${node.question} · ${result}`);
     return tap({ kind: 'answer', nodeId: node.id, answerIndex, reading });
   }
@@ -71,7 +84,14 @@ export async function maintainerAt(alarm, guide, phone, clock) {
   async function end() {
     const { kind } = screen();
     const { text, isDeleted, results } = witness;
-    ended.push({ id: fix().entryId, path: witness.pathAt(screen()), kind, text, isDeleted, results });
+    ended.push({
+      id: fix().entryId,
+      path: witness.pathAt(screen()),
+      kind,
+      text,
+      isDeleted,
+      results,
+    });
     await done(fixes.end(alarm.id));
   }
 
@@ -82,7 +102,9 @@ export async function maintainerAt(alarm, guide, phone, clock) {
       if (kind === 'confirm' || (kind === 'result' && pick % 2)) {
         await confirm(node, { kind: 'confirm' });
       } else if (kind === 'step') {
-        await (node.kind === 'safety' ? confirm(node, { kind: 'answer', answerIndex: 0 }) : answer(node, pick));
+        await (node.kind === 'safety'
+          ? confirm(node, { kind: 'answer', answerIndex: 0 })
+          : answer(node, pick));
       } else if (kind === 'action' || kind === 'result') {
         const fixed = pick % 3 === 0;
         witness.reported(action, fixed);
@@ -134,7 +156,8 @@ export async function maintainerAt(alarm, guide, phone, clock) {
     signal: (pick) => (pick % 2 ? phone.goOffline() : phone.goOnline()),
     /** The editor is opened by one act and saved by the next, with taps between. */
     async edit(pick) {
-      if (!editor) return void (editor = blankOf({ entryId: fix().entryId }, phone.view));
+      if (!editor)
+        return void (editor = blankOf({ entryId: fix().entryId }, phone.view));
       witness.text = `Note ${pick}`;
       const command = commandOf({ ...editor, text: witness.text });
       if (command) await phone.enqueue(command);
@@ -154,7 +177,8 @@ export async function maintainerAt(alarm, guide, phone, clock) {
       await acts[name](pick);
       expect(tapped(summary())).toEqual(expectedSummary());
       const { kind, node } = screen();
-      const showsWork = kind === 'action' || (kind === 'step' && node.kind !== 'safety');
+      const showsWork =
+        kind === 'action' || (kind === 'step' && node.kind !== 'safety');
       expect(showsWork && needsConfirming).toBe(false);
     },
 
@@ -162,12 +186,20 @@ export async function maintainerAt(alarm, guide, phone, clock) {
     async close() {
       const { kind, action } = screen();
       const path = expectedSummary();
-      await phone.act('close', alarm, { guidedPath: summary(), ...resolutionOf(fix(), 'en') });
+      await phone.act('close', alarm, {
+        guidedPath: summary(),
+        ...resolutionOf(fix(), 'en'),
+      });
       await end();
       stop();
       phone.goOnline();
       await phone.settle();
-      return { fixes: ended, escalations, path, cure: kind === 'fixed' ? action : null };
+      return {
+        fixes: ended,
+        escalations,
+        path,
+        cure: kind === 'fixed' ? action : null,
+      };
     },
   };
 }

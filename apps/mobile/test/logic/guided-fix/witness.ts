@@ -22,14 +22,19 @@ export class Witness {
   reported(action, fixed) {
     const corrected = this.#takenBackHere(action);
     this.#notes = this.#notes.filter((note) => !corrected.includes(note));
-    const lines = [`${action.title} · ${fixed ? 'Fixed and tested' : 'Not fixed'}`];
+    const lines = [
+      `${action.title} · ${fixed ? 'Fixed and tested' : 'Not fixed'}`,
+    ];
     this.#notes.push({ lines, undoable: true, action, fixed });
   }
 
   /** Escalated, or opened another action. */
   left({ kind, action }, opened) {
     const isAtWork = kind === 'action' || kind === 'result';
-    const isLeftOpen = isAtWork && action.id !== opened?.id && this.#takenBackHere(action).length === 0;
+    const isLeftOpen =
+      isAtWork &&
+      action.id !== opened?.id &&
+      this.#takenBackHere(action).length === 0;
     const lines = isLeftOpen ? [`${action.title} · ${NO_RESULT}`] : [];
     this.#notes.push({ lines, undoable: true });
   }
@@ -38,9 +43,12 @@ export class Witness {
     const index = this.#notes.findLastIndex(({ undoable }) => undoable);
     if (index < 0) return;
     const { action } = this.#notes[index];
-    const rest = action ? [{ lines: [`${action.title} · ${NO_RESULT}`], takenBack: action }] : [];
+    const rest = action
+      ? [{ lines: [`${action.title} · ${NO_RESULT}`], takenBack: action }]
+      : [];
     this.#notes.splice(index, 1, ...rest);
-    if (screen.kind === 'escalation') this.saw('Escalated to support · Taken back');
+    if (screen.kind === 'escalation')
+      this.saw('Escalated to support · Taken back');
   }
 
   #takenBackHere(action) {
@@ -51,13 +59,17 @@ export class Witness {
 
   /** Action ids with whether they fixed the fault, in the order of the taps. */
   get results() {
-    return this.#notes.flatMap(({ action, fixed }) => (action ? [[action.id, fixed]] : []));
+    return this.#notes.flatMap(({ action, fixed }) =>
+      action ? [[action.id, fixed]] : [],
+    );
   }
 
   pathAt({ kind, action }) {
     return [
       ...this.#notes.flatMap(({ lines }) => lines),
-      ...(kind === 'action' || kind === 'result' ? [`Corrective action: ${action.title}`] : []),
+      ...(kind === 'action' || kind === 'result'
+        ? [`Corrective action: ${action.title}`]
+        : []),
       ...(kind === 'escalation' ? ['Escalated to support'] : []),
     ];
   }

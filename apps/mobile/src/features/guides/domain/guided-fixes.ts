@@ -76,7 +76,9 @@ export class GuidedFixes {
     if (earlier) {
       const isUntouched = guide && earlier.moves.length === 0;
       return this.#change(
-        isUntouched ? { ...earlier, guide } : resumed(earlier, clock.steadyNow()),
+        isUntouched
+          ? { ...earlier, guide }
+          : resumed(earlier, clock.steadyNow()),
       );
     }
     if (!guide || alarm.state === 'closed') return ok();

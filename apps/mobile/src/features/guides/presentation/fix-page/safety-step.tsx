@@ -25,6 +25,7 @@ export function SafetyStep({
   onDecline,
 }: SafetyStepProps) {
   const { t } = useTranslation('guides');
+  const styles = useStyles();
   const nodeId = node.id;
   const wasAway = walk.fix.moves.findLast(voidsConfirmations)?.kind === 'break';
   const confirm = () =>
@@ -48,13 +49,15 @@ export function SafetyStep({
         />
       }
       buttons={
-        <Button
-          large
-          variant="safe"
-          icon={ShieldCheck}
-          label={node.answers[0]?.label ?? t('safety.yes')}
-          onPress={confirm}
-        />
+        <View style={styles.confirmation}>
+          <Button
+            large
+            variant="safe"
+            icon={ShieldCheck}
+            label={node.answers[0]?.label ?? t('safety.yes')}
+            onPress={confirm}
+          />
+        </View>
       }
       onPrevious={onDecline}
       wayOut={{
@@ -96,6 +99,8 @@ function SafetyNotice(props: {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  // A gloved thumb that aims at "No" must not land on "Yes".
+  confirmation: { marginBottom: spacing.md },
   notice: {
     overflow: 'hidden',
     borderWidth: sizes.hazardBorder,

@@ -6,9 +6,9 @@ import {
   type KnowledgeNode,
 } from '@fault-tracker/contract';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import {
   Banner,
@@ -16,12 +16,12 @@ import {
   Button,
   type ButtonProps,
   Column,
+  DoubleTapGuard,
   Page,
   Row,
   Text,
 } from '@/core/components';
 import { useAsset } from '@/core/sync';
-import { durations } from '@/core/theme';
 import { dotted } from '@/core/translations';
 import { SupportButton } from '@/features/support/presentation/support-button';
 
@@ -88,12 +88,9 @@ export function StepFrame({
   const asset = useAsset(alarm.assetId);
   const stops = stopsOf(guide, fix.moves, i18n.language);
   const number = stops.filter(({ kind }) => kind !== 'break').length + 1;
-  const [isSettled, setSettled] = useState(false);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(heading);
-    const timer = setTimeout(() => setSettled(true), durations.doubleTap);
-    return () => clearTimeout(timer);
   }, [heading]);
 
   const escalate = {
@@ -102,7 +99,7 @@ export function StepFrame({
   };
   const exit = wayOut === undefined ? escalate : wayOut;
   return (
-    <View style={[styles.frame, !isSettled && styles.inert]}>
+    <DoubleTapGuard style={styles.frame}>
       <Page
         title={t('title')}
         subtitle={dotted(asset?.name, t('step', { number }))}
@@ -154,11 +151,10 @@ export function StepFrame({
           </BelowFold>
         )}
       </Page>
-    </View>
+    </DoubleTapGuard>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  inert: { pointerEvents: 'none' },
 });
