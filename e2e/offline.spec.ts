@@ -1,4 +1,5 @@
 import { logbookApi } from '@fault-tracker/contract';
+import { settingsApi } from '@fault-tracker/contract/admin';
 import sharp from 'sharp';
 
 import {
@@ -121,4 +122,46 @@ test('the service worker leaves the API and the console to the server', async ({
     expect((await page.goto(path)).fromServiceWorker()).toBe(false);
   }
   expect((await page.goto('/alarms')).fromServiceWorker()).toBe(true);
+});
+
+test('a close whose code was removed meanwhile fills the form again', async ({
+  page,
+  context,
+  server,
+}) => {
+  const admin = await server.as('admin');
+  const { resolutionCodes } = await admin.call(settingsApi.get, {});
+  const setCodes = (codes) =>
+    admin.call(settingsApi.update, { body: { resolutionCodes: codes } });
+  await setCodes([...resolutionCodes, 'PATCHED']);
+  const { path, clear, read } = await server.raiseFault();
+  await clear();
+  await signIn(page, 'maintainer', path);
+  const sheet = page.getByRole('dialog');
+  const note = sheet.getByRole('textbox');
+  async function closeAs(code) {
+    await sheet.getByRole('radio', { name: code }).click();
+    await button(sheet, 'Close alarm').click();
+  }
+
+  await button(page, 'Close alarm').click();
+  await context.setOffline(true);
+  await note.fill('Cable spliced');
+  await closeAs(/^patched$/i);
+  await setCodes(resolutionCodes);
+  await context.setOffline(false);
+
+  await text(page, '1 refused').click();
+  await expect(text(page, /^This resolution code is no longer/)).toBeVisible();
+  await expect(button(page, 'Retry')).toBeHidden();
+  await expectAccessible(page);
+  await button(page, 'Open alarm').click();
+  await button(page, 'Close alarm').click();
+  await expect(note).toHaveValue('Cable spliced');
+  const correctedAt = new Date().toISOString();
+  await closeAs(/^Repaired$/);
+
+  await expect.poll(read).toMatchObject({ resolutionNote: 'Cable spliced' });
+  expect((await read()).closedAt < correctedAt).toBe(true);
+  await expect(text(page, '1 refused')).toBeHidden();
 });
