@@ -33,6 +33,11 @@ const NOT_IN_HERMES = {
 };
 const { methods, members, message } = NOT_IN_HERMES;
 
+const READS_SYSTEM_CLOCK = [
+  'MemberExpression[object.name="Date"][property.name="now"]',
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+].join();
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'data', 'demo-data', 'test-results']),
   js.configs.recommended,
@@ -82,12 +87,23 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector: [
-            'MemberExpression[object.name="Date"][property.name="now"]',
-            'NewExpression[callee.name="Date"][arguments.length=0]',
-          ].join(),
+          selector: READS_SYSTEM_CLOCK,
           message:
             'A memoised render would keep this time. Use useNow(), or clock.now() outside a render.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['apps/server/src/**/*.ts'],
+    ignores: ['apps/server/src/core/clock.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${READS_SYSTEM_CLOCK}, TemplateElement[value.raw=/\\bnow\\(\\)/]`,
+          message:
+            'Tests cannot wind this time. Use tx.now, scope.now or clock.now().',
         },
       ],
     },

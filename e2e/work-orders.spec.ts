@@ -25,11 +25,18 @@ test('check 5: after three retries the order shows "Not sent – retry"', async 
   await button(page, 'Close alarm').click();
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('radio', { name: 'Repaired' }).click();
+  await expect(text(page, /^Closing is final/)).toBeVisible();
   await button(sheet, 'Close alarm').click();
 
   await expect(button(page, 'Not sent – retry')).toBeVisible();
   await expect(text(page, /reported an error\. 4 attempts/)).toBeVisible();
   await expectAccessible(page);
+
+  await page.goto('/');
+  await button(page, /1 work order was not sent/).click();
+  await expect(text(page, /reported an error\.$/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /reported an error/).click();
 
   await switchSystem(server, 'up');
   await button(page, 'Not sent – retry').click();

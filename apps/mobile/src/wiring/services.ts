@@ -22,7 +22,6 @@ import { createPointsRepository } from '@/features/points/data/points-repository
 import { createLogbookRepository } from '@/features/logbook/data/logbook-repository';
 import { createBackgroundSending } from '@/features/unsent/data/background-sending';
 import type { Background } from '@/features/unsent/domain/background';
-import { createUnsentOrders } from '@/features/work-orders/data/unsent-orders';
 
 /** Everything that the app needs from the device. */
 export type AppPorts = CorePorts &
@@ -69,7 +68,6 @@ export function createServices(ports: AppPorts, timing?: Timing) {
     feedbackDrafts: createDrafts(core, FEEDBACK_DRAFTS),
     alerts: createAlerts(core, ports),
     backgroundSending: createBackgroundSending(core, ports),
-    unsentOrders: createUnsentOrders(core.api),
     alarmHistory: createAlarmHistory(core.api),
   };
 }

@@ -1,7 +1,7 @@
 import { workOrdersApi } from '@fault-tracker/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { aClosedAlarm, aUser, fakeServer, openApp, tap } from './support';
+import { aClosedAlarm, aUser, fakeServer, openApp, tap, type } from './support';
 
 const orgConfig = { mmsType: 'adapterA' };
 
@@ -48,15 +48,46 @@ test('while the server retries there is nothing to tap', async () => {
   expect(screen.queryByText('Not sent – retry')).toBeNull();
 });
 
-test("a manager sees the server's count of unsent orders and retries all", async () => {
+test('an order that may still arrive is being checked', async () => {
+  const alarm = {
+    ...anUnsentAlarm(),
+    workOrderError: 'checking',
+    workOrderRetryAt: new Date().toISOString(),
+  };
+  const server = fakeServer({ alarms: [alarm], orgConfig });
+  await openApp(`/alarm/${alarm.id}`, { server });
+  await screen.findByText(/Checking whether the order arrived/);
+});
+
+test('a manager opens the unsent orders, reads why, and retries all', async () => {
   const user = aUser({ role: 'manager' });
   const server = fakeServer({ user, alarms: [anUnsentAlarm()], orgConfig });
-  server.on(workOrdersApi.unsent, () => ({ count: 3 }));
-  server.on(workOrdersApi.retryAll, () => ({ retried: 3 }));
+  server.on(workOrdersApi.retryAll, () => ({ retried: 1 }));
   await openApp('/', { server });
-  await screen.findByText('3 work orders were not sent.');
+  await tap('1 work order was not sent.');
+  await screen.findByText('The maintenance system did not answer.');
   await tap('Retry all');
   await waitFor(() =>
     expect(server.callsTo(workOrdersApi.retryAll)).toHaveLength(1),
   );
+});
+
+test('a manager gives the number of an order that did arrive', async () => {
+  const user = aUser({ role: 'manager' });
+  const alarm = { ...anUnsentAlarm(), workOrderError: 'system_changed: old' };
+  const server = fakeServer({ user, alarms: [alarm], orgConfig });
+  server.on(workOrdersApi.decide, ({ body }) =>
+    Object.assign(alarm, {
+      workOrderSync: 'sent',
+      workOrderId: body.workOrderId,
+      updatedAt: new Date().toISOString(),
+    }),
+  );
+  await openApp(`/alarm/${alarm.id}`, { server });
+  await tap('Decide');
+  await tap('Save the number');
+  await screen.findByText(/Enter the number/);
+  await type('Its work-order number', 'WO-7');
+  await tap('Save the number');
+  await screen.findByText('WO-7');
 });

@@ -1,4 +1,4 @@
-import type { Clock } from './clock';
+import { type Clock, systemClock } from './clock';
 
 /** One instance's timed work. */
 export interface TimedWork {
@@ -18,7 +18,7 @@ export class AdjustableClock implements Clock {
   #offsetMs = 0;
 
   now(): number {
-    return Date.now() + this.#offsetMs;
+    return systemClock.now() + this.#offsetMs;
   }
 
   /** Lets time pass: each job runs at its own time, and has ended on return. */

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { create } from 'tar';
 
+import { iso } from '../clock';
 import { mediaDirOf } from '../config';
 import type { Connection } from '../database/database';
 import { appliedMigrations, MIGRATIONS_TABLE } from '../database/migrations';
@@ -14,7 +15,11 @@ import { loadSecretKey } from '../secret-key';
 import { BACKUP_FORMAT, ENTRIES, type Manifest } from './manifest';
 import { dumpTable, listTables } from './table-files';
 
-async function dumpDatabase(tx: Connection, folder: string): Promise<Manifest> {
+async function dumpDatabase(
+  tx: Connection,
+  folder: string,
+  createdAt: string,
+): Promise<Manifest> {
   await fs.mkdir(folder);
   const tables: Manifest['tables'] = {};
   for (const table of await listTables(tx)) {
@@ -23,7 +28,7 @@ async function dumpDatabase(tx: Connection, folder: string): Promise<Manifest> {
   }
   return {
     format: BACKUP_FORMAT,
-    createdAt: new Date().toISOString(),
+    createdAt,
     migrations: await appliedMigrations(tx),
     tables,
   };
@@ -58,7 +63,11 @@ export async function writeBackup(
   try {
     const { manifest, media } = await runtime.database.snapshot(
       async (tx) => ({
-        manifest: await dumpDatabase(tx, staged(ENTRIES.tables)),
+        manifest: await dumpDatabase(
+          tx,
+          staged(ENTRIES.tables),
+          iso(runtime.services.clock.now()),
+        ),
         media: await storedMedia(tx, mediaDirOf(config)),
       }),
       staged('snapshot'),

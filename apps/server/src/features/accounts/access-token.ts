@@ -42,6 +42,10 @@ export function accessTokenReader({ secrets, clock }: Services) {
 
   return async (token: string) => {
     const claims = verified.get(token) ?? (await verify(token));
-    return claims && clock.now() < claims.exp * 1000 ? claims.sid : undefined;
+    const secondsLeft = (claims?.exp ?? 0) - clock.now() / 1000;
+    // One that a fast clock issued would otherwise outlive its lifetime.
+    return secondsLeft > 0 && secondsLeft < 2 * LIFETIME_SECONDS
+      ? claims?.sid
+      : undefined;
   };
 }

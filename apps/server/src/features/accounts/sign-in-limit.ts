@@ -1,6 +1,7 @@
-import { lt, sql } from 'drizzle-orm';
+import { notBetween, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 
+import { iso } from '../../core/clock';
 import { anyOf } from '../../core/database/columns';
 import { ProblemError } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
@@ -28,10 +29,11 @@ export async function countAttempt(
   reply: FastifyReply,
 ): Promise<() => Promise<void>> {
   const now = services.clock.now();
-  const expiresAt = new Date(now + WINDOW_MS).toISOString();
+  const expiresAt = iso(now + WINDOW_MS);
+  // A count that ends far in the future was dated by a fast clock.
   await database.orm
     .delete(attempts)
-    .where(lt(attempts.expiresAt, new Date(now).toISOString()));
+    .where(notBetween(attempts.expiresAt, iso(now), iso(now + 2 * WINDOW_MS)));
 
   const keys: string[] = [];
   async function takeBack() {

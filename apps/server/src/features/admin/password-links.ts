@@ -5,7 +5,7 @@ import { and, eq, gt } from 'drizzle-orm';
 
 import { type PublicContext, route } from '../../core/http/route';
 import { ProblemError } from '../../core/problem';
-import type { Reader } from '../../core/scope/reader';
+import type { Scope } from '../../core/scope/scope';
 import type { Writer } from '../../core/scope/writer';
 import { hashToken, randomToken } from '../../core/secrets';
 import { users } from '../accounts/tables';
@@ -45,11 +45,11 @@ function scopeOfLink(scopeOf: PublicContext['scopeOf'], token: string) {
   return scopeOf(orgId);
 }
 
-async function readLinkedUser(scope: Reader, token: string) {
+async function readLinkedUser(scope: Scope | Writer, token: string) {
   const { id, email, admin } = users;
   const valid = and(
     eq(passwordLinks.tokenHash, hashToken(token)),
-    gt(passwordLinks.expiresAt, new Date().toISOString()),
+    gt(passwordLinks.expiresAt, scope.now),
   );
   const [user] = await scope
     .selectFields({ id, email, admin }, passwordLinks, valid)

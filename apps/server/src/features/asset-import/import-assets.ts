@@ -107,6 +107,6 @@ export async function storeBatch(tx: Writer, batch: DraftRow[]) {
 
 /** Null unless an import has stored a batch lately and has more to store. */
 export async function readProgress(scope: Scope) {
-  const isRunning = sql`done < total and updated_at > now() - interval '1 minute'`;
+  const isRunning = sql`done < total and updated_at > ${scope.now}::timestamptz - interval '1 minute'`;
   return (await scope.find(assetImports, isRunning)) ?? null;
 }

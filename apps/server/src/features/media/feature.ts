@@ -30,14 +30,14 @@ export const mediaFeature: Feature = {
       },
       { maxBytes: MAX_PHOTO_BYTES },
     ),
-    route(mediaApi.link, async ({ scope, secrets, params }) => {
-      const { orgId, id } = await readMedia(scope, params.id);
-      return signLink(secrets, orgId, id);
+    route(mediaApi.link, async (context) => {
+      const { orgId, id } = await readMedia(context.scope, context.params.id);
+      return signLink(context, orgId, id);
     }),
     route(mediaApi.download, async (context) => {
-      const { params, query, secrets, config, reply } = context;
+      const { params, query, config, reply } = context;
       const orgId = query.token
-        ? organisationOfLink(secrets, params.id, query.token)
+        ? organisationOfLink(context, params.id, query.token)
         : (await context.authenticate()).orgId;
       const file = await readMedia(context.scopeOf(orgId), params.id);
       return reply

@@ -1,14 +1,18 @@
 import { mediaUrlOf } from '@fault-tracker/contract';
 
 import { ProblemError } from '../../core/problem';
-import type { Secrets } from '../../core/secrets';
+import type { Services } from '../../core/services';
 
 /** Long enough to play a video, whose player keeps asking for ranges. */
 const LINK_LIFE_MS = 60 * 60 * 1000;
 const PURPOSE = 'media-link';
 
-export function signLink(secrets: Secrets, orgId: string, id: string) {
-  const expires = Date.now() + LINK_LIFE_MS;
+export function signLink(
+  { secrets, clock }: Services,
+  orgId: string,
+  id: string,
+) {
+  const expires = clock.now() + LINK_LIFE_MS;
   const signature = secrets.sign(PURPOSE, `${id}.${orgId}.${expires}`);
   return {
     url: `${mediaUrlOf(id)}?token=${orgId}.${expires}.${signature}`,
@@ -18,14 +22,14 @@ export function signLink(secrets: Secrets, orgId: string, id: string) {
 
 /** The organisation that a link's token was signed for; otherwise a 401. */
 export function organisationOfLink(
-  secrets: Secrets,
+  { secrets, clock }: Services,
   id: string,
   token: string,
 ) {
   const [orgId = '', expires, signature = ''] = token.split('.');
   const isValid =
     secrets.verify(PURPOSE, `${id}.${orgId}.${expires}`, signature) &&
-    Number(expires) > Date.now();
+    Number(expires) > clock.now();
   if (!isValid) {
     throw new ProblemError(
       'unauthenticated',

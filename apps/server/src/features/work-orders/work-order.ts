@@ -46,14 +46,19 @@ export function longText(order: WorkOrder, max: number): string {
     'Closed by': order.closedBy,
     Resolution: order.resolutionCode,
     Note: order.resolutionNote,
-    'Guided fix': order.guidedPath
-      .map((step, index) => `\n${index + 1}. ${step}`)
-      .join(''),
   }).flatMap(([label, value]) => (value ? `${label}: ${value}` : []));
 
-  const limit = fairShare(parts, max - (parts.length - 1));
+  const steps = order.guidedPath.map((step, index) => `${index + 1}. ${step}`);
+  const all = steps.length > 0 ? [...parts, guidedFixText(steps)] : parts;
+  const limit = fairShare(all, max - (all.length - 1));
+
+  // The last steps hold the repair, so the first ones are left out.
+  while (steps.length > 1 && guidedFixText(steps).length > limit) steps.shift();
+  if (steps.length > 0) parts.push(guidedFixText(steps));
   return parts.map((part) => cutText(part, limit)).join('\n');
 }
+
+const guidedFixText = (steps: string[]) => ['Guided fix:', ...steps].join('\n');
 
 /** The greatest length for one part that lets all of them fit into `total`. */
 function fairShare(parts: string[], total: number): number {

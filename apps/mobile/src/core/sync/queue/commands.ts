@@ -40,6 +40,10 @@ const otherCommandSchema = z.discriminatedUnion('kind', [
     faultCode: z.string().optional(),
   }),
   command('retry_work_order', { alarmId: z.string() }),
+  command('decide_work_order', {
+    alarmId: z.string(),
+    workOrderId: z.string().optional(),
+  }),
   command('retry_all_work_orders', {}),
   command('create_entry', {
     assetId: z.string(),

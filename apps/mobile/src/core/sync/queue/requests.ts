@@ -63,6 +63,8 @@ export function requestOf(
   switch (command.kind) {
     case 'retry_work_order':
       return post(workOrdersApi.retry, onAlarm(command), asAlarm);
+    case 'decide_work_order':
+      return post(workOrdersApi.decide, onAlarm(command), asAlarm);
     case 'retry_all_work_orders':
       return post(workOrdersApi.retryAll, { body: times });
     case 'report': {

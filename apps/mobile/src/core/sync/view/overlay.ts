@@ -44,7 +44,11 @@ export function alarmWithWrites(
 
 function applyWrite(alarm: Alarm, write: QueuedWrite, actor: Actor): Alarm {
   const { kind } = write.command;
-  if (kind === 'retry_work_order' || kind === 'retry_all_work_orders') {
+  if (
+    kind === 'retry_work_order' ||
+    kind === 'decide_work_order' ||
+    kind === 'retry_all_work_orders'
+  ) {
     return alarm.workOrderSync === 'failed'
       ? { ...alarm, workOrderSync: 'pending' }
       : alarm;

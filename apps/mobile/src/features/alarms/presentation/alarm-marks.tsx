@@ -3,13 +3,16 @@ import {
   holdOf,
   isCurrent,
   isEscalated,
+  needsManualRetry,
 } from '@fault-tracker/contract';
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Headset from 'lucide-react-native/icons/headset';
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/core/components';
+import { useOrgConfig } from '@/core/sync';
 import { useFormat } from '@/core/translations';
 
 import { useStandingContext } from './use-standing';
@@ -17,9 +20,10 @@ import { WriteMark } from './write-mark';
 
 /** Badges for what an alarm's state does not say. Most alarms have none. */
 export function AlarmMarks({ alarm }: { alarm: Alarm }) {
-  const { t } = useTranslation('alarms');
+  const { t } = useTranslation(['alarms', 'workOrders']);
   const format = useFormat();
   const { nowMs, isUnderPlannedWork } = useStandingContext();
+  const sendsWorkOrders = useOrgConfig()?.mmsType !== 'none';
   return (
     <>
       {alarm.occurrences > 1 && (
@@ -33,6 +37,13 @@ export function AlarmMarks({ alarm }: { alarm: Alarm }) {
       )}
       {isEscalated(alarm) && (
         <Badge tone="major" icon={Headset} label={t('event.escalated')} />
+      )}
+      {sendsWorkOrders && needsManualRetry(alarm) && (
+        <Badge
+          tone="critical"
+          icon={ClipboardX}
+          label={t('workOrders:notSent')}
+        />
       )}
       <WriteMark alarmId={alarm.id} />
     </>

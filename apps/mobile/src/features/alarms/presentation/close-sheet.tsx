@@ -16,6 +16,7 @@ import {
   ChoiceChips,
   FieldError,
   FormTextField,
+  Text,
 } from '@/core/components';
 import { type OpenDraft, useDraft, useDraftForm } from '@/core/drafts';
 import { useAsset, useOrgConfig, useRefusedClose, useUser } from '@/core/sync';
@@ -54,10 +55,11 @@ function CloseForm({
   onCancel,
   onClosed,
 }: CloseSheetProps & { draft: OpenDraft<CloseDraft> }) {
-  const { t } = useTranslation('alarms');
+  const { t } = useTranslation(['alarms', 'workOrders']);
   const format = useFormat();
   const user = useUser();
   const asset = useAsset(alarm.assetId);
+  const sendsWorkOrder = useOrgConfig()?.mmsType !== 'none';
   const codes = useOrgConfig()?.resolutionCodes ?? [];
   // What happens behind the open sheet is unseen, so it must count as a conflict.
   const [updatedAt] = useState(alarm.updatedAt);
@@ -118,7 +120,15 @@ function CloseForm({
       draft={draft}
       form={form}
       footnote={
-        errors.resolutionCode && <FieldError message={t('close.codeInvalid')} />
+        errors.resolutionCode ? (
+          <FieldError message={t('close.codeInvalid')} />
+        ) : (
+          <Text variant="caption" muted>
+            {t(
+              sendsWorkOrder ? 'workOrders:finalWithOrder' : 'workOrders:final',
+            )}
+          </Text>
+        )
       }
       onCancel={onCancel}
     >

@@ -1,4 +1,8 @@
-import type { Alarm } from '@fault-tracker/contract';
+import {
+  type Alarm,
+  needsManualRetry,
+  type User,
+} from '@fault-tracker/contract';
 
 import { isWaiting, type QueuedWrite } from '@/core/sync/queue/queued-write';
 
@@ -22,10 +26,28 @@ export function workOrderStateOf(
     case 'none':
       return isQueued('close') ? 'closeQueued' : null;
     case 'pending':
-      return isQueued('retry_work_order', 'retry_all_work_orders')
+      return isQueued(
+        'retry_work_order',
+        'decide_work_order',
+        'retry_all_work_orders',
+      )
         ? 'retryQueued'
         : 'sending';
     case 'failed':
       return alarm.workOrderRetryAt ? 'retrying' : 'notSent';
   }
 }
+
+/** The unsent orders that are a user's to see to: a manager's all, others' their own. */
+export const unsentOrdersOf = (
+  alarms: readonly Alarm[],
+  user: Pick<User, 'id' | 'role'>,
+) =>
+  alarms.filter(
+    (alarm) =>
+      needsManualRetry(alarm) &&
+      (user.role === 'manager' ||
+        alarm.events.some(
+          ({ kind, actorId }) => kind === 'closed' && actorId === user.id,
+        )),
+  );

@@ -1,9 +1,14 @@
-import { type Alarm, parseWorkOrderError } from '@fault-tracker/contract';
+import {
+  type Alarm,
+  needsDecision,
+  parseWorkOrderError,
+} from '@fault-tracker/contract';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardClock from 'lucide-react-native/icons/clipboard-clock';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -15,7 +20,7 @@ import {
   Row,
   Text,
 } from '@/core/components';
-import { useAlarmWrites, useOrgConfig } from '@/core/sync';
+import { useAlarmWrites, useOrgConfig, useUser } from '@/core/sync';
 import { useFormat } from '@/core/translations';
 import { useAlarmCommand } from '@/features/alarms/presentation/use-alarm-command';
 
@@ -23,6 +28,7 @@ import {
   type WorkOrderState,
   workOrderStateOf,
 } from '../domain/work-order-state';
+import { DecisionSheet } from './decision-sheet';
 
 const LOOKS = {
   closeQueued: { icon: ClipboardClock, tone: 'neutral' },
@@ -35,7 +41,6 @@ const LOOKS = {
 
 export function WorkOrderCard({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation('workOrders');
-  const send = useAlarmCommand();
   const mmsType = useOrgConfig()?.mmsType ?? 'none';
   const writes = useAlarmWrites(alarm.id);
   const state = workOrderStateOf(alarm, writes, mmsType !== 'none');
@@ -52,16 +57,36 @@ export function WorkOrderCard({ alarm }: { alarm: Alarm }) {
           <Progress alarm={alarm} state={state} />
         </Column>
       </Row>
-      {state === 'notSent' && (
-        <Button
-          icon={RefreshCw}
-          label={t('retry')}
-          onPress={() =>
-            void send({ kind: 'retry_work_order', alarmId: alarm.id })
-          }
-        />
-      )}
+      {state === 'notSent' && <NextStep alarm={alarm} />}
     </Card>
+  );
+}
+
+function NextStep({ alarm }: { alarm: Alarm }) {
+  const { t } = useTranslation('workOrders');
+  const send = useAlarmCommand();
+  const isManager = useUser().role === 'manager';
+  const [isDeciding, setDeciding] = useState(false);
+  if (!needsDecision(alarm)) {
+    return (
+      <Button
+        icon={RefreshCw}
+        label={t('retry')}
+        onPress={() =>
+          void send({ kind: 'retry_work_order', alarmId: alarm.id })
+        }
+      />
+    );
+  }
+  if (!isManager)
+    return <Text variant="detail">{t('decision.byManager')}</Text>;
+  return (
+    <>
+      <Button label={t('decision.open')} onPress={() => setDeciding(true)} />
+      {isDeciding && (
+        <DecisionSheet alarm={alarm} onClose={() => setDeciding(false)} />
+      )}
+    </>
   );
 }
 
@@ -96,7 +121,9 @@ function Setback({ alarm }: { alarm: Alarm }) {
     ({ kind }) => kind === 'work_order_failed',
   );
   const attempts = nextAt
-    ? t('retrying', { time: format.time(nextAt) })
+    ? t(code === 'checking' ? 'checkingUntil' : 'retrying', {
+        time: format.time(nextAt),
+      })
     : t('attempts', { count, time: format.when(last?.at ?? alarm.updatedAt) });
   return (
     <>

@@ -1,0 +1,1 @@
+export { UnsentOrdersPage as default } from '@/features/work-orders/presentation/unsent-orders-page';
