@@ -19,11 +19,9 @@ export function WriteActions({ write, isOnAlarm }: WriteProps) {
   const remedies = useRemedies(write);
   const { id, command, refusal, attempted } = write;
   // Another code is chosen in the close form, which the write fills again.
+  const needsOtherCode = refusal?.reason === 'unknown_resolution_code';
   const alarmToOpen =
-    !isOnAlarm &&
-    command.kind === 'close' &&
-    refusal?.reason === 'unknown_resolution_code' &&
-    command.alarmId;
+    needsOtherCode && !isOnAlarm && command.kind === 'close' && command.alarmId;
   const holdsNothing =
     refusal?.keptAsEntry || (remedies.length === 0 && !typedTextOf(command));
 
@@ -62,7 +60,7 @@ export function WriteActions({ write, isOnAlarm }: WriteProps) {
           compact
           fill={!isStacked}
           variant={
-            refusal && index === 0 && !alarmToOpen ? 'primary' : 'raised'
+            refusal && index === 0 && !needsOtherCode ? 'primary' : 'raised'
           }
           label={t(`remedy.${remedy}`)}
           onPress={async () => noticeFailure(await sync.retry(id, remedy))}
