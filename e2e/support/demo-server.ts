@@ -89,5 +89,15 @@ export async function startDemoServer(settings = {}) {
     };
   }
 
-  return { url, feed, as, takeAsset, report, raiseFault, stop };
+  /** Winds the server's clock. Resolves once the jobs that fell due have run. */
+  async function advanceClock(minutes: number) {
+    const response = await fetch(`${url}/api/demo/clock/advance`, {
+      method: 'POST',
+      headers: { authorization: 'Bearer demo-feed-key', 'content-type': 'application/json' },
+      body: JSON.stringify({ minutes }),
+    });
+    if (!response.ok) throw new Error(await response.text());
+  }
+
+  return { url, feed, advanceClock, as, takeAsset, report, raiseFault, stop };
 }

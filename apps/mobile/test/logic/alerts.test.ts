@@ -1,11 +1,11 @@
-import { pushApi } from '@fault-tracker/contract';
+import { applyAlarmCommand, pushApi } from '@fault-tracker/contract';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { createServices } from '@/wiring/services';
 
 import { fakeServer } from '../screens/support/fake-server';
 import { emptyDisk, memoryPorts } from '../support/memory-ports';
-import { anAlarm, aUser } from '../support/records';
+import { anAlarm, aUser, minutesAgo } from '../support/records';
 
 const newServer = () => fakeServer({ user: aUser({ areaIds: ['east-jn'] }) });
 
@@ -127,6 +127,35 @@ test('so is what came while the app was not running', async () => {
   expect(await shown()).toEqual([]);
   expect(alerts.takeUnshown()).toMatchObject([
     { isMissed: true, alarmId: alarm.id },
+  ]);
+});
+
+test('a message for the user is shown once, by sync or by push', async () => {
+  const { server, raise, script, shown } = await startApp();
+  const text = { title: 'Monitoring is silent', body: 'For 10 min' };
+  const stored = (id, userIds) => ({
+    ...{ id, userIds, sentAt: minutesAgo(0), alarmId: null },
+    ...{ severity: 'critical', notice: 1, texts: { en: text, de: text, fr: text } },
+  });
+  server.data.messages = [stored('own', [server.data.user.id]), stored('other', [])];
+  await raise();
+  script.receive({ messageId: 'own', severity: 'critical' });
+  expect(await shown()).toMatchObject([{ ...text, message: { messageId: 'own' } }]);
+});
+
+test("whoever started on an alarm is told when it turns out to be a colleague's", async () => {
+  const colleague = aUser({ id: 'colleague', displayName: 'Colleague' });
+  const alarm = anAlarm();
+  const server = fakeServer({ colleagues: [colleague], alarms: [alarm] });
+  const { raise, alerts } = await startApp(server);
+  const startedBy = (before, actor) => {
+    const at = minutesAgo(0);
+    return applyAlarmCommand(before, { kind: 'start' }, { actor, at, recordedAt: at });
+  };
+  server.data.alarms = [];
+  await raise(startedBy(startedBy(alarm, colleague), server.data.user));
+  expect(alerts.takeUnshown()).toMatchObject([
+    { text: { title: 'Colleague is working on it too · Critical · Points 214A' } },
   ]);
 });
 

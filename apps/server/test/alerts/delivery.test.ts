@@ -53,6 +53,16 @@ test('alarms of one section that wait together make one push', async () => {
   await expect.poll(() => notified(signal)).toMatchObject([{ userCount: 1 }]);
 });
 
+test('in a storm, a push says only that very many are untaken', async () => {
+  const { addPhone, post, allSent } = await setUp();
+  const phone = await addPhone();
+  await post(...faults(501));
+  await allSent();
+  expect(phone.pushes()).toMatchObject([
+    { message: expect.stringContaining('Over 500 serious alarms are untaken') },
+  ]);
+});
+
 test('more notifications than one call takes are split', async () => {
   const { gateway } = await setUp();
   const tokens = Array.from({ length: 101 }, () => randomUUID());

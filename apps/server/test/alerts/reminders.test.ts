@@ -1,7 +1,7 @@
 import { alarmsApi } from '@fault-tracker/contract';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { startTestServer } from '../support';
+import { startTestServer, TEST_DATABASE_URL } from '../support';
 import { act, eventOf } from '../support/railway';
 import { timedRailway } from './support';
 
@@ -62,6 +62,15 @@ test('after a stop, all that is overdue makes one reminder', async () => {
   onTestFinished((await startTestServer(server.settings, { clock })).close);
   await wait(1);
   expect(phone.titles().slice(2)).toEqual(['30 alarms are still untaken']);
+});
+
+test.runIf(TEST_DATABASE_URL)('two instances double no reminder', async () => {
+  const { addPhone, raise, server, clock, wait } = await timedRailway();
+  onTestFinished((await startTestServer(server.settings, { clock })).close);
+  const phone = await addPhone();
+  await raise();
+  await wait(16);
+  expect(phone.pushes().map(({ data }) => data.notice)).toEqual([1, 2, 3, 4]);
 });
 
 test('a clock that was a day fast puts off no reminder', async () => {

@@ -43,6 +43,7 @@ export async function timedRailway(settings = {}) {
   onTestFinished(gateway.close);
   const { server, clock } = await startTimedServer({
     PUSH_GATEWAY_URL: gateway.url,
+    FEED_SILENCE_MS: '999999999',
     ...settings,
   });
   return {

@@ -14,12 +14,13 @@ export interface Phrases {
   severity: Record<Severity, string>;
   reason: (
     circumstances: Circumstances,
-  ) => Record<Exclude<AlertReason, 'raised'> | 'taken_over', string>;
+  ) => Record<Exclude<AlertReason, 'raised'> | 'taken_over' | 'unassigned', string>;
   someone: string;
   section: (count: number, name: string) => string;
   reminders: (count: number) => string;
   summary: (count: number) => string;
   othersUntaken: (count: number) => string;
+  manyUntaken: (count: number) => string;
   noMaintainer: string;
   units: { hours: string; minutes: string };
   test: NotificationText;
@@ -37,6 +38,7 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       worsened: 'Got worse',
       returned: 'Back again',
       released: `Released by ${actor}`,
+      unassigned: 'No longer assigned',
       reminder: `Untaken for ${wait}`,
       assigned: 'Assigned to you',
       taken_over: `${actor} took over from you`,
@@ -55,6 +57,7 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       count === 1
         ? '1 other serious alarm is untaken'
         : `${count} other serious alarms are untaken`,
+    manyUntaken: (count) => `Over ${count} serious alarms are untaken in the network`,
     noMaintainer: 'No maintainer can be reached',
     units: { hours: 'h', minutes: 'min' },
     test: { title: 'Test notification', body: 'Alerts reach this device.' },
@@ -70,6 +73,7 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       worsened: 'Hochgestuft',
       returned: 'Erneut aufgetreten',
       released: `${actor} hat abgegeben`,
+      unassigned: 'Nicht mehr zugewiesen',
       reminder: `Seit ${wait} unbesetzt`,
       assigned: 'Ihnen zugewiesen',
       taken_over: `${actor} hat von Ihnen übernommen`,
@@ -88,6 +92,7 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       count === 1
         ? '1 weiterer ernster Alarm ist unbesetzt'
         : `${count} weitere ernste Alarme sind unbesetzt`,
+    manyUntaken: (count) => `Im Netz sind über ${count} ernste Alarme unbesetzt`,
     noMaintainer: 'Niemand von der Instandhaltung ist erreichbar',
     units: { hours: 'Std.', minutes: 'Min.' },
     test: {
@@ -106,6 +111,7 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       worsened: 'Aggravée',
       returned: 'Réapparue',
       released: `${actor} l’a libérée`,
+      unassigned: 'N’est plus attribuée',
       reminder: `À prendre depuis ${wait}`,
       assigned: 'Vous est attribuée',
       taken_over: `${actor} a pris votre relais`,
@@ -124,6 +130,7 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       count === 1
         ? '1 autre alarme grave est à prendre'
         : `${count} autres alarmes graves sont à prendre`,
+    manyUntaken: (count) => `Plus de ${count} alarmes graves sont à prendre sur le réseau`,
     noMaintainer: 'Aucun agent de maintenance n’est joignable',
     units: { hours: 'h', minutes: 'min' },
     test: {

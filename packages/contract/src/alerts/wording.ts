@@ -11,12 +11,18 @@ export interface AlertSubject {
   kmPost: number | null;
 }
 
+/** Counting each reader's share of more would slow down a storm. */
+export const MAX_COUNTED_UNTAKEN = 500;
+
 /** What a notification says besides its subject. */
 export interface AlertContext {
   now: number;
   actorName: string | undefined;
-  /** The reader's serious, untaken alarms that it does not stand for. */
-  othersUntaken: number;
+  /**
+   * The reader's serious, untaken alarms that it does not stand for. Null if the
+   * network has more than {@link MAX_COUNTED_UNTAKEN}.
+   */
+  othersUntaken: number | null;
   noMaintainer: boolean;
 }
 
@@ -50,10 +56,11 @@ function reasonText(
 ) {
   if (reason === 'raised') return null;
   const waitMs = untakenSince ? now - Date.parse(untakenSince) : 0;
-  const isTakeover = reason === 'lost' && actorId === assigneeId;
-  return phrases.reason({ actor: actorName, wait: waitText(phrases, waitMs) })[
-    isTakeover ? 'taken_over' : reason
-  ];
+  const texts = phrases.reason({ actor: actorName, wait: waitText(phrases, waitMs) });
+  // The server itself releases the alarms of a user who was deactivated.
+  if (reason === 'released' && actorId === null) return texts.unassigned;
+  if (reason === 'lost' && actorId === assigneeId) return texts.taken_over;
+  return texts[reason];
 }
 
 /** The words of a push, and of the same alerts in an open app. */
@@ -89,7 +96,7 @@ export function alertText(
       noMaintainer && phrases.noMaintainer,
       kind === 'single' ? shortened(description) : headline,
       place,
-      othersUntaken > 0 && phrases.othersUntaken(othersUntaken),
+      othersUntaken === null ? phrases.manyUntaken(MAX_COUNTED_UNTAKEN) : othersUntaken > 0 && phrases.othersUntaken(othersUntaken),
     ),
   };
 }

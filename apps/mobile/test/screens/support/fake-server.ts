@@ -41,6 +41,7 @@ export function fakeServer(given = {}) {
     logbook: [],
     documents: [],
     colleagues: [],
+    messages: [],
     feed: {
       lastContactAt: new Date().toISOString(),
       silent: false,
@@ -117,6 +118,7 @@ export function fakeServer(given = {}) {
   server.on(syncApi.changes, () => ({
     ...data,
     assets: data.assets.map(toAssetRow),
+    messages: data.messages,
     colleagues: [data.user, ...data.colleagues].map((user) => ({
       active: true,
       ...user,

@@ -10,7 +10,7 @@ import {
 } from '@fault-tracker/contract';
 import { groupBy, sumBy } from 'es-toolkit';
 
-import type { Phone, UntakenGroup } from './queries';
+import type { Phone } from './queries';
 import type { PushBatch } from './queue';
 
 const SECTION_DEPTH = ASSET_LEVELS.indexOf('section');
@@ -21,7 +21,8 @@ export interface Situation {
   phones: Phone[];
   roster: RosterEntry[];
   placeIdsOf(assetId: string): string[];
-  untaken: UntakenGroup[];
+  /** Null if there are too many to count. */
+  untaken: Pick<Alert, 'assetId' | 'severity' | 'assigneeId'>[] | null;
 }
 
 /** One notification for phones that share a language and a platform. */
@@ -30,16 +31,37 @@ export interface Planned {
   bundle: Bundle;
   /** Every waiting alert of the bundle's alarms, also the earlier ones. */
   covers: Alert[];
-  othersUntaken: number;
+  othersUntaken: number | null;
   noMaintainer: boolean;
+}
+
+/** Gives those of the nodes above an alarm that are somebody's area. */
+function areaLookup({ roster, placeIdsOf }: Situation) {
+  const areaIds = new Set(roster.flatMap((person) => person.areaIds));
+  return ({ assetId }: Pick<Alert, 'assetId'>) =>
+    placeIdsOf(assetId).filter((id) => areaIds.has(id));
+}
+
+/** Gives the number of untaken alarms that a person hears of. */
+function untakenCounter(situation: Situation) {
+  const areasOf = areaLookup(situation);
+  const groups = Object.values(
+    groupBy(situation.untaken ?? [], (alarm) =>
+      [alarm.severity, alarm.assigneeId, ...areasOf(alarm)].join('\n'),
+    ),
+  ).flatMap(({ 0: first, length }) =>
+    first ? { first, length, areas: areasOf(first) } : [],
+  );
+  return (person: RosterEntry) =>
+    sumBy(groups, ({ first, length, areas }) =>
+      follows(person, first, areas) ? length : 0,
+    );
 }
 
 /** Alerts that concern the same people are judged once. */
 function audiencesOf(batches: PushBatch[], situation: Situation) {
-  const { roster, now, placeIdsOf } = situation;
-  const areaIds = new Set(roster.flatMap((person) => person.areaIds));
-  const areasOf = ({ assetId }: Alert) =>
-    placeIdsOf(assetId).filter((id) => areaIds.has(id));
+  const { roster, now } = situation;
+  const areasOf = areaLookup(situation);
 
   return batches.flatMap((batch) => {
     const owed = batch.tokens && new Set(batch.tokens);
@@ -80,6 +102,7 @@ export function planPushes(
 ): Planned[] {
   const { phones, roster, untaken, placeIdsOf } = situation;
   const audiences = audiencesOf(batches, situation);
+  const countUntaken = untakenCounter(situation);
   const people = new Map(roster.map((person) => [person.id, person]));
 
   const listeners = phones.flatMap((phone) => {
@@ -88,9 +111,7 @@ export function planPushes(
       audiences[index]?.includes(phone),
     );
     if (!person || indexes.length === 0) return [];
-    const untakenCount = sumBy(untaken, (group) =>
-      follows(person, group, group.placeIds) ? group.count : 0,
-    );
+    const untakenCount = countUntaken(person);
     const language = appLanguageOf(phone.language);
     const key = [indexes, untakenCount, person.role, language, phone.platform];
     return { phone, person, indexes, untakenCount, key: key.join(' ') };
@@ -121,7 +142,7 @@ export function planPushes(
           phones: [phone, ...others.map((other) => other.phone)],
           bundle,
           covers: waiting.filter(({ alarmId }) => alarmIds.has(alarmId)),
-          othersUntaken: Math.max(0, untakenCount - counted.length),
+          othersUntaken: untaken && Math.max(0, untakenCount - counted.length),
           noMaintainer: bundle.alerts.some((alert) => unattended.has(alert)),
         };
       });

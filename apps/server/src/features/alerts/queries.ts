@@ -2,7 +2,7 @@ import {
   type AlarmEvent,
   type AlertSubject,
   holdOf,
-  type Severity,
+  MAX_COUNTED_UNTAKEN,
 } from '@fault-tracker/contract';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
@@ -54,34 +54,14 @@ export async function readPlaceIds(scope: Reader, assetIds: Set<string>) {
   return new Map(paths.map((path) => [path.at(-1), path]));
 }
 
-/** Serious, untaken alarms that concern the same people. */
-export interface UntakenGroup {
-  /** Of the nodes that cover them, those that were asked about. */
-  placeIds: string[];
-  severity: Severity;
-  assigneeId: string | null;
-  events: AlarmEvent[] | null;
-  count: number;
-}
-
-/** Counted in the database, so that a storm's alarms need not be read. */
-export async function readUntakenGroups(scope: Reader, nodeIds: Set<string>) {
-  const untaken = and(alarmIsOpen, eq(alarms.state, 'raised'), alarmIsSerious);
-  const [row] = await scope.rows<{ groups: string | null }>(sql`
-    select json_agg(counted)::text as groups from (
-      select array(select id from unnest(path) as id where ${anyOf(sql`id`, nodeIds)}) as "placeIds",
-        severity, assignee_id as "assigneeId", events, sum(count)::int as count
-      from (
-        select array_append(${assets.ancestorIds},
-            case when ${anyOf(assets.id, nodeIds)} then ${assets.id} end) as path,
-          ${alarms.severity}, ${alarms.assigneeId},
-          ${eventsIfHeld} as events, count(*)
-        from ${alarms}
-        join ${assets} on ${scope.owns(assets, eq(assets.id, alarms.assetId))}
-        where ${scope.owns(alarms, untaken)} group by 1, 2, 3, 4
-      ) as by_parent group by 1, 2, 3, 4
-    ) as counted`);
-  return JSON.parse(row?.groups ?? '[]') as UntakenGroup[];
+/** The serious, untaken alarms, or null if there are too many to count. */
+export async function readUntaken(scope: Reader) {
+  const { assetId, severity, assigneeId } = alarms;
+  const where = and(alarmIsOpen, eq(alarms.state, 'raised'), alarmIsSerious);
+  const rows = await scope
+    .selectFields({ assetId, severity, assigneeId, events: eventsIfHeld }, alarms, where)
+    .limit(MAX_COUNTED_UNTAKEN + 1);
+  return rows.length > MAX_COUNTED_UNTAKEN ? null : rows;
 }
 
 export async function readSubjects(scope: Reader, alarmIds: Set<string>) {

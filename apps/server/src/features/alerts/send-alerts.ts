@@ -19,7 +19,7 @@ import {
   readPhones,
   readPlaceIds,
   readSubjects,
-  readUntakenGroups,
+  readUntaken,
 } from './queries';
 import { type PushBatch, pushJob } from './queue';
 import { readRoster } from './roster';
@@ -98,15 +98,18 @@ async function alertPushes(
   if (phones.length === 0 || !hasAlerts) return [];
 
   const roster = await readRoster(scope);
-  const nodeIds = new Set([
-    ...roster.flatMap(({ areaIds }) => areaIds),
-    ...works.map(({ nodeId }) => nodeId),
-  ]);
-  const untaken = (await readUntakenGroups(scope, nodeIds)).filter(
-    (group) =>
-      !isOnHold(group, now) && !plannedWorkAt(works, group.placeIds, now),
+  const all = await readUntaken(scope);
+  const places = await readPlaceIds(
+    scope,
+    new Set(all?.map(({ assetId }) => assetId)),
   );
-  const plan = planPushes(batches, { ...known, roster, untaken });
+  const placeIdsOf = (id: string) => places.get(id) ?? known.placeIdsOf(id);
+  const untaken = all?.filter(
+    (alarm) =>
+      !isOnHold(alarm, now) &&
+      !plannedWorkAt(works, placeIdsOf(alarm.assetId), now),
+  ) ?? null;
+  const plan = planPushes(batches, { now, phones, roster, untaken, placeIdsOf });
   const leads = plan.map(({ bundle }) => bundle.lead);
   const subjects = await readSubjects(
     scope,

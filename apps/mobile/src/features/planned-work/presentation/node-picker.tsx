@@ -4,6 +4,7 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  CutShortNote,
   EmptyState,
   List,
   ListRow,
@@ -90,6 +91,7 @@ function NodeSearch({ onPick }: { onPick: (nodeId: string) => void }) {
         data={[...places, ...assets]}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <NodeRow node={item} onPick={onPick} />}
+        ListFooterComponent={isCutShort ? <CutShortNote /> : null}
         ListEmptyComponent={
           <EmptyState icon={Search} title={t('form.noMatch')} />
         }
