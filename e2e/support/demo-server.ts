@@ -93,7 +93,10 @@ export async function startDemoServer(settings = {}) {
   async function advanceClock(minutes: number) {
     const response = await fetch(`${url}/api/demo/clock/advance`, {
       method: 'POST',
-      headers: { authorization: 'Bearer demo-feed-key', 'content-type': 'application/json' },
+      headers: {
+        authorization: 'Bearer demo-feed-key',
+        'content-type': 'application/json',
+      },
       body: JSON.stringify({ minutes }),
     });
     if (!response.ok) throw new Error(await response.text());

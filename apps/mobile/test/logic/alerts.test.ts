@@ -135,12 +135,21 @@ test('a message for the user is shown once, by sync or by push', async () => {
   const text = { title: 'Monitoring is silent', body: 'For 10 min' };
   const stored = (id, userIds) => ({
     ...{ id, userIds, sentAt: minutesAgo(0), alarmId: null },
-    ...{ severity: 'critical', notice: 1, texts: { en: text, de: text, fr: text } },
+    ...{
+      severity: 'critical',
+      notice: 1,
+      texts: { en: text, de: text, fr: text },
+    },
   });
-  server.data.messages = [stored('own', [server.data.user.id]), stored('other', [])];
+  server.data.messages = [
+    stored('own', [server.data.user.id]),
+    stored('other', []),
+  ];
   await raise();
   script.receive({ messageId: 'own', severity: 'critical' });
-  expect(await shown()).toMatchObject([{ ...text, message: { messageId: 'own' } }]);
+  expect(await shown()).toMatchObject([
+    { ...text, message: { messageId: 'own' } },
+  ]);
 });
 
 test("whoever started on an alarm is told when it turns out to be a colleague's", async () => {
@@ -150,12 +159,20 @@ test("whoever started on an alarm is told when it turns out to be a colleague's"
   const { raise, alerts } = await startApp(server);
   const startedBy = (before, actor) => {
     const at = minutesAgo(0);
-    return applyAlarmCommand(before, { kind: 'start' }, { actor, at, recordedAt: at });
+    return applyAlarmCommand(
+      before,
+      { kind: 'start' },
+      { actor, at, recordedAt: at },
+    );
   };
   server.data.alarms = [];
   await raise(startedBy(startedBy(alarm, colleague), server.data.user));
   expect(alerts.takeUnshown()).toMatchObject([
-    { text: { title: 'Colleague is working on it too · Critical · Points 214A' } },
+    {
+      text: {
+        title: 'Colleague is working on it too · Critical · Points 214A',
+      },
+    },
   ]);
 });
 

@@ -14,7 +14,10 @@ export interface Phrases {
   severity: Record<Severity, string>;
   reason: (
     circumstances: Circumstances,
-  ) => Record<Exclude<AlertReason, 'raised'> | 'taken_over' | 'unassigned', string>;
+  ) => Record<
+    Exclude<AlertReason, 'raised'> | 'taken_over' | 'unassigned',
+    string
+  >;
   someone: string;
   section: (count: number, name: string) => string;
   reminders: (count: number) => string;
@@ -57,7 +60,8 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       count === 1
         ? '1 other serious alarm is untaken'
         : `${count} other serious alarms are untaken`,
-    manyUntaken: (count) => `Over ${count} serious alarms are untaken in the network`,
+    manyUntaken: (count) =>
+      `Over ${count} serious alarms are untaken in the network`,
     noMaintainer: 'No maintainer can be reached',
     units: { hours: 'h', minutes: 'min' },
     test: { title: 'Test notification', body: 'Alerts reach this device.' },
@@ -92,7 +96,8 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       count === 1
         ? '1 weiterer ernster Alarm ist unbesetzt'
         : `${count} weitere ernste Alarme sind unbesetzt`,
-    manyUntaken: (count) => `Im Netz sind über ${count} ernste Alarme unbesetzt`,
+    manyUntaken: (count) =>
+      `Im Netz sind über ${count} ernste Alarme unbesetzt`,
     noMaintainer: 'Niemand von der Instandhaltung ist erreichbar',
     units: { hours: 'Std.', minutes: 'Min.' },
     test: {
@@ -130,7 +135,8 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       count === 1
         ? '1 autre alarme grave est à prendre'
         : `${count} autres alarmes graves sont à prendre`,
-    manyUntaken: (count) => `Plus de ${count} alarmes graves sont à prendre sur le réseau`,
+    manyUntaken: (count) =>
+      `Plus de ${count} alarmes graves sont à prendre sur le réseau`,
     noMaintainer: 'Aucun agent de maintenance n’est joignable',
     units: { hours: 'h', minutes: 'min' },
     test: {

@@ -56,7 +56,10 @@ function reasonText(
 ) {
   if (reason === 'raised') return null;
   const waitMs = untakenSince ? now - Date.parse(untakenSince) : 0;
-  const texts = phrases.reason({ actor: actorName, wait: waitText(phrases, waitMs) });
+  const texts = phrases.reason({
+    actor: actorName,
+    wait: waitText(phrases, waitMs),
+  });
   // The server itself releases the alarms of a user who was deactivated.
   if (reason === 'released' && actorId === null) return texts.unassigned;
   if (reason === 'lost' && actorId === assigneeId) return texts.taken_over;
@@ -96,7 +99,9 @@ export function alertText(
       noMaintainer && phrases.noMaintainer,
       kind === 'single' ? shortened(description) : headline,
       place,
-      othersUntaken === null ? phrases.manyUntaken(MAX_COUNTED_UNTAKEN) : othersUntaken > 0 && phrases.othersUntaken(othersUntaken),
+      othersUntaken === null
+        ? phrases.manyUntaken(MAX_COUNTED_UNTAKEN)
+        : othersUntaken > 0 && phrases.othersUntaken(othersUntaken),
     ),
   };
 }

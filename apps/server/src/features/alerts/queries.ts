@@ -59,7 +59,11 @@ export async function readUntaken(scope: Reader) {
   const { assetId, severity, assigneeId } = alarms;
   const where = and(alarmIsOpen, eq(alarms.state, 'raised'), alarmIsSerious);
   const rows = await scope
-    .selectFields({ assetId, severity, assigneeId, events: eventsIfHeld }, alarms, where)
+    .selectFields(
+      { assetId, severity, assigneeId, events: eventsIfHeld },
+      alarms,
+      where,
+    )
     .limit(MAX_COUNTED_UNTAKEN + 1);
   return rows.length > MAX_COUNTED_UNTAKEN ? null : rows;
 }

@@ -104,12 +104,19 @@ async function alertPushes(
     new Set(all?.map(({ assetId }) => assetId)),
   );
   const placeIdsOf = (id: string) => places.get(id) ?? known.placeIdsOf(id);
-  const untaken = all?.filter(
-    (alarm) =>
-      !isOnHold(alarm, now) &&
-      !plannedWorkAt(works, placeIdsOf(alarm.assetId), now),
-  ) ?? null;
-  const plan = planPushes(batches, { now, phones, roster, untaken, placeIdsOf });
+  const untaken =
+    all?.filter(
+      (alarm) =>
+        !isOnHold(alarm, now) &&
+        !plannedWorkAt(works, placeIdsOf(alarm.assetId), now),
+    ) ?? null;
+  const plan = planPushes(batches, {
+    now,
+    phones,
+    roster,
+    untaken,
+    placeIdsOf,
+  });
   const leads = plan.map(({ bundle }) => bundle.lead);
   const subjects = await readSubjects(
     scope,

@@ -48,11 +48,6 @@ export function NoticeCard({ notice }: { notice: ShownNotice }) {
         <RoundIcon icon={ICONS[tone]} tone={tone} />
         <Column fill>
           <Text strong>{title}</Text>
-          {!!message && (
-            <Text variant="detail" muted numberOfLines={MAX_MESSAGE_LINES}>
-              {message}
-            </Text>
-          )}
         </Column>
         <IconButton
           plain
@@ -62,6 +57,11 @@ export function NoticeCard({ notice }: { notice: ShownNotice }) {
           onPress={() => dismissNotice(key)}
         />
       </Row>
+      {!!message && (
+        <Text variant="detail" muted numberOfLines={MAX_MESSAGE_LINES}>
+          {message}
+        </Text>
+      )}
       {action && (
         <Button
           compact
@@ -78,7 +78,7 @@ export function NoticeCard({ notice }: { notice: ShownNotice }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
-    gap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.gutter,
     borderRadius: radii.panel,
     borderWidth: 1,

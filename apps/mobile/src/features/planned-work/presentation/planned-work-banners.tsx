@@ -14,7 +14,6 @@ const MAX_BANNERS = 2;
 const BANNER = {
   tone: 'neutral',
   icon: HardHat,
-  maxLines: 3,
   onPress: () => router.push('/planned-work'),
 } as const;
 
