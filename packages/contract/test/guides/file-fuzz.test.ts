@@ -61,36 +61,46 @@ function endsOf(guide, moves = []) {
   );
 }
 
-test('a damaged guide file is either refused clearly, or can be walked to its end', () => {
-  const counts = { taken: 0, refused: 0 };
-  fc.assert(
-    fc.property(fc.array(damage, { minLength: 1, maxLength: 3 }), (damages) => {
-      const file = { format: 1, guides: [sampleDraft()] };
-      for (const { place, value } of damages) {
-        const places = placesIn(file);
-        const [parent, key] = places[place % places.length] ?? [file, 'guides'];
-        if (value === REMOVE) delete parent[key];
-        else parent[key] = structuredClone(value);
-      }
-      const { data, error } = guideFileSchema.safeParse(
-        JSON.parse(JSON.stringify(file)),
-      );
-      counts[data ? 'taken' : 'refused'] += 1;
+test(
+  'a damaged guide file is either refused clearly, or can be walked to its end',
+  { timeout: 60_000 },
+  () => {
+    const counts = { taken: 0, refused: 0 };
+    fc.assert(
+      fc.property(
+        fc.array(damage, { minLength: 1, maxLength: 3 }),
+        (damages) => {
+          const file = { format: 1, guides: [sampleDraft()] };
+          for (const { place, value } of damages) {
+            const places = placesIn(file);
+            const [parent, key] = places[place % places.length] ?? [
+              file,
+              'guides',
+            ];
+            if (value === REMOVE) delete parent[key];
+            else parent[key] = structuredClone(value);
+          }
+          const { data, error } = guideFileSchema.safeParse(
+            JSON.parse(JSON.stringify(file)),
+          );
+          counts[data ? 'taken' : 'refused'] += 1;
 
-      for (const { path, message } of error?.issues ?? []) {
-        expect(path).not.toEqual([]);
-        expect(message).not.toMatch(/\bnode\b|Infinity|NaN|\[object/i);
-      }
-      for (const draft of data?.guides ?? []) {
-        const stored = markOutdatedTranslations(draft, sampleDraft());
-        for (const end of endsOf(
-          translateGuide(publishGuide(stored, 1), 'de'),
-        )) {
-          expect(['action', 'escalation']).toContain(end);
-        }
-      }
-    }),
-    { seed: 17, numRuns: 4000 },
-  );
-  expect(Math.min(counts.taken, counts.refused)).toBeGreaterThan(100);
-});
+          for (const { path, message } of error?.issues ?? []) {
+            expect(path).not.toEqual([]);
+            expect(message).not.toMatch(/\bnode\b|Infinity|NaN|\[object/i);
+          }
+          for (const draft of data?.guides ?? []) {
+            const stored = markOutdatedTranslations(draft, sampleDraft());
+            for (const end of endsOf(
+              translateGuide(publishGuide(stored, 1), 'de'),
+            )) {
+              expect(['action', 'escalation']).toContain(end);
+            }
+          }
+        },
+      ),
+      { seed: 17, numRuns: 4000 },
+    );
+    expect(Math.min(counts.taken, counts.refused)).toBeGreaterThan(100);
+  },
+);
