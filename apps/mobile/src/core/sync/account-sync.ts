@@ -94,7 +94,7 @@ export class AccountSync {
     this.puller = new Puller({
       link: this.link,
       timing,
-      cursor: () => this.intactReplica().progress.cursor,
+      cursor: () => this.replica.progress.cursor,
       isLive: () => this.live.isLive,
       applyPage: (page) => this.applyPages(this.replica, [page]),
       replaceWith: (pages) =>
@@ -138,9 +138,7 @@ export class AccountSync {
       ports.tabs.onNews((news) => news === 'queue' && void this.followTab()),
     );
     this.sender.wake();
-    void replica.assets.rows
-      .readGradually()
-      .then(() => this.listeners && this.syncNow());
+    void this.syncNow();
     photos.sweep().catch(() => undefined);
     return ok();
   }
@@ -216,15 +214,6 @@ export class AccountSync {
     return found;
   }
 
-  /** The cached assets are read late, and only then can their damage show. */
-  private intactReplica() {
-    if (!this.replica.assets.rows.isIntact()) {
-      this.projection = new Projection(new Replica(this.signedIn.user));
-      this.publish();
-    }
-    return this.replica;
-  }
-
   private resume() {
     this.live.disconnect();
     void this.syncNow();
@@ -276,7 +265,7 @@ export class AccountSync {
 
   private async save() {
     // Halfway through a sync, an entry may be here before its alarm.
-    if (this.intactReplica().progress.isComplete) {
+    if (this.replica.progress.isComplete) {
       const inUse = this.store.writes.map(relatedAlarmIdOf);
       const kept = new Set([...this.fetchedAlarms, ...inUse]);
       prune(this.replica, this.parts.clock.now(), kept);

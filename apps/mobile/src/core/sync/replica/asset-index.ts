@@ -5,20 +5,17 @@ import {
   fromAssetRow,
 } from '@fault-tracker/contract';
 
-import { AssetRows, idOf } from './asset-rows';
 import { AssetSearch } from './asset-search';
+import { Table } from './table';
 
 /** Where a piece of equipment is. */
 type Place = Pick<Asset, 'id' | 'lat' | 'lng'>;
 
 export type AssetCounts = Readonly<Record<AssetStatus, number>>;
 
-/** What the first screens need, saved so that they need not read every asset. */
-export interface AssetSummary {
-  counts: AssetCounts;
-  chunkOf: Record<string, number>;
-}
+const CHUNK_SIZE = 250;
 
+const idOf = (row: AssetRow) => row[0];
 const parentOf = (row: AssetRow) => row[1];
 const statusOf = (row: AssetRow) => row[5];
 const isRetired = (row: AssetRow) => row[13];
@@ -37,7 +34,7 @@ const byName = (a: Asset, b: Asset) => collator.compare(a.name, b.name);
  * takes a pass over all of it is worked out only when asked for, and kept.
  */
 export class AssetIndex {
-  readonly rows = new AssetRows();
+  readonly rows = new Table(idOf, CHUNK_SIZE);
   /** Rises when an asset is added, moved, renamed or retired, across indexes. */
   layoutVersion = ++lastLayoutVersion;
 
@@ -50,20 +47,6 @@ export class AssetIndex {
 
   constructor(private readonly orgId: string) {}
 
-  restore(chunks: string[], summary: AssetSummary | undefined) {
-    this.rows.restore(chunks, summary?.chunkOf);
-    this.tally = summary?.counts;
-  }
-
-  summarise(firstShownIds: string[]): AssetSummary {
-    const table = this.rows.whole();
-    const places = firstShownIds.flatMap((id) => {
-      const chunk = table.chunkOf(id);
-      return chunk === undefined ? [] : [[id, chunk] as const];
-    });
-    return { counts: this.counts(), chunkOf: Object.fromEntries(places) };
-  }
-
   get(id: string): Asset | undefined {
     const row = this.rows.get(id);
     return row && this.assetOf(row);
@@ -75,9 +58,8 @@ export class AssetIndex {
   }
 
   put(row: AssetRow) {
-    const table = this.rows.whole();
-    const before = table.get(idOf(row));
-    table.put(row);
+    const before = this.rows.get(idOf(row));
+    this.rows.put(row);
     this.sortedChildren.delete(parentOf(row));
     if (before) this.sortedChildren.delete(parentOf(before));
     if (!before || LAYOUT_FIELDS.some((at) => before[at] !== row[at])) {
@@ -151,10 +133,7 @@ export class AssetIndex {
   /** Does the slow part of a first search. */
   prepareSearch() {
     return (this.searchIndex ??= new AssetSearch(
-      this.rows
-        .whole()
-        .all()
-        .filter((row) => !isRetired(row)),
+      this.rows.all().filter((row) => !isRetired(row)),
     ));
   }
 
@@ -163,7 +142,7 @@ export class AssetIndex {
   }
 
   private equipment() {
-    return this.rows.whole().all().filter(isEquipment);
+    return this.rows.all().filter(isEquipment);
   }
 
   private assetOf(row: AssetRow): Asset {
@@ -187,7 +166,7 @@ export class AssetIndex {
 
   private groupByParent() {
     const groups = new Map<string | null, string[]>();
-    for (const row of this.rows.whole().all()) {
+    for (const row of this.rows.all()) {
       if (isRetired(row)) continue;
       const siblings = groups.get(parentOf(row));
       if (siblings) siblings.push(idOf(row));

@@ -1,13 +1,8 @@
-import {
-  assetStatusSchema,
-  feedHealthSchema,
-  isCurrent,
-} from '@fault-tracker/contract';
+import { feedHealthSchema } from '@fault-tracker/contract';
 import * as z from 'zod';
 
 import { KEYS } from '../../storage/keys';
 import { MAX_VALUE_LENGTH } from '../../storage/user-store';
-import { newestFirst } from './alarm-order';
 import type { Replica } from './replica';
 import type { Table } from './table';
 
@@ -34,13 +29,6 @@ const manifestSchema = z.object({
   }),
   reference: chunkKeysSchema,
   tables: z.record(z.enum(TABLE_NAMES), z.array(chunkKeysSchema)),
-  /** Without it, the first screen reads every asset. */
-  assetSummary: z
-    .object({
-      counts: z.record(assetStatusSchema, z.number()),
-      chunkOf: z.record(z.string(), z.number()),
-    })
-    .optional(),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
@@ -48,22 +36,7 @@ export type Manifest = z.infer<typeof manifestSchema>;
 export const MANIFEST_FORMAT = { version: 1, schema: manifestSchema };
 
 export const tableOf = (replica: Replica, name: TableName) =>
-  (name === 'assets'
-    ? replica.assets.rows.whole()
-    : replica[name]) as Table<unknown>;
-
-/** Enough for Overview and, as a rule, for the top of the list of alarms. */
-const SUMMARISED_ALARMS = 200;
-
-export const assetSummaryOf = ({ alarms, assets }: Replica) =>
-  assets.summarise(
-    alarms
-      .all()
-      .filter(isCurrent)
-      .sort(newestFirst)
-      .slice(0, SUMMARISED_ALARMS)
-      .map(({ assetId }) => assetId),
-  );
+  (name === 'assets' ? replica.assets.rows : replica[name]) as Table<unknown>;
 
 export const keysIn = ({ reference, tables }: Manifest) => [
   ...reference,

@@ -6,7 +6,6 @@ import { createInTurn } from '../../storage/in-turn';
 import { type Account, accountKey, KEYS, keysUnder } from '../../storage/keys';
 import { decode, encode } from '../../storage/versioned';
 import {
-  assetSummaryOf,
   type ChunkKeys,
   cutToFit,
   keysIn,
@@ -84,10 +83,8 @@ export class ReplicaCache {
     const parse = (parts: ChunkKeys): unknown => JSON.parse(join(parts));
 
     // A missing or broken part makes these throw.
-    const { tables, assetSummary } = manifest;
-    replica.assets.restore(tables.assets.map(join), assetSummary);
-    for (const name of TABLE_NAMES.filter((name) => name !== 'assets')) {
-      for (const parts of tables[name]) {
+    for (const name of TABLE_NAMES) {
+      for (const parts of manifest.tables[name]) {
         tableOf(replica, name).restoreChunk(parse(parts) as unknown[]);
       }
     }
@@ -170,7 +167,6 @@ export class ReplicaCache {
           ? before.manifest.reference
           : add(replica.reference),
       tables: Object.fromEntries(tables) as Manifest['tables'],
-      assetSummary: assetSummaryOf(replica),
     };
     return { manifest, values, undo: () => undos.forEach((undo) => undo()) };
   }

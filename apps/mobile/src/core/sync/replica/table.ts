@@ -31,11 +31,6 @@ export class Table<Row> {
     return slot === undefined ? undefined : this.slots[slot];
   }
 
-  chunkOf(id: string): number | undefined {
-    const slot = this.slotOf.get(id);
-    return slot === undefined ? undefined : Math.floor(slot / this.chunkSize);
-  }
-
   all(): Row[] {
     return this.slots.filter(isTaken);
   }
