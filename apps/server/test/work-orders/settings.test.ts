@@ -44,7 +44,7 @@ describe.each(SYSTEMS)('$name', ({ start }) => {
     const { check, visible, system } = await setUp();
     system.orders.push({ number: '7', reference: 'OTHER', fields: {} });
     expect((await check(visible)).unproven).toContain(
-      'The account may create orders and complete them.',
+      'Whether the account may create orders and complete them.',
     );
     system.controls.ignoresFilter = true;
     expect(await check(visible)).toMatchObject({

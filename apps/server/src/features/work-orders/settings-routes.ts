@@ -35,10 +35,10 @@ function unprovenOf(input: MmsInput): string[] {
       : `notification type ${input.notificationType}`;
   const assets = input.assetsAs === 'equipment' ? 'equipment' : 'locations';
   return [
-    `The account may create orders${input.sendAsCompleted ? ' and complete them' : ''}.`,
-    `The system accepts ${codes} and the priorities.`,
-    `It knows your assets’ ids as ${assets}.`,
-    'It keeps the alarm’s reference on an order, and finds the order by it.',
+    `Whether the account may create orders${input.sendAsCompleted ? ' and complete them' : ''}.`,
+    `Whether the system accepts ${codes} and the priorities.`,
+    `Whether it knows your assets’ ids as ${assets}.`,
+    'Whether it keeps the alarm’s reference on an order, and finds the order by it.',
   ];
 }
 
