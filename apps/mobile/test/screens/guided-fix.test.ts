@@ -159,9 +159,9 @@ test('a fix resumes with the guide it began with, and asks for safety after 15 m
   await enter('12');
   server.data.guides = [aGuide(2, 'A new question?')];
   await sync();
-  await waitFor(() =>
-    expect([...ports.disk.values.values()].join()).toMatch('A new question?'),
-  );
+  const isOnDisk = (text) =>
+    [...ports.disk.values.values()].some((value) => value.includes(text));
+  await waitFor(() => expect(isOnDisk('A new question?')).toBe(true));
   server.isReachable = false;
 
   await restart('/', 14);
