@@ -43,7 +43,7 @@ const INSTALLATIONS = {
   },
   async backup() {
     const settings = await newInstallation();
-    await restoreBackup(loadConfig(settings), `${FIXTURE}.tgz`);
+    await restoreBackup(loadConfig(settings), `${FIXTURE}.backup`);
     return settings;
   },
 };
