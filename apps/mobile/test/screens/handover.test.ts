@@ -77,7 +77,7 @@ test('an alarm is taken over, held and released with a note', async () => {
   await tap('Release alarm');
   await screen.findByText(/^Your note, .*: Motor is in the van$/);
   expect(screen.getByText(/^Not assigned · Untaken/)).toBeVisible();
-  expect(screen.queryByText('On hold')).toBeNull();
+  expect(screen.queryByText(/^On hold until/)).toBeNull();
   await expectCalls(server, alarmsApi.release, [
     { note: 'Motor is in the van' },
   ]);

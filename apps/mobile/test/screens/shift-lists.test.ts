@@ -135,5 +135,6 @@ test('Historic shows its list before the figures of its filter arrive', async ()
   );
 
   answer({ count: 10_000, mttrHours: 1.5, isCutShort: true });
-  await screen.findByText('10,000+ closed · mean time to repair 1 h 30 min');
+  await screen.findByText('10,000+ closed alarms');
+  expect(screen.getByText('1 h 30 min')).toBeVisible();
 });

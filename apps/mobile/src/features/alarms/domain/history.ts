@@ -5,6 +5,7 @@ import {
   isSameFaultCode,
   type Page,
 } from '@fault-tracker/contract';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Outcome } from '@/core/failures';
 import { newestFirst } from '@/core/sync/replica/alarm-order';
@@ -48,7 +49,7 @@ export function summaryOf(closed: readonly Alarm[]): AlarmSummary {
   const count = closed.length;
   return {
     count,
-    mttrHours: count > 0 ? totalMs / count / 3_600_000 : null,
+    mttrHours: count > 0 ? totalMs / count / millisecondsInHour : null,
     isCutShort: false,
   };
 }

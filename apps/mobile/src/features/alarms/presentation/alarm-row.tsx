@@ -29,6 +29,7 @@ import { dotted, useFormat } from '@/core/translations';
 import { AlarmMarks } from './alarm-marks';
 import { usePersonName } from './use-person-name';
 import { useStandingContext } from './use-standing';
+import { WaitingMarks } from './waiting-marks';
 
 export const openAlarm = (id: string) =>
   router.push({ pathname: '/alarm/[id]', params: { id } });
@@ -58,6 +59,9 @@ export const AlarmRow = memo(function AlarmRow({
   const place = useAssetAncestors(alarm.assetId).findLast(
     ({ level }) => level !== 'group',
   )?.name;
+  const where =
+    !ofAsset && (count ? t('related.short', { count, place }) : place);
+  const when = format.when(alarm.raisedAt);
   const { tone } = SEVERITY_LOOKS[alarm.severity];
   return (
     <ListRow
@@ -85,16 +89,17 @@ export const AlarmRow = memo(function AlarmRow({
       })}
     >
       <Text variant="detail" muted>
-        {dotted(
-          !ofAsset && (count ? t('related.more', { count, place }) : place),
-          format.when(alarm.raisedAt),
-          alarm.resolutionCode && format.resolution(alarm.resolutionCode),
-        )}
+        {alarm.resolutionCode
+          ? [where, dotted(when, format.resolution(alarm.resolutionCode))]
+              .filter(Boolean)
+              .join('\n')
+          : dotted(where, when)}
       </Text>
       <Row wrap gap="xs" style={styles.marks}>
         {!isCurrent(alarm) && isStillFailing(alarm) && (
           <Badge tone="major" label={t('stillFailing')} />
         )}
+        <WaitingMarks alarm={alarm} />
         <AlarmMarks alarm={alarm} />
       </Row>
     </ListRow>

@@ -1,4 +1,5 @@
 import type { Alarm, AssetStatus } from '@fault-tracker/contract';
+import { millisecondsInHour } from 'date-fns/constants';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -13,6 +14,7 @@ import {
   Banner,
   Column,
   EmptyState,
+  Fact,
   IconButton,
   List,
   ListRow,
@@ -22,6 +24,7 @@ import {
 } from '@/core/components';
 import { useAssetCounts, useRefresh } from '@/core/sync';
 import { spacing } from '@/core/theme';
+import { useFormat } from '@/core/translations';
 import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
 
 import {
@@ -121,8 +124,17 @@ function NoneIn({ scope }: { scope: Scope }) {
   );
 }
 
-export function HistoricList({ filter, onChange }: FilterProps) {
+interface HistoricListProps extends FilterProps {
+  mttrHours: number | null | undefined;
+}
+
+export function HistoricList({
+  filter,
+  onChange,
+  mttrHours,
+}: HistoricListProps) {
   const { t } = useTranslation('alarms');
+  const format = useFormat();
   const { alarms, isFetching, isPartial, loadMore, refetch } =
     useHistory(filter);
   const empty = isNarrowed(filter) ? (
@@ -143,6 +155,16 @@ export function HistoricList({ filter, onChange }: FilterProps) {
         renderItem={({ item }) => <AlarmRow alarm={item} />}
         subject={JSON.stringify(filter)}
         data={alarms}
+        ListHeaderComponent={
+          <Fact
+            label={t('history.mttr')}
+            value={
+              mttrHours == null
+                ? '–'
+                : format.elapsed(Math.round(mttrHours * millisecondsInHour))
+            }
+          />
+        }
         refreshing={false}
         onRefresh={refetch}
         onEndReached={isPartial ? undefined : loadMore}

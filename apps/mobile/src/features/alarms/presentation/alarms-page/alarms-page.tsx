@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Page, SegmentedControl } from '@/core/components';
 import { useAssetLookup, useCurrentAlarms, useLastSyncAt } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
+import { useFormat } from '@/core/translations';
 
 import { filterAlarms } from '../../domain/list-filter';
 import {
@@ -22,6 +23,7 @@ const VIEWS = ['current', 'historic'] as const;
 
 export function AlarmsPage() {
   const { t } = useTranslation(['alarms', 'common']);
+  const format = useFormat();
   const filtering = useListFilter();
   const { filter } = filtering;
   const { view = 'current', scope = 'all' } = filter;
@@ -31,11 +33,18 @@ export function AlarmsPage() {
   const alarms =
     view === 'current' ? filterAlarms(inScope, filter, findAsset) : [];
   const selection = useSelection(alarms);
-  const historySummary = useHistorySummary(filter);
+  const summary = useHistorySummary(filter);
   const hasSynced = useLastSyncAt() !== null;
 
   function describeList() {
-    if (view === 'historic') return historySummary;
+    if (view === 'historic') {
+      if (!summary) return t('historicOrder');
+      const { count, isCutShort } = summary;
+      return t('history.count', {
+        count,
+        value: format.number(count) + (isCutShort ? '+' : ''),
+      });
+    }
     if (selection.ids)
       return t('select.count', { value: selection.selected.length });
     return alarms.length < total
@@ -76,7 +85,7 @@ export function AlarmsPage() {
         {view === 'current' ? (
           <CurrentList {...filtering} alarms={alarms} selection={selection} />
         ) : (
-          <HistoricList {...filtering} />
+          <HistoricList {...filtering} mttrHours={summary?.mttrHours} />
         )}
       </AfterFirstSync>
     </Page>

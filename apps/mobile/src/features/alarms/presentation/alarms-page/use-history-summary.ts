@@ -1,12 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   useAssetLookup,
   useClosedAlarms,
   useIsOnline,
   useServerQuery,
 } from '@/core/sync';
-import { dotted, useFormat } from '@/core/translations';
 import { useServices } from '@/wiring';
 
 import { summaryOf } from '../../domain/history';
@@ -16,12 +13,8 @@ import {
   toHistoryFilter,
 } from '../../domain/list-filter';
 
-const HOUR = 3_600_000;
-
-/** "128 closed · mean time to repair 47 min", asked for apart from the list. */
+/** The figures of Historic, asked for apart from its list; undefined until known. */
 export function useHistorySummary(filter: ListFilter) {
-  const { t } = useTranslation('alarms');
-  const format = useFormat();
   const { alarmHistory } = useServices();
   const closed = useClosedAlarms();
   const findAsset = useAssetLookup();
@@ -34,17 +27,7 @@ export function useHistorySummary(filter: ListFilter) {
     { enabled: filter.view === 'historic' && isOnline && !filter.stillFailing },
   );
   // The replica has every alarm that is still failing.
-  const summary = filter.stillFailing
+  return filter.stillFailing
     ? summaryOf(filterAlarms(closed, filter, findAsset))
     : data;
-  if (!summary) return t('historicOrder');
-  const { count, mttrHours, isCutShort } = summary;
-  return dotted(
-    t('history.count', {
-      count,
-      value: format.number(count) + (isCutShort ? '+' : ''),
-    }),
-    mttrHours !== null &&
-      t('history.mttr', { time: format.elapsed(Math.round(mttrHours * HOUR)) }),
-  );
 }

@@ -27,7 +27,7 @@ export function UntakenBanner() {
       tone={SEVERITY_LOOKS[worst.severity].tone}
       icon={BellRing}
       title={t('untaken', { count: untaken.length })}
-      message={t('longestWait', { time: format.elapsed(now - since) })}
+      message={`\n${t('longestWait', { time: format.elapsed(now - since) })}`}
       onPress={() => openAlarms({ scope: 'untaken' })}
     />
   );
