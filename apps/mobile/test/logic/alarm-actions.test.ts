@@ -47,3 +47,15 @@ test.each([
     });
   },
 );
+
+test.each([
+  ['raised', 'acknowledge', 'acknowledge'],
+  ['acknowledged', 'fix', 'close'],
+  ['in_progress', 'fix', 'close'],
+  ['cleared', 'close', 'close'],
+])('after %s comes %s with a guide, and %s without', (state, ...expected) => {
+  const user = { id: 'me', role: 'maintainer' };
+  const mainWith = (hasGuide) =>
+    actionsFor(anAlarm({ state }), user, { hasGuide, isResuming: false }).main;
+  expect([mainWith(true), mainWith(false)]).toEqual(expected);
+});

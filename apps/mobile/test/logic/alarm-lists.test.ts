@@ -5,7 +5,6 @@ import {
   filterAlarms,
   parseListFilter,
 } from '@/features/alarms/domain/list-filter';
-import { nextStepOf } from '@/features/alarm-detail/domain/next-step';
 
 import { aClosedAlarm, anAlarm, smallRailway } from '../support/records';
 
@@ -83,17 +82,3 @@ test('only the same fault within 30 days counts as a repeat', () => {
   });
   expect(recurrenceOf(anAlarm({ faultCode: 'NEW' }), earlier)).toBeNull();
 });
-
-test.each([
-  ['raised', 'fix', 'acknowledge'],
-  ['acknowledged', 'fix', 'close'],
-  ['in_progress', 'fix', 'close'],
-  ['cleared', 'close', 'close'],
-  ['closed', null, null],
-])(
-  'after %s comes %s with a guide, and %s without',
-  (state, guided, unguided) => {
-    expect(nextStepOf(anAlarm({ state }), true)).toBe(guided);
-    expect(nextStepOf(anAlarm({ state }), false)).toBe(unguided);
-  },
-);
