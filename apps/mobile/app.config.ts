@@ -51,6 +51,8 @@ export default {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A restored copy of the queue would be sent from a second phone.
     allowBackup: false,
+    // With the user's consent, it lets critical alarms pass Do Not Disturb.
+    permissions: ['android.permission.ACCESS_NOTIFICATION_POLICY'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { severitySchema } from './alarms/alarm';
+import { type Severity, severitySchema } from './alarms/alarm';
 import type { Message } from './alerts/message';
 import { doneSchema, text } from './common';
 import type { Endpoint } from './endpoint';
@@ -27,6 +27,25 @@ export const pushMessageOf = (message: Message): PushMessage => ({
   notice: message.notice,
 });
 
+/** The Android channels that the server names and the app creates. */
+export const ALERT_CHANNELS = {
+  critical: 'critical-alarms',
+  other: 'alarms',
+} as const;
+
+export const alertChannelOf = (severity: Severity) =>
+  severity === 'critical' ? ALERT_CHANNELS.critical : ALERT_CHANNELS.other;
+
+/** The file in the app that a critical alarm plays. */
+export const CRITICAL_SOUND = 'critical_alarm.wav';
+
+/** A test has no message, and goes the way of a critical alarm. */
+export const pushSeverityOf = (message: PushMessage | null | undefined) =>
+  message?.severity ?? 'critical';
+
+/** How the app knows a pushed test, also among the notifications on screen. */
+export const TEST_PUSH_TAG = 'test-notification';
+
 export const testOutcomeSchema = z.enum([
   'sent',
   'no_gateway',
@@ -44,6 +63,8 @@ export const pushApi = {
     body: z.object({
       token: text(1, 1000).regex(/^[ -~]*$/, 'Must be plain ASCII'),
       platform: z.enum(['ios', 'android']),
+      /** An iPhone whose build and user both allow critical alerts. */
+      allowsCriticalAlerts: z.boolean().default(false),
     }),
     response: doneSchema,
   },

@@ -125,6 +125,10 @@ describe('by default', () => {
     );
   });
 
+  test('Android can let critical alarms pass Do Not Disturb', () => {
+    expect(app.permissions).toContain('ACCESS_NOTIFICATION_POLICY');
+  });
+
   test('Android vibrates, makes no cloud backup and trusts only the system', () => {
     expect(app.permissions).toEqual(
       expect.arrayContaining(['ACCESS_FINE_LOCATION', 'INTERNET', 'VIBRATE']),

@@ -65,6 +65,7 @@ test('without permission, Overview links to settings and alerts come in the app'
   ports.pushScript.permission = 'denied';
   const alarm = anAlarm();
   await openApp('/', { server: fakeServer({ alarms: [alarm] }), ports });
+  await tap(/You could miss an alarm. Notifications are off/);
   await tap('Open settings');
   expect(ports.pushScript.settingsOpened).toBe(1);
 
@@ -118,7 +119,7 @@ test('the settings go to the server, and a test says what came of it', async () 
   server.on(pushApi.sendTest, () => ({ outcome: 'no_gateway' }));
   const { ports } = await openApp('/notifications', { server });
   await screen.findByText('East Jn');
-  await screen.findByText(/The server has no push gateway/);
+  await screen.findByText('The server has no push gateway');
 
   await tap(/Major alarms/, 'switch');
   await waitFor(() =>

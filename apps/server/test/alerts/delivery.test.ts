@@ -174,3 +174,40 @@ test('a test notification reaches only the caller, and says how it went', async 
   gateway.behave = () => 'fail';
   expect(await outcome(phone)).toBe('gateway_failed');
 });
+
+test('a critical alarm and a test take the loudest way that each phone has', async () => {
+  const { addPhone, raise, allSent } = await setUp();
+  const phones = [
+    await addPhone(),
+    await addPhone({ platform: 'ios' }),
+    await addPhone({ platform: 'ios', allowsCriticalAlerts: true }),
+  ];
+  const lastOfEach = () => phones.map(({ pushes }) => pushes().at(-1));
+  const channel = (channel_id) => ({
+    android: { priority: 'high', notification: { channel_id } },
+  });
+  const name = 'critical_alarm.wav';
+  const loudest = [
+    channel('critical-alarms'),
+    { interruption_level: 'time-sensitive', sound: name },
+    { interruption_level: 'critical', sound: { critical: 1, name, volume: 1 } },
+  ];
+  const usual = { interruption_level: 'time-sensitive', sound: 'default' };
+
+  await raise({ faultCode: 'A', severity: 'critical' });
+  await allSent();
+  expect(lastOfEach()).toMatchObject(loudest);
+  await raise({ faultCode: 'B', severity: 'major' });
+  await allSent();
+  expect(lastOfEach()).toMatchObject([channel('alarms'), usual, usual]);
+  for (const phone of phones) await phone.call(pushApi.sendTest);
+  expect(lastOfEach()).toMatchObject(loudest);
+
+  const [, iphone] = phones;
+  const body = { token: iphone.pushToken, platform: 'ios' };
+  await iphone.call(pushApi.registerToken, {
+    body: { ...body, allowsCriticalAlerts: true },
+  });
+  await iphone.call(pushApi.sendTest);
+  expect(iphone.pushes().at(-1)).toMatchObject(loudest[2]);
+});

@@ -68,11 +68,12 @@ async function railwayWithPhones(server, gateway) {
     /** A user with a registered phone; `pushes` is what it has been sent. */
     async addPhone({
       platform = 'android',
+      allowsCriticalAlerts = false,
       pushToken = `${randomUUID()}${randomUUID()}`,
       ...values
     } = {}) {
       const user = await addUser({ areaIds: ['harbour'], ...values });
-      const body = { token: pushToken, platform };
+      const body = { token: pushToken, platform, allowsCriticalAlerts };
       await user.call(pushApi.registerToken, { body });
       const pushes = () => gateway.to(pushToken);
       const titles = () => pushes().map(({ title }) => title);

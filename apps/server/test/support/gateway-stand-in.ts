@@ -16,8 +16,15 @@ const notificationSchema = z
       platform: z.literal(1),
       topic: z.string().min(1),
       collapse_id: z.string().max(64).optional(),
-      interruption_level: z.literal('time-sensitive'),
-      sound: z.string(),
+      interruption_level: z.enum(['time-sensitive', 'critical']),
+      sound: z.union([
+        z.enum(['default', 'critical_alarm.wav']),
+        z.strictObject({
+          critical: z.literal(1),
+          name: z.literal('critical_alarm.wav'),
+          volume: z.number().gt(0).max(1),
+        }),
+      ]),
       data: z.strictObject({ body: z.looseObject({}) }),
     }),
     z.strictObject({
@@ -26,13 +33,18 @@ const notificationSchema = z
       android: z.strictObject({
         priority: z.literal('high'),
         notification: z.strictObject({
-          channel_id: z.string(),
+          channel_id: z.enum(['alarms', 'critical-alarms']),
           tag: z.string().optional(),
         }),
       }),
       data: z.looseObject({}),
     }),
   ])
+  .refine(
+    ({ interruption_level, sound }) =>
+      (interruption_level === 'critical') === (typeof sound === 'object'),
+    'A critical alert needs both its level and a critical sound',
+  )
   .refine(
     ({ tokens, ...payload }) =>
       Buffer.byteLength(JSON.stringify(payload)) <= 4096,

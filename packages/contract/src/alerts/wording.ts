@@ -108,6 +108,3 @@ export function alertText(
 
 export const testNotificationText = (language: string) =>
   PHRASES[appLanguageOf(language)].test;
-
-/** The Android channel that the server names and the app creates. */
-export const ALERT_CHANNEL_ID = 'alarms';

@@ -10,6 +10,7 @@ import {
   type Endpoint,
   logbookApi,
   PROBLEM_STATUS,
+  pushApi,
   syncApi,
   toAssetRow,
 } from '@fault-tracker/contract';
@@ -113,6 +114,8 @@ export function fakeServer(given = {}) {
   server.on(accountsApi.refresh, session);
   server.on(accountsApi.signOut, () => ({ ok: true }));
   server.on(accountsApi.updateMe, ({ body }) => Object.assign(data.user, body));
+  server.on(pushApi.status, () => ({ gatewayConfigured: true }));
+  server.on(pushApi.registerToken, () => ({ ok: true }));
   server.on(alarmsApi.list, () => ({ items: [], nextCursor: null }));
   server.on(logbookApi.list, () => ({ items: [], nextCursor: null }));
   server.on(syncApi.changes, () => ({

@@ -5,7 +5,7 @@ import {
 } from '@fault-tracker/contract';
 import { addDays } from 'date-fns/addDays';
 import { isAfter } from 'date-fns/isAfter';
-import { eq, ne } from 'drizzle-orm';
+import { eq, ne, or } from 'drizzle-orm';
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
@@ -55,7 +55,10 @@ export const accountsFeature = (runtime: Runtime): Feature => ({
         .onConflictDoUpdate({
           target: pushTokens.token,
           set: row,
-          setWhere: ne(pushTokens.sessionId, sessionId),
+          setWhere: or(
+            ne(pushTokens.sessionId, sessionId),
+            ne(pushTokens.allowsCriticalAlerts, body.allowsCriticalAlerts),
+          ),
         })
         .returning();
       // Managers' phones show who can be reached.

@@ -76,6 +76,7 @@ export const pushTokens = pgTable(
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),
     platform: text().$type<'ios' | 'android'>().notNull(),
+    allowsCriticalAlerts: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.orgId, table.userId),

@@ -25,7 +25,7 @@ export interface Situation {
   untaken: Pick<Alert, 'assetId' | 'severity' | 'assigneeId'>[] | null;
 }
 
-/** One notification for phones that share a language and a platform. */
+/** One notification for phones that share a language and a push format. */
 export interface Planned {
   phones: [Phone, ...Phone[]];
   bundle: Bundle;
@@ -113,7 +113,8 @@ export function planPushes(
     if (!person || indexes.length === 0) return [];
     const untakenCount = countUntaken(person);
     const language = appLanguageOf(phone.language);
-    const key = [indexes, untakenCount, person.role, language, phone.platform];
+    const format = [phone.platform, phone.allowsCriticalAlerts];
+    const key = [indexes, untakenCount, person.role, language, format];
     return { phone, person, indexes, untakenCount, key: key.join(' ') };
   });
 

@@ -1,14 +1,9 @@
-import {
-  ALERT_CHANNEL_ID,
-  type NotificationText,
-  pushKeyOf,
-  type PushMessage,
-} from '@fault-tracker/contract';
 import { groupBy, sumBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import type { Config } from '../../core/config';
 import { outboundHttp } from '../../core/outbound-http';
+import { type Push, toNotification } from './push-payload';
 
 const TIMEOUT_MS = 10_000;
 const MAX_NOTIFICATIONS_PER_CALL = 100;
@@ -28,16 +23,6 @@ const BAD_TOKEN = /BadDeviceToken/;
 const UNCONFIRMED = 'The gateway did not say how many pushes it took';
 /** The token of a failure that concerns a whole notification. */
 const ALL_TOKENS = '';
-
-export type Platform = 'ios' | 'android';
-
-/** One notification, for any number of phones of one platform. */
-export interface Push extends NotificationText {
-  platform: Platform;
-  tokens: string[];
-  /** Null in a test notification, which opens nothing. */
-  message: PushMessage | null;
-}
 
 export interface Delivery<Sent extends Push> {
   push: Sent;
@@ -190,32 +175,4 @@ function intoCalls<Sent extends Push>(pushes: Sent[]): Sent[][] {
     }
   }
   return calls;
-}
-
-function toNotification(push: Push, iosTopic: string) {
-  const { tokens, title, body, message } = push;
-  const common = { tokens, title, message: body, priority: 'high' };
-  // The phone replaces a notification that has the same tag or collapse id.
-  const tag = message ? pushKeyOf(message) : undefined;
-  return push.platform === 'ios'
-    ? {
-        ...common,
-        platform: 1,
-        topic: iosTopic,
-        collapse_id: tag,
-        interruption_level: 'time-sensitive',
-        sound: 'default',
-        // expo-notifications reads custom data on iOS only from `body`.
-        data: { body: message ?? {} },
-      }
-    : {
-        ...common,
-        platform: 2,
-        // Before 1.21.3, gorush ignores the other priority beside this object.
-        android: {
-          priority: 'high',
-          notification: { channel_id: ALERT_CHANNEL_ID, tag },
-        },
-        data: message ?? {},
-      };
 }

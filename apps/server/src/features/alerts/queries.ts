@@ -33,6 +33,7 @@ export const readPhones = (scope: Reader, where?: SQL) =>
       {
         token: pushTokens.token,
         platform: pushTokens.platform,
+        allowsCriticalAlerts: pushTokens.allowsCriticalAlerts,
         language: users.language,
         userId: users.id,
       },

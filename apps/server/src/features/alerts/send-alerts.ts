@@ -81,6 +81,7 @@ function messagePushes({ message, tokens }: PushBatch, phones: Phone[]) {
     .map((phone): RoundPush => ({
       ...message.texts[appLanguageOf(phone.language)],
       platform: phone.platform,
+      allowsCriticalAlerts: phone.allowsCriticalAlerts,
       tokens: [phone.token],
       message: pushMessageOf(message),
       content: { phones: [phone], covers: [message] },
@@ -129,13 +130,14 @@ async function alertPushes(
 
   return plan.flatMap((planned) => {
     const { alarmId, severity, notice, actorId } = planned.bundle.lead;
-    const [{ language, platform }] = planned.phones;
+    const [{ language, platform, allowsCriticalAlerts }] = planned.phones;
     const subject = subjects.get(alarmId);
     if (!subject) return [];
     const context = { ...planned, now, actorName: names.get(actorId ?? '') };
     return {
       ...alertText(language, planned.bundle, subject, context),
       platform,
+      allowsCriticalAlerts,
       tokens: planned.phones.map(({ token }) => token),
       message: { alarmId, severity, notice },
       content: planned,

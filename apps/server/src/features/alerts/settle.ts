@@ -5,7 +5,8 @@ import { anyOf } from '../../core/database/columns';
 import type { Writer } from '../../core/scope/writer';
 import { pushTokens } from '../accounts/tables';
 import { type Receipt, recordReceipts } from './history';
-import type { Delivery, Push } from './push-gateway';
+import type { Delivery } from './push-gateway';
+import type { Push } from './push-payload';
 import type { Phone } from './queries';
 import { type PushBatch, pushJob } from './queue';
 

@@ -11,7 +11,7 @@ import { pushGatewayOf } from './push-gateway';
 import { readPhones } from './queries';
 import { dropDeadTokens } from './settle';
 
-/** Takes the same way to the phone as an alert, once and at once. */
+/** Takes the same way to the phone as a critical alarm, once and at once. */
 export async function sendTestNotification(
   scope: Scope,
   config: Config,
@@ -21,9 +21,10 @@ export async function sendTestNotification(
   if (!gateway) return 'no_gateway';
   const phones = await readPhones(scope, eq(pushTokens.userId, userId));
   const deliveries = await gateway.send(
-    phones.map(({ token, platform, language }) => ({
+    phones.map(({ token, platform, allowsCriticalAlerts, language }) => ({
       ...testNotificationText(language),
       platform,
+      allowsCriticalAlerts,
       tokens: [token],
       message: null,
     })),

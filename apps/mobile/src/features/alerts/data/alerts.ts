@@ -16,6 +16,7 @@ import type {
   Notifier,
   PushChannel,
 } from '../domain/push-channel';
+import { createPushTest } from './push-test';
 import { createRegistration } from './registration';
 import { createSeenLedger } from './seen-ledger';
 import { watchReplica } from './watch-replica';
@@ -25,6 +26,8 @@ export interface AlertPorts {
   notifier: Notifier;
 }
 
+const UNKNOWN = { loudness: null, registration: null, lastTest: null };
+
 export function createAlerts(
   core: Core,
   { push, notifier, foreground }: AlertPorts & { foreground: Foreground },
@@ -33,20 +36,32 @@ export function createAlerts(
   const { platform, openSettings } = notifier;
   const store = createStore<AlertsState>(() => ({
     permission: null,
+    ...UNKNOWN,
     tap: null,
     unshown: [],
   }));
   const isNewNotice = createSeenLedger(userStore, 'notices');
   const isNewTap = createSeenLedger(userStore, 'taps');
-  const registration = createRegistration(core, push, platform);
+  const registration = createRegistration(core, push);
+  const pushTest = createPushTest(core, push, store);
 
   async function refresh({ ask = false } = {}) {
+    const account = session.account();
     let permission = await notifier.permission();
-    if (ask && permission === 'undetermined') {
-      permission = await notifier.requestPermission();
+    // An iPhone that allows alerts may not have been asked about critical ones.
+    const mayAsk =
+      permission === 'undetermined' ||
+      (permission === 'granted' && platform === 'ios');
+    if (ask && mayAsk) permission = await notifier.requestPermission();
+    if (permission !== 'granted' || !platform) {
+      return store.setState({ permission, loudness: null });
     }
-    store.setState({ permission });
-    if (permission === 'granted') await registration.ensure();
+    const loudness = await notifier.loudness();
+    store.setState({ permission, loudness });
+    await pushTest.lookOnScreen();
+    const outcome = await registration.ensure(platform, loudness);
+    if (session.account() === account)
+      store.setState({ registration: outcome });
   }
 
   const showInApp = (announcement: Announcement) =>
@@ -87,6 +102,7 @@ export function createAlerts(
     // A browser lets a page ask only after a click.
     void refresh({ ask: platform !== null });
     const stops = [
+      pushTest.watch(),
       push.onMessage((announcement) => {
         void announce(announcement);
         void sync.syncNow();
@@ -112,7 +128,7 @@ export function createAlerts(
       registration.forget();
       const { status } = session.store.getState().session;
       if (status === 'signedOut') notifier.dismissAll();
-      store.setState({ unshown: [] });
+      store.setState({ ...UNKNOWN, unshown: [] });
     };
   });
 
@@ -120,7 +136,7 @@ export function createAlerts(
     store,
     platform,
     openSettings,
-    requestPermission: () => refresh({ ask: true }),
+    setUp: () => refresh({ ask: true }),
 
     async takeTap() {
       const { tap } = store.getState();
@@ -145,9 +161,8 @@ export function createAlerts(
       await refresh({ ask: true });
       if (store.getState().permission !== 'granted') return ok('not_allowed');
       if (!platform) return ok(await showTest('browser'));
-      return (await api.call(pushApi.sendTest, {})).asyncMap<TestResult>(
-        async ({ outcome }) =>
-          outcome === 'no_gateway' ? showTest(outcome) : outcome,
+      return (await pushTest.send()).asyncMap<TestResult>(async (outcome) =>
+        outcome === 'no_gateway' ? showTest(outcome) : outcome,
       );
     },
   };

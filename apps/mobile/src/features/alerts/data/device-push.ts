@@ -1,18 +1,12 @@
-import {
-  ALERT_CHANNEL_ID,
-  pushKeyOf,
-  pushMessageSchema,
-} from '@fault-tracker/contract';
-import { openSettings } from 'expo-linking';
+import { pushMessageSchema, TEST_PUSH_TAG } from '@fault-tracker/contract';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 
-import { i18n } from '@/core/translations';
-
-import type { Notifier, PushChannel, Tap } from '../domain/push-channel';
+import type { PushChannel, Tap } from '../domain/push-channel';
 import { createListeners } from './listeners';
 
-const isAndroid = Platform.OS === 'android';
+/** Without signal, iOS neither gives a token nor fails. */
+const TOKEN_TIMEOUT_MS = 30_000;
 
 const messageOf = ({ request }: Notifications.Notification) =>
   pushMessageSchema.safeParse(request.content.data).data;
@@ -37,13 +31,24 @@ Notifications.setNotificationHandler({
   },
 });
 
+/** Of a push that Android itself showed, only the identifier holds the tag. */
+const isTest = ({ request }: Notifications.Notification) =>
+  request.identifier.includes(TEST_PUSH_TAG) ||
+  request.content.data?.tag === TEST_PUSH_TAG;
+
+const shownTests = async () =>
+  (await Notifications.getPresentedNotificationsAsync()).filter(isTest);
+
 const taps = createListeners<Tap>();
+const tests = createListeners<void>();
 
 function reportTap(response: Notifications.NotificationResponse | null) {
-  const message = response && messageOf(response.notification);
-  if (!message) return;
-  const { request, date } = response.notification;
-  taps.emit({ ...message, tapId: `${request.identifier} ${date}` });
+  if (!response) return;
+  const { notification } = response;
+  const message = messageOf(notification);
+  const tapId = `${notification.request.identifier} ${notification.date}`;
+  if (message) taps.emit({ ...message, tapId });
+  if (isTest(notification)) tests.emit();
   Notifications.clearLastNotificationResponse();
 }
 
@@ -51,19 +56,17 @@ function reportTap(response: Notifications.NotificationResponse | null) {
 Notifications.addNotificationResponseReceivedListener(reportTap);
 reportTap(Notifications.getLastNotificationResponse());
 
-/** Android neither asks for permission nor gives a token without a channel. */
-async function createChannel() {
-  if (!isAndroid) return;
-  await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-    name: i18n.t('channel', { ns: 'alerts' }),
-    importance: Notifications.AndroidImportance.MAX,
-  });
-}
+Notifications.addNotificationReceivedListener((notification) => {
+  if (isTest(notification)) tests.emit();
+});
 
 export const push: PushChannel = {
   async register() {
-    await createChannel();
-    return String((await Notifications.getDevicePushTokenAsync()).data);
+    const { data } = await withTimeout(
+      Notifications.getDevicePushTokenAsync,
+      TOKEN_TIMEOUT_MS,
+    );
+    return String(data);
   },
   onMessage(listener) {
     const subscription = Notifications.addNotificationReceivedListener(
@@ -77,43 +80,11 @@ export const push: PushChannel = {
     return () => subscription.remove();
   },
   onOpen: taps.add,
-};
-
-/** Android lets a user switch off one channel and keep the app's permission. */
-async function isChannelOff() {
-  if (!isAndroid) return false;
-  const channel =
-    await Notifications.getNotificationChannelAsync(ALERT_CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE;
-}
-
-async function permissionOf(
-  answer: Notifications.NotificationPermissionsStatus,
-) {
-  if (answer.granted) return (await isChannelOff()) ? 'denied' : 'granted';
-  return answer.canAskAgain ? 'undetermined' : 'denied';
-}
-
-export const notifier: Notifier = {
-  platform: isAndroid ? 'android' : 'ios',
-  permission: () => Notifications.getPermissionsAsync().then(permissionOf),
-  async requestPermission() {
-    await createChannel();
-    return permissionOf(await Notifications.requestPermissionsAsync());
+  onTest: tests.add,
+  isTestShown: async () => (await shownTests()).length > 0,
+  async dismissTest() {
+    for (const { request } of await shownTests()) {
+      await Notifications.dismissNotificationAsync(request.identifier);
+    }
   },
-  async show({ title, body }, message) {
-    await Notifications.scheduleNotificationAsync({
-      identifier: message && pushKeyOf(message),
-      content: {
-        title,
-        body,
-        data: message,
-        sound: true,
-        interruptionLevel: 'timeSensitive',
-      },
-      trigger: isAndroid ? { channelId: ALERT_CHANNEL_ID } : null,
-    });
-  },
-  dismissAll: () => void Notifications.dismissAllNotificationsAsync(),
-  openSettings: () => void openSettings(),
 };

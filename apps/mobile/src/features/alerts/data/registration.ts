@@ -2,27 +2,32 @@ import { pushApi } from '@fault-tracker/contract';
 
 import type { Core } from '@/core/create-core';
 
-import type { Notifier, PushChannel } from '../domain/push-channel';
+import type { Registration } from '../domain/alerts';
+import type { Loudness, PushChannel } from '../domain/push-channel';
 
 /** Gives the server this phone's token, unless it has it for this sign-in. */
 export function createRegistration(
   { api, sync }: Pick<Core, 'api' | 'sync'>,
   push: PushChannel,
-  platform: Notifier['platform'],
 ) {
-  let registered: string | undefined;
+  let lastSent: string | undefined;
 
   return {
-    forget: () => (registered = undefined),
-    async ensure() {
-      if (!platform) return;
-      // No signal, or a build without push credentials: a later try may work.
+    forget: () => (lastSent = undefined),
+    async ensure(
+      platform: 'ios' | 'android',
+      { bypass }: Loudness,
+    ): Promise<Registration> {
       const token = await push.register().catch(() => undefined);
-      const stored = sync.view.getState().user?.pushTokens ?? [];
-      if (!token || (token === registered && stored.includes(token))) return;
-      const body = { token, platform };
+      if (!token) return 'no_token';
+      const allowsCriticalAlerts = platform === 'ios' && bypass === 'on';
+      const body = { token, platform, allowsCriticalAlerts };
+      const isStored = sync.view.getState().user?.pushTokens.includes(token);
+      if (isStored && lastSent === JSON.stringify(body)) return 'registered';
+
       const result = await api.call(pushApi.registerToken, { body });
-      if (result.isOk()) registered = token;
+      if (result.isOk()) lastSent = JSON.stringify(body);
+      return result.isOk() || isStored ? 'registered' : 'not_sent';
     },
   };
 }

@@ -7,6 +7,7 @@ import type * as z from 'zod';
 
 import type {
   Announcement,
+  Loudness,
   Notifier,
   Permission,
   PushChannel,
@@ -26,6 +27,7 @@ export function createScriptedPush() {
     permission: 'granted' as Permission,
     /** What the user answers when asked for permission. */
     answer: 'granted' as Permission,
+    loudness: { hasSound: true, bypass: 'on' } as Loudness,
     shown: [] as (NotificationText & { message?: PushMessage })[],
     settingsOpened: 0,
     receive(
@@ -43,11 +45,15 @@ export function createScriptedPush() {
     register: async () => script.token,
     onMessage: messages.add,
     onOpen: taps.add,
+    onTest: () => () => undefined,
+    isTestShown: async () => false,
+    dismissTest: async () => undefined,
   };
   const notifier: Notifier = {
     platform: 'android',
     permission: async () => script.permission,
     requestPermission: async () => (script.permission = script.answer),
+    loudness: async () => script.loudness,
     show: async (text, message) => void script.shown.push({ ...text, message }),
     dismissAll: () => void script.shown.splice(0),
     openSettings: () => void (script.settingsOpened += 1),

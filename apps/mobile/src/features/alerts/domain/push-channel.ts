@@ -23,9 +23,25 @@ export interface PushChannel {
   onMessage(listener: (message: Announcement) => void): Unsubscribe;
   /** Also reports the tap that started the app. */
   onOpen(listener: (tap: Tap) => void): Unsubscribe;
+  /** A pushed test arrived in the open app, or was tapped. */
+  onTest(listener: () => void): Unsubscribe;
+  /** Whether a pushed test is among the notifications on screen. */
+  isTestShown(): Promise<boolean>;
+  dismissTest(): Promise<void>;
 }
 
 export type Permission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+
+/** How the system's settings let an alert be heard. */
+export interface Loudness {
+  /** False if the user has silenced the app, or one of its alarm channels. */
+  hasSound: boolean;
+  /** Whether a critical alarm passes Do Not Disturb; on iOS, also the mute switch. */
+  bypass: 'on' | 'off' | 'unavailable';
+}
+
+/** The last two exist only on Android. */
+export type SettingsPage = 'app' | 'criticalChannel' | 'doNotDisturbAccess';
 
 /** The system's own notifications. A tap on one arrives through the channel. */
 export interface Notifier {
@@ -33,9 +49,11 @@ export interface Notifier {
   platform: 'ios' | 'android' | null;
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
+  loudness(): Promise<Loudness>;
+  /** Rejects if the system would not show it. Without a message it is a test. */
   show(text: NotificationText, message?: PushMessage): Promise<void>;
   /** Takes this app's notifications off the screen, pushed ones included. */
   dismissAll(): void;
   /** Null where the app cannot open the system's settings. */
-  openSettings: (() => void) | null;
+  openSettings: ((page: SettingsPage) => void) | null;
 }

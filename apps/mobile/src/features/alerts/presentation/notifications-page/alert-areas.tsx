@@ -1,5 +1,4 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Section } from '@/core/components';
@@ -11,24 +10,16 @@ export function AlertAreas() {
   const assetOf = useAssetLookup();
   const names = areaIds.map((id) => assetOf(id)?.name ?? id).join(', ');
   const isManager = role === 'manager';
+  if (!isManager && !names) return null;
 
   return (
     <Section title={t('areas.title')}>
-      {isManager || names ? (
-        <ListRow
-          icon={MapPin}
-          tone="action"
-          title={isManager ? t('areas.all') : names}
-          subtitle={t(isManager ? 'areas.allHint' : 'areas.someHint')}
-        />
-      ) : (
-        <ListRow
-          icon={MapPinOff}
-          tone="major"
-          title={t('areas.none')}
-          subtitle={t('areas.noneHint')}
-        />
-      )}
+      <ListRow
+        icon={MapPin}
+        tone="action"
+        title={isManager ? t('areas.all') : names}
+        subtitle={t(isManager ? 'areas.allHint' : 'areas.someHint')}
+      />
     </Section>
   );
 }

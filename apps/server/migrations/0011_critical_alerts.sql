@@ -1,0 +1,1 @@
+ALTER TABLE "push_tokens" ADD COLUMN "allows_critical_alerts" boolean DEFAULT false NOT NULL;
