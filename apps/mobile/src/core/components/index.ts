@@ -32,6 +32,7 @@ export * from './layout/frosted-panel';
 export * from './layout/page';
 export * from './layout/tiles';
 export * from './layout/title-block';
+export * from './overlays/open-in-browser';
 export * from './overlays/overlay-host';
 export * from './overlays/sheet';
 export { confirm, dismissOverlays, showNotice } from './overlays/overlay-store';

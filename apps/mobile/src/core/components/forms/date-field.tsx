@@ -32,27 +32,33 @@ export function DateField({
   const format = useFormat();
   const [isUnfolded, setUnfolded] = useState(false);
   const start = value ?? max ?? min;
+  const choose = (date: Date) =>
+    onChange(formatISO(date, { representation: 'date' }));
   const picker = {
     value: start ? parseISO(start) : startOfToday(),
     minimumDate: min ? parseISO(min) : undefined,
     maximumDate: max ? parseISO(max) : undefined,
     onValueChange(_event: unknown, date: Date) {
       setUnfolded(false);
-      onChange(formatISO(date, { representation: 'date' }));
+      choose(date);
     },
   };
+
+  function open() {
+    // As a component, Android's dialog would start over at each render.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
+    // iOS reports no tap on the day that it shows as chosen.
+    if (!isUnfolded) choose(picker.value);
+    setUnfolded(!isUnfolded);
+  }
+
   return (
     <>
       <SelectField
         label={label}
         value={value && format.date(parseISO(value))}
         placeholder={t('anyDate')}
-        // As a component, Android's dialog would start over at each render.
-        onPress={() =>
-          Platform.OS === 'android'
-            ? DateTimePickerAndroid.open(picker)
-            : setUnfolded(!isUnfolded)
-        }
+        onPress={open}
       />
       {isUnfolded && (
         <DateTimePicker {...picker} display="inline" locale={format.locale} />

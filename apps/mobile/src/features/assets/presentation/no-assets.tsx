@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { openBrowserAsync } from 'expo-web-browser';
 import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/core/components';
+import { EmptyState, openInBrowser } from '@/core/components';
 import { useServerUrl } from '@/core/session';
 import { useUser } from '@/core/sync';
 
@@ -22,7 +21,7 @@ export function NoAssets() {
           ? {
               icon: Plus,
               label: t('noAssets.add'),
-              onPress: () => void openBrowserAsync(`${serverUrl}/console/`),
+              onPress: () => openInBrowser(`${serverUrl}/console/`),
             }
           : { label: t('noAssets.ask'), onPress: () => router.push('/support') }
       }

@@ -1,12 +1,11 @@
 import type { EquipmentDocument } from '@fault-tracker/contract';
-import { openBrowserAsync } from 'expo-web-browser';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Shimmer } from '@/core/components';
+import { ListRow, openInBrowser, Shimmer } from '@/core/components';
 import { useFailureNotice } from '@/core/failures/use-failure-notice';
 import { useIsOnline } from '@/core/sync';
 import { dotted } from '@/core/translations';
@@ -40,7 +39,7 @@ export function DocumentRow({ document, withType }: DocumentRowProps) {
     setOpening(false);
     if (link.isErr()) showFailure(link);
     else if (kind === 'video') setVideoUri(link.value);
-    else await openBrowserAsync(link.value);
+    else openInBrowser(link.value);
   }
 
   return (

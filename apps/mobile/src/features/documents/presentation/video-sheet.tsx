@@ -1,9 +1,13 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Sheet, VideoPlayer } from '@/core/components';
+import {
+  EmptyState,
+  openInBrowser,
+  Sheet,
+  VideoPlayer,
+} from '@/core/components';
 
 interface VideoSheetProps {
   title: string;
@@ -23,7 +27,7 @@ export function VideoSheet({ title, uri, onClose }: VideoSheetProps) {
           title={t('video.failed')}
           action={{
             label: t('video.inBrowser'),
-            onPress: () => void openBrowserAsync(uri),
+            onPress: () => openInBrowser(uri),
           }}
         />
       ) : (
