@@ -12,8 +12,8 @@ const [untransformed, ...neverTransformed] = transformIgnorePatterns;
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/src', '<rootDir>/test/screens'],
-  testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+  roots: ['<rootDir>/src', '<rootDir>/test/screens', '<rootDir>/test/device'],
+  testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: [
     '<rootDir>/test/screens/support/native-modules.ts',
     '<rootDir>/test/screens/support/fail-on-console-error.ts',
