@@ -96,3 +96,13 @@ test('a result that is taken back counts nowhere', async () => {
   await record(outcome(0, null));
   expect(await rate()).toEqual([0, 0.8]);
 });
+
+test("taking a result back leaves an earlier fix's standing", async () => {
+  const { outcome, record, rate } = await setUp();
+  await record({ ...outcome(0, false), fixId: randomUUID() });
+  const before = await rate();
+  const fixId = randomUUID();
+  await record({ ...outcome(0, true), fixId });
+  await record({ ...outcome(0, null), fixId });
+  expect(await rate()).toEqual(before);
+});

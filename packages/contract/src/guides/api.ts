@@ -16,6 +16,8 @@ export const actionOutcomeSchema = z.object({
   id: uuidSchema,
   alarmId: uuidSchema,
   actionId: guidePartIdSchema,
+  /** Tells the fixes on one alarm apart, so that each takes back only its own. */
+  fixId: uuidSchema.optional(),
   /** Null, or left out, takes the result back. */
   fixed: z.boolean().nullable().default(null),
 });

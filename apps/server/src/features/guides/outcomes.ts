@@ -4,7 +4,7 @@ import type {
   OutcomeTally,
   QueuedWriteTimes,
 } from '@fault-tracker/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, or } from 'drizzle-orm';
 
 import { correctedTime } from '../../core/corrected-time';
 import { anyOf } from '../../core/database/columns';
@@ -30,7 +30,7 @@ export async function recordOutcome(
   writtenCode: string,
   outcome: ActionOutcome & QueuedWriteTimes,
 ) {
-  const { id, alarmId, actionId, fixed } = outcome;
+  const { id, alarmId, actionId, fixId, fixed } = outcome;
   await tx.get(alarms, eq(alarms.id, alarmId), 'Alarm');
   if (await tx.find(actionOutcomes, eq(actionOutcomes.id, id))) return;
 
@@ -39,27 +39,55 @@ export async function recordOutcome(
   const isKnown = !!stored?.guide.actions.some(
     (action) => action.id === actionId,
   );
+  const onAlarm = and(
+    eq(actionOutcomes.faultCode, faultCode),
+    eq(actionOutcomes.actionId, actionId),
+    eq(actionOutcomes.alarmId, alarmId),
+  );
   const [replaced] = await tx.update(
     actionOutcomes,
-    and(countedFor(faultCode, [actionId]), eq(actionOutcomes.alarmId, alarmId)),
+    and(onAlarm, eq(actionOutcomes.counted, true)),
     { counted: false },
   );
+  const ofThisFix = or(
+    isNull(actionOutcomes.fixId),
+    fixId ? eq(actionOutcomes.fixId, fixId) : undefined,
+  );
+  await tx.update(actionOutcomes, and(onAlarm, ofThisFix), { fixed: null });
+  const occurredAt = correctedTime(outcome, tx.now);
   await tx.insert(actionOutcomes, {
     id,
     faultCode,
     actionId,
     alarmId,
+    fixId,
     fixed,
-    counted: isKnown && fixed !== null,
-    occurredAt: correctedTime(outcome, tx.now),
+    counted: false,
+    occurredAt,
   });
   if (!stored || !isKnown) return;
 
+  // A result that is taken back gives way to an earlier fix's, if there is one.
+  const [standing] =
+    fixed === null
+      ? await tx
+          .select(actionOutcomes, and(onAlarm, isNotNull(actionOutcomes.fixed)))
+          .orderBy(desc(actionOutcomes.occurredAt))
+          .limit(1)
+      : [outcome];
+  if (standing) {
+    await tx.update(actionOutcomes, eq(actionOutcomes.id, standing.id), {
+      counted: true,
+    });
+  }
   const before = stored.tallies.find((tally) => tally.actionId === actionId);
   const after = {
     actionId,
-    count: (before?.count ?? 0) + Number(fixed !== null) - Number(!!replaced),
-    fixed: (before?.fixed ?? 0) + Number(fixed) - Number(replaced?.fixed ?? 0),
+    count: (before?.count ?? 0) + Number(!!standing) - Number(!!replaced),
+    fixed:
+      (before?.fixed ?? 0) +
+      Number(!!standing?.fixed) -
+      Number(!!replaced?.fixed),
   };
   await tx.update(guides, eq(guides.faultCode, faultCode), {
     tallies: [...stored.tallies.filter((tally) => tally !== before), after],

@@ -39,7 +39,8 @@ export const actionOutcomes = pgTable(
     faultCode: text().notNull(),
     actionId: text().notNull(),
     alarmId: uuid().notNull(),
-    /** Null where the result was taken back. */
+    fixId: uuid(),
+    /** Null where the result was taken back or corrected. */
     fixed: boolean(),
     /** False once a later outcome replaced it, or its action was removed. */
     counted: boolean().notNull(),

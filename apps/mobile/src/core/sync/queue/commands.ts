@@ -66,6 +66,7 @@ const otherCommandSchema = z.discriminatedUnion('kind', [
     alarmId: z.string(),
     actionId: z.string(),
     fixed: z.boolean().nullable(),
+    fixId: z.string().optional(),
   }),
   command('feedback', {
     type: z.enum(FEEDBACK_TYPES),

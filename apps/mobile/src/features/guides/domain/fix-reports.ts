@@ -40,7 +40,7 @@ export async function reportStart(
 /** Queues the outcomes that are new or taken back. The last one counts. */
 export async function reportOutcomes(
   { enqueue }: ReportServices,
-  { alarmId, guide, moves, reported }: Fix,
+  { alarmId, entryId, guide, moves, reported }: Fix,
 ): Outcome<Marks> {
   const known = new Map(reported);
   const outcomes = outcomesOf(moves);
@@ -53,6 +53,7 @@ export async function reportOutcomes(
       faultCode: guide.faultCode,
       alarmId,
       actionId,
+      fixId: entryId,
       fixed: outcomes.get(actionId) ?? null,
     });
     if (queued.isErr()) return err(queued.error);

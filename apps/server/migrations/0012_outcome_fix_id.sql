@@ -1,0 +1,1 @@
+ALTER TABLE "action_outcomes" ADD COLUMN "fix_id" uuid;
