@@ -23,7 +23,7 @@ const fold = (text: string) =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/[^\0\u0308\p{L}\p{N}]+/gu, '');
+    .replace(/[^\p{L}\u0308\p{N}\0]+/gu, '');
 
 const withoutDots = (folded: string) => folded.replaceAll(DIAERESIS, '');
 

@@ -10,7 +10,12 @@ const hasId = ({ params }) => params !== undefined;
 
 test("no route shows or changes another organisation's data", async () => {
   const [theirs, ours] = [await usedRailway('Theirs'), await newOrganisation()];
-  const before = await storedRows(theirs.server, theirs.orgId);
+  async function theirRows() {
+    const { clocks, ...rows } = await storedRows(theirs.server, theirs.orgId);
+    // The health check takes every organisation's write lock, which counts.
+    return { ...rows, tableRevisions: clocks[0].table_revisions };
+  }
+  const before = await theirRows();
   // A refusal may repeat the id that it was sent, but nothing else.
   const theirText = new RegExp(`Theirs |${theirs.orgId}|${theirs.admin.id}`);
 
@@ -35,7 +40,7 @@ test("no route shows or changes another organisation's data", async () => {
         expect.soft(status, nameOf(endpoint)).toBe(404);
     }
   }
-  expect(await storedRows(theirs.server, theirs.orgId)).toEqual(before);
+  expect(await theirRows()).toEqual(before);
 });
 
 test('the same requests do reach records of their own organisation', async () => {

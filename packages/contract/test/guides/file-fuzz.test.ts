@@ -77,7 +77,7 @@ test(
               file,
               'guides',
             ];
-            if (value === REMOVE) delete parent[key];
+            if (value === REMOVE) Reflect.deleteProperty(parent, key);
             else parent[key] = structuredClone(value);
           }
           const { data, error } = guideFileSchema.safeParse(
