@@ -1,6 +1,6 @@
 import { createTheme, type CSSVariablesResolver } from '@mantine/core';
 
-/** The values of LOOK.md. */
+/** The colours of the app's theme. */
 const PALETTES = {
   light: {
     ground: '#FFFFFF',
