@@ -9,11 +9,6 @@ jest.mock('@/core/components/content/list-row', () => {
   return { ...actual, ListRow: jest.fn(actual.ListRow) };
 });
 
-// Or a tab that is built in the background would add its rows at any time.
-jest.mock('@/shell/built-ahead', () => ({
-  BuiltAhead: ({ children }) => children,
-}));
-
 const assets = ['A', 'B', 'C'].map((id) =>
   anAsset({ id, name: `Points ${id}`, parentId: null }),
 );

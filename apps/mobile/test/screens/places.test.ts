@@ -320,7 +320,7 @@ describe('Points Analysis', () => {
     await tap('Points at risk');
     expect(
       await screen.findByRole('button', { name: /Points 214A/ }),
-    ).toHaveTextContent(/High risk86\s%/);
+    ).toHaveTextContent(/86\s%.*High risk/);
     await act(async () => router.replace('/asset/P214A'));
     await screen.findByRole('button', { name: 'Points Analysis' });
     await screen.findByText('High risk');
