@@ -40,7 +40,7 @@ const shownTests = async () =>
   (await Notifications.getPresentedNotificationsAsync()).filter(isTest);
 
 const taps = createListeners<Tap>();
-const tests = createListeners<void>();
+const tests = createListeners<Notifications.Notification>();
 
 function reportTap(response: Notifications.NotificationResponse | null) {
   if (!response) return;
@@ -48,7 +48,7 @@ function reportTap(response: Notifications.NotificationResponse | null) {
   const message = messageOf(notification);
   const tapId = `${notification.request.identifier} ${notification.date}`;
   if (message) taps.emit({ ...message, tapId });
-  if (isTest(notification)) tests.emit();
+  if (isTest(notification)) tests.emit(notification);
   Notifications.clearLastNotificationResponse();
 }
 
@@ -57,7 +57,7 @@ Notifications.addNotificationResponseReceivedListener(reportTap);
 reportTap(Notifications.getLastNotificationResponse());
 
 Notifications.addNotificationReceivedListener((notification) => {
-  if (isTest(notification)) tests.emit();
+  if (isTest(notification)) tests.emit(notification);
 });
 
 export const push: PushChannel = {
