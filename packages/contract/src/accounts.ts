@@ -59,6 +59,22 @@ export const credentialsSchema = z.object({
   password: z.string().min(1).max(200),
 });
 
+const passwordChangeSchema = z.object({
+  currentPassword: credentialsSchema.shape.password,
+  newPassword: newPasswordSchema,
+});
+
+/** As a form has it, with the new password typed twice. */
+export const passwordChangeFormSchema = passwordChangeSchema
+  .extend({ repeated: z.string() })
+  .refine(({ newPassword, repeated }) => newPassword === repeated, {
+    path: ['repeated'],
+    error: 'The two passwords differ',
+  });
+
+/** The `reason` of a refused change whose `currentPassword` is wrong. */
+export const WRONG_PASSWORD = 'wrong_password';
+
 export const sessionSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
@@ -112,5 +128,13 @@ export const accountsApi = {
       offDutyUntil: timestampSchema.nullish(),
     }),
     response: userSchema,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/me/password',
+    summary: "Change one's own password, which ends one's other sessions",
+    access: 'user',
+    body: passwordChangeSchema,
+    response: doneSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -13,6 +13,8 @@ import type { Endpoint } from './endpoint';
 import { throwDirectionSchema } from './points';
 
 export const MAX_FEED_BATCH = 1000;
+/** More than Alertmanager can write into the largest body. */
+export const MAX_WEBHOOK_ALERTS = 50_000;
 
 /** Raised for an asset that is reported failed with no fault to explain it. */
 export const EQUIPMENT_FAILED_CODE = 'EQUIPMENT_FAILED';
@@ -97,7 +99,7 @@ export const webhookAlertSchema = z
   .catch({ status: 'firing', labels: {}, annotations: {} });
 
 const webhookSchema = z.object({
-  alerts: z.array(z.unknown()),
+  alerts: z.array(z.unknown()).max(MAX_WEBHOOK_ALERTS),
   truncatedAlerts: z.number().optional(),
 });
 export type AlertmanagerWebhook = z.infer<typeof webhookSchema>;

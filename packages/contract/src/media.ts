@@ -5,6 +5,13 @@ import type { Endpoint } from './endpoint';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
+export const PHOTO_LIMITS = {
+  side: 20_000,
+  megapixels: 100,
+  /** For WebP, interlaced PNG and progressive JPEG, which are decoded whole. */
+  wholeMegapixels: 25,
+};
+
 const MEDIA_URL =
   /^\/api\/media\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 

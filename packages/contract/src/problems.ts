@@ -38,7 +38,7 @@ export const problemSchema = z.object({
   detail: z.string(),
   /** With a 409: the record as the server has it. */
   current: z.unknown().optional(),
-  /** With a refused alarm command: why, as a key of `COMMAND_REFUSALS`. */
+  /** Why, where `code` says too little; for an alarm command, a key of `COMMAND_REFUSALS`. */
   reason: z.string().optional(),
   /** With a conflict: what overtook the write, who did it and when. */
   changedBy: z

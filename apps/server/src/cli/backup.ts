@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import { Command } from 'commander';
 
-import { restoreBackup } from '../core/backup/restore';
 import { loadConfig } from '../core/config';
+import { restore } from '../operations/restore';
 import { runOperation } from './run-operation';
 
 export const backupCommand = new Command('backup')
@@ -16,14 +16,10 @@ export const backupCommand = new Command('backup')
 export const restoreCommand = new Command('restore')
   .description('load a backup; no server may be running')
   .argument('<file>')
-  .option('--replace', 'overwrite the data that is there')
+  .option(
+    '--replace',
+    'overwrite the data that is there, but for who has access',
+  )
   .action(async (file: string, options: { replace?: true }) => {
-    const { createdAt } = await restoreBackup(
-      loadConfig(process.env),
-      file,
-      options,
-    );
-    console.log(
-      `Restored the backup of ${createdAt}. Phones will sync afresh.`,
-    );
+    console.log(await restore(loadConfig(process.env), file, options));
   });

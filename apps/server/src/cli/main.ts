@@ -8,6 +8,7 @@ import { backupCommand, restoreCommand } from './backup';
 import { demoCommand } from './demo';
 import { initCommand } from './init';
 import { licenceCommand } from './licence';
+import { resetPasswordCommand } from './reset-password';
 import { serveCommand } from './serve';
 
 program
@@ -18,6 +19,7 @@ program
   .addCommand(initCommand)
   .addCommand(serveCommand)
   .addCommand(licenceCommand)
+  .addCommand(resetPasswordCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand);
 

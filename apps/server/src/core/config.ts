@@ -86,3 +86,6 @@ export type Config = ReturnType<typeof loadConfig>;
 /** Uploaded files live here, each named by its row of `media`. */
 export const mediaDirOf = (config: Pick<Config, 'dataDir'>) =>
   path.join(config.dataDir, 'media');
+
+export const originOf = ({ host, port }: Pick<Config, 'host' | 'port'>) =>
+  `http://${host.includes(':') ? `[${host}]` : host}:${port}`;

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import type { FastifyInstance } from 'fastify';
 
-import type { Config } from './config';
+import { type Config, originOf } from './config';
 import { codeOf, OperatorError } from './errors';
 import type { Feature } from './feature';
 import { createApp } from './http/app';
@@ -26,8 +26,7 @@ async function listen(app: FastifyInstance, { host, port }: Config) {
         : `Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`,
     );
   }
-  const name = host.includes(':') ? `[${host}]` : host;
-  return `http://${name}:${(app.server.address() as AddressInfo).port}`;
+  return originOf({ host, port: (app.server.address() as AddressInfo).port });
 }
 
 /** Runs features on an open runtime; `prepare` runs before the first request. */

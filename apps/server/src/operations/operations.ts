@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { PASSWORD_LINK_HOURS } from '@fault-tracker/contract/admin';
 import { eq, sql } from 'drizzle-orm';
 
 import { writeBackup } from '../core/backup/backup';
+import { originOf } from '../core/config';
 import { OperatorError } from '../core/errors';
 import type { Runtime } from '../core/runtime';
+import { issuePasswordLink } from '../features/accounts/password-links';
 import { users } from '../features/accounts/tables';
 import { createUser, hashPassword } from '../features/accounts/users';
 import { releaseAlarmsOf } from '../features/alarms/release-all';
@@ -73,12 +76,34 @@ async function licence(
     : done;
 }
 
+async function resetPassword(runtime: Runtime, input: { user: string }) {
+  const [user] = await runtime.database.orm
+    .select()
+    .from(users)
+    .where(eq(users.email, input.user));
+  if (!user) throw new OperatorError(`No user has the address ${input.user}.`);
+  if (!user.active) {
+    throw new OperatorError(
+      `${user.email} is deactivated. An administrator has to reactivate them first.`,
+    );
+  }
+  const hours = PASSWORD_LINK_HOURS.reset;
+  const { token } = await runtime
+    .scopeOf(user.orgId)
+    .write((tx) => issuePasswordLink(tx, user.id, hours), 'urgent');
+  return [
+    `This link sets the password of ${user.email}, once, within ${hours} hours:`,
+    `${originOf(runtime.services.config)}/console/set-password#${token}`,
+    'If users reach the server at another address, put that before /console.',
+  ].join('\n');
+}
+
 async function backup(runtime: Runtime, { file }: { file: string }) {
   await writeBackup(runtime, file);
   return `Wrote ${file}. It holds the server's secret key: keep it safe.`;
 }
 
-const byName = { init, licence, backup };
+const byName = { init, licence, resetPassword, backup };
 
 export type OperationName = keyof typeof byName;
 export type InputOf<Name extends OperationName> = Parameters<

@@ -4,8 +4,7 @@ import { accountsApi, pushApi } from '@fault-tracker/contract';
 import { passwordLinkApi, userAdminApi } from '@fault-tracker/contract/admin';
 import { expect, test } from 'vitest';
 
-import { pushTokens } from '../../src/features/accounts/tables';
-import { passwordLinks } from '../../src/features/admin/tables';
+import { passwordLinks, pushTokens } from '../../src/features/accounts/tables';
 import { newOrganisation, PASSWORD } from '../support';
 
 const NEW_PASSWORD = 'a new password';

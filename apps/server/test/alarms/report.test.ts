@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { alarmsApi } from '@fault-tracker/contract';
+import { assetAdminApi } from '@fault-tracker/contract/admin';
 import { expect, test } from 'vitest';
 
 import { act, eventOf, newRailway } from '../support/railway';
@@ -38,4 +39,24 @@ test.each([
   expect((await maintainer.send(alarmsApi.report, { body })).status).toBe(
     status,
   );
+});
+
+test('a retired asset takes a report only once it is back in service', async () => {
+  const { admin, maintainer, alarms } = await newRailway();
+  const setRetired = (retired) =>
+    admin.call(assetAdminApi.update, {
+      params: { id: 'P1' },
+      body: { retired },
+    });
+  const request = { body: { ...report, id: randomUUID() }, key: 'queued' };
+
+  await setRetired(true);
+  expect((await maintainer.send(alarmsApi.report, request)).body).toMatchObject(
+    { status: 400, reason: 'retired_asset' },
+  );
+  expect(await alarms()).toEqual([]);
+
+  await setRetired(false);
+  await maintainer.call(alarmsApi.report, request);
+  expect(await alarms()).toMatchObject([{ id: request.body.id }]);
 });

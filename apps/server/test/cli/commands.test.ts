@@ -1,4 +1,5 @@
 import { accountsApi } from '@fault-tracker/contract';
+import { passwordLinkApi } from '@fault-tracker/contract/admin';
 import { expect, test } from 'vitest';
 
 import { clientOf, newInstallation, runCli, spawnServer } from '../support';
@@ -29,6 +30,11 @@ test('from init to a licensed sign-in, and a clean stop with no secret in the lo
   await admin.request(`/api/me?signature=${session.refreshToken}`);
 
   // The server holds the data folder meanwhile.
+  const reset = await run('reset-password', '--user', 'Admin@North.test');
+  const [, token] = /\/console\/set-password#(\S+)/.exec(reset.stdout);
+  expect(
+    await admin.call(passwordLinkApi.inspect, { body: { token } }),
+  ).toMatchObject({ email: 'admin@north.test' });
   expect(await run('licence', '--org', 'north', 'off')).toMatchObject({
     code: 0,
   });

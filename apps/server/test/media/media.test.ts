@@ -1,4 +1,5 @@
 import { MAX_PHOTO_BYTES, mediaApi, mediaIdOf } from '@fault-tracker/contract';
+import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { formOf, newOrganisation } from '../support';
@@ -67,3 +68,27 @@ test('a link opens one file, in ranges, until it expires', async () => {
   onTestFinished(() => void vi.useRealTimers());
   expect((await anonymous.request(link.url)).status).toBe(401);
 });
+
+test.each([
+  [5001, 5000, 'png', { progressive: true }, '25 megapixels'],
+  [20_001, 1, 'png', {}, '20000 pixels'],
+  [5001, 5000, 'jpeg', {}, undefined],
+])(
+  'an image of %i × %i as %s %o meets its limit',
+  async (width, height, format, options, limit) => {
+    const { maintainer } = await newOrganisation();
+    const file = await sharp({
+      create: { width, height, channels: 3, background: 'grey' },
+    })
+      .toFormat(format, options)
+      .toBuffer();
+    const { body } = await maintainer.send(mediaApi.upload, {
+      form: formOf(file),
+    });
+    expect(body).toMatchObject(
+      limit
+        ? { code: 'too_large', detail: expect.stringContaining(limit) }
+        : { url: expect.any(String) },
+    );
+  },
+);

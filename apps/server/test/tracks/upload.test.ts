@@ -59,6 +59,7 @@ test('phones learn of new and of removed lines, and only then', async () => {
 test.each([
   ['id,name\n1,x', 'not JSON'],
   ['[]', 'not a GeoJSON'],
+  ['['.repeat(1e6), 'nested more than'],
   [fileOf(null), 'Feature 1 is not'],
   [fileOf(feature('Point', [8, 50])), 'no LineString'],
   [fileOf(feature('LineString', [[8, 50]])), 'fewer than two'],

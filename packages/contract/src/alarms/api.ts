@@ -48,6 +48,9 @@ export const alarmSummarySchema = z.object({
 });
 export type AlarmSummary = z.infer<typeof alarmSummarySchema>;
 
+/** The `reason` of a report that is refused because its asset is retired. */
+export const RETIRED_ASSET = 'retired_asset';
+
 export const alarmsApi = {
   list: {
     method: 'GET',

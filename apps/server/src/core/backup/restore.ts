@@ -12,13 +12,9 @@ import { INSTALLATION_ID } from '../jobs/job';
 import { createLog } from '../log';
 import { openDatabase } from '../runtime';
 import { secretKeyFileOf } from '../secret-key';
+import { keepingAccess } from './keep-access';
 import { loadDatabase } from './load-database';
-import {
-  BACKUP_FORMAT,
-  ENTRIES,
-  manifestSchema,
-  type Manifest,
-} from './manifest';
+import { BACKUP_FORMAT, ENTRIES, manifestSchema } from './manifest';
 import { listTables } from './table-files';
 
 async function holdsData(database: Database): Promise<boolean> {
@@ -97,7 +93,7 @@ export async function restoreBackup(
   config: Config,
   file: string,
   { replace = false } = {},
-): Promise<Manifest> {
+) {
   const log = createLog(config);
   const database = await openDatabase(config, log);
   const staging = await fs.mkdtemp(path.join(config.dataDir, 'restore-'));
@@ -115,8 +111,10 @@ export async function restoreBackup(
       staged(ENTRIES.media),
       mediaDirOf(config),
     );
-    await database.transaction((tx) =>
-      loadDatabase(tx, manifest, staged(ENTRIES.tables)),
+    const accessKeptFor = await database.transaction((tx) =>
+      keepingAccess(tx, () =>
+        loadDatabase(tx, manifest, staged(ENTRIES.tables)),
+      ),
     );
 
     if (!config.secretKey) {
@@ -125,7 +123,7 @@ export async function restoreBackup(
       syncToDisk(config.dataDir);
     }
     await removeOtherMedia();
-    return manifest;
+    return { createdAt: manifest.createdAt, accessKeptFor };
   } finally {
     await fs.rm(staging, { recursive: true, force: true });
     await database.close();

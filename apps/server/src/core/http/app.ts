@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import websocket from '@fastify/websocket';
@@ -60,6 +61,7 @@ export async function createApp({
     globalDecompression: false,
     threshold: MIN_PACKED_BYTES,
   });
+  await app.register(rateLimit, { global: false });
   await app.register(multipart);
   app.addHook('preHandler', async (request) => {
     if (!request.isMultipart()) return;

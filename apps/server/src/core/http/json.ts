@@ -1,8 +1,8 @@
 import type { Access } from '@fault-tracker/contract';
-import { mapValues } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 
+import { MAX_NESTING, outlineJson } from '../json-outline';
 import { describeIssues, invalidField, ProblemError } from '../problem';
 
 declare module 'fastify' {
@@ -11,20 +11,8 @@ declare module 'fastify' {
   }
 }
 
-const MAX_NESTING = 32;
-
-const isTooDeep = (value: unknown, depth = 0): boolean =>
-  typeof value === 'object' &&
-  value !== null &&
-  (depth >= MAX_NESTING ||
-    Object.values(value).some((inner) => isTooDeep(inner, depth + 1)));
-
-function withoutDeepParts(value: unknown, depth = 0): unknown {
-  if (typeof value !== 'object' || value === null) return value;
-  if (depth >= MAX_NESTING) return null;
-  const cut = (inner: unknown) => withoutDeepParts(inner, depth + 1);
-  return Array.isArray(value) ? value.map(cut) : mapValues(value, cut);
-}
+/** Real bodies take more for each value, so their size limits them first. */
+const MIN_BYTES_PER_VALUE = 10;
 
 /**
  * What clients write for "not given": nothing after a query's `=`, and null in
@@ -50,14 +38,19 @@ export function useContractJson(app: FastifyInstance) {
     { parseAs: 'string' },
     (request, text, done) => {
       if (text === '') return done(null, undefined);
-      void parseJson(request, text, (error, body: unknown) => {
-        if (error || !isTooDeep(body)) return done(error, body);
-        // One odd event must not fail a batch of the feed.
-        if (request.routeOptions.config.access === 'feed') {
-          return done(null, withoutDeepParts(body));
-        }
+      const { bodyLimit, config } = request.routeOptions;
+      const maxValues = Math.ceil(bodyLimit / MIN_BYTES_PER_VALUE);
+      const { values, isTooDeep, shallow } = outlineJson(text, maxValues);
+      // One odd event must not fail a batch of the feed.
+      if (isTooDeep && config.access !== 'feed') {
         done(invalidField('body', `Nested more than ${MAX_NESTING} deep`));
-      });
+      } else if (values > maxValues) {
+        done(
+          new ProblemError('too_large', `body: More than ${maxValues} values`),
+        );
+      } else {
+        void parseJson(request, shallow, done);
+      }
     },
   );
 

@@ -73,7 +73,7 @@ export function registerRoute(
   app: FastifyInstance,
   { services, scopeOf }: Runtime,
   authenticator: Authenticator,
-  { endpoint, maxBytes, sharesAnswers, onRefused, handle }: Route,
+  { endpoint, maxBytes, maxPerMinute, sharesAnswers, onRefused, handle }: Route,
 ) {
   const { access } = endpoint;
   const callers = new WeakMap<FastifyRequest, Caller | FeedCaller>();
@@ -83,7 +83,10 @@ export function registerRoute(
     url: API_BASE + endpoint.path,
     schema: schemaOf(endpoint),
     bodyLimit: maxBytes,
-    config: { access },
+    config: {
+      access,
+      rateLimit: !!maxPerMinute && { max: maxPerMinute, timeWindow: 60_000 },
+    },
     helmet: { contentSecurityPolicy: false },
     // Before the body is read, so that a stranger cannot make us read one.
     async onRequest(request, reply) {
@@ -99,8 +102,7 @@ export function registerRoute(
     },
     async handler(request, reply) {
       const { params, query, body } = request;
-      const upload =
-        endpoint.multipart && (await readUpload(request, maxBytes));
+      const upload = endpoint.multipart && (await readUpload(reply, maxBytes));
       const context = {
         ...services,
         request,

@@ -12,6 +12,10 @@ import type { Services } from '../services';
 import type { Caller, FeedCaller } from './caller';
 import type { Upload } from './upload';
 
+const MAX_BYTES = 1024 * 1024;
+/** Anyone can send these, and the longest credentials fit twice. */
+const MAX_PUBLIC_BYTES = 4 * 1024;
+
 export interface PublicContext {
   /** For a route whose own token or signature names the organisation. */
   scopeOf(orgId: string): Scope;
@@ -45,6 +49,8 @@ export interface Route {
   endpoint: Endpoint;
   /** The largest body, or uploaded file, that it takes. */
   maxBytes: number;
+  /** The most calls that it takes from one address, per instance. */
+  maxPerMinute?: number;
   /** Whether it gives many requests one and the same object. */
   sharesAnswers: boolean;
   /** Hears of each call that is refused although its credential is valid. */
@@ -60,7 +66,7 @@ export const route = <Call extends Endpoint>(
   options: Partial<Omit<Route, 'endpoint' | 'handle'>> = {},
 ): Route => ({
   endpoint,
-  maxBytes: 1024 * 1024,
+  maxBytes: endpoint.access === 'public' ? MAX_PUBLIC_BYTES : MAX_BYTES,
   sharesAnswers: false,
   ...options,
   handle: handle as Route['handle'],

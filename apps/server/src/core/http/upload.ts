@@ -1,4 +1,6 @@
-import type { FastifyRequest } from 'fastify';
+import { finished } from 'node:stream';
+
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { hasCode } from '../errors';
 import { invalidField, ProblemError } from '../problem';
@@ -14,6 +16,21 @@ export interface Upload {
 
 const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 64 * 1024 };
 const FORM_OVERHEAD_BYTES = FORM_LIMITS.fields * FORM_LIMITS.fieldSize;
+
+/** Uploads are held in memory until they are answered, and briefly twice. */
+export const MAX_HELD_BYTES = 200 * 1024 * 1024;
+let heldBytes = 0;
+
+function holdUntilAnswered(reply: FastifyReply, bytes: number) {
+  if (heldBytes + bytes > MAX_HELD_BYTES) {
+    throw new ProblemError(
+      'rate_limited',
+      'The server is receiving other files. Try again in a minute.',
+    );
+  }
+  heldBytes += bytes;
+  finished(reply.raw, () => (heldBytes -= bytes));
+}
 
 const tooLarge = (field: string, bytes: number) =>
   new ProblemError('too_large', `${field}: Larger than ${bytes} bytes`);
@@ -42,18 +59,16 @@ async function readParts(request: FastifyRequest, maxBytes: number) {
 }
 
 export async function readUpload(
-  request: FastifyRequest,
+  reply: FastifyReply,
   maxBytes: number,
 ): Promise<Upload> {
+  const { request } = reply;
   if (!request.isMultipart()) {
     throw invalidField('file', 'Send it as multipart/form-data');
   }
-  if (
-    Number(request.headers['content-length']) >
-    maxBytes + FORM_OVERHEAD_BYTES
-  ) {
-    throw tooLarge('file', maxBytes);
-  }
+  const bytes = Number(request.headers['content-length'] ?? maxBytes);
+  if (bytes > maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge('file', maxBytes);
+  holdUntilAnswered(reply, bytes);
   try {
     return await readParts(request, maxBytes);
   } catch (error) {

@@ -11,14 +11,16 @@ import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { invalidField } from '../../core/problem';
 import type { Runtime } from '../../core/runtime';
+import { passwordLinkRoutes } from './password-links';
+import { passwordRoutes } from './password-routes';
 import { endIdleSessions, endSession, refreshSession } from './sessions';
-import { signInRoute } from './sign-in';
 import { pushTokens, users } from './tables';
 import { readUser } from './users';
 
 export const accountsFeature = (runtime: Runtime): Feature => ({
   routes: [
-    signInRoute(runtime),
+    ...passwordRoutes(runtime),
+    ...passwordLinkRoutes(runtime),
     route(accountsApi.refresh, ({ body }) =>
       refreshSession(runtime, body.refreshToken),
     ),

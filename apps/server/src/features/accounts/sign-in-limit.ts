@@ -8,16 +8,35 @@ import type { Runtime } from '../../core/runtime';
 import { signInAttempts as attempts } from './tables';
 
 const WINDOW_MS = 15 * 60_000;
+const PURPOSE = 'sign-in-limit';
+
+interface Attempt {
+  email: string;
+  address: string;
+}
 
 /**
  * Only failures count. The tight limit is for one account at one address, so
  * neither a colleague at the depot nor a stranger elsewhere locks anyone out.
  */
-const limitsOf = (email: string, address: string) => [
+const accountLimitsOf = ({ email, address }: Attempt) => [
   { name: `pair ${address} ${email}`, max: 10 },
   { name: `account ${email}`, max: 100 },
-  { name: `address ${address}`, max: 1000 },
 ];
+const limitsOf = (attempt: Attempt) => [
+  ...accountLimitsOf(attempt),
+  { name: `address ${attempt.address}`, max: 1000 },
+];
+
+export async function forgetAttempts(
+  { database, services }: Runtime,
+  attempt: Attempt,
+) {
+  const keys = accountLimitsOf(attempt).map(({ name }) =>
+    services.secrets.sign(PURPOSE, name),
+  );
+  await database.orm.delete(attempts).where(anyOf(attempts.key, keys));
+}
 
 /**
  * Counts an attempt before the password is checked, so that parallel guesses
@@ -25,7 +44,7 @@ const limitsOf = (email: string, address: string) => [
  */
 export async function countAttempt(
   { database, services }: Runtime,
-  { email, address }: { email: string; address: string },
+  attempt: Attempt,
   reply: FastifyReply,
 ): Promise<() => Promise<void>> {
   const now = services.clock.now();
@@ -43,8 +62,8 @@ export async function countAttempt(
       .where(anyOf(attempts.key, keys));
   }
 
-  for (const { name, max } of limitsOf(email, address)) {
-    const key = services.secrets.sign('sign-in-limit', name);
+  for (const { name, max } of limitsOf(attempt)) {
+    const key = services.secrets.sign(PURPOSE, name);
     keys.push(key);
     const [counted] = await database.orm
       .insert(attempts)
@@ -60,7 +79,7 @@ export async function countAttempt(
       reply.header('retry-after', seconds);
       throw new ProblemError(
         'rate_limited',
-        `Too many failed sign-ins; try again in ${Math.ceil(seconds / 60)} min`,
+        `Too many wrong passwords; try again in ${Math.ceil(seconds / 60)} min`,
       );
     }
   }

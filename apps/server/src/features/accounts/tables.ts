@@ -90,3 +90,11 @@ export const signInAttempts = pgTable('sign_in_attempts', {
   count: integer().notNull(),
   expiresAt: timeColumn().notNull(),
 });
+
+/** A user's one link from an invite or a reset. Using it deletes the row. */
+export const passwordLinks = pgTable('password_links', {
+  userId: uuid().primaryKey(),
+  orgId: orgIdColumn(),
+  tokenHash: text().notNull().unique('password_links_token_hash'),
+  expiresAt: timeColumn().notNull(),
+});

@@ -1,18 +1,34 @@
 import type { Colleague, User } from '@fault-tracker/contract';
-import { hash } from '@node-rs/argon2';
-import { eq, sql } from 'drizzle-orm';
+import { hash, verify } from '@node-rs/argon2';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import PQueue from 'p-queue';
 
 import { hasCode } from '../../core/errors';
 import { notFound, ProblemError } from '../../core/problem';
 import type { Reader } from '../../core/scope/reader';
 import type { NewRow, Writer } from '../../core/scope/writer';
 import { organisations } from '../organisations/tables';
-import { pushTokens, sessions, users } from './tables';
+import { passwordLinks, pushTokens, sessions, users } from './tables';
 
 const UNIQUE_VIOLATION = '23505';
 
+// Node has four threads for such work, which files and compression need too.
+const hashing = new PQueue({ concurrency: 2 });
+
 /** Argon2id. It takes a while, so call it before a transaction, not in one. */
-export const hashPassword = (password: string) => hash(password.normalize());
+export const hashPassword = (password: string) =>
+  hashing.add(() => hash(password.normalize()));
+
+export async function isPassword(
+  passwordHash: string | null | undefined,
+  password: string,
+) {
+  if (passwordHash)
+    return hashing.add(() => verify(passwordHash, password.normalize()));
+  // As slow as a real check, so that timing does not tell who has an account.
+  await hashPassword(password);
+  return false;
+}
 
 export type NewUser = Omit<NewRow<typeof users>, 'createdAt'>;
 
@@ -38,9 +54,32 @@ export const createUser = (tx: Writer, values: NewUser) =>
     tx.insert(users, { ...values, createdAt: tx.now }),
   );
 
-/** Signs a user out on every device, which also drops their push tokens. */
-export const endSessions = (tx: Writer, userId: string) =>
-  tx.delete(sessions, eq(sessions.userId, userId));
+/** Signs a user out on every other device, which also drops its push token. */
+export async function endSessions(
+  tx: Writer,
+  userId: string,
+  keptSessionId?: string,
+) {
+  const isOther = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
+  await tx.delete(sessions, and(eq(sessions.userId, userId), isOther));
+  // Managers' phones show who can be reached.
+  tx.announce(pushTokens);
+}
+
+export const dropPasswordLink = (tx: Writer, userId: string) =>
+  tx.delete(passwordLinks, eq(passwordLinks.userId, userId));
+
+/** Sets a password, and ends every other way into the account. */
+export async function replacePassword(
+  tx: Writer,
+  userId: string,
+  passwordHash: string,
+  keptSessionId?: string,
+) {
+  await tx.update(users, eq(users.id, userId), { passwordHash });
+  await dropPasswordLink(tx, userId);
+  await endSessions(tx, userId, keptSessionId);
+}
 
 /** A user's fields, from `users` joined with `organisations`. */
 export const profileFields = {

@@ -12,9 +12,11 @@ import { decodeCursor, toPage } from '../../core/paging';
 import { invalidField, notFound, ProblemError } from '../../core/problem';
 import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
-import { users } from '../accounts/tables';
+import { issuePasswordLink } from '../accounts/password-links';
+import { passwordLinks, users } from '../accounts/tables';
 import {
   createUser,
+  dropPasswordLink,
   endSessions,
   isAdmitted,
   profileFields,
@@ -25,8 +27,6 @@ import { alarmIsOpen, alarms } from '../alarms/tables';
 import { readAreas } from '../assets/places';
 import { organisations } from '../organisations/tables';
 import { requireExpectedValues } from './expected-values';
-import { dropPasswordLink, issuePasswordLink } from './password-links';
-import { passwordLinks } from './tables';
 
 const hasPassword = isNotNull(users.passwordHash);
 

@@ -3,11 +3,12 @@ import {
   type FaultReport,
   type QueuedWriteTimes,
   REPORTED_FAULT_CODE,
+  RETIRED_ASSET,
 } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
 
 import { correctedTime } from '../../core/corrected-time';
-import { invalidField } from '../../core/problem';
+import { invalidField, ProblemError } from '../../core/problem';
 import type { Writer } from '../../core/scope/writer';
 import { readAsset } from '../assets/records';
 import { refreshAssetStatus } from './asset-status';
@@ -34,6 +35,13 @@ export async function reportFault(
   const asset = await readAsset(tx, report.assetId);
   if (asset.level !== 'asset') {
     throw invalidField('assetId', `This is a ${asset.level}, not an asset`);
+  }
+  if (asset.retired) {
+    throw new ProblemError(
+      'invalid_request',
+      `assetId: ${asset.name} is retired, and takes no faults`,
+      { reason: RETIRED_ASSET },
+    );
   }
   const after = newAlarm(
     { ...report, faultCode: report.faultCode ?? REPORTED_FAULT_CODE },

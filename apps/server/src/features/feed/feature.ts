@@ -37,7 +37,7 @@ export function feedFeature({ feedSilenceMs }: Config): Feature {
         },
         FEED_ROUTE,
       ),
-      // Alertmanager never sends a refused call again, so any number is taken.
+      // Alertmanager never sends a refused call again, so it may send far more.
       route(
         feedApi.alertmanager,
         ({ scope, feed, body }) =>

@@ -3,9 +3,7 @@ import { adminTracksApi, TRACK_LIMITS } from '@fault-tracker/contract/admin';
 
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
-import { ProblemError } from '../../core/problem';
-import { compactLines } from './compact';
-import { readLines } from './geojson';
+import { runInWorker } from '../../core/worker-pool/run-in-worker';
 import {
   readTracks,
   readTracksVersion,
@@ -13,20 +11,17 @@ import {
   summariseTracks,
 } from './store';
 import { tracks } from './tables';
+import type { readTrackFile } from './task';
 
 const uploadRoute = route(
   adminTracksApi.upload,
-  ({ upload, commit }) => {
-    const { lines, skipped } = readLines(upload.file.toString());
-    const compact = compactLines(lines.map((line) => line.points));
-    if (!compact) {
-      throw new ProblemError(
-        'too_large',
-        `Even simplified, the lines have more than ${TRACK_LIMITS.points} points; join short lines or leave out sidings`,
-      );
-    }
+  async ({ upload, commit }) => {
+    const { lines, skipped } = await runInWorker<typeof readTrackFile>(
+      'readTrackFile',
+      upload.file,
+    );
     return commit(async (tx) => {
-      await storeTracks(tx, compact);
+      await storeTracks(tx, lines);
       return { ...(await summariseTracks(tx)), skipped };
     });
   },

@@ -1,6 +1,7 @@
 import type { LngLat } from '@fault-tracker/contract';
 import * as z from 'zod';
 
+import { MAX_NESTING, outlineJson } from '../../core/json-outline';
 import { invalidFile } from '../../core/problem';
 
 export interface TaggedLine {
@@ -29,6 +30,9 @@ const fileSchema = z.discriminatedUnion('type', [
 ]);
 
 function parseJson(text: string): unknown {
+  if (outlineJson(text).isTooDeep) {
+    throw invalidFile(`The file is nested more than ${MAX_NESTING} deep`);
+  }
   try {
     return JSON.parse(text.replace(/^\uFEFF/, ''));
   } catch {

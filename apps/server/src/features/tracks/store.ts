@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { LngLat, Tracks } from '@fault-tracker/contract';
 import type { TrackSummary } from '@fault-tracker/contract/admin';
+import { sumBy } from 'es-toolkit';
 
 import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
-import { countPoints } from './compact';
 import { tracks } from './tables';
 
 /** Replaces the organisation's track lines. */
@@ -16,7 +16,7 @@ export async function storeTracks(tx: Writer, lines: LngLat[][]) {
       version: randomUUID(),
       lines,
       lineCount: lines.length,
-      pointCount: countPoints(lines),
+      pointCount: sumBy(lines, (line) => line.length),
       updatedAt: tx.now,
     },
   ]);

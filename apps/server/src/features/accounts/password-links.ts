@@ -5,16 +5,14 @@ import { and, eq, gt } from 'drizzle-orm';
 
 import { type PublicContext, route } from '../../core/http/route';
 import { ProblemError } from '../../core/problem';
+import type { Runtime } from '../../core/runtime';
 import type { Scope } from '../../core/scope/scope';
 import type { Writer } from '../../core/scope/writer';
 import { hashToken, randomToken } from '../../core/secrets';
-import { users } from '../accounts/tables';
-import { endSessions, hashPassword } from '../accounts/users';
 import { readOrgConfig } from '../organisations/organisations';
-import { passwordLinks } from './tables';
-
-export const dropPasswordLink = (tx: Writer, userId: string) =>
-  tx.delete(passwordLinks, eq(passwordLinks.userId, userId));
+import { forgetAttempts } from './sign-in-limit';
+import { passwordLinks, users } from './tables';
+import { dropPasswordLink, hashPassword, replacePassword } from './users';
 
 /** Replaces the user's link. The token names the organisation it is for. */
 export async function issuePasswordLink(
@@ -58,7 +56,7 @@ async function readLinkedUser(scope: Scope | Writer, token: string) {
   return user;
 }
 
-export const passwordLinkRoutes = [
+export const passwordLinkRoutes = (runtime: Runtime) => [
   route(passwordLinkApi.inspect, async ({ scopeOf, body: { token } }) => {
     const scope = scopeOfLink(scopeOf, token);
     const user = await readLinkedUser(scope, token);
@@ -67,18 +65,19 @@ export const passwordLinkRoutes = [
 
   route(
     passwordLinkApi.redeem,
-    async ({ scopeOf, body: { token, password } }) => {
+    async ({ scopeOf, request, body: { token, password } }) => {
       const scope = scopeOfLink(scopeOf, token);
       // Checked before hashing too, so that a stranger cannot make us hash.
       await readLinkedUser(scope, token);
       const passwordHash = await hashPassword(password);
-      return scope.write(async (tx) => {
-        const { id } = await readLinkedUser(tx, token);
-        await tx.update(users, eq(users.id, id), { passwordHash });
-        await dropPasswordLink(tx, id);
-        await endSessions(tx, id);
-        return { ok: true } as const;
+      const { email } = await scope.write(async (tx) => {
+        const user = await readLinkedUser(tx, token);
+        await replacePassword(tx, user.id, passwordHash);
+        return user;
       });
+      // Whoever forgot their password has probably used up their attempts.
+      await forgetAttempts(runtime, { email, address: request.ip });
+      return { ok: true } as const;
     },
   ),
 ];
