@@ -1,7 +1,8 @@
+import { accountsApi } from '@fault-tracker/contract';
 import { passwordLinkApi, userAdminApi } from '@fault-tracker/contract/admin';
 
 import { button, expect, text } from '../support';
-import { apiAs, link, PASSWORD, signInAs, test } from './support';
+import { apiAs, field, link, PASSWORD, signInAs, test } from './support';
 
 const MANAGER = 'day-shift@example.test';
 
@@ -47,4 +48,59 @@ test('the console renews its token, and is for administrators only', async ({
   await admin.call(userAdminApi.resetPassword, { params });
   await page.reload();
   await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('a double click makes one password link', async ({
+  page,
+  baseURL,
+  adminEmail,
+}) => {
+  let resets = 0;
+  page.on('request', (request) => {
+    if (/users\/.*\/password-link/.test(request.url())) resets += 1;
+  });
+  await link(page, 'Users').click();
+  await button(page, 'Reset password').click();
+  await button(page.getByRole('dialog'), 'Reset password').dblclick();
+
+  const [, token] = (await field(page, 'One-time link').inputValue()).split(
+    '#',
+  );
+  const admin = await apiAs(baseURL, adminEmail);
+  await admin.call(passwordLinkApi.inspect, { body: { token } });
+  expect(resets).toBe(1);
+});
+
+test('administrators change their password in the console and in the app', async ({
+  page,
+  baseURL,
+  adminEmail,
+}) => {
+  async function change(current, next) {
+    await field(page, 'Current password').fill(current);
+    await field(page, 'New password').fill(next);
+    await field(page, 'Repeat the new password').fill(next);
+    await button(page, 'Save password').click();
+  }
+  async function changeAfterAMistake(current, next) {
+    await button(page, 'Change password').click();
+    await change('a guess', next);
+    await expect(page.getByText('not your current password')).toBeVisible();
+    await change(current, next);
+    await expect(text(page, 'Your password is changed.')).toBeVisible();
+  }
+  const otherDevice = await apiAs(baseURL, adminEmail);
+
+  await changeAfterAMistake(PASSWORD, 'the second password');
+  expect((await otherDevice.send(accountsApi.me)).status).toBe(401);
+  await link(page, 'Users').click();
+  await expect(button(page, 'Reset password')).toBeVisible();
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto('/more');
+  await signInAs(page, adminEmail, 'the second password');
+  await changeAfterAMistake('the second password', PASSWORD);
+  await page.reload();
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await apiAs(baseURL, adminEmail);
 });

@@ -49,9 +49,9 @@ export const link = (page, name) =>
   page.getByRole('link', { name, exact: true });
 
 /** Fills in the sign-in form of the console or of the app. */
-export async function signInAs(page, email) {
+export async function signInAs(page, email, password = PASSWORD) {
   await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(PASSWORD);
+  await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
 }
 

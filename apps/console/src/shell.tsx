@@ -6,6 +6,7 @@ import { NavLink as RouterLink, Outlet, ScrollRestoration } from 'react-router';
 import { signOut } from './core/api';
 import { useCall } from './core/queries';
 import { useSignedInUser } from './core/session';
+import { ChangePasswordDialog } from './features/sign-in/change-password-dialog';
 import { SignInPage } from './features/sign-in/sign-in-page';
 
 const SECTIONS = {
@@ -27,6 +28,7 @@ export function Shell() {
 
 function Frame({ user }: { user: User }) {
   const [menuOpen, menu] = useDisclosure();
+  const [changesPassword, passwordDialog] = useDisclosure();
   const organisation = useCall(organisationApi.config, {}).data;
   return (
     <AppShell
@@ -69,6 +71,11 @@ function Frame({ user }: { user: User }) {
         <NavLink href="/" label="Open the app" />
         <NavLink
           component="button"
+          label="Change password"
+          onClick={passwordDialog.open}
+        />
+        <NavLink
+          component="button"
           label="Sign out"
           description={user.email}
           onClick={signOut}
@@ -80,6 +87,9 @@ function Frame({ user }: { user: User }) {
           <ScrollRestoration />
         </Box>
       </AppShell.Main>
+      {changesPassword && (
+        <ChangePasswordDialog onClose={passwordDialog.close} />
+      )}
     </AppShell>
   );
 }

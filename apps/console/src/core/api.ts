@@ -23,6 +23,7 @@ export class ApiError extends Error {
     readonly status: number,
     /** Someone else has saved a newer version. */
     readonly isOvertaken = false,
+    readonly reason?: string,
   ) {
     super(message);
   }
@@ -37,6 +38,7 @@ function toApiError(error: unknown): ApiError {
       problem.code,
       problem.status,
       !!problem.current,
+      problem.reason,
     );
   const message = response
     ? `The server answered with status ${response.status}.`

@@ -1,10 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { useOrigin } from '@/features/feedback/presentation/use-open-feedback';
 
 import {
   anAlarm,
   fakeServer,
   minutesAgo,
   openApp,
+  pickAsset,
   restartApp,
   tap,
   type,
@@ -63,6 +66,39 @@ test('a report begun from an asset is found again from Alarms', async () => {
     severity: 'major',
     description: 'Lens cracked',
   });
+});
+
+test('a report belongs to the asset that it names, wherever it was begun', async () => {
+  const app = await openApp('/report-fault?assetId=N41');
+  await type('What is wrong?', 'Rod bent');
+  await pickAsset('214A');
+
+  await restartApp('/report-fault?assetId=N41', app);
+  expect(await screen.findByLabelText('What is wrong?')).toHaveDisplayValue('');
+  await type('What is wrong?', 'Lens cracked');
+
+  await restartApp('/report-fault?assetId=P214A', app);
+  await screen.findByDisplayValue('Rod bent');
+});
+
+test.each([
+  ['The list jumps when I scroll, at night', '/alarms'],
+  ['The map stays empty', '/map'],
+])('feedback "%s" over a kept draft is filed under %s', async (text, filed) => {
+  const label = 'What happened, or what would help?';
+  const app = await openApp('/more');
+  const writeOn = async (origin, words) => {
+    await restartApp('/feedback', app);
+    await act(async () => useOrigin.setState({ screen: origin }));
+    await type(label, words);
+  };
+  await writeOn('/alarms', 'The list jumps when I scroll');
+  await writeOn('/map', text);
+  await screen.findByText(new RegExp(`screen ${filed}$`));
+
+  await restartApp('/feedback', app);
+  await tap('Send feedback');
+  await expectQueuedOnce(app, { kind: 'feedback', text, screen: filed });
 });
 
 test('feedback survives a restart', async () => {

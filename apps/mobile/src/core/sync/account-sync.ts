@@ -190,7 +190,23 @@ export class AccountSync {
   async retry(id: string, kind?: Remedy['kind']): Outcome<void> {
     const write = this.store.get(id);
     const remedies = write ? remediesIn(this.view.getState(), write) : [];
-    const remedy = remedies.find((one) => !kind || one.kind === kind);
+    return this.revive(
+      id,
+      remedies.find((one) => !kind || one.kind === kind),
+    );
+  }
+
+  moveReport(id: string, assetId: string): Outcome<void> {
+    const report = this.store.get(id)?.command;
+    return this.revive(
+      id,
+      report?.kind === 'report'
+        ? { kind: 'retry', command: { ...report, assetId } }
+        : undefined,
+    );
+  }
+
+  private async revive(id: string, remedy?: Remedy): Outcome<void> {
     const revived = remedy ? await this.queue.revive(id, remedy) : ok();
     this.publish();
     void this.syncNow();

@@ -35,6 +35,8 @@ export interface SyncService {
   fetchAlarm(id: string): Outcome<Alarm>;
   /** Sends a waiting write now, or applies a refused one's remedy: the first, unless told. */
   retry(writeId: string, remedy?: Remedy['kind']): Outcome<void>;
+  /** Sends a refused fault report again, for another asset. */
+  moveReport(writeId: string, assetId: string): Outcome<void>;
   discard(writeId: string): Outcome<void>;
 }
 
@@ -54,6 +56,8 @@ export function createSyncService(parts: SyncParts) {
     sendQueue: async () => current?.sendQueue(),
     fetchAlarm: (id) => signedIn((account) => account.fetchAlarm(id)),
     retry: (id, remedy) => signedIn((account) => account.retry(id, remedy)),
+    moveReport: (id, assetId) =>
+      signedIn((account) => account.moveReport(id, assetId)),
     discard: (id) => signedIn((account) => account.discard(id)),
   };
 

@@ -86,3 +86,10 @@ export async function type(label, text) {
   const element = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(element, text));
 }
+
+/** Chooses the asset of a form by a part of its name. */
+export async function pickAsset(name) {
+  await tap(/^Asset:/);
+  await type('Search by name or ID', name);
+  await tap(new RegExp(name));
+}

@@ -46,7 +46,6 @@ export function TextField({
   const onFrameLayout = useKeepInView(frame, isFocused);
   return (
     <View ref={frame} onLayout={onFrameLayout}>
-      {' '}
       <FieldFrame label={label} hint={hint} error={error} hideLabel={hideLabel}>
         <View
           style={[

@@ -4,6 +4,7 @@ import {
   type LogbookEntry,
   type OrgConfig,
   refusalOf,
+  RETIRED_ASSET,
 } from '@fault-tracker/contract';
 
 import {
@@ -109,8 +110,15 @@ function otherRemedies(
       : { assetId, alarmId, guidedPath, text, photos };
     return [saveAsEntry(content)];
   }
-  // Its alarm was a report that was discarded, or was lost in a restore.
-  const hasLostAlarm = refusal.kind === 'notFound' && !alarm;
+  if (command.kind === 'report' && refusal.reason === RETIRED_ASSET) {
+    const { assetId, faultCode, description } = command;
+    const text = [faultCode, description].filter(Boolean).join('\n');
+    return [saveAsEntry({ assetId, text }), { kind: 'retry', command }];
+  }
+  // Its alarm was a report that was discarded or moved, or was lost in a restore.
+  const hasLostAlarm = alarm
+    ? 'assetId' in command && command.assetId !== alarm.assetId
+    : refusal.kind === 'notFound';
   if (command.kind === 'create_entry' && command.alarmId && hasLostAlarm) {
     return [saveAsEntry({ ...command, alarmId: null })];
   }

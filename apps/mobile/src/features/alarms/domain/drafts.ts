@@ -74,7 +74,7 @@ const reportDraftSchema = z.object({
 });
 export type ReportDraft = z.infer<typeof reportDraftSchema>;
 
-/** One for each asset that a report was begun from, and one for none. */
+/** Found by their `assetId`, which the form can change, and not by their key. */
 export const REPORT_DRAFTS: DraftKind<ReportDraft> = {
   name: 'report-draft',
   version: 1,

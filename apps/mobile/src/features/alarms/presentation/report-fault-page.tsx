@@ -1,5 +1,6 @@
 import { faultReportSchema } from '@fault-tracker/contract';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -30,15 +31,21 @@ const formSchema = faultReportSchema.extend({
 export function ReportFaultPage() {
   const { t } = useTranslation('alarms');
   const { assetId = '' } = useRouteParams<{ assetId?: string }>();
-  const { reportDrafts } = useServices();
-  const left = useDraftList(reportDrafts);
+  const left = useDraftList(useServices().reportDrafts);
+  if (!left) return <Page loading title={t('report.title')} />;
   // Opened for no asset, it goes on with a report that was begun anywhere.
-  const draft = useDraft(
-    reportDrafts,
-    assetId || (left && (left[0]?.key ?? '')),
-  );
+  const begun = left.find(({ draft }) => !assetId || draft.assetId === assetId);
+  return <Report key={assetId} assetId={assetId} begunKey={begun?.key} />;
+}
+
+function Report(props: { assetId: string; begunKey: string | undefined }) {
+  const { t } = useTranslation('alarms');
+  const { newId, reportDrafts } = useServices();
+  // The form stays with its draft, whichever asset is then chosen.
+  const [key] = useState(() => props.begunKey ?? newId());
+  const draft = useDraft(reportDrafts, key);
   if (!draft) return <Page loading title={t('report.title')} />;
-  return <ReportForm key={draft.id} draft={draft} assetId={assetId} />;
+  return <ReportForm key={draft.id} draft={draft} assetId={props.assetId} />;
 }
 
 interface ReportFormProps {
@@ -48,14 +55,15 @@ interface ReportFormProps {
 
 function ReportForm({ draft, assetId }: ReportFormProps) {
   const { t } = useTranslation('alarms');
-  const linkedAsset = useAsset(assetId);
+  const asset = useAsset(draft.kept?.assetId ?? assetId);
   const severities = useSeverityChoices();
   const { control, submit, isSubmitting, isAtRisk } = useDraftForm({
     draft,
-    initial: draft.kept ?? {
-      assetId: linkedAsset?.id ?? '',
+    initial: {
       description: '',
       faultCode: '',
+      ...draft.kept,
+      assetId: asset && !asset.retired ? asset.id : '',
     },
     schema: formSchema,
     commandOf: (report) => ({ kind: 'report', ...report }),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Section, Text } from '@/core/components';
 import { openTab } from '@/core/routing';
-import { useCurrentAlarms } from '@/core/sync';
+import { useAsset, useCurrentAlarms } from '@/core/sync';
 import { AlarmRow } from '@/features/alarms/presentation/alarm-row';
 import { useHistory } from '@/features/alarms/presentation/use-history';
 
@@ -13,6 +13,7 @@ const HISTORY_SHOWN = 3;
 export function ActiveAlarms({ assetId }: { assetId: string }) {
   const { t } = useTranslation('assets');
   const alarms = useCurrentAlarms().filter((each) => each.assetId === assetId);
+  const isRetired = useAsset(assetId)?.retired;
   return (
     <Section title={t('active.title')}>
       {alarms.map((alarm) => (
@@ -23,14 +24,16 @@ export function ActiveAlarms({ assetId }: { assetId: string }) {
           {t('active.none')}
         </Text>
       )}
-      <Button
-        compact
-        variant="plain"
-        label={t('active.report')}
-        onPress={() =>
-          router.push({ pathname: '/report-fault', params: { assetId } })
-        }
-      />
+      {!isRetired && (
+        <Button
+          compact
+          variant="plain"
+          label={t('active.report')}
+          onPress={() =>
+            router.push({ pathname: '/report-fault', params: { assetId } })
+          }
+        />
+      )}
     </Section>
   );
 }

@@ -1,24 +1,16 @@
 import { credentialsSchema } from '@fault-tracker/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import {
-  Button,
-  Column,
-  FormTextField,
-  IconButton,
-  Row,
-  Text,
-} from '@/core/components';
+import { Button, Column, FormTextField, Row, Text } from '@/core/components';
 import type { Failure } from '@/core/failures';
 import { useServerUrl } from '@/core/session';
 import { useServices } from '@/wiring';
 
+import { PasswordField } from './password-field';
 import { SignInFailure } from './sign-in-failure';
 import { SignInFrame } from './sign-in-frame';
 
@@ -38,7 +30,6 @@ export function SignInForm({ reason, invitation }: SignInFormProps) {
   const { session } = useServices();
   const serverUrl = useServerUrl();
   const [failure, setFailure] = useState(reason);
-  const [showsPassword, setShowsPassword] = useState(false);
   // Anyone can write a link, so its server is shown for the user to check.
   const isServerFromLink = !!invitation && invitation.serverUrl !== serverUrl;
   const [editsServer, setEditsServer] = useState(
@@ -73,26 +64,14 @@ export function SignInForm({ reason, invitation }: SignInFormProps) {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
+      <PasswordField
         control={control}
         name="password"
         label={t('password')}
         invalidMessage={t('passwordInvalid')}
-        secureTextEntry={!showsPassword}
         autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={() => void submit()}
-        trailing={
-          <IconButton
-            plain
-            tone="neutral"
-            icon={showsPassword ? EyeOff : Eye}
-            label={t(showsPassword ? 'hidePassword' : 'showPassword')}
-            onPress={() => setShowsPassword(!showsPassword)}
-          />
-        }
       />
       {editsServer ? (
         <FormTextField

@@ -19,3 +19,18 @@ export const FEEDBACK_DRAFTS: DraftKind<FeedbackDraft> = {
   schema: draftSchema,
   hasContent: ({ text, screenshot }) => !!(screenshot ?? text.trim()),
 };
+
+const OPENING_LENGTH = 15;
+
+/**
+ * The screen that a text is about: a kept draft's while the text still has
+ * that draft's opening, and otherwise the one that the user has come from.
+ */
+export const screenOf = (
+  text: string,
+  kept: FeedbackDraft | undefined,
+  origin: string,
+) =>
+  kept && text.includes(kept.text.trim().slice(0, OPENING_LENGTH))
+    ? kept.screen
+    : origin;

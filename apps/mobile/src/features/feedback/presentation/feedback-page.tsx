@@ -6,7 +6,7 @@ import {
 } from '@fault-tracker/contract';
 import * as Device from 'expo-device';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -29,7 +29,7 @@ import {
 import { dotted } from '@/core/translations';
 import { useServices } from '@/wiring';
 
-import type { FeedbackDraft } from '../domain/draft';
+import { type FeedbackDraft, screenOf } from '../domain/draft';
 import { ScreenshotField } from './screenshot-field';
 import { useOrigin } from './use-open-feedback';
 
@@ -50,19 +50,34 @@ export function FeedbackPage() {
 function FeedbackForm({ draft }: { draft: OpenDraft<FeedbackDraft> }) {
   const { t } = useTranslation('feedback');
   const origin = useOrigin(({ screen }) => screen);
-  const screen = draft.kept?.screen ?? origin;
-  const context = { appVersion: APP_VERSION, device: DEVICE, screen };
+  const contextOf = (text: string) => ({
+    appVersion: APP_VERSION,
+    device: DEVICE,
+    screen: screenOf(text, draft.kept, origin),
+  });
+  const keep: typeof draft.keep = (content) =>
+    draft.keep({ ...content, screen: contextOf(content.text).screen });
   const [isAttaching, setAttaching] = useState(false);
   const { control, submit, isSubmitting, isAtRisk } = useDraftForm({
-    draft,
-    initial: draft.kept ?? { type: 'bug', text: '', screen, screenshot: null },
+    draft: { ...draft, keep },
+    initial: draft.kept ?? {
+      type: 'bug',
+      text: '',
+      screen: origin,
+      screenshot: null,
+    },
     schema: formSchema,
-    commandOf: (content) => ({ kind: 'feedback', ...content, ...context }),
+    commandOf: (content) => ({
+      kind: 'feedback',
+      ...content,
+      ...contextOf(content.text),
+    }),
     onSubmitted() {
       showNotice({ tone: 'success', title: t('thanks') });
       goBack();
     },
   });
+  const text = useWatch({ control, name: 'text' });
 
   return (
     <Page
@@ -115,7 +130,7 @@ function FeedbackForm({ draft }: { draft: OpenDraft<FeedbackDraft> }) {
         )}
       />
       <Text variant="caption" muted>
-        {t('context', context)}
+        {t('context', contextOf(text))}
       </Text>
     </Page>
   );

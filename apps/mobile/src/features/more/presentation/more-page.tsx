@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -29,11 +30,13 @@ const LINKS = [
   { title: 'points:atRisk.title', icon: TrendingUp, path: '/points-at-risk' },
   { title: 'sync:unsent.title', icon: CloudUpload, path: '/unsent' },
   { title: 'notifications', icon: Bell, path: '/notifications' },
+  { title: 'auth:change.title', icon: KeyRound, path: '/change-password' },
 ] as const;
 
 export function MorePage() {
   const { t } = useTranslation([
     'more',
+    'auth',
     'common',
     'plannedWork',
     'points',

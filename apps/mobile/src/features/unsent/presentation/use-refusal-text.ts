@@ -1,4 +1,8 @@
-import { COMMAND_REFUSALS, type CommandRefusal } from '@fault-tracker/contract';
+import {
+  COMMAND_REFUSALS,
+  type CommandRefusal,
+  RETIRED_ASSET,
+} from '@fault-tracker/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useFailureText } from '@/core/failures/use-failure-text';
@@ -16,7 +20,10 @@ const OVERTAKING_EVENTS = [
   'worsened',
 ] as const;
 
-const RULES = Object.keys(COMMAND_REFUSALS) as CommandRefusal[];
+const RULES = [
+  ...(Object.keys(COMMAND_REFUSALS) as CommandRefusal[]),
+  RETIRED_ASSET,
+] as const;
 
 /** Why the server refused a write: for a conflict, who did what and when. */
 export function useRefusalText({ command, refusal }: QueuedWrite) {

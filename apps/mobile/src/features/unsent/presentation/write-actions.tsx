@@ -1,3 +1,4 @@
+import { RETIRED_ASSET } from '@fault-tracker/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +23,7 @@ export function WriteActions({ write, isOnAlarm }: WriteProps) {
   const needsOtherCode = refusal?.reason === 'unknown_resolution_code';
   const alarmToOpen =
     needsOtherCode && !isOnAlarm && command.kind === 'close' && command.alarmId;
+  const needsOtherAsset = refusal?.reason === RETIRED_ASSET;
   const holdsNothing =
     refusal?.keptAsEntry || (remedies.length === 0 && !typedTextOf(command));
 
@@ -54,13 +56,24 @@ export function WriteActions({ write, isOnAlarm }: WriteProps) {
           }
         />
       )}
+      {needsOtherAsset && (
+        <Button
+          compact
+          label={t('remedy.moveReport')}
+          onPress={() =>
+            router.push({ pathname: '/move-report', params: { id } })
+          }
+        />
+      )}
       {remedies.map((remedy, index) => (
         <Button
           key={remedy}
           compact
           fill={!isStacked}
           variant={
-            refusal && index === 0 && !needsOtherCode ? 'primary' : 'raised'
+            refusal && index === 0 && !needsOtherCode && !needsOtherAsset
+              ? 'primary'
+              : 'raised'
           }
           label={t(`remedy.${remedy}`)}
           onPress={async () => noticeFailure(await sync.retry(id, remedy))}

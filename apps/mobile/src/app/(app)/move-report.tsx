@@ -1,0 +1,1 @@
+export { MoveReportPage as default } from '@/features/alarms/presentation/move-report-page';
