@@ -66,23 +66,23 @@ test("a stranger's sign-ins are small, and limited even when malformed", async (
 
 test('uploads are refused while too much is held, and broken-off ones free it', async () => {
   const { admin, server } = await newOrganisation();
-  const stalled = [1, 2, 3].map(() => {
-    const call = request(`${server.url}/api/admin/documents/upload`, {
+  const form = formOf(await imageOf());
+  const stalled = Array.from({ length: 11 }, () => {
+    const call = request(`${server.url}/api/admin/tracks`, {
       method: 'POST',
       headers: {
         authorization: `Bearer ${admin.token}`,
         'content-type': 'multipart/form-data; boundary=x',
-        'content-length': MAX_HELD_BYTES / 2,
+        'content-length': MAX_HELD_BYTES / 10,
       },
     });
     call.on('error', () => undefined).flushHeaders();
     return call;
   });
-  const form = formOf(await imageOf());
   const upload = async () =>
     (await admin.send(mediaApi.upload, { form })).status;
 
-  // Once one of the three is refused, the other two are held.
+  // Once one is refused, the other ten are held.
   await Promise.any(stalled.map((call) => once(call, 'response')));
   expect(await upload()).toBe(429);
   for (const call of stalled) call.destroy();
