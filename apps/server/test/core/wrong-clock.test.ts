@@ -70,3 +70,16 @@ test.each([100, 200, 3650, -3650])(
     for (const user of [manager, newcomer]) await user.call(accountsApi.me);
   },
 );
+
+test('what grew old during a long outage is purged a month after it', async () => {
+  const { clock, scope, raise, manager } = await setUp();
+  const alarm = await raise({ severity: 'minor' });
+  await act(manager, 'acknowledge', alarm, {}, 'before-the-outage');
+  await clock.jump(400 * DAY);
+  await clock.jump(DAY);
+  expect(await scope.count(idempotencyRecords)).toBe(1);
+
+  await clock.jump(31 * DAY);
+  await clock.jump(DAY);
+  expect(await scope.count(idempotencyRecords)).toBe(0);
+});

@@ -1,17 +1,22 @@
-import { between } from 'drizzle-orm';
+import { between, getTableColumns, notBetween } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { mapValues, pickBy } from 'es-toolkit';
 
 import { iso } from '../clock';
 import type { OrgTable } from '../scope/reader';
 import { scheduled } from './worker';
 
 const DAY_MS = 24 * 60 * 60_000;
-const WINDOW_DAYS = 30;
+const GRACE_DAYS = 30;
+
+const daysBefore = (time: string, days: number) =>
+  iso(Date.parse(time) - days * DAY_MS);
 
 /**
  * Deletes, each night, the rows whose `time` is more than `keptDays` ago. A
- * wrong clock must not make rows look old. So ages are counted up to when the
- * job was due, and a row that seems far older than any should be is kept.
+ * wrong clock must not make rows look old, so ages are counted up to when the
+ * job was due. A row with an implausible age may be the work of a wrong clock
+ * or of a long outage: it is dated so that it goes after a month.
  */
 export const purge = (
   name: string,
@@ -19,12 +24,18 @@ export const purge = (
   time: PgColumn,
   keptDays: number,
 ) =>
-  scheduled(name, '40 3 * * *', ({ scope }, dueAt) => {
-    const daysAgo = (days: number) => iso(Date.parse(dueAt) - days * DAY_MS);
-    const isOld = between(
-      time,
-      daysAgo(keptDays + WINDOW_DAYS),
-      daysAgo(keptDays),
-    );
-    return scope.write((tx) => tx.delete(table, isOld), 'background');
-  });
+  scheduled(name, '40 3 * * *', ({ scope }, dueAt) =>
+    scope.write(async (tx) => {
+      const oldest = daysBefore(dueAt, keptDays + GRACE_DAYS);
+      await tx.delete(
+        table,
+        between(time, oldest, daysBefore(dueAt, keptDays)),
+      );
+      const dated = pickBy(getTableColumns(table), (column) => column === time);
+      await tx.update(
+        table,
+        notBetween(time, oldest, daysBefore(tx.now, -GRACE_DAYS)),
+        mapValues(dated, () => daysBefore(tx.now, keptDays - GRACE_DAYS)),
+      );
+    }, 'background'),
+  );
