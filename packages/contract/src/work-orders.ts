@@ -75,13 +75,6 @@ export const workOrdersApi = {
     }),
     response: alarmSchema,
   },
-  unsent: {
-    method: 'GET',
-    path: '/work-orders/unsent',
-    summary: 'How many work orders wait for a manual retry',
-    access: 'manager',
-    response: z.object({ count: z.number() }),
-  },
   retryAll: {
     method: 'POST',
     path: '/work-orders/retry',

@@ -11,6 +11,7 @@ import {
 
 import { AdjustableClock } from '../../src/core/adjustable-clock';
 import { messages } from '../../src/features/alerts/tables';
+import { markOrdersAsPossiblySent } from '../../src/features/work-orders/after-restore';
 import { startTestServer } from '../support';
 import { act } from '../support/railway';
 import { SYSTEMS } from '../support/work-order-systems';
@@ -207,4 +208,53 @@ test('an order that the system has, as after a restore, is adopted', async () =>
   await retry(alarm);
   expect(await after(0, alarm)).toMatchObject({ ...SENT, workOrderId: 'WO-7' });
   expect(system.orders).toHaveLength(1);
+});
+
+test('a clock that jumps forward does not shorten a hold', async () => {
+  const { close, after, behave, system } = await setUp();
+  system.controls.lateCommitMs = Infinity;
+  behave(firstCreate('proxy_timeout'));
+  const alarm = await after(0, await close());
+  await clock.jump(60 * MINUTE);
+  expect(await after(9, alarm)).toMatchObject(CHECKING);
+  expect(await after(2, alarm)).toMatchObject(SENT);
+});
+
+test.each([
+  [false, { ...SENT, workOrderId: expect.any(String) }, 2],
+  [true, { workOrderError: expect.stringMatching(/^search_ignored/) }, 1],
+])(
+  'after a restore, an alarm that was open is sent only if a search can rule out an order (filter ignored: %s)',
+  async (ignoresFilter, expected, orderCount) => {
+    const { raise, manager, scope, after, system } = await setUp();
+    const alarm = await raise({ severity: 'minor' });
+    system.orders.push({ number: '7', reference: 'OTHER', fields: {} });
+    system.controls.ignoresFilter = ignoresFilter;
+    const { config } = server.runtime.services;
+    await scope.write((tx) => markOrdersAsPossiblySent(tx, config));
+
+    await act(manager, 'close', alarm);
+    expect(await after(11, alarm)).toMatchObject(expected);
+    expect(system.orders).toHaveLength(orderCount);
+  },
+);
+
+test('a decision that waited on a phone while the order was sent again is refused', async () => {
+  const { close, after, behave, system, decide, manager, scope } =
+    await setUp();
+  system.orders.push({ number: '7', reference: 'OTHER', fields: {} });
+  system.controls.ignoresFilter = true;
+  behave((call) => (call === 'create' ? 'drop_reply' : 'ok'));
+  const alarm = await after(1, await close());
+  const [{ texts }] = await scope.select(messages);
+  expect(texts.en.body).toMatch(/A manager has to check and decide/);
+
+  const occurredAt = scope.now;
+  await decide(manager, alarm);
+  await after(11, alarm);
+  const late = await manager.send(workOrdersApi.decide, {
+    params: { id: alarm.id },
+    body: { occurredAt, sentAt: scope.now },
+  });
+  expect(late.body).toMatchObject({ code: 'impossible_transition' });
 });

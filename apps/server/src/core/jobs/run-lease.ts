@@ -61,10 +61,11 @@ export async function runLease(
     );
   }, RENEW_MS);
   const { signal } = stop;
-  const context = { ...runtime.services, scope, signal, write, finish };
+  const dueAt = lease.jobs[0]?.dueAt ?? scope.now;
+  const context = { ...runtime.services, scope, signal, dueAt, write, finish };
   try {
     if ('nextAfter' in worker) {
-      await runRecurring(runtime, worker, context, lease);
+      await runRecurring(runtime, worker, context);
     } else {
       await worker.run(
         context,
@@ -91,10 +92,8 @@ export async function runLease(
 async function runRecurring(
   { services, scopeOf, organisationIds }: Runtime,
   { job, run, nextAfter }: RecurringWorker,
-  { scope, signal, finish }: RunContext<unknown>,
-  lease: Lease,
+  { signal, dueAt, finish }: RunContext<unknown>,
 ) {
-  const dueAt = lease.jobs[0]?.dueAt ?? scope.now;
   for (const orgId of await organisationIds()) {
     signal.throwIfAborted();
     await run({ ...services, scope: scopeOf(orgId), signal }, dueAt).catch(

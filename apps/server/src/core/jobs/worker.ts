@@ -11,8 +11,10 @@ export interface JobContext extends Services {
   signal: AbortSignal;
 }
 
-/** Both functions write only while the lease is held, and say whether it was. */
+/** Its two functions write only while the lease is held, and say whether it was. */
 export interface RunContext<Data> extends JobContext {
+  /** When the first of the jobs was due. */
+  dueAt: string;
   write(work: (tx: Writer) => Promise<unknown>): Promise<boolean>;
   /**
    * Ends the jobs in the same transaction as `work`, which gets those that have

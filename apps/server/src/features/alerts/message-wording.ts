@@ -6,6 +6,7 @@ interface Facts {
   raise_rejected: { assetId: string | null; detail: string };
   escalated: { assetName: string; actorName: string; summary: string };
   work_order_not_sent: { assetName: string; reference: string };
+  work_order_in_doubt: { assetName: string; reference: string };
 }
 
 type Wording = {
@@ -33,6 +34,10 @@ export const MESSAGE_WORDING: Record<AppLanguage, Wording> = {
       title: dotted('Work order not sent', assetName),
       body: `Open alarm ${reference} to retry.`,
     }),
+    work_order_in_doubt: ({ assetName, reference }) => ({
+      title: dotted('Work order needs a manager', assetName),
+      body: `The order for alarm ${reference} may have arrived. A manager has to check and decide.`,
+    }),
   },
   de: {
     feed_silent: ({ keyName, minutes }) => ({
@@ -51,6 +56,10 @@ export const MESSAGE_WORDING: Record<AppLanguage, Wording> = {
       title: dotted('Arbeitsauftrag nicht gesendet', assetName),
       body: `Öffnen Sie Alarm ${reference}, um es erneut zu versuchen.`,
     }),
+    work_order_in_doubt: ({ assetName, reference }) => ({
+      title: dotted('Arbeitsauftrag braucht eine Entscheidung', assetName),
+      body: `Der Auftrag zu Alarm ${reference} ist womöglich angekommen. Die Leitung muss das prüfen und entscheiden.`,
+    }),
   },
   fr: {
     feed_silent: ({ keyName, minutes }) => ({
@@ -68,6 +77,10 @@ export const MESSAGE_WORDING: Record<AppLanguage, Wording> = {
     work_order_not_sent: ({ assetName, reference }) => ({
       title: dotted('Ordre de travail non envoyé', assetName),
       body: `Ouvrez l’alarme ${reference} pour réessayer.`,
+    }),
+    work_order_in_doubt: ({ assetName, reference }) => ({
+      title: dotted('Ordre de travail à vérifier', assetName),
+      body: `L’ordre de l’alarme ${reference} est peut-être arrivé. Un responsable doit vérifier et décider.`,
     }),
   },
 };

@@ -31,7 +31,7 @@ export type Topic =
   | { kind: 'feed_silent'; keyName: string; since: string }
   | { kind: 'raise_rejected'; assetId: string | null; detail: string }
   | { kind: 'escalated'; alarmId: string; actorId: string; summary: string }
-  | { kind: 'work_order_not_sent'; alarmId: string };
+  | { kind: 'work_order_not_sent' | 'work_order_in_doubt'; alarmId: string };
 
 interface Addressees {
   /** Those on duty, or all of them if none of those can be reached. */
@@ -110,10 +110,11 @@ async function textsOf(
         }),
       );
     }
-    case 'work_order_not_sent': {
+    case 'work_order_not_sent':
+    case 'work_order_in_doubt': {
       const names = await readAlarmNames(tx, topic.alarmId);
       return mapValues(MESSAGE_WORDING, (wording) =>
-        wording.work_order_not_sent(names),
+        wording[topic.kind](names),
       );
     }
   }

@@ -33,6 +33,27 @@ const longestHoldMs = (config: Config) =>
   config.mmsTimeoutMs +
   Math.max(config.mmsSettleMs, ...config.workOrderBackoffMs);
 
+/** A job that starts later than this may have seen the clock jump forward. */
+const CLOCK_JUMP_MS = 60_000;
+
+/**
+ * When a hold ends. Time that the clock may have skipped does not count, and a
+ * hold that seems too long was dated by a fast clock.
+ */
+function endOfHold(
+  { config, dueAt }: RunContext<string>,
+  holdUntil: string | null,
+  now: number,
+) {
+  if (!holdUntil) return 0;
+  const lateMs = now - Date.parse(dueAt);
+  const skippedMs = lateMs > CLOCK_JUMP_MS ? lateMs : 0;
+  return Math.min(
+    Date.parse(holdUntil) + skippedMs,
+    now + longestHoldMs(config),
+  );
+}
+
 const updateRow = (
   tx: Writer,
   id: string,
@@ -53,13 +74,9 @@ export async function attemptWorkOrder(
   const order = await readWorkOrder(scope, id);
   const backoffMs = config.workOrderBackoffMs;
 
-  // Judged before the search, since one that began during the hold proves
-  // nothing. A hold that seems too long was dated by a fast clock.
+  // Judged before the search, since one that began during the hold proves nothing.
   const now = clock.now();
-  const holdEnd = Math.min(
-    Date.parse(row.holdUntil ?? iso(0)),
-    now + longestHoldMs(config),
-  );
+  const holdEnd = endOfHold(context, row.holdUntil, now);
   const isHeld = holdEnd > now;
   const waitOutHold = () =>
     finish(async (tx) => {

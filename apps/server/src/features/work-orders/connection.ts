@@ -24,7 +24,7 @@ export async function readSettings(scope: Reader): Promise<MmsSettings> {
 }
 
 /** Names the set of orders that a connection reaches. */
-const systemIdOf = (settings: Connection['settings']) =>
+export const systemIdOf = (settings: Connection['settings']) =>
   [
     settings.baseUrl,
     settings.type === 'adapterA' ? settings.siteId : settings.client,

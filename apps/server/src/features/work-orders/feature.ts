@@ -6,12 +6,7 @@ import { worker } from '../../core/jobs/worker';
 import { attemptWorkOrder } from './attempt';
 import { afterFirstAttempt } from './first-attempt';
 import { sendOrderJob } from './send-order-job';
-import {
-  countUnsent,
-  decideWorkOrder,
-  retryAllWorkOrders,
-  retryWorkOrder,
-} from './retry';
+import { decideWorkOrder, retryAllWorkOrders, retryWorkOrder } from './retry';
 import { settingsRoutes } from './settings-routes';
 
 export const workOrdersFeature: Feature = {
@@ -40,10 +35,6 @@ export const workOrdersFeature: Feature = {
         return afterFirstAttempt(scope, alarm);
       },
     ),
-
-    route(workOrdersApi.unsent, async ({ scope }) => ({
-      count: await countUnsent(scope),
-    })),
 
     route(workOrdersApi.retryAll, ({ commit, user, body }) =>
       commit(async (tx) => {

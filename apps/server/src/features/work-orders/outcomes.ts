@@ -117,13 +117,13 @@ export async function giveUp(
     const closerId = alarm.events.find(
       ({ kind }) => kind === 'closed',
     )?.actorId;
-    await tell(
-      tx,
-      {
-        userIds: closerId ? [closerId] : [],
-        ...(needsDecision(alarm) && { managers: true }),
-      },
-      { kind: 'work_order_not_sent', alarmId: id },
-    );
+    const userIds = closerId ? [closerId] : [];
+    await (needsDecision(alarm)
+      ? tell(
+          tx,
+          { userIds, managers: true },
+          { kind: 'work_order_in_doubt', alarmId: id },
+        )
+      : tell(tx, { userIds }, { kind: 'work_order_not_sent', alarmId: id }));
   }
 }

@@ -8,7 +8,6 @@ import { eq, sql } from 'drizzle-orm';
 
 import { correctedTime } from '../../core/corrected-time';
 import { ProblemError } from '../../core/problem';
-import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
 import { readAlarm, updateAlarms } from '../alarms/store';
 import { withEvent } from '../alarms/stored-alarm';
@@ -25,9 +24,6 @@ interface Retry {
 // Written out, not bound, so that the planner can match the partial index.
 const awaitsManualRetry = sql`${alarms.workOrderSync} = 'failed'
   and ${alarms.workOrderRetryAt} is null`;
-
-export const countUnsent = (scope: Reader) =>
-  scope.count(alarms, awaitsManualRetry);
 
 /** An order that is sent or on its way is left alone: others may have tapped. */
 export async function retryWorkOrder(
@@ -47,6 +43,15 @@ export async function retryWorkOrder(
   return readAlarm(tx, id);
 }
 
+/** Whether a decision waited on a phone while the order was tried again. */
+function isOutdated({ events }: Alarm, times: QueuedWriteTimes, now: string) {
+  const decidedAt = correctedTime(times, now);
+  return events.some(
+    ({ kind, at }) =>
+      kind === 'work_order_failed' && decidedAt < at && at <= now,
+  );
+}
+
 /** Records the number that a manager found, or without one sends the order again. */
 export async function decideWorkOrder(
   tx: Writer,
@@ -55,10 +60,11 @@ export async function decideWorkOrder(
   retry: Retry,
 ): Promise<Alarm> {
   const current = await readAlarm(tx, id);
-  if (!needsDecision(current)) {
+  const mayDouble = !workOrderId && isOutdated(current, retry.times, tx.now);
+  if (!needsDecision(current) || mayDouble) {
     throw new ProblemError(
       'impossible_transition',
-      'This work order does not wait for a decision',
+      'This work order does not wait for this decision',
       { current },
     );
   }

@@ -10,7 +10,7 @@ export const maintenanceSystems = pgTable('maintenance_systems', {
   encryptedSecret: text().notNull(),
 });
 
-/** By alarm id. With no job, an order waits for a manual retry. */
+/** By alarm id. With no job, an order waits for a manual retry or for its close. */
 export const unsentOrders = pgTable(
   'unsent_orders',
   {
