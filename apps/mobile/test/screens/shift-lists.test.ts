@@ -79,8 +79,20 @@ test('alarms raised together name each other, and are acknowledged and closed to
     raised('CODE-LATER', 2),
     raised('CODE-ELSEWHERE', 9, { assetId: 'N41' }),
   ];
+  const logbook = together.slice(0, 2).map(({ id, assetId, faultCode }) => ({
+    id,
+    assetId,
+    alarmId: id,
+    authorId: user.id,
+    text: '',
+    photoUrls: [],
+    guidedPath: [`Tried on ${faultCode}`],
+    createdAt: minutesAgo(1),
+    updatedAt: minutesAgo(1),
+  }));
   const server = fakeServer({
     user,
+    logbook,
     alarms: [...together, ...apart],
     colleagues: [colleague],
   });
@@ -117,6 +129,9 @@ test('alarms raised together name each other, and are acknowledged and closed to
       { state: 'raised' },
     ]),
   );
+  expect(
+    together.slice(0, 2).map(({ events }) => events.at(-1).guidedPath),
+  ).toEqual([['Tried on CODE-B'], ['Tried on CODE-A']]);
 });
 
 test('Historic shows its list before the figures of its filter arrive', async () => {

@@ -35,6 +35,20 @@ test('an unsent order says why, and its retry waits for signal', async () => {
   await screen.findByText('Sent');
 });
 
+test('only the row of an unsent order is marked', async () => {
+  const retrying = {
+    ...anUnsentAlarm(),
+    faultCode: 'RETRYING',
+    workOrderRetryAt: new Date().toISOString(),
+  };
+  const alarms = [{ ...anUnsentAlarm(), faultCode: 'UNSENT' }, retrying];
+  await openApp('/alarms', { server: fakeServer({ alarms, orgConfig }) });
+  await tap(/^Historic/, 'radio');
+  const row = (name) => screen.findByRole('button', { name });
+  expect(await row(/UNSENT/)).toHaveTextContent(/Work order not sent/);
+  expect(await row(/RETRYING/)).not.toHaveTextContent(/Work order not sent/);
+});
+
 test('while the server retries there is nothing to tap', async () => {
   const alarm = {
     ...anUnsentAlarm(),

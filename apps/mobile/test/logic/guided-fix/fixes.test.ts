@@ -9,7 +9,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createFixRepository } from '@/features/guides/data/fix-repository';
 import { createGuidePictures } from '@/features/guides/data/guide-pictures';
 
-import { eventOf, minutesAgo } from '../../../../server/test/support/railway';
+import {
+  act,
+  eventOf,
+  minutesAgo,
+} from '../../../../server/test/support/railway';
 import { aGuide } from '../../screens/support/sample-guide';
 import { newPhone, newRailway } from '../sync/support/phone';
 import { alarmOn, entriesOn } from '../sync/support/server';
@@ -179,4 +183,22 @@ test("the guides' pictures are kept up to a bound, and go with their guide", asy
   });
   await phone.settle();
   await expect.poll(() => pictures.size).toBe(0);
+});
+
+test('a refused close that is saved in the logbook does not double the path', async () => {
+  const { railway, alarm, phone, fixes } = await setUp();
+  const guidedPath = fixes.pathOf(alarm.id);
+  phone.goOffline();
+  const close = await phone.act('close', alarm, { guidedPath });
+  await expect.poll(() => fixes.store.getState().fixes.size).toBe(0);
+  await act(railway.colleague, 'take', await alarmOn(railway, alarm));
+  phone.goOnline();
+  await phone.settle();
+  await phone.core.sync.retry(close, 'saveInLogbook');
+  await phone.settle();
+
+  expect(await entriesOn(railway)).toHaveLength(2);
+  expect(fixes.pathOf(alarm.id)).toEqual([
+    'Is protection in place? · Confirmed',
+  ]);
 });

@@ -109,3 +109,21 @@ test('an entry on a report that was discarded can be saved by itself', async () 
 
   expect(await textsOn(railway)).toEqual(['Still worth keeping']);
 });
+
+test('a discarded report takes its escalation and its results with it', async () => {
+  const phone = await newPhone(await newRailway());
+  phone.goOffline();
+  const alarmId = await phone.enqueue({
+    kind: 'report',
+    assetId: 'P1',
+    severity: 'minor',
+    description: 'Reported by mistake',
+  });
+  await phone.enqueue({ kind: 'escalate', alarmId, steps: [] });
+  const result = { faultCode: 'A', actionId: 'rod', fixed: false };
+  await phone.enqueue({ kind: 'guide_outcome', alarmId, ...result });
+
+  await phone.core.sync.discard(alarmId);
+
+  expect(phone.view.writes).toEqual([]);
+});

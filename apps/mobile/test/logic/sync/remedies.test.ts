@@ -108,3 +108,13 @@ test("a photo that a proxy's limit refused can be sent again", async () => {
   await phone.settle();
   expect((await entriesOn(railway))[0].photoUrls).toHaveLength(1);
 });
+
+test('a decision on an order that has moved on offers no retry', async () => {
+  const railway = await newRailway();
+  const { id: alarmId } = await railway.raise();
+  const phone = await newPhone(railway);
+  phone.network.on(/decision/, fates.problem(409, 'impossible_transition'));
+  await phone.enqueue({ kind: 'decide_work_order', alarmId });
+  await phone.settle();
+  expect(remediesIn(phone.view, phone.view.writes[0])).toEqual([]);
+});

@@ -128,6 +128,8 @@ function otherRemedies(
     return [saveAsEntry(content)];
   }
   if (command.kind === 'delete_entry' && isPastChanging) return [];
+  // The order has moved on, and its card offers whatever is left to do.
+  if (command.kind === 'decide_work_order' && isConflict) return [];
   if ('entry' in command && isConflict && entry) {
     return [{ kind: 'applyAgain', command: { ...command, entry } }];
   }

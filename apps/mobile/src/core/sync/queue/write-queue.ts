@@ -9,6 +9,7 @@ import {
   asEntry,
   type Command,
   type CommandOf,
+  isAlarmCommand,
   photosOf,
   withEdit,
 } from './commands';
@@ -91,7 +92,9 @@ export class WriteQueue {
   discard(id: string): Outcome<void> {
     return this.store.transact(() => {
       const dependants = this.store.writes.filter(
-        ({ command }) => 'updatedAt' in command && command.alarmId === id,
+        ({ command }) =>
+          (isAlarmCommand(command) || command.kind === 'guide_outcome') &&
+          command.alarmId === id,
       );
       return this.store.remove([...dependants.map((write) => write.id), id]);
     });

@@ -121,7 +121,7 @@ export function useAlarmActions(alarm: Alarm) {
       {open?.name === 'close' && (
         <CloseSheet
           alarm={alarm}
-          {...resolution}
+          initial={resolution}
           onCancel={onClose}
           onClosed={onClose}
         />

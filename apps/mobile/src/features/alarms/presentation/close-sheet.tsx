@@ -34,7 +34,6 @@ interface CloseSheetProps {
   others?: readonly Alarm[];
   /** What a guided fix has found, so that closing takes one more tap. */
   initial?: Partial<Omit<Resolution, 'guidedPath'>>;
-  guidedPath?: string[];
   onCancel: () => void;
   /** The close is stored in the queue. */
   onClosed: () => void;
@@ -51,13 +50,13 @@ function CloseForm({
   alarm,
   others = [],
   initial,
-  guidedPath,
   onCancel,
   onClosed,
 }: CloseSheetProps & { draft: OpenDraft<CloseDraft> }) {
   const { t } = useTranslation(['alarms', 'workOrders']);
   const format = useFormat();
   const user = useUser();
+  const { fixes } = useServices();
   const asset = useAsset(alarm.assetId);
   const sendsWorkOrder = useOrgConfig()?.mmsType !== 'none';
   const codes = useOrgConfig()?.resolutionCodes ?? [];
@@ -88,7 +87,7 @@ function CloseForm({
       alarmId: alarm.id,
       updatedAt,
       ...resolution,
-      guidedPath: guidedPath?.length ? guidedPath : refused?.guidedPath,
+      guidedPath: fixes.pathOf(alarm.id) ?? refused?.guidedPath,
     }),
     replaces: refused?.writeId,
     onSubmitted: onClosed,

@@ -12,7 +12,7 @@ export function useClosingOthers(
   draft: OpenDraft<CloseDraft>,
   others: readonly Alarm[],
 ): OpenDraft<CloseDraft> {
-  const { enqueue } = useServices();
+  const { enqueue, fixes } = useServices();
   // A submit that failed halfway goes on from there.
   const queuedIds = useRef(new Set<string>());
   return {
@@ -21,8 +21,8 @@ export function useClosingOthers(
       for (const { id: alarmId, updatedAt } of others) {
         if (command.kind !== 'close' || queuedIds.current.has(alarmId))
           continue;
-        const { guidedPath, ...close } = command;
-        const queued = await enqueue({ ...close, alarmId, updatedAt });
+        const own = { alarmId, updatedAt, guidedPath: fixes.pathOf(alarmId) };
+        const queued = await enqueue({ ...command, ...own });
         if (queued.isErr()) return err(queued.error);
         queuedIds.current.add(alarmId);
       }

@@ -12,6 +12,8 @@ import {
   translateGuide,
 } from '@fault-tracker/contract';
 
+import type { View } from '@/core/sync';
+import { entriesMatching } from '@/core/sync/view/selectors';
 import { dotted, formattersFor, i18n } from '@/core/translations';
 
 import type { Fix } from './fix';
@@ -137,18 +139,33 @@ export function describeFix(
  * All that was tried on an alarm: the paths of other fixes, then the one in
  * progress. `entries` are the alarm's, newest first.
  */
-export const stepsTried = (
+export function stepsTried(
   entries: readonly LogbookEntry[],
   fix: Fix | undefined,
   language: string,
-) =>
-  [
-    ...entries
-      .filter(({ id }) => id !== fix?.entryId)
-      .reverse()
-      .flatMap(({ guidedPath }) => guidedPath),
-    ...(fix ? describeFix(fix, language).guidedPath : []),
-  ].slice(-MAX_PATH_LINES);
+) {
+  const current = fix ? describeFix(fix, language).guidedPath : [];
+  const others = entries.filter(({ id }) => id !== fix?.entryId).reverse();
+  const recorded = new Set([
+    ...current,
+    ...others.flatMap((entry) => (entry.guidedFix ? entry.guidedPath : [])),
+  ]);
+  // A refused close that was saved in the logbook repeats its fixes' paths.
+  const earlier = others.flatMap(({ guidedFix, guidedPath }) =>
+    !guidedFix && guidedPath.every((line) => recorded.has(line))
+      ? []
+      : guidedPath,
+  );
+  return [...earlier, ...current].slice(-MAX_PATH_LINES);
+}
+
+/** The same, from the entries that are on the phone now. */
+export const stepsTriedOn = (view: View, alarmId: string, fix?: Fix) =>
+  stepsTried(
+    entriesMatching({ alarmId })(view.logbook.all()),
+    fix,
+    i18n.language,
+  );
 
 /** The close form's code and note, once an action has fixed the fault. */
 export function resolutionOf(fix: Fix, language: string) {

@@ -4,11 +4,10 @@ import { err, ok } from 'neverthrow';
 
 import type { Outcome } from '@/core/failures';
 import type { Enqueue, SyncService, View } from '@/core/sync';
-import { newestEntryFirst } from '@/core/sync/view/selectors';
 import { i18n } from '@/core/translations';
 
 import type { Fix } from './fix';
-import { describeFix, stepsTried } from './fix-path';
+import { describeFix, stepsTriedOn } from './fix-path';
 
 export interface ReportServices {
   enqueue: Enqueue;
@@ -69,13 +68,8 @@ export async function reportEscalation(
   const { alarmId } = fix;
   const escalations = escalationCount(fix.guide, fix.moves);
   if (escalations <= fix.escalations) return ok(null);
-  const entries = sync.view
-    .getState()
-    .logbook.all()
-    .filter((entry) => entry.alarmId === alarmId)
-    .sort(newestEntryFirst);
   // The last line would only say that the fix was escalated.
-  const steps = stepsTried(entries, fix, i18n.language).slice(0, -1);
+  const steps = stepsTriedOn(sync.view.getState(), alarmId, fix).slice(0, -1);
   const queued = await enqueue({ kind: 'escalate', alarmId, steps });
   return queued.map(() => ({ escalations }));
 }

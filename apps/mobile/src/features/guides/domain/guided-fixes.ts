@@ -12,6 +12,7 @@ import type { Outcome } from '@/core/failures';
 import { createInTurn } from '@/core/storage/in-turn';
 
 import { advanced, type Fix, type FixRepository, resumed } from './fix';
+import { stepsTriedOn } from './fix-path';
 import {
   reportEscalation,
   reportOutcomes,
@@ -128,6 +129,13 @@ export class GuidedFixes {
         ? this.end(alarmId)
         : this.#inTurn(() => this.#settle(alarmId, { isLeaving: true }));
     };
+  }
+
+  /** What a close of the alarm carries; undefined if nothing was tried. */
+  pathOf(alarmId: string) {
+    const view = this.#services.sync.view.getState();
+    const steps = stepsTriedOn(view, alarmId, this.#find(alarmId));
+    return steps.length > 0 ? steps : undefined;
   }
 
   /** Logs the path and forgets the fix. */

@@ -26,15 +26,11 @@ export function useStepsTried(alarmId: string): string[] {
   return alarmId ? stepsTried(entries, fix, language) : [];
 }
 
-/** The close sheet's props: what was tried, and what worked if anything did. */
+/** The close form's code and note, if the alarm's fix has worked. */
 export function useFixResolution(alarmId: string) {
   const { language } = useTranslation().i18n;
   const fix = useFix(alarmId);
-  const steps = useStepsTried(alarmId);
-  return {
-    guidedPath: steps.length > 0 ? steps : undefined,
-    initial: fix && resolutionOf(fix, language),
-  };
+  return fix && resolutionOf(fix, language);
 }
 
 /** Tells the user when a change of a fix was not stored; true when it was. */

@@ -50,7 +50,7 @@ export function FixedStep({
       {isClosing && (
         <CloseSheet
           alarm={alarm}
-          {...resolution}
+          initial={resolution}
           onCancel={() => setClosing(false)}
           onClosed={() => {
             setClosing(false);
