@@ -8,6 +8,7 @@ import { users } from '../features/accounts/tables';
 import { isAdmitted } from '../features/accounts/users';
 import { releaseAlarmsOf } from '../features/alarms/release-all';
 import { organisations } from '../features/organisations/tables';
+import { markOrdersAsPossiblySent } from '../features/work-orders/after-restore';
 
 const ACCESS_KEPT =
   'accounts, passwords, sessions, links, feed keys and licences stay as they were before this restore.';
@@ -40,7 +41,10 @@ export async function restore(
     const restored = await runtime.database.orm.select().from(organisations);
     for (const { orgId, name } of restored) {
       const isKept = accessKeptFor.includes(orgId);
-      if (isKept) await runtime.scopeOf(orgId).write(releaseStrandedAlarms);
+      await runtime.scopeOf(orgId).write(async (tx) => {
+        await markOrdersAsPossiblySent(tx, config);
+        if (isKept) await releaseStrandedAlarms(tx);
+      });
       lines.push(`"${name}": ${isKept ? ACCESS_KEPT : ACCESS_UNKNOWN}`);
     }
   } finally {
