@@ -84,6 +84,21 @@ test('reads without end do not keep a write waiting for ever', async () => {
   expect(isWritten).toBe(true);
 });
 
+test('a series of background reads gives way to a write', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  const order = [];
+  const read = async (name) => {
+    await database.background.query('select 1');
+    order.push(name);
+  };
+  await Promise.all([
+    database.transaction(async () => undefined),
+    read('first').then(() => read('second')),
+    database.write('railway', 'normal', async () => order.push('write')),
+  ]);
+  expect(order).toEqual(['write', 'first', 'second']);
+});
+
 test('a snapshot is of one moment, and writes go on while it is made and read', async () => {
   await database.query(`
     create table accounts as select id, 0 as balance from generate_series(0, 19999) id;

@@ -26,6 +26,8 @@ export type Priority = keyof typeof PATIENCE_MS;
 export interface Database extends Connection {
   /** Embedded means that no other process has it open. */
   embedded: boolean;
+  /** For a long series of queries, which would otherwise keep writes waiting. */
+  background: Connection;
   /** Inside, use only the given connection: the outer one would wait forever. */
   transaction<Result>(work: Work<Result>): Promise<Result>;
   /** A transaction that waits, by priority, for its organisation's others. */

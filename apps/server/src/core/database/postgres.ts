@@ -103,6 +103,7 @@ export async function openPostgres(
   return {
     ...connectionOf(pool),
     embedded: false,
+    background: connectionOf(pool),
     transaction,
     write: (orgId, priority, work) =>
       writes.add(

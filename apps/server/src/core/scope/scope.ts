@@ -36,6 +36,11 @@ export class Scope extends Reader {
     return iso(this.#storage.clock.now());
   }
 
+  /** For a long series of reads: each gives way to whatever else is waiting. */
+  get background(): Reader {
+    return new Reader(this.#storage.database.background, this.orgId);
+  }
+
   /**
    * Runs one transaction, when no other of the organisation runs. Inside it,
    * read through `tx`, never this scope.

@@ -84,7 +84,7 @@ export const assetImportFeature: Feature = {
           typeof readAssetFile
         >('readAssetFile', { file, ...options });
         const rows = await unpack(packs);
-        const nearMatches = await matchRowsWithoutIds(scope, rows);
+        const nearMatches = await matchRowsWithoutIds(scope.background, rows);
         const withRejected = (result: ImportResult) => ({
           ...result,
           rejected: rejected

@@ -47,7 +47,7 @@ async function planWhole(scope: Scope, rows: DraftRow[]) {
   const moves = new Moves();
   const changing: DraftRow[] = [];
   const result = await inBatches(rows, async (batch) => {
-    const plan = await planImport(scope, batch);
+    const plan = await planImport(scope.background, batch);
     moves.add(plan);
     const ids = new Set(plan.leaves.map(({ after }) => after.id));
     changing.push(...batch.filter(({ draft }) => ids.has(draft.id)));

@@ -21,7 +21,7 @@ function databaseOf(thread: Thread, chores: PQueue, log: Logger): Database {
   const connection = singleConnectionOf(thread);
   const timer = setInterval(() => {
     chores
-      .add(() => vacuumAndCheckpoint(connection))
+      .add(() => vacuumAndCheckpoint(connection.background))
       .catch((err: unknown) => log.error({ err }, 'Database upkeep failed'));
   }, UPKEEP_INTERVAL_MS).unref();
 

@@ -83,6 +83,9 @@ export function singleConnectionOf(thread: Thread) {
 
   return {
     ...connectionOf(runAlone),
+    background: connectionOf((statement) =>
+      inTurn('background', () => run(statement)),
+    ),
     transaction: <Result>(work: Work<Result>) =>
       inTurn('normal', () => transact(work)),
     write: <Result>(_orgId: string, priority: Priority, work: Work<Result>) =>

@@ -14,7 +14,9 @@ const WORN_TABLES = `
 export async function vacuumAndCheckpoint(connection: Connection) {
   await connection.query('select pg_stat_force_next_flush()');
   for (const table of await connection.query<{ name: string }>(WORN_TABLES)) {
-    await connection.query(`vacuum (analyze) ${table.name}`);
+    // Apart, so that an alarm waits for only one of them.
+    await connection.query(`vacuum ${table.name}`);
+    await connection.query(`analyze ${table.name}`);
   }
   await connection.query('checkpoint');
 }
