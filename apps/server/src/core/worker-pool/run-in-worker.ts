@@ -15,6 +15,8 @@ const pool = new Piscina<unknown, Outcome>({
   maxQueue: LIMITS.waiting,
   resourceLimits: { maxOldGenerationSizeMb: LIMITS.heapMb },
 });
+// An answer that comes just after its time is up would end the server.
+pool.on('error', () => undefined);
 
 /**
  * Runs a task of `src/worker-tasks.ts` off the thread that takes alarms. Its
