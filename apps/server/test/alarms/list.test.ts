@@ -149,6 +149,29 @@ test('any filters give the newest matches, page after page', async () => {
   }
 });
 
+test('a severity is found whether many assets have had it, one or none', async () => {
+  const { scope, manager } = await railwayWithHistory();
+  const from = hour(1000);
+  const close = { kind: 'close', resolutionCode: 'RESET' };
+  const changes = SIGNALS.map((assetId, at) => {
+    const time = hour(1000 + at);
+    const severity = at === 0 ? 'minor' : 'major';
+    const fault = { assetId, severity, faultCode: 'LAMP', description: '-' };
+    const alarm = newAlarm(fault, Date.parse(time));
+    return { after: withCommand(alarm, close, manager.user, time) };
+  });
+  await scope.write((tx) => saveAlarms(tx, changes));
+
+  async function assetsWith(severity) {
+    const query = { assetType: 'signal', severity, from, limit: 2 };
+    const { items } = await manager.call(alarmsApi.list, { query });
+    return items.map(({ assetId }) => assetId);
+  }
+  expect(await assetsWith('major')).toEqual(['L1099', 'L1098']);
+  expect(await assetsWith('minor')).toEqual(['L0']);
+  expect(await assetsWith('info')).toEqual([]);
+});
+
 test('an alarm is found by its asset, place, code, reference and work order', async () => {
   const { scope, raise, alarms, manager, admin } = await newRailway();
   await admin.call(assetAdminApi.update, {

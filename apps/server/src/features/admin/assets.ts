@@ -1,9 +1,11 @@
+import { ASSET_LEVELS } from '@fault-tracker/contract';
 import {
   assetAdminApi,
   type AssetDetails,
 } from '@fault-tracker/contract/admin';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
+import { anyOf } from '../../core/database/columns';
 import { route } from '../../core/http/route';
 import { invalidField, ProblemError } from '../../core/problem';
 import type { Writer } from '../../core/scope/writer';
@@ -74,8 +76,9 @@ export const assetRoutes = [
   }),
 
   route(assetAdminApi.areas, async ({ scope, query }) => {
-    const isArea = and(ne(assets.level, 'asset'), eq(assets.retired, false));
-    const depth = sql`cardinality(${assets.ancestorIds})`;
+    const levels = ASSET_LEVELS.filter((level) => level !== 'asset');
+    const isArea = and(anyOf(assets.level, levels), eq(assets.retired, false));
+    const depth = sql`array_position(${sql.param(levels)}::text[], level)`;
     const page = await findNodes(scope, isArea, query, depth);
     return { ...page, items: await toAreas(scope, page.items) };
   }),

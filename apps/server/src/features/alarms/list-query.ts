@@ -4,6 +4,7 @@ import {
   isNumberOfAlarm,
   searchTextsOf,
   searchWordsOf,
+  type Severity,
 } from '@fault-tracker/contract';
 import { and, eq, gte, lte, or, type SQL, sql } from 'drizzle-orm';
 
@@ -43,6 +44,9 @@ export async function newestAlarmsQuery(
   const newest = (found: SQL) =>
     sql`(select * from (${found}) as found order by raised_at desc, id desc limit ${limit})`;
 
+  // The more alarms are asked for, the longer they take to turn up.
+  const few = Math.max(FEW_ASSETS, Math.ceil(limit / 3));
+
   const parts: SQL[] = [];
   for (const match of await matchesOf(scope, filter.search)) {
     const wanted = wantedAssetsQuery(scope, filter, match.assetWords);
@@ -52,21 +56,31 @@ export async function newestAlarmsQuery(
       where ${scope.owns(alarms, and(state, where))}`;
     // The planner cannot tell how many assets a text finds, so the query itself
     // chooses. `is true` and `offset 0` keep each half to its own index.
-    const halves = (state: SQL | undefined) => [
-      sql`select own.* from wanted, unnest(ids) as asset,
+    const ofAssets = (state: SQL | undefined, ids: SQL) => {
+      const oneByOne = sql`select own.* from wanted, unnest(ids) as asset,
         lateral (${select(state, sql`asset_id = asset and (${passes}) is true`)} offset 0) as own
-        where cardinality(ids) <= ${FEW_ASSETS}`,
-      select(
+        where cardinality(ids) <= ${few}`;
+      const byAge = select(
         state,
-        sql`${passes} and (select cardinality(ids) > ${FEW_ASSETS} from wanted)
+        sql`${passes} and (select cardinality(ids) > ${few} from wanted)
           and (asset_id in (select unnest(ids) from wanted)) is true`,
-      ),
-    ];
-    const found = statesOf(filter)
-      .flatMap((state) => (wanted ? halves(state) : select(state, passes)))
-      .map(newest);
+      );
+      return sql`(with wanted as materialized (${ids})
+        ${newest(oneByOne)} union all ${newest(byAge)})`;
+    };
+    const found = statesOf(filter).map((state) => {
+      if (!wanted) return newest(select(state, passes));
+      const all = sql`select ids from asked`;
+      const { severity } = filter;
+      return ofAssets(
+        state,
+        severity && state === alarmIsClosed
+          ? narrowedToSeverity(scope, all, severity)
+          : all,
+      );
+    });
     parts.push(sql`(
-      ${wanted && sql`with wanted as materialized (select array(${wanted}) as ids)`}
+      ${wanted && sql`with asked as materialized (select array(${wanted}) as ids)`}
       select * from (${sql.join(found, sql` union all `)}) as found)`);
   }
   return newest(sql.join(parts, sql` union `));
@@ -90,6 +104,20 @@ function ownFilters(filter: AlarmFilter) {
     from ? gte(alarms.raisedAt, from) : undefined,
     to ? lte(alarms.raisedAt, to) : undefined,
   );
+}
+
+/**
+ * Narrows an array of asset `ids` to those that have had a severity, if they
+ * seldom had it. To find so few among the newest, all of history would be read.
+ */
+function narrowedToSeverity(scope: Reader, ids: SQL, severity: Severity) {
+  const hasHad = sql`${alarmIsClosed} and severity = ${severity} and asset_id collate "C" = any(ids)`;
+  return sql`
+    select case when cardinality(had) > ${FEW_ASSETS} then ids
+      else array(select distinct unnest(had)) end as ids
+    from (${ids}) as asked, lateral (select array(
+      select asset_id from ${alarms} where ${scope.owns(alarms, hasHad)}
+      limit ${FEW_ASSETS + 1}) as had offset 0) as past`;
 }
 
 /** A query for the ids of the assets in question; undefined when all are. */

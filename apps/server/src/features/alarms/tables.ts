@@ -89,6 +89,11 @@ export const alarms = pgTable(
       index('alarms_history_of_assignee')
         .on(orgId, table.assigneeId, raisedAt, id, table.closedAt)
         .where(closed),
+      // Its keys repeat, so it is small. The collation keeps it from other
+      // queries, which would have to read rows through it.
+      index('alarms_assets_of_severity')
+        .on(orgId, severity, sql`${assetId} collate "C"`)
+        .where(closed),
       index('alarms_work_order_digits')
         .on(orgId, workOrderDigitsOf(table.workOrderId))
         .where(sql`work_order_id is not null`),

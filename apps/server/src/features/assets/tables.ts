@@ -59,7 +59,15 @@ export const assets = pgTable(
     index().on(orgId, table.revision, id),
     index('assets_parent').on(orgId, table.parentId),
     index('assets_type').on(orgId, table.type, id),
-    index('assets_name').on(orgId, table.level, table.name, id),
+    // It holds all that a search needs, so that a search reads no rows.
+    index('assets_name').on(
+      orgId,
+      table.level,
+      table.name,
+      id,
+      table.retired,
+      table.type,
+    ),
     index('assets_lower_id').on(orgId, sql`lower(${id})`),
     index('assets_ancestors').using('gin', table.ancestorIds),
   ],
