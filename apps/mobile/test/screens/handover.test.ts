@@ -130,3 +130,17 @@ test('an assign says whom it takes the alarm from, and who is off duty', async (
   await tap(/off duty until/);
   await screen.findByText(/assignee: Day Maintainer, before: Night Maintainer/);
 });
+
+test('a link to the fix of a colleague’s alarm does not skip the question', async () => {
+  const alarm = colleaguesAlarm();
+  const { server } = await openApp(`/alarm/${alarm.id}/fix`, {
+    server: fakeServer({
+      alarms: [alarm],
+      colleagues: [colleague],
+      guides: [aGuide()],
+    }),
+  });
+  await tap('Start guided fix');
+  await screen.findByText('Night Maintainer has this alarm');
+  expect(server.callsTo(alarmsApi.start)).toEqual([]);
+});

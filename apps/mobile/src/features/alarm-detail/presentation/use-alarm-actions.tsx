@@ -11,7 +11,10 @@ import { useTranslation } from 'react-i18next';
 
 import { type Action, confirm } from '@/core/components';
 import { useGuide, useUser } from '@/core/sync';
-import { hasJoined, isColleagues } from '@/features/alarms/domain/ownership';
+import {
+  isColleagues,
+  mustAskAboutColleague,
+} from '@/features/alarms/domain/ownership';
 import { CloseSheet } from '@/features/alarms/presentation/close-sheet';
 import { useAlarmCommand } from '@/features/alarms/presentation/use-alarm-command';
 import { usePersonName } from '@/features/alarms/presentation/use-person-name';
@@ -48,7 +51,7 @@ export function useAlarmActions(alarm: Alarm) {
 
   /** On a colleague's alarm, it first asks how the two will work. */
   function startFix(start: () => void) {
-    if (!hasColleague || hasJoined(alarm, user.id)) start();
+    if (!mustAskAboutColleague(alarm, user.id)) start();
     else setOpen({ name: 'colleague', onAgreed: start });
   }
 

@@ -13,7 +13,11 @@ export const canAcknowledge = (alarm: Alarm, userId: string) =>
   !isColleagues(alarm, userId);
 
 /** Whether the user has started on the alarm since it last changed hands. */
-export const hasJoined = ({ events }: Alarm, userId: string) =>
+const hasJoined = ({ events }: Alarm, userId: string) =>
   events
     .slice(events.findLastIndex(isHandover) + 1)
     .some(({ kind, actorId }) => kind === 'started' && actorId === userId);
+
+/** A colleague has the alarm, and the user has not yet said how they will work. */
+export const mustAskAboutColleague = (alarm: Alarm, userId: string) =>
+  isCurrent(alarm) && isColleagues(alarm, userId) && !hasJoined(alarm, userId);

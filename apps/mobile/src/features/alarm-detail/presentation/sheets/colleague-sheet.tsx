@@ -3,9 +3,11 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, Text } from '@/core/components';
+import { useGuide } from '@/core/sync';
 import { useAlarmCommand } from '@/features/alarms/presentation/use-alarm-command';
 import { usePersonName } from '@/features/alarms/presentation/use-person-name';
-import { useFix } from '@/features/guides/presentation/use-fix';
+import { useFix, useSaveCheck } from '@/features/guides/presentation/use-fix';
+import { useServices } from '@/wiring';
 
 import type { AlarmSheetProps } from './props';
 
@@ -18,16 +20,18 @@ export function ColleagueSheet({
   const { t } = useTranslation('alarms');
   const send = useAlarmCommand();
   const name = usePersonName()(alarm.assigneeId ?? '');
+  const { fixes } = useServices();
+  const check = useSaveCheck();
+  const guide = useGuide(alarm.faultCode);
   const hasFix = !!useFix(alarm.id);
   const { id: alarmId, updatedAt } = alarm;
 
   async function choose(kind: 'take' | 'start') {
     onClose();
     // A new fix records its own start, which tells the colleague.
-    const isRecorded =
-      (kind === 'start' && !hasFix) ||
-      (await send({ kind, alarmId, updatedAt })).isOk();
-    if (isRecorded) onAgreed();
+    if (kind === 'start' && !hasFix) void check(fixes.begin(alarm, guide));
+    else if ((await send({ kind, alarmId, updatedAt })).isErr()) return;
+    onAgreed();
   }
 
   return (

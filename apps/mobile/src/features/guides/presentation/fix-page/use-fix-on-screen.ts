@@ -1,8 +1,10 @@
 import type { Alarm, Guide } from '@fault-tracker/contract';
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useUser } from '@/core/sync';
+import { mustAskAboutColleague } from '@/features/alarms/domain/ownership';
 import { useServices } from '@/wiring';
 
 import { useFixes, useSaveCheck } from '../use-fix';
@@ -22,11 +24,14 @@ export function useFixOnScreen(
   const [isReady, setReady] = useState(false);
   const canBegin = !!inProgress && !!alarm;
   const hasGuide = !!guide;
+  const user = useUser();
+  const fix = inProgress?.get(alarmId);
+  const mustAsk = !fix && !!alarm && mustAskAboutColleague(alarm, user.id);
 
   // A synced change of the alarm or the guide is not a reason to begin again.
-  const latest = useRef({ alarm, guide, check });
+  const latest = useRef({ alarm, guide, check, mustAsk });
   useEffect(() => {
-    latest.current = { alarm, guide, check };
+    latest.current = { alarm, guide, check, mustAsk };
   });
 
   useEffect(() => {
@@ -37,6 +42,11 @@ export function useFixOnScreen(
   useFocusEffect(
     useCallback(() => {
       if (!canBegin) return;
+      // A link has skipped Alarm Detail, which asks about the colleague.
+      if (latest.current.mustAsk) {
+        router.dismissTo({ pathname: '/alarm/[id]', params: { id: alarmId } });
+        return;
+      }
       const begin = () => {
         const { alarm, guide, check } = latest.current;
         if (alarm) void check(fixes.begin(alarm, hasGuide ? guide : undefined));
@@ -47,11 +57,11 @@ export function useFixOnScreen(
         if (state === 'active') begin();
       });
       return () => subscription.remove();
-    }, [fixes, canBegin, hasGuide]),
+    }, [fixes, alarmId, canBegin, hasGuide]),
   );
 
   return {
-    fix: inProgress?.get(alarmId),
+    fix,
     isReady,
     isBeginning: canBegin && !isReady,
   };
