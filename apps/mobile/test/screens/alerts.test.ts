@@ -100,6 +100,21 @@ test('an open sheet makes way for a tapped alarm, and comes back with its text',
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
 });
 
+test('an alert shown in the app leaves when the user takes its alarm', async () => {
+  const ports = createScriptedPush();
+  ports.pushScript.permission = 'denied';
+  const [first, second] = [anAlarm(), anAlarm()];
+  const server = fakeServer({ alarms: [first, second] });
+  await openApp(`/alarm/${first.id}`, { server, ports });
+  for (const alarm of [first, second]) {
+    await act(async () => ports.pushScript.receive(messageOf(alarm)));
+  }
+
+  await tap('Acknowledge');
+  await waitFor(() => expect(screen.queryByText(first.id)).toBeNull());
+  expect(screen.getByText(second.id)).toBeVisible();
+});
+
 test('an alert shown in the app does not outlast the session', async () => {
   const ports = createScriptedPush();
   ports.pushScript.permission = 'denied';

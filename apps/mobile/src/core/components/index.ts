@@ -35,4 +35,9 @@ export * from './layout/title-block';
 export * from './overlays/open-in-browser';
 export * from './overlays/overlay-host';
 export * from './overlays/sheet';
-export { confirm, dismissOverlays, showNotice } from './overlays/overlay-store';
+export {
+  confirm,
+  dismissNotice,
+  dismissOverlays,
+  showNotice,
+} from './overlays/overlay-store';

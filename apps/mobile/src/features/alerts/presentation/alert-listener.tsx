@@ -38,7 +38,8 @@ export function AlertListener() {
         onPress: () => router.navigate('/alarms'),
       };
       showNotice({
-        key: pushKeyOf(alert),
+        // A summary is about other alarms too, so it outlasts its first one's notice.
+        key: isSummary ? `summary/${pushKeyOf(alert)}` : pushKeyOf(alert),
         tone: SEVERITY_LOOKS[alert.severity].tone,
         title: text.title,
         message: isMissed ? `${t('missed')}\n${text.body}` : text.body,
