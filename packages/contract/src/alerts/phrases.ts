@@ -19,6 +19,7 @@ export interface Phrases {
     string
   >;
   someone: string;
+  decimalMark: string;
   section: (count: number, name: string) => string;
   reminders: (count: number) => string;
   summary: (count: number) => string;
@@ -53,6 +54,7 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       planned_work_ended: 'Still failing after planned work',
     }),
     someone: 'A colleague',
+    decimalMark: '.',
     section: (count, name) => `${count} alarms at ${name}`,
     reminders: (count) => `${count} alarms are still untaken`,
     summary: (count) => `${count} alarms need attention`,
@@ -89,6 +91,7 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       planned_work_ended: 'Nach geplanten Arbeiten weiter gestört',
     }),
     someone: 'Jemand',
+    decimalMark: ',',
     section: (count, name) => `${count} Alarme in ${name}`,
     reminders: (count) => `${count} Alarme sind noch unbesetzt`,
     summary: (count) => `${count} Alarme erfordern Aufmerksamkeit`,
@@ -128,6 +131,7 @@ export const PHRASES: Record<AppLanguage, Phrases> = {
       planned_work_ended: 'Toujours en dérangement après les travaux',
     }),
     someone: 'Quelqu’un',
+    decimalMark: ',',
     section: (count, name) => `${count} alarmes à ${name}`,
     reminders: (count) => `${count} alarmes sont toujours à prendre`,
     summary: (count) => `${count} alarmes demandent votre attention`,

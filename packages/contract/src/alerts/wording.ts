@@ -89,7 +89,8 @@ export function alertText(
   const place = joined(
     ' · ',
     sectionName,
-    kmPost !== null && `km ${kmPost.toFixed(3)}`,
+    kmPost !== null &&
+      `km ${kmPost.toFixed(3).replace('.', phrases.decimalMark)}`,
   );
   const { noMaintainer, othersUntaken } = context;
   return {
