@@ -25,13 +25,11 @@ test('the list is narrowed by area and by search', async () => {
   await screen.findByText('Signal N41');
   expect(screen.queryByText('Points 214A')).toBeNull();
 
-  await type('Asset, code or reference', '214');
+  await type('Asset or code', '214');
   await screen.findByText('No alarms match');
   await tap('Clear filters');
   await screen.findByText('Points 214A');
-  expect(screen.getByLabelText('Asset, code or reference')).toHaveDisplayValue(
-    '',
-  );
+  expect(screen.getByLabelText('Asset or code')).toHaveDisplayValue('');
 });
 
 test('older history comes from the server, and its absence is said', async () => {

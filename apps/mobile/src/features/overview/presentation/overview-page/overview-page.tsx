@@ -54,6 +54,7 @@ export function OverviewPage() {
     >
       <AfterFirstSync>
         <OpenFixes />
+        <UntakenBanner />
         <SilentFeedBanner />
         <NotificationBanner />
         <NoMaintainerBanner />
@@ -62,7 +63,6 @@ export function OverviewPage() {
         <UnsentOrdersBanner />
         {hasAssets ? (
           <>
-            <UntakenBanner />
             <YourAlarms />
             <SeverityCounts />
             <EquipmentBar />
