@@ -64,7 +64,7 @@ export function UserActions({ user, onEdit, onLink }: Props) {
       <ConfirmButton
         label="Deactivate"
         question={`Deactivate ${user.displayName}?`}
-        consequence={`${alarmWarningOf(user)} They are signed out at once and get no more alerts. Their logbook entries and history stay.`}
+        consequence={`They are signed out at once and get no more alerts. Their logbook entries and history stay. ${alarmWarningOf(user)}`}
         action={() => setActive(false)}
       />
     </>

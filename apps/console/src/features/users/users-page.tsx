@@ -26,7 +26,7 @@ export function UsersPage() {
   return (
     <Page
       title="Users"
-      description="Whoever runs the server sets the licence, with fault-tracker licence."
+      description="Whoever runs the server sets the licence, with the command “fault-tracker licence”."
       actions={<Button onClick={() => setEditing('new')}>Invite a user</Button>}
     >
       <UncoveredAssets />
