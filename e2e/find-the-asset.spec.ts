@@ -83,3 +83,20 @@ test('from the map by road, off course and back, to the asset on foot', async ({
   await moveTo(asset);
   await expect(text(page, /^As close as GPS can tell/)).toBeVisible();
 });
+
+test('a kilometre from the asset and off the mapped roads, Navigate gives the direction and does not arrive', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['geolocation', 'notifications']);
+  await context.setGeolocation({
+    latitude: 52.629,
+    longitude: -0.0385,
+    accuracy: 6,
+  });
+  await signIn(page, 'maintainer', '/asset/AJ-214A/navigate');
+
+  await expect(text(page, 'Head south')).toBeVisible();
+  await expect(text(page, '1.1 km')).toBeVisible();
+  await expect(page).toHaveURL(/\/navigate$/);
+});

@@ -32,7 +32,7 @@ test('check 5: after three retries the order shows "Not sent – retry"', async 
   await expect(text(page, /reported an error\. 4 attempts/)).toBeVisible();
   await expectAccessible(page);
 
-  await page.goto('/');
+  await button(page, 'Back').click();
   await button(page, /1 work order was not sent/).click();
   await expect(text(page, /reported an error\.$/)).toBeVisible();
   await expectAccessible(page);
