@@ -63,7 +63,7 @@ function ReportForm({ draft, assetId }: ReportFormProps) {
       description: '',
       faultCode: '',
       ...draft.kept,
-      assetId: asset && !asset.retired ? asset.id : '',
+      assetId: asset?.retired ? '' : (draft.kept?.assetId ?? asset?.id ?? ''),
     },
     schema: formSchema,
     commandOf: (report) => ({ kind: 'report', ...report }),
