@@ -45,6 +45,25 @@ describe("monitoring's clock steps back", () => {
     ]);
   });
 
+  test.each([raise(-9000 * DAY), status(-9000 * DAY, 'failed')])(
+    'by years, a first failure is dated at its arrival',
+    (failure) => {
+      const it = inMemoryAsset().at(100).feed(failure);
+      expect([it.alarm.raisedAt, it.news.length]).toEqual([minute(100), 1]);
+      expect(lastEvent(it).doubtfulTime).toBe(true);
+
+      const end = -9000 * DAY + 5;
+      it.at(105).feed([clear(end), status(end, 'ok')]);
+      expect(it.alarm.clearedAt).toBe(minute(105));
+    },
+  );
+
+  test('by years, a raise after a close is no repeat of the closed alarm', () => {
+    const it = inMemoryAsset().feed(raise(0)).act('close', 10);
+    it.at(20).feed(raise(-9000 * DAY));
+    expect([it.alarm.state, it.news.length]).toEqual(['raised', 2]);
+  });
+
   test('a repeat moves raisedAt back by a day at most', () => {
     const it = inMemoryAsset().feed(raise(0), raise(-DAY), raise(-DAY - 1));
     expect(it.alarm).toMatchObject({ raisedAt: minute(-DAY), occurrences: 3 });

@@ -4,6 +4,8 @@ import type { EventTime } from './event-times';
 
 /** How long after good news older bad news can still be merely late. */
 export const MAX_DELAY_MS = 10 * 60_000;
+/** A live fault with an older date comes from a clock that was reset. */
+const MAX_AGE_MS = 365 * millisecondsInDay;
 
 /** A clear, or a better status. */
 export interface GoodNews {
@@ -50,7 +52,7 @@ export function judgeBadNews(
     ({ statedAt, arrivedAt = now }) => Math.min(statedAt, arrivedAt, now),
   );
   if (ends.length === 0) {
-    return isContradicted
+    return isContradicted || now - news.statedAt > MAX_AGE_MS
       ? { at: now, doubtfulTime: true, isContradicted }
       : { at: news.at, isContradicted };
   }
