@@ -63,3 +63,15 @@ test('it needs a manager, a node and an end within 24 hours', async () => {
     await statusOf(manager, { from: minutesAgo(9), until: minutesAgo(1) }),
   ).toBe(400);
 });
+
+test('a fault that it silenced is no chatter when it returns afterwards', async () => {
+  const { addPhone, post, manager, wait, inMinutes } = await timedRailway();
+  const phone = await addPhone();
+  const body = { ...work, until: inMinutes(3) };
+  await manager.call(plannedWorkApi.create, { body });
+  for (const kind of ['raise', 'clear', 'raise']) {
+    await post(eventOf(kind, { severity: 'major', at: inMinutes(0) }));
+    await wait(2);
+  }
+  expect(phone.pushes()).toHaveLength(1);
+});

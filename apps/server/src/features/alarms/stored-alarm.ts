@@ -33,6 +33,9 @@ export interface AlarmChange {
 
 export const iso = (ms: number) => new Date(ms).toISOString();
 
+/** The `alertedAt` of an alarm whose next return must alert. */
+export const NEVER_ALERTED = iso(0);
+
 // No 0, 1, I or O: they are mistaken for each other.
 const REFERENCE_CHARACTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 

@@ -14,8 +14,8 @@ import type { Writer } from '../../core/scope/writer';
 import { commitAlarms } from '../alarms/commit-alarms';
 import { withEvent } from '../alarms/stored-alarm';
 import { alarmIsLive, alarmIsOpen, alarms } from '../alarms/tables';
+import { concludeWork } from '../planned-work/conclude';
 import { readPlannedWork } from '../planned-work/store';
-import { plannedWork } from '../planned-work/tables';
 import { alarmIsSerious, alarmWasHeld, readPlaceIds } from './queries';
 import { timerJob } from './timer-job';
 import {
@@ -54,14 +54,14 @@ async function runTimers({ scope, config: { reminderMs } }: JobContext) {
     mayHaveTimer,
   );
   const now = Date.parse(scope.now);
-  const { timers, endedWorkIds } = await readTimers(
+  const { timers, endedWorks } = await readTimers(
     scope,
     candidates,
     reminderMs,
     now,
   );
   const hasWork =
-    endedWorkIds.length > 0 || timers.some(({ dueAt }) => dueAt <= now);
+    endedWorks.length > 0 || timers.some(({ dueAt }) => dueAt <= now);
   const due = new Set(hasWork ? timers.filter((timer) => timer.isDue) : []);
   const dueIds = [...due].map(({ alarm }) => alarm.id);
   const nextAt = timers.reduce(
@@ -74,9 +74,7 @@ async function runTimers({ scope, config: { reminderMs } }: JobContext) {
 
   await scope.write(async (tx) => {
     if (hasWork) await fireTimers(tx, dueIds, reminderMs);
-    await tx.update(plannedWork, anyOf(plannedWork.id, endedWorkIds), {
-      concluded: true,
-    });
+    for (const work of endedWorks) await concludeWork(tx, work);
     if (isNextSoon) {
       const delayMs = nextAt - Date.parse(tx.now);
       tx.enqueue(timerJob, null, { key: 'next', delayMs });
@@ -120,6 +118,5 @@ async function readTimers<Alarm extends TimedAlarm & { assetId: string }>(
     const timer = nextTimer(alarm, context);
     return timer ? { ...timer, alarm, isDue: isDue(timer, context) } : [];
   });
-  const ended = allWorks.filter((work) => hasEnded(work, now));
-  return { timers, endedWorkIds: ended.map(({ id }) => id) };
+  return { timers, endedWorks: allWorks.filter((work) => hasEnded(work, now)) };
 }

@@ -17,6 +17,7 @@ import {
 } from '../alarms/spells';
 import {
   iso,
+  NEVER_ALERTED,
   newAlarm,
   type StoredAlarm,
   withEvent,
@@ -24,8 +25,6 @@ import {
 import type { Verdict } from './overruling';
 
 const CHATTER_MS = 10 * 60_000;
-/** The `alertedAt` of an alarm whose next return must alert. */
-const NEVER = iso(0);
 
 export type Raise = Required<FaultReport> &
   Verdict & {
@@ -44,7 +43,7 @@ export function raisedAlarm(raise: Raise): StoredAlarm {
   const { at, statedAt, endedAt } = raise;
   const alarm = newAlarm(raise, at, null, flagsOf(raise));
   alarm.signals = withStatedRaise(alarm.signals, statedAt);
-  if (raise.historic) alarm.alertedAt = NEVER;
+  if (raise.historic) alarm.alertedAt = NEVER_ALERTED;
   return endedAt === undefined ? alarm : withClear(alarm, endedAt, endedAt);
 }
 
@@ -173,7 +172,7 @@ function worsened(alarm: StoredAlarm, raise: Raise, now: number): StoredAlarm {
     at,
   );
   if (!isSerious(severity)) return next;
-  if (raise.historic) return { ...next, alertedAt: NEVER };
+  if (raise.historic) return { ...next, alertedAt: NEVER_ALERTED };
   return {
     ...next,
     state: isStillFailing(alarm) ? 'raised' : alarm.state,
