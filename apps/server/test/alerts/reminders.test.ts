@@ -45,6 +45,23 @@ test('an assigned major alarm reminds its assignee, and a cleared one nobody', a
   expect(reasons(assignee)).toEqual(['Assigned to you', 'Untaken for 15 min']);
 });
 
+test('a return starts the quick reminders again, however much it then chatters', async () => {
+  const { addPhone, raise, post, wait, inMinutes } = await timedRailway();
+  const phone = await addPhone();
+  await raise({ at: inMinutes(0) });
+  await wait(20);
+  for (let flick = 0; flick < 12; flick++) {
+    await post(
+      eventOf('clear', { at: inMinutes(-0.01) }),
+      eventOf('raise', { at: inMinutes(0) }),
+    );
+    await wait(0.1);
+  }
+  const { length } = phone.pushes();
+  await wait(15);
+  expect(phone.pushes().slice(length)).toHaveLength(3);
+});
+
 test('after a stop, all that is overdue makes one reminder', async () => {
   const { addPhone, post, server, clock, wait } = await timedRailway();
   const phone = await addPhone({ areaIds: ['north'] });

@@ -74,12 +74,15 @@ export const changedFields = (before: StoredAlarm, after: StoredAlarm) =>
 
 function withoutOldRepeats(events: AlarmEvent[]): AlarmEvent[] {
   if (events.length <= KEPT_OF_EACH_KIND) return events;
-  const newer = new Map<AlarmEvent['kind'], number>();
+  const newer = new Map<string, number>();
   return events
     .toReversed()
-    .filter(({ kind }) => {
-      const count = newer.get(kind) ?? 0;
-      newer.set(kind, count + 1);
+    .filter((event) => {
+      const { kind } = event;
+      // Chatter must not crowd out the return from which reminders count.
+      const group = kind === 'returned' && event.chatter ? 'chatter' : kind;
+      const count = newer.get(group) ?? 0;
+      newer.set(group, count + 1);
       return count < KEPT_OF_EACH_KIND || !REPEATING_KINDS.has(kind);
     })
     .reverse();
