@@ -11,7 +11,8 @@ const failure = (token) => ({
 
 test.each([
   ['no logs', { success: 'ok', counts: 2 }, ['accepted', 'accepted']],
-  ['no body', '', ['refused', 'refused']],
+  ['no body', '', ['failed', 'failed']],
+  ['no count', { success: 'ok' }, ['failed', 'failed']],
   ['a count of none', { success: 'ok', counts: 0 }, ['failed', 'failed']],
   ['a failure without its id', failure('token-a'), ['dead', 'accepted']],
   ['a mask that fits both', failure('*******'), ['accepted', 'accepted']],

@@ -19,8 +19,6 @@ const MAX_TOKENS_PER_CALL = 1000;
 const DEAD_TOKEN =
   /unregistered|not.?registered|ExpiredToken|InvalidRegistration|entity was not found|not a valid FCM registration token/i;
 const BAD_TOKEN = /BadDeviceToken/;
-/** It may have gone out, so it is neither sent again nor recorded as sent. */
-const UNCONFIRMED = 'The gateway did not say how many pushes it took';
 /** The token of a failure that concerns a whole notification. */
 const ALL_TOKENS = '';
 
@@ -69,15 +67,13 @@ export function pushGatewayOf({ pushGatewayUrl, pushIosTopic }: Config) {
     }
     const { counts, logs } = parsed.data;
     const tokenCount = sumBy(pushes, ({ tokens }) => tokens.length);
-    if (counts !== undefined && counts < tokenCount) {
+    if (counts === undefined) throw new Error('Its answer has no `counts`');
+    if (counts < tokenCount) {
       throw new Error(
         `It took ${counts} of ${tokenCount} pushes. Is ${pushes[0]?.platform} enabled in it?`,
       );
     }
-    const failures = logs?.filter(({ type }) => type === 'failed-push') ?? [];
-    return counts === undefined
-      ? [{ token: ALL_TOKENS, error: UNCONFIRMED, notif_id: null }, ...failures]
-      : failures;
+    return logs?.filter(({ type }) => type === 'failed-push') ?? [];
   }
 
   async function call<Sent extends Push>(pushes: Sent[]) {
@@ -143,7 +139,7 @@ const namesOneOf = (tokens: Set<string>, reported: string) =>
 
 function outcomeOf(error: string) {
   if (DEAD_TOKEN.test(error)) return 'dead';
-  return BAD_TOKEN.test(error) || error === UNCONFIRMED ? 'refused' : 'failed';
+  return BAD_TOKEN.test(error) ? 'refused' : 'failed';
 }
 
 /** A token as the gateway reports it by default: ten stars at either end. */
