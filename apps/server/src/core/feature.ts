@@ -53,7 +53,7 @@ export interface Feature {
   routes?: Route[];
   workers?: Worker[];
   syncSources?: SyncSource[];
-  /** Completes an organisation's migrated data, before the first request. */
+  /** Brings an organisation's stored data up to date, before the first request. */
   prepare?: (scope: Scope) => Promise<void>;
   /** Starts work of its own once the server listens; returns how to stop it. */
   start?: (background: Background) => () => Promise<void>;

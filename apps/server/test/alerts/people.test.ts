@@ -1,9 +1,13 @@
 import { accountsApi, syncApi } from '@fault-tracker/contract';
-import { expect, test } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { expect, onTestFinished, test } from 'vitest';
 
+import { endIdleSessions } from '../../src/features/accounts/sessions';
+import { sessions } from '../../src/features/accounts/tables';
 import { tell } from '../../src/features/alerts/tell';
+import { startTestServer } from '../support';
 import { act, minutesAgo } from '../support/railway';
-import { withGateway } from './support';
+import { timedRailway, withGateway } from './support';
 
 const setUp = withGateway();
 
@@ -98,4 +102,35 @@ test('a message reaches its people by push and by sync, in their language', asyn
   expect((await boss.call(syncApi.changes)).messages).toMatchObject([
     { id: boss.pushes()[0].data.messageId, texts: { de: { title } } },
   ]);
+});
+
+async function isReachable(manager, user, cursor) {
+  const page = await manager.call(syncApi.changes, { query: { cursor } });
+  return page.roster?.find(({ id }) => id === user.id).reachable;
+}
+
+test("managers' phones learn that a purged session took its phone with it", async () => {
+  const { addPhone, manager, scope } = await setUp();
+  const phone = await addPhone();
+  await scope.write((tx) =>
+    tx.update(sessions, eq(sessions.userId, phone.id), {
+      refreshedAt: minutesAgo(181 * 24 * 60),
+    }),
+  );
+  const { cursor } = await manager.call(syncApi.changes);
+  await endIdleSessions.run({ scope }, scope.now);
+  expect(await isReachable(manager, phone, cursor)).toBe(false);
+});
+
+test('they also learn what a start without a gateway changes', async () => {
+  const { manager, maintainer, server, clock } = await timedRailway();
+  const { cursor } = await manager.call(syncApi.changes);
+  expect(await isReachable(manager, maintainer)).toBe(false);
+  const { port } = new URL(server.url);
+  await server.close();
+  const { PUSH_GATEWAY_URL, ...settings } = server.settings;
+  onTestFinished(
+    (await startTestServer({ ...settings, PORT: port }, { clock })).close,
+  );
+  expect(await isReachable(manager, maintainer, cursor)).toBe(true);
 });

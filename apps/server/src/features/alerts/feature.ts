@@ -4,7 +4,7 @@ import { arrayContains, desc } from 'drizzle-orm';
 import type { Config } from '../../core/config';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
-import { pushTokens, users } from '../accounts/tables';
+import { pushTokens, sessions, users } from '../accounts/tables';
 import { historyWorker } from './history';
 import { readRoster } from './roster';
 import { timerWorkers } from './run-timers';
@@ -25,10 +25,12 @@ export const alertsFeature = (config: Config): Feature => ({
     })),
   ],
   workers: [pushWorker, historyWorker, ...timerWorkers(config)],
+  // The roster depends on the gateway setting, which a start may have changed.
+  prepare: (scope) => scope.write(async (tx) => tx.announce(pushTokens)),
   syncSources: [
     {
       audience: 'organisation',
-      tables: [users, pushTokens],
+      tables: [users, sessions, pushTokens],
       read: async (scope) => ({
         roster: await readRoster(scope, {
           hasGateway: !!config.pushGatewayUrl,
