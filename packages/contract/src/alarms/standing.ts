@@ -1,20 +1,31 @@
-import { type Alarm, type AlarmEvent, compareSeverity } from './alarm';
+import {
+  type Alarm,
+  type AlarmEvent,
+  compareSeverity,
+  isSerious,
+} from './alarm';
 
 /** Whether the fault is live and nobody has answered, or it was released. */
 export const isUntaken = (alarm: Pick<Alarm, 'state'>) =>
   alarm.state === 'raised';
 
-/** When the alarm last became untaken. */
+/** When an untaken alarm last became so. */
 export function untakenSince({ events, raisedAt }: Alarm) {
-  let since: string | null = raisedAt;
-  for (const { kind, at } of events) {
-    if (kind === 'acknowledged' || kind === 'cleared') since = null;
-    if (kind === 'released' || kind === 'worsened' || kind === 'returned') {
-      since ??= at;
-    }
+  let since = raisedAt;
+  let isTaken = false;
+  for (const event of events) {
+    const isReturn = event.kind === 'returned';
+    if (isReturn || (isTaken && undoesTaking(event))) since = event.at;
+    if (undoesTaking(event)) isTaken = false;
+    if (event.kind === 'acknowledged') isTaken = true;
   }
-  return since ?? raisedAt;
+  return since;
 }
+
+const undoesTaking = (event: AlarmEvent) =>
+  event.kind === 'released' ||
+  (event.kind === 'returned' && !event.chatter) ||
+  (event.kind === 'worsened' && isSerious(event.severity) && !event.historic);
 
 export type Hold = Extract<AlarmEvent, { kind: 'held' }>;
 
@@ -28,10 +39,12 @@ const ENDS_A_HOLD: ReadonlySet<AlarmEvent['kind']> = new Set([
 
 /** The hold that no later event has ended. Its time may have run out. */
 export function lastHoldOf({ events }: Pick<Alarm, 'events'>): Hold | null {
-  const last = events.findLast(
-    ({ kind }) => kind === 'held' || ENDS_A_HOLD.has(kind),
-  );
-  return last?.kind === 'held' ? last : null;
+  const hold = events.findLast((event) => event.kind === 'held');
+  if (!hold) return null;
+  // A start is never refused, so one from before the hold can arrive after it.
+  const endsIt = ({ kind, at }: AlarmEvent) =>
+    ENDS_A_HOLD.has(kind) && (kind !== 'started' || at >= hold.at);
+  return events.slice(events.indexOf(hold)).some(endsIt) ? null : hold;
 }
 
 /** The hold that the alarm is on at that time, or null. */

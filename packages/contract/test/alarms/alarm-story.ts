@@ -34,12 +34,14 @@ export const by =
 export const assigns = (actor, assignee) =>
   by(actor, 'assign', { assigneeId: assignee.id });
 
-const byServer = (kind, fieldsAt) => (alarm) => {
-  const at = next(alarm);
-  const event = { kind, at, recordedAt: at, actorId: null };
-  const events = [...alarm.events, event];
-  return { ...alarm, ...fieldsAt(at), updatedAt: at, events };
-};
+const byServer =
+  (kind, fieldsAt, detail = {}) =>
+  (alarm) => {
+    const at = next(alarm);
+    const event = { kind, at, recordedAt: at, actorId: null, ...detail };
+    const events = [...alarm.events, event];
+    return { ...alarm, ...fieldsAt(at), updatedAt: at, events };
+  };
 
 export const clears = byServer('cleared', (at) => ({
   state: 'cleared',
@@ -50,7 +52,14 @@ export const returns = byServer('returned', () => ({
   acknowledgedAt: null,
   clearedAt: null,
 }));
-export const worsens = byServer('worsened', () => ({}));
+export const chatters = byServer(
+  'returned',
+  () => ({ state: 'acknowledged', clearedAt: null }),
+  { chatter: true },
+);
+export const worsens = byServer('worsened', () => ({}), {
+  severity: 'critical',
+});
 export const notifies = byServer('notified', () => ({}));
 
 export const after = (steps, alarm = raised) =>

@@ -1,17 +1,20 @@
 import { expect, test } from 'vitest';
 
 import {
+  applyAlarmCommand,
   holdOf,
   isUntaken,
   loserOf,
   refusalOf,
   sharerOf,
   sortCurrentAlarms,
+  untakenSince,
 } from '../../src';
 import {
   after,
   assigns,
   by,
+  chatters,
   clears,
   colleague,
   HOLD_END,
@@ -109,4 +112,32 @@ test('current alarms are ordered by standing, then worst first', () => {
     isUnderPlannedWork: ({ id }) => id === 'planned',
   });
   expect(sorted).toEqual(ordered);
+});
+
+const releases = by(maintainer, 'release');
+
+test.each([
+  ['a release after chatter', [mine, clears, chatters, releases]],
+  ['a return after a release', [mine, clears, releases, returns]],
+  ['a return after a clear by hand', [by(manager, 'clear'), returns]],
+  ['a worsening of a taken alarm', [mine, clears, chatters, worsens]],
+])('the wait counts from %s', (_name, steps) => {
+  const alarm = after(steps);
+  expect(untakenSince(alarm)).toBe(alarm.events.at(-1).at);
+});
+
+test('the wait goes on when an untaken alarm worsens', () => {
+  const returned = after([mine, clears, returns]);
+  expect(untakenSince(worsens(returned))).toBe(returned.updatedAt);
+});
+
+test('a start made before a hold does not end it by arriving late', () => {
+  const held = after([mine, by(maintainer, 'hold')]);
+  const context = {
+    actor: colleague,
+    at: raised.updatedAt,
+    recordedAt: held.updatedAt,
+  };
+  const late = applyAlarmCommand(held, { kind: 'start' }, context);
+  expect(holdOf(late, 0)).toMatchObject({ until: HOLD_END });
 });
