@@ -27,7 +27,7 @@ async function startApp(server = newServer(), disk = emptyDisk()) {
   const { pushScript: script } = ports;
 
   return {
-    ...{ server, disk, ports, script, alerts, session, signIn, stop },
+    ...{ server, disk, ports, script, alerts, session, sync, signIn, stop },
     async raise(...alarms) {
       server.data.alarms.push(...alarms);
       await sync.syncNow();
@@ -128,6 +128,48 @@ test('so is what came while the app was not running', async () => {
   expect(alerts.takeUnshown()).toMatchObject([
     { isMissed: true, alarmId: alarm.id },
   ]);
+});
+
+test('and what a background run fetched before the app was ended', async () => {
+  const first = await startApp();
+  first.ports.foreground.emit(false);
+  const at = new Date(first.server.now() + 1).toISOString();
+  const event = { kind: 'raised', at, recordedAt: at, actorId: null };
+  const alarm = anAlarm({
+    updatedAt: at,
+    events: [{ ...event, severity: 'critical' }],
+  });
+  await first.raise(alarm);
+  await first.sync.sendQueue();
+  await first.stop();
+
+  const missedAtStart = async () => {
+    const { shown, alerts, stop } = await startApp(first.server, first.disk);
+    await shown();
+    const missed = alerts.takeUnshown();
+    await stop();
+    return missed;
+  };
+  expect(await missedAtStart()).toMatchObject([
+    { isMissed: true, alarmId: alarm.id },
+  ]);
+  expect(await missedAtStart()).toEqual([]);
+});
+
+test('a worsening is not hidden by an acknowledge that was queued before it', async () => {
+  const { ports, server, raise, shown, alerts } = await startApp();
+  ports.foreground.emit(false);
+  const alarm = anAlarm({
+    state: 'acknowledged',
+    assigneeId: server.data.user.id,
+  });
+  const [raised] = alarm.events;
+  const worsened = { ...raised, kind: 'worsened', recordedAt: minutesAgo(0) };
+  server.data.alarms.push({ ...alarm, events: [raised, worsened] });
+  ports.foreground.emit(true);
+  await raise();
+  await shown();
+  expect(alerts.takeUnshown()).toMatchObject([{ alarmId: alarm.id }]);
 });
 
 test('a message for the user is shown once, by sync or by push', async () => {

@@ -1,4 +1,5 @@
 import type { User } from '@fault-tracker/contract';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import type { Core } from '@/core/create-core';
 import type { Foreground } from '@/core/ports/types';
@@ -12,10 +13,25 @@ import {
 import type { Announcement } from '../domain/push-channel';
 import type { Replica } from '../domain/replica';
 import { alertsSince, stillRelevant } from '../domain/replica-news';
+import { createUnseenMark } from './unseen-mark';
 
-const snapshotOf = ({ alarms, messages }: View) => ({
+const snapshotOf = ({ alarms, messages, lastSyncAt }: View) => ({
   alarms: new Map(alarms.all().map((alarm) => [alarm.id, alarm])),
-  messageIds: new Set(messages.map(({ id }) => id)),
+  messages,
+  lastSyncAt,
+});
+type Snapshot = ReturnType<typeof snapshotOf>;
+
+/** The snapshot as if nothing that was stored after a time had arrived. */
+const rewound = ({ alarms, messages }: Snapshot, to: string): Snapshot => ({
+  alarms: new Map(
+    [...alarms].map(([id, alarm]) => [
+      id,
+      alarm.updatedAt > to ? { ...alarm, updatedAt: to } : alarm,
+    ]),
+  ),
+  messages: messages.filter(({ sentAt }) => sentAt <= to),
+  lastSyncAt: to,
 });
 
 function replicaOf(view: View, user: User, now: number): Replica {
@@ -50,7 +66,11 @@ interface Listener {
  * reach gets only its last push.
  */
 export function watchReplica(
-  { sync: { view }, clock }: Pick<Core, 'sync' | 'clock'>,
+  {
+    sync: { view },
+    clock,
+    userStore,
+  }: Pick<Core, 'sync' | 'clock' | 'userStore'>,
   { foreground, onNews, onMissed, tappedKey }: Listener,
 ) {
   let known = view.getState().lastSyncAt ? snapshotOf(view.getState()) : null;
@@ -59,21 +79,22 @@ export function watchReplica(
     if (!isActive) wasAway = true;
   });
 
-  const stopView = view.subscribe((now, before) => {
-    const { user, lastSyncAt } = now;
-    if (!user || !lastSyncAt || foreground?.isActive() === false) return;
-    // Opened without signal: what the first sync brings may be long after.
-    if (now.connection === 'offline') wasAway = false;
-    if (lastSyncAt === before.lastSyncAt) return;
+  const mark = createUnseenMark(userStore);
+  let mayBeMarked = true;
 
-    const [earlier, isMissed] = [known, wasAway];
-    [known, wasAway] = [snapshotOf(now), false];
-    if (!earlier) return;
-
+  function announce(
+    earlier: Snapshot,
+    now: View,
+    user: User,
+    isMissed: boolean,
+  ) {
     const replica = replicaOf(now, user, clock.now());
     const alerts = alertsSince(earlier.alarms, replica);
-    const messages = now.messages
-      .filter(({ id }) => !earlier.messageIds.has(id))
+    const messages = differenceBy(
+      now.messages,
+      earlier.messages,
+      ({ id }) => id,
+    )
       .filter(({ userIds }) => userIds.includes(user.id))
       .map((message) => announceMessage(message, user.language));
     if (!isMissed) {
@@ -85,6 +106,28 @@ export function watchReplica(
       ...announceMissed(stillRelevant(unseen, replica), replica),
       ...messages.filter(({ messageId }) => messageId !== tapped),
     ].forEach(onMissed);
+  }
+
+  const stopView = view.subscribe((now, before) => {
+    const { user, lastSyncAt } = now;
+    if (!user || !lastSyncAt) return;
+    const hasSynced = lastSyncAt !== before.lastSyncAt;
+    if (foreground?.isActive() === false) {
+      if (!hasSynced || !known?.lastSyncAt) return;
+      mayBeMarked = true;
+      return void mark.set(known.lastSyncAt);
+    }
+    // Opened without signal: what the first sync brings may be long after.
+    if (now.connection === 'offline') wasAway = false;
+    if (!hasSynced) return;
+
+    const [earlier, isMissed] = [known, wasAway];
+    const unseenSince = mayBeMarked ? mark.take() : Promise.resolve(undefined);
+    [known, wasAway, mayBeMarked] = [snapshotOf(now), false, false];
+    if (!earlier) return;
+    void unseenSince.then((since) =>
+      announce(since ? rewound(earlier, since) : earlier, now, user, isMissed),
+    );
   });
 
   return () => {

@@ -39,13 +39,18 @@ export function alertsSince(
 }
 
 /** Of the alerts that came while the app was closed, those that still matter. */
-export function stillRelevant(alerts: Alert[], { alarms, now }: Replica) {
+export function stillRelevant(alerts: Alert[], { alarms, user, now }: Replica) {
   const byId = new Map(alarms.map((alarm) => [alarm.id, alarm]));
   return alerts.filter(({ alarmId, reason }) => {
     const alarm = byId.get(alarmId);
     if (!alarm || !isCurrent(alarm)) return false;
+    // The user's queued acknowledge may have answered news that they never saw.
+    const isOwnAndLive = alarm.assigneeId === user.id && !alarm.clearedAt;
     return (
-      needsTaking(alarm, now) || isPersonal(reason) || reason === 'hold_ended'
+      needsTaking(alarm, now) ||
+      isPersonal(reason) ||
+      reason === 'hold_ended' ||
+      (isOwnAndLive && (reason === 'worsened' || reason === 'returned'))
     );
   });
 }
