@@ -10,7 +10,7 @@ import type { Runtime } from '../core/runtime';
 import { issuePasswordLink } from '../features/accounts/password-links';
 import { users } from '../features/accounts/tables';
 import { createUser, hashPassword } from '../features/accounts/users';
-import { releaseAlarmsOf } from '../features/alarms/release-all';
+import { releaseAbandonedAlarms } from '../features/alarms/release-abandoned';
 import { createOrganisation } from '../features/organisations/organisations';
 import { organisations } from '../features/organisations/tables';
 import { refuseDemoData } from './refuse-demo-data';
@@ -64,7 +64,7 @@ async function licence(
       const found = await tx.update(users, eq(users.email, email), {
         contractActive,
       });
-      if (found[0] && !contractActive) await releaseAlarmsOf(tx, found[0].id);
+      if (!contractActive) await releaseAbandonedAlarms(tx);
       return found;
     });
   if (changed.length === 0)

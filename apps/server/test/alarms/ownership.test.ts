@@ -1,7 +1,13 @@
 import { holdOf } from '@fault-tracker/contract';
 import { userAdminApi } from '@fault-tracker/contract/admin';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
+import { users } from '../../src/features/accounts/tables';
+import { alarmsFeature } from '../../src/features/alarms/feature';
+import { organisations } from '../../src/features/organisations/tables';
+import { operations } from '../../src/operations/operations';
+import { sharedServer } from '../support';
 import { act, minutesAgo, newRailway, queuedFor } from '../support/railway';
 
 const DAY = 24 * 60;
@@ -62,4 +68,24 @@ test("deactivating a user releases their open alarms, and nobody else's", async 
     CLOSED: { state: 'closed', assigneeId: maintainer.id },
     OTHER: { state: 'acknowledged', assigneeId: colleague.id },
   });
+});
+
+test("the end of a user's licence releases their alarms", async () => {
+  const { raise, alarms, maintainer, scope } = await newRailway();
+  await act(maintainer, 'take', await raise());
+  const { name: org } = await scope.find(organisations, undefined);
+  const { email } = await scope.find(users, eq(users.id, maintainer.id));
+  const { runtime } = await sharedServer();
+  await operations.licence(runtime, { org, user: email, active: false });
+  expect(await alarms()).toMatchObject([{ state: 'raised', assigneeId: null }]);
+});
+
+test('a start releases the alarms that a deactivated user had kept', async () => {
+  const { raise, alarms, maintainer, scope } = await newRailway();
+  await act(maintainer, 'take', await raise());
+  await scope.write((tx) =>
+    tx.update(users, eq(users.id, maintainer.id), { active: false }),
+  );
+  await alarmsFeature.prepare(scope);
+  expect(await alarms()).toMatchObject([{ state: 'raised', assigneeId: null }]);
 });

@@ -22,7 +22,7 @@ import {
   profileFields,
   refusingTakenEmail,
 } from '../accounts/users';
-import { releaseAlarmsOf } from '../alarms/release-all';
+import { releaseAbandonedAlarms } from '../alarms/release-abandoned';
 import { alarmIsOpen, alarms } from '../alarms/tables';
 import { readAreas } from '../assets/places';
 import { organisations } from '../organisations/tables';
@@ -119,7 +119,7 @@ async function updateUser(
   if (!active || email !== before.email) await dropPasswordLink(tx, id);
   if (!active) {
     await endSessions(tx, id);
-    await releaseAlarmsOf(tx, id);
+    await releaseAbandonedAlarms(tx);
   }
   return readManagedUser(tx, id);
 }

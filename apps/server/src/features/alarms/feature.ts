@@ -9,10 +9,13 @@ import { route } from '../../core/http/route';
 import { afterFirstAttempt } from '../work-orders/first-attempt';
 import { actOnAlarm } from './actions';
 import { listAlarmEvents, listAlarms, summariseAlarms } from './list';
+import { releaseAbandonedAlarms } from './release-abandoned';
 import { reportFault } from './report';
 import { readAlarm } from './store';
 
 export const alarmsFeature: Feature = {
+  // In data of version 0.1.0, deactivated users still have their alarms.
+  prepare: (scope) => scope.write(releaseAbandonedAlarms),
   routes: [
     route(alarmsApi.list, ({ scope, query }) => listAlarms(scope, query)),
     route(alarmsApi.summary, ({ scope, query }) =>
