@@ -132,8 +132,9 @@ test('so is what came while the app was not running', async () => {
 
 test('and what a background run fetched before the app was ended', async () => {
   const first = await startApp();
-  first.ports.foreground.emit(false);
-  const at = new Date(first.server.now() + 1).toISOString();
+  first.ports.foreground.isActive = () => false;
+  first.server.now = () => Date.now() + 60_000;
+  const at = new Date(first.server.now()).toISOString();
   const event = { kind: 'raised', at, recordedAt: at, actorId: null };
   const alarm = anAlarm({
     updatedAt: at,
