@@ -9,13 +9,19 @@ import { route } from '../../core/http/route';
 import { afterFirstAttempt } from '../work-orders/first-attempt';
 import { actOnAlarm } from './actions';
 import { listAlarmEvents, listAlarms, summariseAlarms } from './list';
-import { releaseAbandonedAlarms } from './release-abandoned';
+import {
+  readAbandonedAlarms,
+  releaseAbandonedAlarms,
+} from './release-abandoned';
 import { reportFault } from './report';
 import { readAlarm } from './store';
 
 export const alarmsFeature: Feature = {
   // In data of version 0.1.0, deactivated users still have their alarms.
-  prepare: (scope) => scope.write(releaseAbandonedAlarms),
+  async prepare(scope) {
+    const abandoned = await readAbandonedAlarms(scope);
+    if (abandoned.length > 0) await scope.write(releaseAbandonedAlarms);
+  },
   routes: [
     route(alarmsApi.list, ({ scope, query }) => listAlarms(scope, query)),
     route(alarmsApi.summary, ({ scope, query }) =>

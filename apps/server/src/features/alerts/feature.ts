@@ -25,8 +25,6 @@ export const alertsFeature = (config: Config): Feature => ({
     })),
   ],
   workers: [pushWorker, historyWorker, ...timerWorkers(config)],
-  // The roster depends on the gateway setting, which a start may have changed.
-  prepare: (scope) => scope.write(async (tx) => tx.announce(pushTokens)),
   syncSources: [
     {
       audience: 'organisation',

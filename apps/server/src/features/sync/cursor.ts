@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { RECENTLY_CLOSED, text } from '@fault-tracker/contract';
 import * as z from 'zod';
 
+import type { Config } from '../../core/config';
 import { encodeCursor, readCursor } from '../../core/paging';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -37,10 +38,13 @@ export type Position = Pick<z.infer<typeof cursorSchema>, 'since' | 'round'>;
 export type Bookmarks = NonNullable<Position['round']>['after'];
 export type Bookmark = [revision: number, id: string];
 
-/** A cursor holds for one organisation, until the database is restored. */
-export const ownerOf = (epoch: string, orgId: string) =>
+/**
+ * A cursor holds for one organisation, until the database is restored or the
+ * push gateway, on which the roster depends, is set up or taken away.
+ */
+export const ownerOf = (epoch: string, orgId: string, config: Config) =>
   createHash('sha256')
-    .update(epoch + orgId)
+    .update(epoch + orgId + (config.pushGatewayUrl ? 'gateway' : ''))
     .digest('base64url')
     .slice(0, 12);
 

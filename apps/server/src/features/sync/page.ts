@@ -78,7 +78,11 @@ export class PageReader {
   async read(scope: Scope, userId: string, cursor?: string): Promise<SyncPage> {
     const revisions = await this.#revisions.load(scope);
     const nowMs = this.runtime.services.clock.now();
-    const owner = ownerOf(this.runtime.epoch, scope.orgId);
+    const owner = ownerOf(
+      this.runtime.epoch,
+      scope.orgId,
+      this.runtime.services.config,
+    );
     const position = cursor
       ? positionOf(cursor, owner, revisions.revision, nowMs)
       : undefined;
