@@ -1,12 +1,7 @@
-import { not } from 'drizzle-orm';
-
 import { restoreBackup } from '../core/backup/restore';
 import type { Config } from '../core/config';
 import { openRuntime } from '../core/runtime';
-import type { Writer } from '../core/scope/writer';
-import { users } from '../features/accounts/tables';
-import { isAdmitted } from '../features/accounts/users';
-import { releaseAlarmsOf } from '../features/alarms/release-all';
+import { releaseAbandonedAlarms } from '../features/alarms/release-abandoned';
 import { organisations } from '../features/organisations/tables';
 import { markOrdersAsPossiblySent } from '../features/work-orders/after-restore';
 
@@ -14,13 +9,6 @@ const ACCESS_KEPT =
   'accounts, passwords, sessions, links, feed keys and licences stay as they were before this restore.';
 const ACCESS_UNKNOWN =
   'this database held no later data, so access is as in the backup. Whatever was withdrawn since works again: revoked feed keys, deactivated users, old passwords, sessions and links, administrator flags and licences. Feed keys and users added since are gone. Check both in the console now.';
-
-/** The backup may give alarms to users who have been shut out since. */
-async function releaseStrandedAlarms(tx: Writer) {
-  for (const { id } of await tx.select(users, not(isAdmitted))) {
-    await releaseAlarmsOf(tx, id);
-  }
-}
 
 /** Loads a backup, and resolves to what the operator has to know of it. */
 export async function restore(
@@ -43,7 +31,8 @@ export async function restore(
       const isKept = accessKeptFor.includes(orgId);
       await runtime.scopeOf(orgId).write(async (tx) => {
         await markOrdersAsPossiblySent(tx, config);
-        if (isKept) await releaseStrandedAlarms(tx);
+        // The backup may give alarms to users who have been shut out since.
+        if (isKept) await releaseAbandonedAlarms(tx);
       });
       lines.push(`"${name}": ${isKept ? ACCESS_KEPT : ACCESS_UNKNOWN}`);
     }

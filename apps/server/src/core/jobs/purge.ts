@@ -27,10 +27,11 @@ export const purge = (
   scheduled(name, '40 3 * * *', ({ scope }, dueAt) =>
     scope.write(async (tx) => {
       const oldest = daysBefore(dueAt, keptDays + GRACE_DAYS);
-      await tx.delete(
+      const count = await tx.delete(
         table,
         between(time, oldest, daysBefore(dueAt, keptDays)),
       );
+      if (count > 0) tx.announce(table);
       const dated = pickBy(getTableColumns(table), (column) => column === time);
       await tx.update(
         table,
