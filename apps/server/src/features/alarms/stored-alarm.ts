@@ -39,11 +39,13 @@ export const NEVER_ALERTED = iso(0);
 // No 0, 1, I or O: they are mistaken for each other.
 const REFERENCE_CHARACTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
-const newReference = () =>
-  Array.from(
-    { length: 10 },
-    () => REFERENCE_CHARACTERS[randomInt(REFERENCE_CHARACTERS.length)],
-  ).join('');
+function newReference() {
+  let reference = '';
+  while (reference.length < 10) {
+    reference += REFERENCE_CHARACTERS[randomInt(REFERENCE_CHARACTERS.length)];
+  }
+  return reference;
+}
 
 // With the spread first, V8 takes microseconds to add the other fields.
 const eventOf = (

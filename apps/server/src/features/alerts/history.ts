@@ -1,6 +1,7 @@
 import { MAX_SEPARATE_ALERTS } from '@fault-tracker/contract';
 import { chunk, sumBy } from 'es-toolkit';
 
+import { groupByValue } from '../../core/group-by-value';
 import { defineJob } from '../../core/jobs/job';
 import { worker } from '../../core/jobs/worker';
 import type { Writer } from '../../core/scope/writer';
@@ -38,15 +39,19 @@ export async function recordReceipts(tx: Writer, receipts: Receipt[]) {
   const named = isStorm ? NAMED_USERS.inStorm : NAMED_USERS.usually;
   const delayMs = Math.min(count * DELAY_PER_ALARM_MS, MAX_DELAY_MS);
 
-  const entries = receipts.flatMap(({ alarmIds, userIds, unlessSince }) => {
-    const note = {
-      userIds: userIds.slice(0, named),
-      userCount: userIds.length,
-    };
-    return alarmIds.map((id) => ({ alarmIds: [id], ...note, unlessSince }));
-  });
-  for (const part of chunk(entries, ALARMS_PER_WRITE)) {
-    const history = { at: tx.now, entries: part };
+  const notes = receipts.flatMap((receipt) =>
+    receipt.alarmIds.map((alarmId) => ({ alarmId, receipt })),
+  );
+  for (const part of chunk(notes, ALARMS_PER_WRITE)) {
+    const entries = [...groupByValue(part, ({ receipt }) => receipt)].map(
+      ([{ userIds, unlessSince }, own]) => ({
+        alarmIds: own.map(({ alarmId }) => alarmId),
+        userIds: userIds.slice(0, named),
+        userCount: userIds.length,
+        unlessSince,
+      }),
+    );
+    const history = { at: tx.now, entries };
     if (isStorm) tx.enqueue(historyJob, history, { delayMs });
     else await writeHistory(tx, history);
   }

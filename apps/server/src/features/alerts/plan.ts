@@ -1,19 +1,16 @@
 import {
   type Alert,
   appLanguageOf,
-  ASSET_LEVELS,
   type Bundle,
   bundleAlerts,
   follows,
   recipientsOf,
   type RosterEntry,
 } from '@fault-tracker/contract';
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, memoize, sumBy } from 'es-toolkit';
 
-import type { Phone } from './queries';
+import { type Phone, SECTION_DEPTH } from './queries';
 import type { PushBatch } from './queue';
-
-const SECTION_DEPTH = ASSET_LEVELS.indexOf('section');
 
 /** The organisation as one round of pushes finds it. */
 export interface Situation {
@@ -63,19 +60,24 @@ function audiencesOf(batches: PushBatch[], situation: Situation) {
   const { roster, now } = situation;
   const areasOf = areaLookup(situation);
 
-  return batches.flatMap((batch) => {
-    const owed = batch.tokens && new Set(batch.tokens);
-    const groups = groupBy(batch.alerts, (alert) => {
-      const { reason, severity, actorId, assigneeId, loserId } = alert;
-      return [
-        reason,
-        severity,
-        actorId,
-        assigneeId,
-        loserId,
-        ...areasOf(alert),
-      ].join('\n');
-    });
+  const byTokens = groupBy(batches, ({ tokens }) => String(tokens));
+
+  return Object.values(byTokens).flatMap((own) => {
+    const owed = own[0]?.tokens && new Set(own[0].tokens);
+    const groups = groupBy(
+      own.flatMap(({ alerts }) => alerts),
+      (alert) => {
+        const { reason, severity, actorId, assigneeId, loserId } = alert;
+        return [
+          reason,
+          severity,
+          actorId,
+          assigneeId,
+          loserId,
+          ...areasOf(alert),
+        ].join('\n');
+      },
+    );
     return Object.values(groups).map((alerts) => {
       const first = alerts[0] as Alert;
       const areas = areasOf(first);
@@ -92,6 +94,19 @@ function audiencesOf(batches: PushBatch[], situation: Situation) {
   });
 }
 
+/** The notifications for one set of waiting alerts. */
+function notificationsOf(waiting: Alert[], { placeIdsOf }: Situation) {
+  const bundles = bundleAlerts(waiting, (id) => placeIdsOf(id)[SECTION_DEPTH]);
+  return bundles.map((bundle) => {
+    if (bundles.length === 1) return { bundle, covers: waiting };
+    const alarmIds = new Set(bundle.alerts.map(({ alarmId }) => alarmId));
+    return {
+      bundle,
+      covers: waiting.filter(({ alarmId }) => alarmIds.has(alarmId)),
+    };
+  });
+}
+
 /**
  * Decides who gets what. Phones that get the same are planned once, so a storm
  * does not cost alarms × users.
@@ -100,10 +115,18 @@ export function planPushes(
   batches: PushBatch[],
   situation: Situation,
 ): Planned[] {
-  const { phones, roster, untaken, placeIdsOf } = situation;
+  const { phones, roster, untaken } = situation;
   const audiences = audiencesOf(batches, situation);
   const countUntaken = untakenCounter(situation);
   const people = new Map(roster.map((person) => [person.id, person]));
+  const notificationsFor = memoize(
+    (indexes: number[]) =>
+      notificationsOf(
+        indexes.flatMap((index) => audiences[index]?.alerts ?? []),
+        situation,
+      ),
+    { getCacheKey: String },
+  );
 
   const listeners = phones.flatMap((phone) => {
     const person = people.get(phone.userId);
@@ -125,7 +148,6 @@ export function planPushes(
       const own = indexes.flatMap((index) => audiences[index] ?? []);
       const alertsWhere = (test: (audience: (typeof own)[0]) => boolean) =>
         own.filter(test).flatMap(({ alerts }) => alerts);
-      const waiting = alertsWhere(() => true);
       const unfollowed = new Set(
         alertsWhere((one) => !one.isFollowedBy(person)),
       );
@@ -133,20 +155,18 @@ export function planPushes(
         alertsWhere((one) => one.noMaintainer && person.role === 'manager'),
       );
 
-      const sectionIdOf = (id: string) => placeIdsOf(id)[SECTION_DEPTH];
-      return bundleAlerts(waiting, sectionIdOf).map((bundle): Planned => {
-        const alarmIds = new Set(bundle.alerts.map(({ alarmId }) => alarmId));
-        const counted = bundle.alerts.filter(
-          (alert) => alert.untakenSince && !unfollowed.has(alert),
-        );
-        return {
-          phones: [phone, ...others.map((other) => other.phone)],
-          bundle,
-          covers: waiting.filter(({ alarmId }) => alarmIds.has(alarmId)),
-          othersUntaken: untaken && Math.max(0, untakenCount - counted.length),
-          noMaintainer: bundle.alerts.some((alert) => unattended.has(alert)),
-        };
-      });
+      const isCounted = (alert: Alert) =>
+        alert.untakenSince && !unfollowed.has(alert);
+
+      return notificationsFor(indexes).map(({ bundle, covers }): Planned => ({
+        phones: [phone, ...others.map((other) => other.phone)],
+        bundle,
+        covers,
+        othersUntaken:
+          untaken &&
+          Math.max(0, untakenCount - bundle.alerts.filter(isCounted).length),
+        noMaintainer: bundle.alerts.some((alert) => unattended.has(alert)),
+      }));
     },
   );
 }

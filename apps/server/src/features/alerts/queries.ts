@@ -1,6 +1,7 @@
 import {
   type AlarmEvent,
   type AlertSubject,
+  ASSET_LEVELS,
   holdOf,
   MAX_COUNTED_UNTAKEN,
 } from '@fault-tracker/contract';
@@ -11,8 +12,11 @@ import type { Reader } from '../../core/scope/reader';
 import { pushTokens, users } from '../accounts/tables';
 import { isAdmitted } from '../accounts/users';
 import { alarmIsOpen, alarms } from '../alarms/tables';
+import { assetsWithIds } from '../assets/look-up';
 import { assets } from '../assets/tables';
 import { organisations } from '../organisations/tables';
+
+export const SECTION_DEPTH = ASSET_LEVELS.indexOf('section');
 
 export const alarmIsSerious = sql`${alarms.severity} in ('critical', 'major')`;
 export const alarmWasHeld = sql`${alarms.events} @> '[{"kind": "held"}]'`;
@@ -50,7 +54,7 @@ export type Phone = Awaited<ReturnType<typeof readPhones>>[number];
 export async function readPlaceIds(scope: Reader, assetIds: Set<string>) {
   const [row] = await scope.rows<{ paths: string | null }>(sql`
     select json_agg(array_append(${assets.ancestorIds}, ${assets.id}))::text as paths
-    from ${assets} where ${scope.owns(assets, anyOf(assets.id, assetIds))}`);
+    from ${assetsWithIds(scope, assetIds)}`);
   const paths: string[][] = JSON.parse(row?.paths ?? '[]');
   return new Map(paths.map((path) => [path.at(-1), path]));
 }
@@ -79,8 +83,8 @@ export async function readSubjects(scope: Reader, alarmIds: Set<string>) {
         kmPost: assets.kmPost,
         sectionName: sql<string | null>`(
           select section.name from ${assets} section
-          where section.org_id = ${assets.orgId} and section.level = 'section'
-            and section.id = any(${assets.ancestorIds}))`,
+          where section.org_id = ${assets.orgId}
+            and section.id = ${assets.ancestorIds}[${SECTION_DEPTH + 1}])`,
       },
       alarms,
       anyOf(alarms.id, alarmIds),

@@ -2,6 +2,7 @@ import type { Alert, Message } from '@fault-tracker/contract';
 import { groupBy, uniq } from 'es-toolkit';
 
 import { anyOf } from '../../core/database/columns';
+import { groupByValue } from '../../core/group-by-value';
 import type { Writer } from '../../core/scope/writer';
 import { pushTokens } from '../accounts/tables';
 import { type Receipt, recordReceipts } from './history';
@@ -80,16 +81,6 @@ function retry(tx: Writer, batch: PushBatch, { owedTokens }: Fate) {
     { ...batch, tokens: owedTokens, failedRounds: failedRounds + 1 },
     { delayMs },
   );
-}
-
-/** Like `groupBy`, with objects as keys. */
-function groupByValue<Item, Key>(items: Item[], keyOf: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
 }
 
 function fatesOf(deliveries: Delivery<RoundPush>[]) {

@@ -1,9 +1,9 @@
 import type { Asset } from '@fault-tracker/contract';
 import { sql } from 'drizzle-orm';
 
-import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import type { AssetCondition } from './condition';
+import { assetsWithIds } from './look-up';
 import { assetMonitoring, assets, assetStatuses } from './tables';
 
 export type MonitoredAsset = AssetCondition &
@@ -20,5 +20,5 @@ export function readMonitoredAssets(scope: Reader, ids: Iterable<string>) {
         where ${scope.owns(assetStatuses, ownStatus)}),
       (select monitoring from ${assetMonitoring}
         where ${scope.owns(assetMonitoring, own)})
-    from ${assets} where ${scope.owns(assets, anyOf(assets.id, ids))}`);
+    from ${assetsWithIds(scope, ids)}`);
 }

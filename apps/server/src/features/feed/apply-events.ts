@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { iso } from '../../core/clock';
+import { groupByValue } from '../../core/group-by-value';
 import { together } from '../../core/scope/together';
 import type { Writer } from '../../core/scope/writer';
 import { commitAlarms } from '../alarms/commit-alarms';
@@ -13,15 +14,8 @@ import { pointsSamples } from './tables';
 import { readTouchedAlarms } from './touched-alarms';
 
 /** A map, since an asset's id may be any text, such as `constructor`. */
-function groupByAsset<Item extends { assetId: string }>(items: Item[]) {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(item.assetId);
-    if (group) group.push(item);
-    else groups.set(item.assetId, [item]);
-  }
-  return groups;
-}
+const groupByAsset = <Item extends { assetId: string }>(items: Item[]) =>
+  groupByValue(items, ({ assetId }) => assetId);
 
 /** Runs the feed's rules on new events, and stores what they change. */
 export async function applyEvents(

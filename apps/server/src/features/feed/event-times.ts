@@ -14,6 +14,8 @@ export interface EventTime {
 export type IncomingEvent = FeedEvent & {
   /** The sender says that the fault is live now, whatever its date. */
   ongoing?: boolean;
+  /** A hash of the event as it was sent. */
+  digest?: string;
   /** The same event was taken before. */
   duplicate?: boolean;
 };

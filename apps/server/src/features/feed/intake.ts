@@ -2,6 +2,7 @@ import type { FeedResult } from '@fault-tracker/contract';
 import DataLoader from 'dataloader';
 
 import type { Scope } from '../../core/scope/scope';
+import { together } from '../../core/scope/together';
 import { noteContact } from './contacts';
 import { ingestBatches } from './ingest';
 import type { ParsedBatch } from './screening';
@@ -25,8 +26,11 @@ export function createIntake(silenceMs: number) {
   const store = (scope: Scope, keyId: string, calls: readonly FeedCall[]) =>
     scope.write(async (tx) => {
       const isHeartbeat = calls.some((call) => call.isHeartbeat);
-      await noteContact(tx, keyId, isHeartbeat, silenceMs);
-      return ingestBatches(tx, calls);
+      const [, results] = await together([
+        noteContact(tx, keyId, isHeartbeat, silenceMs),
+        ingestBatches(tx, calls),
+      ]);
+      return results;
     });
 
   function newLoader(scope: Scope, keyId: string) {
