@@ -1,10 +1,7 @@
+import { iso } from '../../src/core/clock';
 import { applyClear } from '../../src/features/feed/fault-rules';
 import { saveAlarms } from '../../src/features/alarms/store';
-import {
-  iso,
-  newAlarm,
-  withCommand,
-} from '../../src/features/alarms/stored-alarm';
+import { newAlarm, withCommand } from '../../src/features/alarms/stored-alarm';
 import { addNodes } from '../../src/features/assets/register';
 import { pointsSamples } from '../../src/features/feed/tables';
 import { newOrganisation } from '../support';

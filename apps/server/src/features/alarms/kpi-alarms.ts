@@ -1,10 +1,10 @@
 import type { KpiAlarm, Period } from '@fault-tracker/contract';
 import { and, eq, gte, lte, or, sql } from 'drizzle-orm';
 
+import { iso } from '../../core/clock';
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import { spellsOf } from './spells';
-import { iso } from './stored-alarm';
 import { alarmIsClosed, alarmIsLive, alarms, settledSpells } from './tables';
 
 /** An asset's alarms that touch a period, each with its spells of failure. */

@@ -1,17 +1,13 @@
 import type { Alarm } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
 
+import { iso } from '../../core/clock';
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
 import type { AlarmNews } from './news';
 import { changedFields, stampChange, type StampedChange } from './stamp-change';
-import {
-  type AlarmChange,
-  iso,
-  type StoredAlarm,
-  toAlarm,
-} from './stored-alarm';
+import { type AlarmChange, type StoredAlarm, toAlarm } from './stored-alarm';
 import { alarmEvents, alarms, settledSpells } from './tables';
 
 export const readStoredAlarm = (

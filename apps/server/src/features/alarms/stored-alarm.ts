@@ -12,6 +12,7 @@ import {
 } from '@fault-tracker/contract';
 import { v7 as uuidV7 } from 'uuid';
 
+import { iso } from '../../core/clock';
 import { lastRaiseOf, type Signals, withSignals } from './spells';
 
 /** An alarm with what only the server needs to know of it. */
@@ -30,8 +31,6 @@ export interface AlarmChange {
   before?: StoredAlarm;
   after: StoredAlarm;
 }
-
-export const iso = (ms: number) => new Date(ms).toISOString();
 
 /** The `alertedAt` of an alarm whose next return must alert. */
 export const NEVER_ALERTED = iso(0);

@@ -7,6 +7,7 @@ import {
 } from '@fault-tracker/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { iso } from '../../core/clock';
 import {
   lastRaiseOf,
   liesInSpell,
@@ -16,7 +17,6 @@ import {
   withStatedRaise,
 } from '../alarms/spells';
 import {
-  iso,
   NEVER_ALERTED,
   newAlarm,
   type StoredAlarm,

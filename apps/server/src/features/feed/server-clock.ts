@@ -1,12 +1,13 @@
 import { isStillFailing } from '@fault-tracker/contract';
 
+import { iso } from '../../core/clock';
 import {
   lastRaiseOf,
   statedRaiseOf,
   withSignals,
   withStatedRaise,
 } from '../alarms/spells';
-import { iso, type StoredAlarm } from '../alarms/stored-alarm';
+import { type StoredAlarm } from '../alarms/stored-alarm';
 import type { ReportedStatus } from '../assets/condition';
 import type { EventTime } from './event-times';
 

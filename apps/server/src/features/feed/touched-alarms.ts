@@ -1,9 +1,10 @@
 import { and, sql } from 'drizzle-orm';
 
+import { iso } from '../../core/clock';
 import { anyOf } from '../../core/database/columns';
 import { recordsetOf } from '../../core/scope/bulk';
 import type { Reader } from '../../core/scope/reader';
-import { iso, type StoredAlarm } from '../alarms/stored-alarm';
+import { type StoredAlarm } from '../alarms/stored-alarm';
 import { alarmIsClosed, alarmIsLive, alarms } from '../alarms/tables';
 import type { AssetCondition } from '../assets/condition';
 import { storedClearsOf } from './asset-rules';

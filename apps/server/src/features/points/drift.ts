@@ -2,8 +2,8 @@ import { THROW_DIRECTIONS } from '@fault-tracker/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { sql, type SQL } from 'drizzle-orm';
 
+import { iso } from '../../core/clock';
 import type { Reader } from '../../core/scope/reader';
-import { iso } from '../alarms/stored-alarm';
 import { pointsSamples } from '../feed/tables';
 import type { Drift } from './risk';
 

@@ -2,11 +2,11 @@ import { computeKpis, pointsApi } from '@fault-tracker/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 
+import { iso } from '../../core/clock';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { scheduled } from '../../core/jobs/worker';
 import { readKpiAlarms } from '../alarms/kpi-alarms';
-import { iso } from '../alarms/stored-alarm';
 import { readAsset } from '../assets/records';
 import { listAtRisk } from './at-risk';
 import { predictFailures } from './predict';

@@ -4,10 +4,10 @@ import { isSerious, SEVERITIES } from '@fault-tracker/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, count, eq, gte, lt, or } from 'drizzle-orm';
 
+import { iso } from '../../core/clock';
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import type { Scope } from '../../core/scope/scope';
-import { iso } from '../alarms/stored-alarm';
 import { alarmIsClosed, alarmIsOpen, alarms } from '../alarms/tables';
 import { assets } from '../assets/tables';
 import { readDrifts } from './drift';
