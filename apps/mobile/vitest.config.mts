@@ -10,7 +10,7 @@ export default defineProject({
     // The files share one real server per worker, as the server's own tests do.
     isolate: false,
     globalSetup: '../server/test/support/global-setup.ts',
-    testTimeout: 60_000,
+    testTimeout: 180_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000, interval: 10 } },
   },

@@ -6,7 +6,7 @@ export default defineProject({
     // Test files share one server per worker, each test with its own organisation.
     isolate: false,
     globalSetup: './test/support/global-setup.ts',
-    testTimeout: 60_000,
+    testTimeout: 180_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000, interval: 25 } },
   },

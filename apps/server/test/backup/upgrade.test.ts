@@ -43,7 +43,7 @@ const INSTALLATIONS = {
   },
   async backup() {
     const settings = await newInstallation();
-    await restoreBackup(loadConfig(settings), `${FIXTURE}.backup`);
+    await restoreBackup(loadConfig(settings), `${FIXTURE}.tar.gz`);
     return settings;
   },
 };

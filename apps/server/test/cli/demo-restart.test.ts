@@ -24,7 +24,10 @@ test('the demo finds its own maintenance system again, and keeps one that was ch
 
   await inOneRun((_, { type }) => expect(type).toBe('adapterA'));
   await inOneRun(async (admin, body) => {
-    expect(await admin.call(mmsApi.test, { body })).toEqual({ ok: true });
+    expect(await admin.call(mmsApi.test, { body })).toEqual({
+      ok: true,
+      unproven: expect.any(Array),
+    });
     await admin.call(mmsApi.set, {
       body: { ...body, siteId: 'OWN', apiKey: 'own' },
     });
