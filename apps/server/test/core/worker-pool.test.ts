@@ -23,7 +23,7 @@ const run = (name, input?) =>
 
 test('a task that needs too much memory is refused, and the next one runs', async () => {
   expect(await Promise.all([run('grow'), run('echo', 'next')])).toEqual([
-    'too_large: Reading the file takes more than 640 MB of memory. Split it.',
+    'too_large: Reading the file takes more than 448 MB of memory. Split it.',
     'next',
   ]);
 });

@@ -5,7 +5,8 @@ import { hasCode } from '../errors';
 import { ProblemError } from '../problem';
 import type { Outcome, Task } from './task-handler';
 
-const LIMITS = { waiting: 4, heapMb: 640, seconds: 120 };
+// A workbook of 200,000 full rows needs about 350 MB. Garbage fills the rest.
+const LIMITS = { waiting: 4, heapMb: 448, seconds: 120 };
 
 // One thread bounds the memory. It ends when idle, which gives that back.
 const pool = new Piscina<unknown, Outcome>({

@@ -53,13 +53,14 @@ async function planWhole(scope: Scope, rows: DraftRow[]) {
     changing.push(...batch.filter(({ draft }) => ids.has(draft.id)));
     return plan;
   });
-  await moves.readCounts(scope);
+  await moves.readCounts(scope.background);
   return { result, moves, changing };
 }
 
 export async function previewImport(scope: Scope, rows: DraftRow[]) {
   const { result, moves } = await planWhole(scope, rows);
-  return { result, areaChanges: await describeAreaChanges(scope, moves) };
+  const areaChanges = await describeAreaChanges(scope.background, moves);
+  return { result, areaChanges };
 }
 
 /** An import that was cut off is completed by running it again. */

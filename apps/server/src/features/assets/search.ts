@@ -1,10 +1,10 @@
 import { searchTextOf } from '@fault-tracker/contract';
 import { and, type SQL, sql } from 'drizzle-orm';
 
-import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
 import type { Scope } from '../../core/scope/scope';
 import type { Writer } from '../../core/scope/writer';
+import { assetsWithIds } from './look-up';
 import { assets, assetSearchTexts } from './tables';
 
 const BATCH_ROWS = 5000;
@@ -16,12 +16,9 @@ interface NamedNode {
 
 /** The names of some nodes and of all above them, by id. */
 export async function readNames(scope: Reader, nodes: NamedNode[]) {
-  const ids = new Set(
-    nodes.flatMap(({ id, ancestorIds }) => [id, ...ancestorIds]),
-  );
+  const ids = nodes.flatMap(({ id, ancestorIds }) => [id, ...ancestorIds]);
   const rows = await scope.rowsAsJson<{ id: string; name: string }>(sql`
-    select id, name from ${assets}
-    where ${scope.owns(assets, anyOf(assets.id, ids))}`);
+    select id, name from ${assetsWithIds(scope, ids)}`);
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 

@@ -1,7 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { ASSET_TYPES, assetIdSchema, text } from '@fault-tracker/contract';
 import type { RowNote } from '@fault-tracker/contract/admin';
+import { isEqual } from 'es-toolkit';
 import * as z from 'zod';
 
 import { describeIssues } from '../../../core/problem';
@@ -93,14 +92,17 @@ export interface DraftRow {
   hasDerivedId?: boolean;
 }
 
-/** One draft for each asset of a table, and the rows that gave none. */
+/**
+ * A `DraftRow` for each asset of a table, and the rows that gave none. To save
+ * memory, drafts are kept as JSON, and the table is emptied as it is read.
+ */
 export function readDrafts(
   { headers, rows, encoding }: Table,
   mapping: Mapping,
 ) {
   const { pick, shareColumn } = columnPicker(headers, mapping);
   const pairs = POSITIONS.filter(([lat, lng]) => shareColumn(lat, lng));
-  const byId = new Map<string, DraftRow>();
+  const byId = new Map<string, string>();
   const rejected: RowNote[] = [];
 
   function take(row: number, cells: string[]): string | undefined {
@@ -128,14 +130,21 @@ export function readDrafts(
     const place = [name, lat.toFixed(6), lng.toFixed(6)];
     const draft = { ...parsed.data, id: id ?? derivedId('a', place) };
 
-    const first = byId.get(draft.id);
-    if (!first) byId.set(draft.id, { row, draft, hasDerivedId: !id });
-    if (!first || isDeepStrictEqual(first.draft, draft)) return undefined;
+    const known = byId.get(draft.id);
+    if (!known) {
+      const draftRow: DraftRow = { row, draft, hasDerivedId: !id };
+      byId.set(draft.id, JSON.stringify(draftRow));
+      return undefined;
+    }
+    const first = JSON.parse(known) as DraftRow;
+    if (isEqual(first.draft, draft)) return undefined;
     const same = id ? `id "${id}"` : 'name and position';
     return `Row ${first.row} has the same ${same} but different content`;
   }
 
-  for (const { row, cells } of rows) {
+  rows.reverse();
+  for (let next = rows.pop(); next; next = rows.pop()) {
+    const { row, cells } = next;
     // Printed or joined lists repeat their header.
     if (headers.every((header, at) => header === cells[at])) continue;
     const detail = take(row, cells);

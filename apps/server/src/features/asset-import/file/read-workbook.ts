@@ -21,12 +21,17 @@ const columnNumberOf = (letters: string) =>
 export async function readWorkbook(file: Buffer) {
   try {
     await requireSmallSheets(file);
-    const sheets = await readExcelFile(new Blob([file as Buffer<ArrayBuffer>]));
+    const sheets = await readExcelFile(file);
     return findHeader(
       sheets.map(({ data }) => {
-        // In place, so that a large sheet is not in memory twice.
+        // In place, so that a large sheet is not in memory twice. Until it is
+        // copied, a text is a slice that keeps the sheet's whole XML in memory.
         const rows = data as unknown[][];
-        rows.forEach((cells, at) => (rows[at] = cellTextsOf(cells, at + 1)));
+        rows.forEach((cells, at) => {
+          rows[at] = JSON.parse(
+            JSON.stringify(cellTextsOf(cells, at + 1)),
+          ) as string[];
+        });
         return { rows: rows as string[][] };
       }),
     );

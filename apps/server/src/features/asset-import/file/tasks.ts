@@ -44,8 +44,6 @@ export async function inspectAssetFile(source: Source) {
 export async function readAssetFile(input: Source & Mapping) {
   const { table, decoding } = await openFile(input);
   const { drafts, rejected } = readDrafts(table, input);
-  const packs = chunk(drafts, ROWS_PER_PACK).map((rows) =>
-    JSON.stringify(rows),
-  );
+  const packs = chunk(drafts, ROWS_PER_PACK).map((rows) => `[${rows.join()}]`);
   return { packs, rejected, decoding };
 }
