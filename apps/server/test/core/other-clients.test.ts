@@ -6,7 +6,7 @@ import {
 } from '@fault-tracker/contract';
 import { expect, test } from 'vitest';
 
-import { act, eventOf, newRailway } from '../support/railway';
+import { act, eventOf, minutesAgo, newRailway } from '../support/railway';
 
 test('an empty filter is no filter', async () => {
   const { raise, alarms } = await newRailway();
@@ -59,21 +59,22 @@ test('null is refused where a value is needed, or cannot be removed', async () =
 
 test('a time is read however its offset is written', async () => {
   const { post, alarms, manager } = await newRailway();
+  const day = minutesAgo(2 * 24 * 60).slice(0, 10);
   const times = [
-    '2025-03-01T10:30:00+0100',
-    '2025-03-01T10:30:00+01',
-    '2025-03-01T10:30+01:00',
-    '2025-03-01 10:30:00 +0100',
-    '2025-03-01T04:00:00,000-05:30',
-    '2025-03-01T09:30:00.000000000Z',
+    `${day}T10:30:00+0100`,
+    `${day}T10:30:00+01`,
+    `${day}T10:30+01:00`,
+    `${day} 10:30:00 +0100`,
+    `${day}T04:00:00,000-05:30`,
+    `${day}T09:30:00.000000000Z`,
   ];
   await post(...times.map((at) => eventOf('raise', { at, faultCode: at })));
   expect((await alarms()).map(({ raisedAt }) => raisedAt)).toEqual(
-    times.map(() => '2025-03-01T09:30:00.000Z'),
+    times.map(() => `${day}T09:30:00.000Z`),
   );
 
   const unescaped = await manager.request(
-    '/api/alarms?to=2025-03-01T10:29:00+01:00',
+    `/api/alarms?to=${day}T10:29:00+01:00`,
   );
   expect(await unescaped.json()).toMatchObject({ items: [] });
 });

@@ -1,4 +1,5 @@
 import { alarmsApi } from '@fault-tracker/contract';
+import { countBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { readKpiAlarms } from '../../src/features/alarms/kpi-alarms';
@@ -75,7 +76,14 @@ test('chatter leaves the record small, and history and spells whole', async () =
 
   const [alarm] = await alarms();
   expect(alarm.occurrences).toBe(301);
-  expect(alarm.events).toHaveLength(22);
+  const kept = ({ kind, chatter }) => (chatter ? 'chatter' : kind);
+  expect(countBy(alarm.events, kept)).toEqual({
+    raised: 1,
+    acknowledged: 1,
+    cleared: 10,
+    chatter: 10,
+    returned: 3,
+  });
   expect((await act(maintainer, 'close', seen)).body.changedBy.kind).toBe(
     'returned',
   );
