@@ -77,6 +77,9 @@ test('a reading, a failed action and a shortcut end in one entry and a filled-in
   await answer('Yes', 'No', 'Next');
   await screen.findByText(/^Enter the reading as a number/);
   await screen.findByText('Expected at least 45 V.');
+  await enter('1,200');
+  await answer('Next');
+  await screen.findByText(/^This comma could mark thousands/);
   await enter('38,5');
   await answer('Change sign');
   await screen.findByText('Below the expected range');

@@ -2,14 +2,28 @@ import type { NodeDraft, ReadingRange } from './guide';
 
 const READING = /^[+-]?(\d{1,9}([.,]\d{0,6})?|[.,]\d{1,6})$/;
 
+const LIKE_THOUSANDS = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
+
+const plainOf = (typed: string) => typed.trim().replace(/^[−–]/, '-');
+
 /**
- * A measured value as typed, with a decimal point or comma; null for anything
- * else. Neither sign groups thousands, so `1,200` is 1.2.
+ * Whether it could mean a thousand times as much: `1,200` where a comma groups
+ * thousands, and `1.200` where a point does.
  */
-export function parseReading(typed: string): number | null {
-  const plain = typed.trim().replace(/^[−–]/, '-');
+export function isAmbiguousReading(typed: string, language: string) {
+  const sign = LIKE_THOUSANDS.exec(plainOf(typed))?.[1];
+  return !!sign && !(0.5).toLocaleString(language).includes(sign);
+}
+
+/**
+ * A measured value as typed, with a decimal point or comma. It is null for
+ * anything else, and for an ambiguous number.
+ */
+export function parseReading(typed: string, language: string): number | null {
+  const plain = plainOf(typed);
+  if (!READING.test(plain) || isAmbiguousReading(plain, language)) return null;
   // Adding 0 turns -0 into 0.
-  return READING.test(plain) ? Number(plain.replace(',', '.')) + 0 : null;
+  return Number(plain.replace(',', '.')) + 0;
 }
 
 /** Where a reading lies, seen from a range. */

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import {
   answerIndexFor,
   findRangeFault,
+  isAmbiguousReading,
   parseReading,
   placeInRange,
 } from '../../src';
@@ -18,15 +19,27 @@ test.each([
   [',5', 0.5],
   ['5,', 5],
   ['-0', 0],
-  ['1,200', 1.2],
+  ['1.200', 1.2],
+  ['0,200', 0.2],
+  ['1,2000', 1.2],
 ])('"%s" reads as %d', (typed, reading) => {
-  expect(parseReading(typed)).toBe(reading);
+  expect(parseReading(typed, 'en')).toBe(reading);
 });
 
 test.each(['', '-', ',', '1.2,3', '1 200', '1e3', '0x10', '5 V', 'Infinity'])(
   '"%s" is not a reading',
-  (typed) => expect(parseReading(typed)).toBeNull(),
+  (typed) => expect(parseReading(typed, 'en')).toBeNull(),
 );
+
+test.each([
+  ['en', '1,200', '1.200'],
+  ['de', '1.200', '1,200'],
+  ['fr', '1.200', '1,200'],
+])('in %s, %s is ambiguous and %s is 1.2', (language, grouped, decimal) => {
+  expect(isAmbiguousReading(grouped, language)).toBe(true);
+  expect(parseReading(`-${grouped}`, language)).toBeNull();
+  expect(parseReading(decimal, language)).toBe(1.2);
+});
 
 test('both ends of "45 to 55" take the expected branch', () => {
   const volts = sampleDraft().nodes[3];

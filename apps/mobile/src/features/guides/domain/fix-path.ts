@@ -29,7 +29,7 @@ export interface PathStop {
 
 /** A number with as many decimals as it has, and the language's separator. */
 export function figureText(value: number, language: string) {
-  // Without grouping, since "1,200" would be read back as 1.2.
+  // Without grouping, since "1,200" is ambiguous.
   return value.toLocaleString(formattersFor(language).locale, {
     useGrouping: false,
     maximumFractionDigits: 6,

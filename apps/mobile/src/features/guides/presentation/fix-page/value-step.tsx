@@ -1,6 +1,7 @@
 import {
   answerIndexFor,
   expectedRangeOf,
+  isAmbiguousReading,
   parseReading,
   placeInRange,
   type ReadingRange,
@@ -35,13 +36,16 @@ const LOOKS = {
 const MAX_READING_LENGTH = 17;
 
 export function ValueStep({ walk, node }: QuestionProps) {
-  const { t } = useTranslation('guides');
+  const { t, i18n } = useTranslation('guides');
   const [wasSubmitted, setSubmitted] = useState(false);
   const isTyping = useIsKeyboardOpen();
   const expected = expectedRangeOf(node);
   const expectation = useExpectation(expected, node.unit ?? '');
   const typed = new Map(walk.fix.typed).get(node.id) ?? '';
-  const reading = parseReading(typed);
+  const reading = parseReading(typed, i18n.language);
+  const error = isAmbiguousReading(typed, i18n.language)
+    ? t('value.ambiguous')
+    : t('value.invalid');
   const place = expected && reading !== null && placeInRange(reading, expected);
 
   const submit = () => {
@@ -71,9 +75,7 @@ export function ValueStep({ walk, node }: QuestionProps) {
         value={typed}
         onChangeText={(text) => walk.type(node.id, text)}
         onSubmitEditing={submit}
-        error={
-          wasSubmitted && reading === null ? t('value.invalid') : undefined
-        }
+        error={wasSubmitted && reading === null ? error : undefined}
         leading={
           <IconButton
             plain
