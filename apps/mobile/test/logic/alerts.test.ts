@@ -195,6 +195,32 @@ test('a message for the user is shown once, by sync or by push', async () => {
   ]);
 });
 
+test('what was seen is not shown as missed after a restart from an older cache', async () => {
+  const first = await startApp();
+  await first.sync.sendQueue();
+  const isCache = ([key]) => key.startsWith('cache/');
+  const olderCache = [...first.disk.values].filter(isCache);
+  const text = { title: 'Monitoring is silent', body: 'For 10 min' };
+  const { data } = first.server;
+  data.messages = [
+    {
+      ...{ id: 'silent', userIds: [data.user.id], sentAt: minutesAgo(0) },
+      ...{ alarmId: null, severity: 'critical', notice: 1 },
+      texts: { en: text, de: text, fr: text },
+    },
+  ];
+  await first.raise(anAlarm());
+  expect(await first.shown()).toHaveLength(2);
+  await first.stop();
+
+  for (const [key, value] of olderCache) first.disk.values.set(key, value);
+  const unseen = anAlarm({ severity: 'major' });
+  data.alarms.push(unseen);
+  const { shown, alerts } = await startApp(first.server, first.disk);
+  await shown();
+  expect(alerts.takeUnshown()).toMatchObject([{ alarmId: unseen.id }]);
+});
+
 test("whoever started on an alarm is told when it turns out to be a colleague's", async () => {
   const colleague = aUser({ id: 'colleague', displayName: 'Colleague' });
   const alarm = anAlarm();

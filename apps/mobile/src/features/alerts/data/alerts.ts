@@ -40,8 +40,11 @@ export function createAlerts(
     tap: null,
     unshown: [],
   }));
-  const isNewNotice = createSeenLedger(userStore, 'notices');
-  const isNewTap = createSeenLedger(userStore, 'taps');
+  const { isNew: isNewNotice, keepNew } = createSeenLedger(
+    userStore,
+    'notices',
+  );
+  const { isNew: isNewTap } = createSeenLedger(userStore, 'taps');
   const registration = createRegistration(core, push);
   const pushTest = createPushTest(core, push, store);
 
@@ -78,11 +81,6 @@ export function createAlerts(
       .catch(fallBack);
   }
 
-  function showMissed(announcement: Announcement) {
-    void isNewNotice(pushKeyOf(announcement), announcement.notice);
-    showInApp({ ...announcement, isMissed: true });
-  }
-
   function showTest(ifShown: TestResult): Promise<TestResult> {
     const language = sync.view.getState().user?.language ?? 'en';
     return notifier.show(testNotificationText(language)).then(
@@ -110,7 +108,9 @@ export function createAlerts(
       watchReplica(core, {
         foreground: platform ? foreground : undefined,
         onNews: (announcement) => void announce(announcement),
-        onMissed: showMissed,
+        onMissed: (missed) => showInApp({ ...missed, isMissed: true }),
+        keepUnseen: (news) =>
+          keepNew(news, (one) => [pushKeyOf(one), one.notice]),
         tappedKey: () => tappedKey,
       }),
       foreground.onChange((isActive) => {

@@ -14,14 +14,28 @@ export function createSeenLedger(userStore: UserStore, key: string) {
   });
   const inTurn = createInTurn();
 
-  /** Notes a number, and says whether it was higher than all before it. */
-  return (id: string, number: number) =>
+  /** Notes the items, and returns those whose number is higher than any before. */
+  const keepNew = <Item>(
+    items: Item[],
+    entryOf: (item: Item) => [id: string, number: number],
+  ) =>
     inTurn(async () => {
       const seen = new Map(await stored.read(key));
-      if (number <= (seen.get(id) ?? -Infinity)) return false;
-      seen.delete(id);
+      const fresh = items.filter((item) => {
+        const [id, number] = entryOf(item);
+        if (number <= (seen.get(id) ?? -Infinity)) return false;
+        seen.delete(id);
+        seen.set(id, number);
+        return true;
+      });
       // On a full disk an alert may come twice, which is better than never.
-      await stored.write(key, [...seen.set(id, number)].slice(-KEPT));
-      return true;
+      if (fresh.length > 0) await stored.write(key, [...seen].slice(-KEPT));
+      return fresh;
     });
+
+  return {
+    keepNew,
+    isNew: async (id: string, number: number) =>
+      (await keepNew([id], () => [id, number])).length > 0,
+  };
 }

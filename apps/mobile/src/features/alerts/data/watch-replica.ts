@@ -1,5 +1,6 @@
-import type { User } from '@fault-tracker/contract';
+import type { PushMessage, User } from '@fault-tracker/contract';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { Core } from '@/core/create-core';
 import type { Foreground } from '@/core/ports/types';
@@ -56,6 +57,8 @@ interface Listener {
   foreground: Foreground | undefined;
   onNews(announcement: Announcement): void;
   onMissed(announcement: Announcement): void;
+  /** Leaves out what the user has been shown, and notes the rest as shown. */
+  keepUnseen<News extends PushMessage>(news: News[]): Promise<News[]>;
   /** The key of the push that the user opened the app with. */
   tappedKey(): string | undefined;
 }
@@ -71,7 +74,7 @@ export function watchReplica(
     clock,
     userStore,
   }: Pick<Core, 'sync' | 'clock' | 'userStore'>,
-  { foreground, onNews, onMissed, tappedKey }: Listener,
+  { foreground, onNews, onMissed, keepUnseen, tappedKey }: Listener,
 ) {
   let known = view.getState().lastSyncAt ? snapshotOf(view.getState()) : null;
   let wasAway = known !== null;
@@ -82,7 +85,7 @@ export function watchReplica(
   const mark = createUnseenMark(userStore);
   let mayBeMarked = true;
 
-  function announce(
+  async function announce(
     earlier: Snapshot,
     now: View,
     user: User,
@@ -101,11 +104,22 @@ export function watchReplica(
       return [...announceAlerts(alerts, replica), ...messages].forEach(onNews);
     }
     const tapped = tappedKey();
-    const unseen = alerts.filter(({ alarmId }) => alarmId !== tapped);
-    [
-      ...announceMissed(stillRelevant(unseen, replica), replica),
-      ...messages.filter(({ messageId }) => messageId !== tapped),
-    ].forEach(onMissed);
+    const relevant = stillRelevant(alerts, replica).filter(
+      ({ alarmId }) => alarmId !== tapped,
+    );
+    // Finding a colleague on one's alarm is news without a higher `notice`.
+    const [joined, others] = partition(
+      relevant,
+      ({ reason }) => reason === 'joined',
+    );
+    // The saved replica may be older than what was last on screen.
+    const [unseen, unread] = await Promise.all([
+      keepUnseen(others),
+      keepUnseen(messages.filter(({ messageId }) => messageId !== tapped)),
+    ]);
+    [...announceMissed([...joined, ...unseen], replica), ...unread].forEach(
+      onMissed,
+    );
   }
 
   const stopView = view.subscribe((now, before) => {
