@@ -153,3 +153,12 @@ test('Historic shows its list before the figures of its filter arrive', async ()
   await screen.findByText('10,000+ closed alarms');
   expect(screen.getByText('1 h 30 min')).toBeVisible();
 });
+
+test("Overview's longest wait leaves out info alarms", async () => {
+  const alarms = [
+    raised('CODE-INFO', 481, { severity: 'info' }),
+    raised('CODE-MINOR', 121, { severity: 'minor' }),
+  ];
+  await openApp('/', { server: fakeServer({ user, alarms }) });
+  await row(/^2 untaken alarms\. Longest wait: 2 h/);
+});

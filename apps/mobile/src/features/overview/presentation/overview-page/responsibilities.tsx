@@ -18,16 +18,17 @@ export function UntakenBanner() {
   const untaken = useAlarmsIn('untaken');
   const [worst] = untaken;
   if (!worst) return null;
-  const since = untaken.reduce(
-    (earliest, alarm) => Math.min(earliest, Date.parse(untakenSince(alarm))),
-    now,
-  );
+  // Nobody is expected to hurry to an info alarm.
+  const waits = untaken
+    .filter(({ severity }) => severity !== 'info')
+    .map((alarm) => now - Date.parse(untakenSince(alarm)));
+  const time = format.elapsed(Math.max(0, ...waits));
   return (
     <Banner
       tone={SEVERITY_LOOKS[worst.severity].tone}
       icon={BellRing}
       title={t('untaken', { count: untaken.length })}
-      message={`\n${t('longestWait', { time: format.elapsed(now - since) })}`}
+      message={waits.length > 0 ? `\n${t('longestWait', { time })}` : undefined}
       onPress={() => openAlarms({ scope: 'untaken' })}
     />
   );
