@@ -34,6 +34,15 @@ async function closedOffline(fields = {}) {
       await phone.core.sync.retry(close, remedy);
       await phone.settle();
     },
+    async closeFromForm(fields = {}) {
+      const { updatedAt } = phone.view.alarms.get(alarm.id);
+      const { command } = write();
+      await phone.enqueue(
+        { ...command, updatedAt, ...fields },
+        { replaces: close },
+      );
+      await phone.settle();
+    },
     async expectClosedAtFirstTime() {
       const { closedAt, resolutionNote } = await alarmOn(railway, alarm);
       expect(resolutionNote).toBe(NOTE.resolutionNote);
@@ -79,21 +88,32 @@ test('once a colleague has closed, a refused close can still be saved in the log
 });
 
 test('a close with a removed code offers no retry, and another code replaces it', async () => {
-  const { railway, alarm, phone, ...story } = await closedOffline();
+  const { railway, ...story } = await closedOffline();
   await railway.scope.write((tx) =>
     tx.update(organisations, undefined, { resolutionCodes: ['RESET'] }),
   );
   expect((await story.refusal()).reason).toBe('unknown_resolution_code');
   expect(story.remedies()).toEqual(['saveInLogbook']);
 
-  const { updatedAt } = phone.view.alarms.get(alarm.id);
-  const close = { kind: 'close', alarmId: alarm.id, updatedAt, ...NOTE };
-  await phone.enqueue(
-    { ...close, resolutionCode: 'RESET' },
-    { replaces: story.close },
-  );
-  await phone.settle();
+  await story.closeFromForm({ resolutionCode: 'RESET' });
   await story.expectClosedAtFirstTime();
+});
+
+test('a close form filled again after a conflict keeps the first time', async () => {
+  const story = await closedOffline();
+  await act(story.railway.colleague, 'take', story.alarm);
+  await story.refusal();
+  await story.closeFromForm({ resolutionCode: 'RESET' });
+  await story.expectClosedAtFirstTime();
+});
+
+test('a second repair of a fault that worsened is dated now', async () => {
+  const { railway, alarm, ...story } = await closedOffline();
+  await railway.post(eventOf('raise', { severity: 'critical' }));
+  await story.refusal();
+  await story.closeFromForm({ resolutionNote: 'New cable as well' });
+  const { closedAt } = await alarmOn(railway, alarm);
+  expect(Date.now() - Date.parse(closedAt)).toBeLessThan(MINUTE);
 });
 
 test("a photo that a proxy's limit refused can be sent again", async () => {

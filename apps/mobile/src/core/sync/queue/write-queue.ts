@@ -11,6 +11,7 @@ import {
   type CommandOf,
   isAlarmCommand,
   photosOf,
+  typedTextOf,
   withEdit,
 } from './commands';
 import type { QueueStore } from './queue-store';
@@ -19,6 +20,19 @@ import type { Remedy } from './remedies';
 import { findInvalid } from './requests';
 
 type EntryChange = CommandOf<'edit_entry' | 'delete_entry'>;
+
+/** The fault came back or worsened, and the new close tells of other work. */
+function isSecondRepair(refused: QueuedWrite, { command }: QueuedWrite) {
+  const first = refused.command;
+  const cause = refused.refusal?.changedBy?.kind;
+  return (
+    (cause === 'returned' || cause === 'worsened') &&
+    first.kind === 'close' &&
+    command.kind === 'close' &&
+    (first.resolutionCode !== command.resolutionCode ||
+      typedTextOf(first) !== typedTextOf(command))
+  );
+}
 
 /** The user's side of the queue: adding, putting right and discarding. */
 export class WriteQueue {
@@ -100,15 +114,13 @@ export class WriteQueue {
     });
   }
 
-  /**
-   * A write that only corrects an invalid value keeps the first one's time.
-   * After any other refusal, filling in the form again is new work.
-   */
+  /** Keeps the time at which the work was first done, unless it was done again. */
   private async replace(refusedId: string, write: QueuedWrite) {
     const refused = await this.store.reread(refusedId);
     if (!refused?.refusal) return this.store.put(write);
-    const { occurredAt, madeAt } =
-      refused.refusal.kind === 'invalid' ? refused : write;
+    const { occurredAt, madeAt } = isSecondRepair(refused, write)
+      ? write
+      : refused;
     const stored = await this.store.put({ ...write, occurredAt, madeAt });
     if (stored.isOk()) await this.store.remove([refusedId]);
     return stored;
