@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { accountKey } from '@/core/storage/keys';
 import { useOrigin } from '@/features/feedback/presentation/use-open-feedback';
 
 import {
@@ -144,4 +145,25 @@ test('an edit left until its 24 hours are over becomes a new entry', async () =>
     assetId: 'P214A',
     text: 'Rod and lock adjusted',
   });
+});
+
+test('a queue record that cannot be read is pointed out until it is discarded', async () => {
+  const app = await openApp('/');
+  const { values } = app.ports.disk;
+  const account = accountKey({
+    serverUrl: app.ports.defaultServerUrl,
+    userId: app.server.data.user.id,
+  });
+  const key = `queue/${account}damaged`;
+  values.set(key, '{"vers');
+
+  await restartApp('/', app);
+  await tap(/Needs your attention/);
+  await screen.findByText(/1 change cannot be read/);
+  expect(screen.queryByText('Everything is sent')).toBeNull();
+  await tap('Discard');
+  await screen.findByText('Discard this unsent work?');
+  await tap('Discard');
+  await screen.findByText('Everything is sent');
+  expect(values.has(key)).toBe(false);
 });

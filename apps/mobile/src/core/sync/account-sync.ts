@@ -299,7 +299,8 @@ export class AccountSync {
   }
 
   private publish() {
-    this.show(this.projection.project(this.store.writes));
+    const { writes, unreadableIds } = this.store;
+    this.show({ ...this.projection.project(writes), unreadableIds });
   }
 
   private show(change: Partial<View>) {

@@ -15,6 +15,8 @@ export const useIsCacheBehind = () => useView((view) => view.isCacheBehind);
 /** Waiting and refused, in the order they were made. */
 export const useQueuedWrites = () => useView(({ writes }) => writes);
 
+export const useUnreadableIds = () => useView((view) => view.unreadableIds);
+
 /** Why a waiting write failed last. */
 export const useSetback = (writeId: string) =>
   useView(({ setbacks }) => setbacks.get(writeId));

@@ -18,6 +18,8 @@ const byPosition = (a: QueuedWrite, b: QueuedWrite) =>
 export class QueueStore {
   /** In the order they were made. */
   writes: readonly QueuedWrite[] = [];
+  /** Records that are damaged, or that a newer version wrote. */
+  unreadableIds: readonly string[] = [];
 
   private readonly known = new Map<string, QueuedWrite>();
   private readonly texts = new WeakMap<QueuedWrite, string>();
@@ -61,7 +63,9 @@ export class QueueStore {
     return attempt(async () => {
       const keys = await keysUnder(this.ports.storage, this.prefix);
       const ids = keys.map((key) => key.slice(this.prefix.length));
-      await this.load([...new Set([...ids, ...this.known.keys()])]);
+      await this.load([
+        ...new Set([...ids, ...this.known.keys(), ...this.unreadableIds]),
+      ]);
     }, 'storageFull');
   }
 
@@ -93,6 +97,7 @@ export class QueueStore {
     for (const id of ids) {
       this.known.delete(id);
       this.settled.delete(id);
+      this.markUnreadable(id, false);
     }
     this.publish();
     this.ports.tabs.announce('queue');
@@ -117,9 +122,11 @@ export class QueueStore {
     ids.forEach((id, index) => {
       const text = texts[index] ?? undefined;
       const before = this.known.get(id);
-      if (text === (before && this.texts.get(before))) return;
+      const isSame = text === (before && this.texts.get(before));
+      if (isSame && !this.unreadableIds.includes(id)) return;
       changed = true;
       const write = decode(WRITE_FORMAT, text);
+      this.markUnreadable(id, text !== undefined && !write);
       if (write && text) {
         this.known.set(id, write);
         this.texts.set(write, text);
@@ -128,6 +135,12 @@ export class QueueStore {
       }
     });
     if (changed) this.publish();
+  }
+
+  private markUnreadable(id: string, isUnreadable: boolean) {
+    if (isUnreadable === this.unreadableIds.includes(id)) return;
+    const others = this.unreadableIds.filter((other) => other !== id);
+    this.unreadableIds = isUnreadable ? [...others, id] : others;
   }
 
   private publish() {

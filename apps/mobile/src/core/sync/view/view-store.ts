@@ -20,6 +20,8 @@ export interface View extends Omit<Projected, 'user'> {
   isCacheBehind: boolean;
   /** Why a waiting write failed last, by its id. */
   setbacks: ReadonlyMap<string, Failure>;
+  /** The queue's records that this version can neither show nor send. */
+  unreadableIds: readonly string[];
 }
 
 export type ViewStore = StoreApi<View>;
@@ -47,6 +49,7 @@ export const signedOutView = (): View => ({
   syncFailure: null,
   isCacheBehind: false,
   setbacks: new Map(),
+  unreadableIds: [],
 });
 
 export const createViewStore = (): ViewStore => createStore(signedOutView);

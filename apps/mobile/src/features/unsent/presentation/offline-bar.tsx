@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Press, Row, Text } from '@/core/components';
-import { isWaiting, useQueuedWrites } from '@/core/sync';
+import { isWaiting, useQueuedWrites, useUnreadableIds } from '@/core/sync';
 import { makeStyles, radii, sizes, spacing, useTheme } from '@/core/theme';
 
 import { useHasWaitedLong } from './use-has-waited-long';
@@ -25,13 +25,14 @@ export function OfflineBar() {
   const writes = useQueuedWrites();
   const waiting = writes.filter(isWaiting);
   const refused = writes.length - waiting.length;
+  const needsAttention = useUnreadableIds().length + refused > 0;
   const hasWaitedLong = useHasWaitedLong(waiting[0]);
 
-  if (!staleText && refused === 0 && !hasWaitedLong) return null;
+  if (!staleText && !needsAttention && !hasWaitedLong) return null;
 
   const [icon, text] = staleText
     ? [CloudOff, staleText]
-    : refused > 0
+    : needsAttention
       ? [TriangleAlert, t('bar.attention')]
       : [CloudUpload, t('bar.sending')];
   const counts = [

@@ -11,10 +11,12 @@ import {
   useIsCacheBehind,
   useIsSyncing,
   useQueuedWrites,
+  useUnreadableIds,
 } from '@/core/sync';
 import { spacing } from '@/core/theme';
 import { useServices } from '@/wiring';
 
+import { UnreadableWrites } from './unreadable-writes';
 import { WriteCard } from './write-card';
 
 export function UnsentPage() {
@@ -24,6 +26,8 @@ export function UnsentPage() {
   const isSyncing = useIsSyncing();
   const isCacheBehind = useIsCacheBehind();
   const writes = useQueuedWrites();
+  const unreadableIds = useUnreadableIds();
+  const hasUnreadable = unreadableIds.length > 0;
   const waiting = writes.filter(isWaiting);
   const refused = writes.filter((write) => !isWaiting(write));
 
@@ -58,13 +62,22 @@ export function UnsentPage() {
             <WriteCard write={item} />
           </View>
         )}
+        ListHeaderComponent={
+          hasUnreadable ? (
+            <View style={styles.item}>
+              <UnreadableWrites ids={unreadableIds} />
+            </View>
+          ) : null
+        }
         ListEmptyComponent={
-          <EmptyState
-            icon={CloudCheck}
-            tone="success"
-            title={t('unsent.empty')}
-            message={t('unsent.emptyMessage')}
-          />
+          hasUnreadable ? null : (
+            <EmptyState
+              icon={CloudCheck}
+              tone="success"
+              title={t('unsent.empty')}
+              message={t('unsent.emptyMessage')}
+            />
+          )
         }
       />
     </Page>
