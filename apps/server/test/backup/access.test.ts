@@ -1,6 +1,11 @@
 import path from 'node:path';
 
-import { accountsApi, alarmsApi, feedApi } from '@fault-tracker/contract';
+import {
+  accountsApi,
+  alarmsApi,
+  feedApi,
+  pushApi,
+} from '@fault-tracker/contract';
 import {
   feedAdminApi,
   passwordLinkApi,
@@ -9,6 +14,7 @@ import {
 import { expect, onTestFinished, test } from 'vitest';
 
 import { loadConfig } from '../../src/core/config';
+import { readPhones } from '../../src/features/alerts/queries';
 import { operations } from '../../src/operations/operations';
 import { restore } from '../../src/operations/restore';
 import {
@@ -67,6 +73,8 @@ test('a restore brings back no access that was withdrawn, or says that it cannot
     body: { name: 'New' },
   });
   const newcomer = await addUser();
+  const phone = { token: 'phone', platform: 'ios', allowsCriticalAlerts: true };
+  await newcomer.call(pushApi.registerToken, { body: phone });
   await operations.backup(first.runtime, { file: late });
   await first.close();
 
@@ -98,6 +106,9 @@ test('a restore brings back no access that was withdrawn, or says that it cannot
   expect(await me(demoted)).toMatchObject({ admin: false });
   expect(await me(manager)).toMatchObject({ role: 'maintainer' });
   expect(await me(newcomer)).toMatchObject({ id: newcomer.id });
+  expect(await readPhones(server.runtime.scopeOf(scope.orgId))).toMatchObject([
+    phone,
+  ]);
   const [released] = (await send(admin, alarmsApi.list)).body.items;
   expect(released).toMatchObject({ id: alarm.id, assigneeId: null });
 

@@ -1,18 +1,23 @@
 import type { Connection } from '../database/database';
 import { listTables } from './table-files';
 
-// Every released schema has these columns, so the data that is replaced need
-// not be migrated first.
+// Every released schema has all but one of these columns, so the data that is
+// replaced need not be migrated first.
 const COLUMNS = {
   clocks: 'org_id, revision',
   organisations: 'org_id, contract_active',
   users: `id, org_id, email, display_name, role, admin, active, contract_active,
     language, area_ids, notifications, password_hash, created_at, revision`,
   sessions: 'id, org_id, user_id, salt, generation, refreshed_at',
-  push_tokens: 'token, org_id, user_id, session_id, platform',
+  push_tokens:
+    'token, org_id, user_id, session_id, platform, allows_critical_alerts',
   password_links: 'user_id, org_id, token_hash, expires_at',
   feed_keys: 'id, org_id, name, key_hash, created_at',
 };
+/** Version 0.1.0 lacks this column of a push token. */
+const ADD_CRITICAL_ALERTS =
+  'alter table push_tokens add column if not exists allows_critical_alerts boolean not null default false';
+
 const CREDENTIALS = [
   'sessions',
   'push_tokens',
@@ -59,6 +64,7 @@ export async function keepingAccess(
     await load();
     return [];
   }
+  await tx.query(ADD_CRITICAL_ALERTS);
   for (const [table, columns] of Object.entries(COLUMNS)) {
     await tx.query(
       `create temp table replaced_${table} on commit drop as select ${columns} from ${table}`,
