@@ -5,6 +5,7 @@ export default defineProject({
     name: 'server',
     // Test files share one server per worker, each test with its own organisation.
     isolate: false,
+    environment: './test/support/environment.ts',
     globalSetup: './test/support/global-setup.ts',
     testTimeout: 180_000,
     hookTimeout: 120_000,

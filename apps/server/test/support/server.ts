@@ -29,7 +29,6 @@ export async function startTimedServer(
   return { server, clock };
 }
 
-let shared: Promise<TestServer> | undefined;
-
-/** The server that this worker's test files share; never close it. */
-export const sharedServer = () => (shared ??= startTestServer());
+/** The server that this worker's test files share; `environment.ts` closes it. */
+export const sharedServer = (): Promise<TestServer> =>
+  (globalThis.sharedTestServer ??= startTestServer());
