@@ -30,6 +30,12 @@ export function syncToDisk(file: string) {
   }
 }
 
+/** Like {@link syncToDisk}, without holding up requests meanwhile. */
+export async function flushToDisk(file: string) {
+  const handle = await fs.promises.open(file, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
 export function syncFolderToDisk(folder: string) {
   for (const name of fs.readdirSync(folder, { recursive: true })) {
     syncToDisk(path.join(folder, String(name)));

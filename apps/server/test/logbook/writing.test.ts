@@ -1,9 +1,24 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 
-import { logbookApi, syncApi } from '@fault-tracker/contract';
+import {
+  accountsApi,
+  logbookApi,
+  mediaIdOf,
+  syncApi,
+} from '@fault-tracker/contract';
+import { assetAdminApi } from '@fault-tracker/contract/admin';
+import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
+import { mediaDirOf } from '../../src/core/config';
+import {
+  REMOVED_FILE_DAYS,
+  UNUSED_UPLOAD_DAYS,
+} from '../../src/features/media/removal';
 import { uploadPhoto } from '../media/photos';
+import { clientOf, PASSWORD, startTimedServer } from '../support';
 import { act, newRailway, queuedFor } from '../support/railway';
 
 const write = (user, fields = {}) =>
@@ -175,4 +190,39 @@ test("a deletion reaches a colleague's phone, and ends access to its photos", as
 
   await change(maintainer, 'edit', other, { photoUrls: photoUrls.slice(0, 1) });
   expect(await statuses()).toEqual([200, 404]);
+});
+
+test("a deleted entry's photo leaves the disk, and no unused file is served for long", async () => {
+  const { server, clock } = await startTimedServer();
+  const { maintainer, admin } = await newRailway({}, server);
+  const [deleted, takenUp, unused, landmark] = await Promise.all(
+    [1, 2, 3, 4].map(() => uploadPhoto(maintainer)),
+  );
+  const { body: entry } = await write(maintainer, {
+    photoUrls: [deleted, takenUp, landmark],
+  });
+  await change(maintainer, 'remove', entry);
+  await write(maintainer, { photoUrls: [takenUp] });
+  await admin.call(assetAdminApi.update, {
+    params: { id: 'P1' },
+    body: { guidePhotos: [landmark] },
+  });
+
+  const folder = mediaDirOf(server.runtime.services.config);
+  const stateOf = async (url) => {
+    const { accessToken } = await clientOf(server.url).call(
+      accountsApi.signIn,
+      { body: { email: admin.user.email, password: PASSWORD } },
+    );
+    if ((await clientOf(server.url, accessToken).request(url)).ok)
+      return 'served';
+    return existsSync(path.join(folder, mediaIdOf(url))) ? 'hidden' : 'gone';
+  };
+  const states = () =>
+    Promise.all([deleted, takenUp, unused, landmark].map(stateOf));
+
+  await clock.jump((UNUSED_UPLOAD_DAYS - 1) * millisecondsInDay);
+  expect(await states()).toEqual(['hidden', 'served', 'served', 'served']);
+  await clock.jump(REMOVED_FILE_DAYS * millisecondsInDay);
+  expect(await states()).toEqual(['gone', 'served', 'hidden', 'served']);
 });

@@ -8,7 +8,7 @@ import { iso } from '../clock';
 import { mediaDirOf } from '../config';
 import type { Connection } from '../database/database';
 import { appliedMigrations, MIGRATIONS_TABLE } from '../database/migrations';
-import { syncToDisk } from '../disk';
+import { flushToDisk, syncToDisk } from '../disk';
 import { OperatorError } from '../errors';
 import type { Runtime } from '../runtime';
 import { loadSecretKey } from '../secret-key';
@@ -97,9 +97,7 @@ export async function writeBackup(
       },
       Object.values(ENTRIES),
     );
-    // Not `syncToDisk`, which would hold up requests for a file of this size.
-    const written = await fs.open(archive);
-    await written.sync().finally(() => written.close());
+    await flushToDisk(archive);
     await fs.rename(archive, file);
     syncToDisk(path.dirname(file));
     return manifest;

@@ -16,7 +16,7 @@ import { readAsset, readNode, toAsset } from '../assets/records';
 import { rollUp } from '../assets/rollup';
 import { storeSearchTexts } from '../assets/search';
 import { assets } from '../assets/tables';
-import { requireOwnMedia } from '../media/store';
+import { attachMedia } from '../media/store';
 import { readUncovered } from './coverage';
 
 async function updateAsset(
@@ -31,7 +31,7 @@ async function updateAsset(
       `A ${before.level} follows from the assets below it`,
     );
   }
-  await requireOwnMedia(tx, 'guidePhotos', changes.guidePhotos ?? []);
+  await attachMedia(tx, 'guidePhotos', changes.guidePhotos ?? []);
   const { retired = before.retired } = changes;
   if (retired && !before.retired) {
     const open = await tx.find(

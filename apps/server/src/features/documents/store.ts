@@ -4,13 +4,18 @@ import {
   mediaIdOf,
 } from '@fault-tracker/contract';
 import type { DocumentDetails } from '@fault-tracker/contract/admin';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Config } from '../../core/config';
 import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
-import { guides } from '../guides/tables';
-import { addMedia, removeMediaFile, writeMediaFile } from '../media/store';
+import { unusedAmong } from '../media/removal';
+import {
+  addMedia,
+  mediaAt,
+  removeMediaFile,
+  writeMediaFile,
+} from '../media/store';
 import { media } from '../media/tables';
 import { fileTypeOf } from './file-type';
 import { documents } from './tables';
@@ -48,7 +53,7 @@ export async function addDocumentFile(
   });
 }
 
-/** The stored file goes too, unless a guide's step shows it. */
+/** The stored file goes too, unless another record shows it. */
 export async function removeDocument(
   config: Config,
   commit: Commit<{ ok: true }>,
@@ -58,9 +63,9 @@ export async function removeDocument(
   const answer = await commit(async (tx) => {
     const { url } = await tx.get(documents, eq(documents.id, id), 'Document');
     await tx.delete(documents, eq(documents.id, id));
-    const showsIt = sql`${guides.draft} @> ${JSON.stringify({ nodes: [{ mediaUrl: url }] })}::text::jsonb`;
-    if (!(await tx.find(guides, showsIt))) mediaId = mediaIdOf(url);
-    if (mediaId) await tx.delete(media, eq(media.id, mediaId));
+    if (await tx.delete(media, unusedAmong(tx, mediaAt([url])))) {
+      mediaId = mediaIdOf(url);
+    }
     return { ok: true };
   });
   if (mediaId) await removeMediaFile(config, mediaId);

@@ -7,7 +7,7 @@ import { correctedTime } from '../../core/corrected-time';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { invalidField } from '../../core/problem';
-import { requireOwnMedia } from '../media/store';
+import { attachMedia } from '../media/store';
 import { feedback } from './tables';
 
 export const feedbackFeature: Feature = {
@@ -20,7 +20,7 @@ export const feedbackFeature: Feature = {
         if (earlier) throw invalidField('id', 'Other feedback has this id');
 
         const urls = content.screenshotUrl ? [content.screenshotUrl] : [];
-        await requireOwnMedia(tx, 'screenshotUrl', urls);
+        await attachMedia(tx, 'screenshotUrl', urls);
         return tx.insert(feedback, {
           ...content,
           id,

@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 
 import { ProblemError } from '../../core/problem';
 import type { Writer } from '../../core/scope/writer';
-import { requireOwnMedia } from '../media/store';
+import { attachMedia } from '../media/store';
 import { dropOutcomesOfRemovedActions } from './outcomes';
 import { findGuide, getGuide, selectGuides } from './read-guides';
 import { guides } from './tables';
@@ -20,7 +20,7 @@ export async function storeGuides(tx: Writer, drafts: GuideDraft[]) {
   const storedMedia = drafts
     .flatMap(({ nodes }) => nodes.flatMap(({ mediaUrl }) => mediaUrl ?? []))
     .filter(mediaIdOf);
-  await requireOwnMedia(tx, 'mediaUrl', storedMedia);
+  await attachMedia(tx, 'mediaUrl', storedMedia);
 
   const faultCodes = drafts.map(({ faultCode }) => faultCode);
   const rows = await selectGuides(tx, faultCodes);

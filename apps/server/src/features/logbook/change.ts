@@ -14,7 +14,8 @@ import { correctedTime } from '../../core/corrected-time';
 import { invalidField, ProblemError } from '../../core/problem';
 import type { RowOf } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
-import { attachPhotos, removeUnusedPhotos } from './photos';
+import { removePhotos } from '../media/removal';
+import { attachMedia } from '../media/store';
 import { toLogbookEntry } from './records';
 import { logbookEntries as entries } from './tables';
 
@@ -33,7 +34,7 @@ export async function editEntry(
   const { text, photoUrls = row.photoUrls } = edit;
   const guidedPath = (!row.guidedFix && edit.guidedPath) || row.guidedPath;
   if (text === '' && !row.guidedFix) throw invalidField('text', 'Required');
-  await attachPhotos(tx, photoUrls);
+  await attachMedia(tx, 'photoUrls', photoUrls);
 
   const updatedAt = nextUpdatedAt(row.updatedAt, Date.parse(tx.now));
   const values = { text, photoUrls, guidedPath, updatedAt };
@@ -41,7 +42,7 @@ export async function editEntry(
     ...values,
     editedAt: updatedAt,
   });
-  await removeUnusedPhotos(tx, difference(row.photoUrls, photoUrls));
+  await removePhotos(tx, difference(row.photoUrls, photoUrls));
   return { ...toLogbookEntry(row), ...values };
 }
 
@@ -63,7 +64,7 @@ export async function deleteEntry(
     guidedFix: null,
     updatedAt: nextUpdatedAt(row.updatedAt, Date.parse(tx.now)),
   });
-  await removeUnusedPhotos(tx, row.photoUrls);
+  await removePhotos(tx, row.photoUrls);
 }
 
 export async function readOwnEntry(tx: Writer, author: Author, id: string) {

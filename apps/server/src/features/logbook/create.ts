@@ -15,7 +15,7 @@ import { commitAlarm } from '../alarms/commit-alarms';
 import { readStoredAlarm } from '../alarms/store';
 import { withCommand } from '../alarms/stored-alarm';
 import { readAsset } from '../assets/records';
-import { attachPhotos } from './photos';
+import { attachMedia } from '../media/store';
 import { toLogbookEntry } from './records';
 import { logbookEntries } from './tables';
 
@@ -48,7 +48,7 @@ export async function createEntry(
   }
 
   await readAsset(tx, assetId);
-  await attachPhotos(tx, photoUrls);
+  await attachMedia(tx, 'photoUrls', photoUrls);
   const createdAt = alarmId
     ? await logOnAlarm(tx, author, { ...entry, id, alarmId })
     : correctedTime(entry, tx.now);

@@ -7,6 +7,7 @@ import { route } from '../../core/http/route';
 import type { Reader } from '../../core/scope/reader';
 import { imageTypeOf } from './image';
 import { organisationOfLink, signLink } from './links';
+import { removalWorkers } from './removal';
 import { addMedia, writeMediaFile } from './store';
 import { media } from './tables';
 
@@ -46,4 +47,6 @@ export const mediaFeature: Feature = {
         .sendFile(file.id, mediaDirOf(config), { contentType: false });
     }),
   ],
+
+  workers: removalWorkers,
 };

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { mediaIdOf, mediaUrlOf } from '@fault-tracker/contract';
 
 import { type Config, mediaDirOf } from '../../core/config';
 import { anyOf } from '../../core/database/columns';
+import { flushToDisk } from '../../core/disk';
 import { invalidField } from '../../core/problem';
-import type { Reader } from '../../core/scope/reader';
 import type { Writer } from '../../core/scope/writer';
 import { media } from './tables';
 
@@ -20,20 +20,16 @@ export async function writeMediaFile(
 ): Promise<string> {
   const id = randomUUID();
   const folder = mediaDirOf(config);
-  if (await mkdir(folder, { recursive: true })) await flush(config.dataDir);
+  if (await mkdir(folder, { recursive: true }))
+    await flushToDisk(config.dataDir);
   try {
     await writeFile(path.join(folder, id), content, { flag: 'wx' });
-    await Promise.all([path.join(folder, id), folder].map(flush));
+    await Promise.all([path.join(folder, id), folder].map(flushToDisk));
   } catch (error) {
     await removeMediaFile(config, id);
     throw error;
   }
   return id;
-}
-
-async function flush(file: string) {
-  const handle = await open(file, 'r');
-  await handle.sync().finally(() => handle.close());
 }
 
 export const removeMediaFile = (config: Folders, id: string) =>
@@ -45,15 +41,17 @@ export async function addMedia(tx: Writer, id: string, contentType: string) {
   return mediaUrlOf(id);
 }
 
-/** Refuses, naming `field`, unless every address is this organisation's. */
-export async function requireOwnMedia(
-  scope: Reader,
+/**
+ * Call it for the files that a record is to show. It refuses, naming `field`,
+ * unless each is this organisation's, and serves again one that was removed.
+ */
+export async function attachMedia(
+  tx: Writer,
   field: string,
   urls: readonly string[],
 ) {
   if (urls.length === 0) return;
-  const ids = urls.flatMap((url) => mediaIdOf(url) ?? []);
-  const own = await scope.select(media, anyOf(media.id, ids));
+  const own = await tx.update(media, mediaAt(urls), { removed: false });
   const missing = urls.find(
     (url) => !own.some(({ id }) => mediaUrlOf(id) === url),
   );
@@ -64,3 +62,9 @@ export async function requireOwnMedia(
     );
   }
 }
+
+export const mediaAt = (urls: readonly string[]) =>
+  anyOf(
+    media.id,
+    urls.flatMap((url) => mediaIdOf(url) ?? []),
+  );

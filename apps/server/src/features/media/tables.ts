@@ -7,7 +7,7 @@ export const media = pgTable('media', {
   id: idColumn(),
   orgId: orgIdColumn(),
   contentType: text().notNull(),
-  /** A photo that its logbook entry no longer has. It is not served. */
+  /** No record shows it, so it is not served. */
   removed: boolean().notNull().default(false),
   createdAt: timeColumn().notNull(),
 });
