@@ -21,7 +21,7 @@ import type { Services } from '../services';
 import { checkApiVersions } from './api-version';
 import { useContractJson } from './json';
 import { sendProblem } from './send-problem';
-import { MIN_PACKED_BYTES } from './shared-answers';
+import { ENCODINGS, MIN_PACKED_BYTES } from './shared-answers';
 import { serveWebApps } from './web-apps';
 
 // The app may be pointed at another server, and manuals may live anywhere.
@@ -57,7 +57,7 @@ export async function createApp({
     strictTransportSecurity: false,
   });
   await app.register(compress, {
-    encodings: ['br', 'gzip'],
+    encodings: ENCODINGS,
     globalDecompression: false,
     threshold: MIN_PACKED_BYTES,
   });
