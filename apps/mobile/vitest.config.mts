@@ -9,6 +9,7 @@ export default defineProject({
     include: ['test/{logic,native}/**/*.test.ts'],
     // The files share one real server per worker, as the server's own tests do.
     isolate: false,
+    environment: '../server/test/support/environment.ts',
     globalSetup: '../server/test/support/global-setup.ts',
     testTimeout: 180_000,
     hookTimeout: 120_000,

@@ -61,9 +61,12 @@ export const languageSchema = z
 export const APP_LANGUAGES = ['en', 'de', 'fr'] as const;
 export type AppLanguage = (typeof APP_LANGUAGES)[number];
 
+/** `de` for `de-CH`. */
+export const primaryLanguageOf = (tag: string) => tag.split('-')[0] ?? tag;
+
 /** The app's language for a tag; English where it has no such translation. */
 export function appLanguageOf(tag: string): AppLanguage {
-  const primary = tag.split('-')[0];
+  const primary = primaryLanguageOf(tag);
   return APP_LANGUAGES.find((language) => language === primary) ?? 'en';
 }
 

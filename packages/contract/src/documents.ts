@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { assetTypeSchema } from './assets';
-import { pageOf, pageQuerySchema } from './common';
+import { pageOf, pageQuerySchema, primaryLanguageOf } from './common';
 import type { Endpoint } from './endpoint';
 
 export const documentKindSchema = z.enum(['pdf', 'video']);
@@ -22,10 +22,10 @@ export function sortDocuments(
   documents: readonly EquipmentDocument[],
   language: string,
 ): EquipmentDocument[] {
-  const primary = (tag: string) => tag.split('-')[0];
-  const preferred = [primary(language), 'en'];
+  const preferred = [primaryLanguageOf(language), 'en'];
   const rank = (document: EquipmentDocument) =>
-    preferred.indexOf(primary(document.language)) + 1 || Number.MAX_VALUE;
+    preferred.indexOf(primaryLanguageOf(document.language)) + 1 ||
+    Number.MAX_VALUE;
   return [...documents].sort(
     (a, b) => rank(a) - rank(b) || a.title.localeCompare(b.title),
   );

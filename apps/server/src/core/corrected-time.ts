@@ -1,5 +1,7 @@
 import type { QueuedWriteTimes } from '@fault-tracker/contract';
 
+import { iso } from './clock';
+
 /**
  * When a queued write was really made. Only the time that it waited is taken
  * from the phone, whose clock may be wrong.
@@ -14,5 +16,5 @@ export function correctedTime(
   const waitedMs = Date.parse(sentAt ?? now) - Date.parse(occurredAt);
   const floors = notBefore.map((time) => (time ? Date.parse(time) : 0));
   const time = Math.max(nowMs - waitedMs, 0, ...floors);
-  return new Date(Math.min(time, nowMs)).toISOString();
+  return iso(Math.min(time, nowMs));
 }

@@ -1,13 +1,15 @@
 import {
   type Page,
+  type PageQuery,
   timestampSchema,
   uuidSchema,
 } from '@fault-tracker/contract';
-import { desc, sql } from 'drizzle-orm';
+import { desc, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 
 import { invalidField } from './problem';
+import type { Query } from './scope/reader';
 
 export const encodeCursor = (key: unknown) =>
   Buffer.from(JSON.stringify(key)).toString('base64url');
@@ -55,4 +57,21 @@ export function newestFirst(time: PgColumn, id: PgColumn, cursor?: string) {
       key && sql`(${time}, ${id}) < (${sql.param(key[0], time)}, ${key[1]})`,
     order: [desc(time), desc(id)],
   };
+}
+
+/** A page of the rows that `select` finds, newest first by the field `time`. */
+export async function readNewestFirst<
+  Time extends string,
+  Row extends Record<Time | 'id', string>,
+>(
+  table: Record<NoInfer<Time> | 'id', PgColumn>,
+  time: Time,
+  { cursor, limit }: PageQuery,
+  select: (afterCursor: SQL | undefined) => Query<Row>,
+): Promise<Page<Row>> {
+  const { where, order } = newestFirst(table[time], table.id, cursor);
+  const rows = await select(where)
+    .orderBy(...order)
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row[time], row.id]);
 }

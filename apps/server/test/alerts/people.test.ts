@@ -4,7 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { endIdleSessions } from '../../src/features/accounts/sessions';
 import { sessions } from '../../src/features/accounts/tables';
-import { tell } from '../../src/features/alerts/tell';
+import { sendMessage } from '../../src/features/alerts/send-message';
 import { startTestServer } from '../support';
 import { act, minutesAgo } from '../support/railway';
 import { timedRailway, withGateway } from './support';
@@ -91,7 +91,7 @@ test('a message reaches its people by push and by sync, in their language', asyn
     actorId: actor.id,
     summary: 'Rod bent',
   };
-  await scope.write((tx) => tell(tx, { managers: true }, topic));
+  await scope.write((tx) => sendMessage(tx, { managers: true }, topic));
   await allSent();
 
   const title = 'Von Ann eskaliert · Name of P1';

@@ -1,6 +1,6 @@
 import { outboundHttp } from '../../src/core/outbound-http';
 import { startMaximoStandIn } from '../../src/demo/stand-ins/maximo';
-import { startSapStandIn } from '../../src/demo/stand-ins/sap';
+import { startSapStandIn } from './sap-stand-in';
 
 export const SYSTEMS = [
   { name: 'Maximo', start: startMaximoStandIn, maxAssetId: 25 },

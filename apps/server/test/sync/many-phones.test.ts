@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 
 import { users } from '../../src/features/accounts/tables';
-import { tell } from '../../src/features/alerts/tell';
+import { sendMessage } from '../../src/features/alerts/send-message';
 import { ConnectedPhones } from '../../src/features/sync/connected-phones';
 import { newOrganisation } from '../support';
 import { addAlarms, addAssets, replicaOf } from './support';
@@ -69,7 +69,7 @@ test("nor each other's profile", async () => {
 test("nor each other's messages", async () => {
   const { pages } = await pagesAfter(({ scope, maintainer }) =>
     scope.write((tx) =>
-      tell(
+      sendMessage(
         tx,
         { userIds: [maintainer.id] },
         { kind: 'feed_silent', keyName: 'North', since: tx.now },

@@ -19,6 +19,12 @@ const assigneeBefore = (event: AlarmEvent) =>
 export const isHandover = (event: AlarmEvent) =>
   assigneeAfter(event) !== assigneeBefore(event);
 
+/** Whether a person has started on an alarm since it last changed hands. */
+export const hasStarted = (events: AlarmEvent[], userId: string | null) =>
+  events
+    .slice(events.findLastIndex(isHandover) + 1)
+    .some(({ kind, actorId }) => kind === 'started' && actorId === userId);
+
 /** Who lost the alarm by this event, unless they gave it up themselves. */
 export function loserOf(event: AlarmEvent): string | null {
   const before = assigneeBefore(event);

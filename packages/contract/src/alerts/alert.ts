@@ -5,7 +5,7 @@ import {
   type Severity,
   type TimedReason,
 } from '../alarms/alarm';
-import { isHandover, loserOf } from '../alarms/handovers';
+import { hasStarted, loserOf } from '../alarms/handovers';
 import { holdOf, isUntaken, untakenSince } from '../alarms/standing';
 
 export type AlertReason =
@@ -97,14 +97,8 @@ function reasonOf(
 }
 
 /** Whether this is its actor's first start since the alarm changed hands. */
-function isFirstStart(start: AlarmEvent, { events }: Alarm) {
-  const earlier = events.slice(0, events.indexOf(start));
-  return !earlier
-    .slice(earlier.findLastIndex(isHandover) + 1)
-    .some(
-      ({ kind, actorId }) => kind === 'started' && actorId === start.actorId,
-    );
-}
+const isFirstStart = (start: AlarmEvent, { events }: Alarm) =>
+  !hasStarted(events.slice(0, events.indexOf(start)), start.actorId);
 
 /** The alerts that a cause sends. Whoever lost the alarm hears that first. */
 export function alertsOf(

@@ -1,4 +1,5 @@
 import { appLanguageOf } from '../common';
+import { clipText, dotted, joinParts } from '../text';
 import type { Bundle } from './bundle';
 import type { NotificationText } from './message';
 import { type Phrases, PHRASES } from './phrases';
@@ -26,23 +27,13 @@ export interface AlertContext {
   noMaintainer: boolean;
 }
 
-const joined = (separator: string, ...parts: (string | null | false)[]) =>
-  parts.filter(Boolean).join(separator);
-
 /** It must leave room for the lines after it, and for the button below them. */
 const MAX_DESCRIPTION_LENGTH = 120;
-
-function shortened(description: string) {
-  const characters = [...description.replace(/\s+/g, ' ')];
-  return characters.length > MAX_DESCRIPTION_LENGTH
-    ? `${characters.slice(0, MAX_DESCRIPTION_LENGTH).join('')}…`
-    : characters.join('');
-}
 
 function waitText({ units }: Phrases, ms: number) {
   const minutes = Math.max(1, Math.round(ms / 60_000));
   const hours = Math.floor(minutes / 60);
-  return joined(
+  return joinParts(
     ' ',
     hours > 0 && `${hours} ${units.hours}`,
     minutes % 60 > 0 && `${minutes % 60} ${units.minutes}`,
@@ -74,8 +65,7 @@ export function alertText(
   context: AlertContext,
 ): NotificationText {
   const phrases = PHRASES[appLanguageOf(language)];
-  const headline = joined(
-    ' · ',
+  const headline = dotted(
     reasonText(phrases, lead, context),
     phrases.severity[lead.severity],
     assetName,
@@ -86,8 +76,7 @@ export function alertText(
     reminders: phrases.reminders(count),
     summary: phrases.summary(count),
   }[kind];
-  const place = joined(
-    ' · ',
+  const place = dotted(
     sectionName,
     kmPost !== null &&
       `km ${kmPost.toFixed(3).replace('.', phrases.decimalMark)}`,
@@ -95,10 +84,12 @@ export function alertText(
   const { noMaintainer, othersUntaken } = context;
   return {
     title,
-    body: joined(
+    body: joinParts(
       '\n',
       noMaintainer && phrases.noMaintainer,
-      kind === 'single' ? shortened(description) : headline,
+      kind === 'single'
+        ? clipText(description.replace(/\s+/g, ' '), MAX_DESCRIPTION_LENGTH)
+        : headline,
       place,
       othersUntaken === null
         ? phrases.manyUntaken(MAX_COUNTED_UNTAKEN)

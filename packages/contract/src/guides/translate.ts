@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
 
+import { primaryLanguageOf } from '../common';
 import type { Guide, GuideDraft } from './guide';
 
 type Text = string | string[] | null | undefined;
@@ -32,7 +33,7 @@ function mapParts<Whole extends GuideDraft>(
 
 /** The guide in a language: `de-CH` falls back to `de`, and that to English. */
 export function translateGuide(guide: Guide, language: string): Guide {
-  const primary = language.split('-')[0] ?? language;
+  const primary = primaryLanguageOf(language);
   const usable = ({ outdated, ...texts }: Translation = {}) =>
     outdated ? {} : texts;
   return mapParts(guide, (part) => ({

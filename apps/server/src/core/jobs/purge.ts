@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { between, getTableColumns, notBetween } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { mapValues, pickBy } from 'es-toolkit';
@@ -6,11 +7,10 @@ import { iso } from '../clock';
 import type { OrgTable } from '../scope/reader';
 import { scheduled } from './worker';
 
-const DAY_MS = 24 * 60 * 60_000;
 const GRACE_DAYS = 30;
 
 const daysBefore = (time: string, days: number) =>
-  iso(Date.parse(time) - days * DAY_MS);
+  iso(Date.parse(time) - days * millisecondsInDay);
 
 /**
  * Deletes, each night, the rows whose `time` is more than `keptDays` ago. A

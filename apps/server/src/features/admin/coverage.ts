@@ -1,4 +1,5 @@
 import { and, eq, isNull, not, or, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
@@ -47,7 +48,7 @@ export async function readUncovered(scope: Reader) {
     .toSorted((a, b) => sizeOf(b) - sizeOf(a))
     .slice(0, SHOWN_AREAS);
   return {
-    assets: gaps.reduce((sum, gap) => sum + sizeOf(gap), 0),
+    assets: sumBy(gaps, sizeOf),
     areas: (await toAreas(scope, largest)).map((area) => ({
       ...area,
       assets: sizeOf(area),

@@ -2,7 +2,7 @@ import { feedAdminApi } from '@fault-tracker/contract/admin';
 import { desc, eq } from 'drizzle-orm';
 
 import { route } from '../../core/http/route';
-import { newestFirst, toPage } from '../../core/paging';
+import { readNewestFirst } from '../../core/paging';
 import { notFound } from '../../core/problem';
 import { readContacts, stateOf } from '../feed/contacts';
 import { readFeedHealth } from '../feed/health';
@@ -15,18 +15,11 @@ export const feedRoutes = [
     readFeedHealth(scope, scope.now, config.feedSilenceMs),
   ),
 
-  route(feedAdminApi.rejected, async ({ scope, query: { cursor, limit } }) => {
-    const { where, order } = newestFirst(
-      rejectedEvents.receivedAt,
-      rejectedEvents.id,
-      cursor,
-    );
-    const rows = await scope
-      .select(rejectedEvents, where)
-      .orderBy(...order)
-      .limit(limit + 1);
-    return toPage(rows, limit, (row) => [row.receivedAt, row.id]);
-  }),
+  route(feedAdminApi.rejected, ({ scope, query }) =>
+    readNewestFirst(rejectedEvents, 'receivedAt', query, (afterCursor) =>
+      scope.select(rejectedEvents, afterCursor),
+    ),
+  ),
 
   route(feedAdminApi.keys, async ({ scope, config }) => {
     const keys = await scope.select(feedKeys).orderBy(desc(feedKeys.createdAt));

@@ -2,7 +2,7 @@ import { feedbackAdminApi } from '@fault-tracker/contract/admin';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
 import { route } from '../../core/http/route';
-import { newestFirst, toPage } from '../../core/paging';
+import { readNewestFirst } from '../../core/paging';
 import { users } from '../accounts/tables';
 import { feedback } from '../feedback/tables';
 
@@ -14,21 +14,14 @@ const fields = {
 
 export const feedbackRoute = route(
   feedbackAdminApi.list,
-  async ({ scope, query: { type, cursor, limit } }) => {
-    const { where, order } = newestFirst(
-      feedback.createdAt,
-      feedback.id,
-      cursor,
-    );
-    const rows = await scope
-      .selectFields(
-        fields,
-        feedback,
-        and(where, type && eq(feedback.type, type)),
-      )
-      .innerJoin(users, eq(users.id, feedback.userId))
-      .orderBy(...order)
-      .limit(limit + 1);
-    return toPage(rows, limit, (row) => [row.createdAt, row.id]);
-  },
+  ({ scope, query: { type, ...page } }) =>
+    readNewestFirst(feedback, 'createdAt', page, (afterCursor) =>
+      scope
+        .selectFields(
+          fields,
+          feedback,
+          and(afterCursor, type && eq(feedback.type, type)),
+        )
+        .innerJoin(users, eq(users.id, feedback.userId)),
+    ),
 );

@@ -1,7 +1,7 @@
 import type { Actor, Alarm } from '@fault-tracker/contract';
 
 import type { Writer } from '../../core/scope/writer';
-import { tell } from '../alerts/tell';
+import { sendMessage } from '../alerts/send-message';
 
 /** A push has room for few steps. The alarm's history has them all. */
 const STEPS_IN_ALERT = 2;
@@ -13,7 +13,7 @@ export function tellOfEscalation(
   steps: string[],
 ) {
   const summary = [faultCode, ...steps.slice(-STEPS_IN_ALERT)].join('\n');
-  return tell(
+  return sendMessage(
     tx,
     { managers: true },
     { kind: 'escalated', alarmId, actorId: actor.id, summary },

@@ -1,4 +1,5 @@
 import {
+  addToGroup,
   type AlarmFilter,
   digitsOf,
   isNumberOfAlarm,
@@ -153,11 +154,8 @@ async function matchesOf(scope: Reader, search = ''): Promise<Match[]> {
   const codesByWordsLeft = new Map<string, string[]>();
   searchTextsOf(codes).forEach((text, at) => {
     const left = words.filter((word) => !text.includes(word));
-    if (left.length === words.length) return;
-    const key = left.join(' ');
-    const group = codesByWordsLeft.get(key) ?? [];
-    group.push(codes[at] ?? '');
-    codesByWordsLeft.set(key, group);
+    if (left.length < words.length)
+      addToGroup(codesByWordsLeft, left.join(' '), codes[at] ?? '');
   });
   return [
     { assetWords: words },

@@ -1,7 +1,6 @@
-import { MAX_SEPARATE_ALERTS } from '@fault-tracker/contract';
+import { groupByValue, MAX_SEPARATE_ALERTS } from '@fault-tracker/contract';
 import { chunk, sumBy } from 'es-toolkit';
 
-import { groupByValue } from '../../core/group-by-value';
 import { defineJob } from '../../core/jobs/job';
 import { worker } from '../../core/jobs/worker';
 import type { Writer } from '../../core/scope/writer';

@@ -1,4 +1,8 @@
-import type { AppLanguage, NotificationText } from '@fault-tracker/contract';
+import {
+  type AppLanguage,
+  dotted,
+  type NotificationText,
+} from '@fault-tracker/contract';
 
 /** What each topic's words are made from. */
 interface Facts {
@@ -9,12 +13,9 @@ interface Facts {
   work_order_in_doubt: { assetName: string; reference: string };
 }
 
-type Wording = {
+export type Wording = {
   [Kind in keyof Facts]: (facts: Facts[Kind]) => NotificationText;
 };
-
-const dotted = (...parts: (string | null)[]) =>
-  parts.filter(Boolean).join(' · ');
 
 export const MESSAGE_WORDING: Record<AppLanguage, Wording> = {
   en: {

@@ -13,7 +13,7 @@ import { type Phone, SECTION_DEPTH } from './queries';
 import type { PushBatch } from './queue';
 
 /** The organisation as one round of pushes finds it. */
-export interface Situation {
+export interface RoundContext {
   now: number;
   phones: Phone[];
   roster: RosterEntry[];
@@ -23,7 +23,7 @@ export interface Situation {
 }
 
 /** One notification for phones that share a language and a push format. */
-export interface Planned {
+export interface PlannedPush {
   phones: [Phone, ...Phone[]];
   bundle: Bundle;
   /** Every waiting alert of the bundle's alarms, also the earlier ones. */
@@ -33,17 +33,17 @@ export interface Planned {
 }
 
 /** Gives those of the nodes above an alarm that are somebody's area. */
-function areaLookup({ roster, placeIdsOf }: Situation) {
+function areaLookup({ roster, placeIdsOf }: RoundContext) {
   const areaIds = new Set(roster.flatMap((person) => person.areaIds));
   return ({ assetId }: Pick<Alert, 'assetId'>) =>
     placeIdsOf(assetId).filter((id) => areaIds.has(id));
 }
 
 /** Gives the number of untaken alarms that a person hears of. */
-function untakenCounter(situation: Situation) {
-  const areasOf = areaLookup(situation);
+function untakenCounter(round: RoundContext) {
+  const areasOf = areaLookup(round);
   const groups = Object.values(
-    groupBy(situation.untaken ?? [], (alarm) =>
+    groupBy(round.untaken ?? [], (alarm) =>
       [alarm.severity, alarm.assigneeId, ...areasOf(alarm)].join('\n'),
     ),
   ).flatMap(({ 0: first, length }) =>
@@ -56,9 +56,9 @@ function untakenCounter(situation: Situation) {
 }
 
 /** Alerts that concern the same people are judged once. */
-function audiencesOf(batches: PushBatch[], situation: Situation) {
-  const { roster, now } = situation;
-  const areasOf = areaLookup(situation);
+function audiencesOf(batches: PushBatch[], round: RoundContext) {
+  const { roster, now } = round;
+  const areasOf = areaLookup(round);
 
   const byTokens = groupBy(batches, ({ tokens }) => String(tokens));
 
@@ -95,7 +95,7 @@ function audiencesOf(batches: PushBatch[], situation: Situation) {
 }
 
 /** The notifications for one set of waiting alerts. */
-function notificationsOf(waiting: Alert[], { placeIdsOf }: Situation) {
+function notificationsOf(waiting: Alert[], { placeIdsOf }: RoundContext) {
   const bundles = bundleAlerts(waiting, (id) => placeIdsOf(id)[SECTION_DEPTH]);
   return bundles.map((bundle) => {
     if (bundles.length === 1) return { bundle, covers: waiting };
@@ -113,17 +113,17 @@ function notificationsOf(waiting: Alert[], { placeIdsOf }: Situation) {
  */
 export function planPushes(
   batches: PushBatch[],
-  situation: Situation,
-): Planned[] {
-  const { phones, roster, untaken } = situation;
-  const audiences = audiencesOf(batches, situation);
-  const countUntaken = untakenCounter(situation);
+  round: RoundContext,
+): PlannedPush[] {
+  const { phones, roster, untaken } = round;
+  const audiences = audiencesOf(batches, round);
+  const countUntaken = untakenCounter(round);
   const people = new Map(roster.map((person) => [person.id, person]));
   const notificationsFor = memoize(
     (indexes: number[]) =>
       notificationsOf(
         indexes.flatMap((index) => audiences[index]?.alerts ?? []),
-        situation,
+        round,
       ),
     { getCacheKey: String },
   );
@@ -158,15 +158,17 @@ export function planPushes(
       const isCounted = (alert: Alert) =>
         alert.untakenSince && !unfollowed.has(alert);
 
-      return notificationsFor(indexes).map(({ bundle, covers }): Planned => ({
-        phones: [phone, ...others.map((other) => other.phone)],
-        bundle,
-        covers,
-        othersUntaken:
-          untaken &&
-          Math.max(0, untakenCount - bundle.alerts.filter(isCounted).length),
-        noMaintainer: bundle.alerts.some((alert) => unattended.has(alert)),
-      }));
+      return notificationsFor(indexes).map(
+        ({ bundle, covers }): PlannedPush => ({
+          phones: [phone, ...others.map((other) => other.phone)],
+          bundle,
+          covers,
+          othersUntaken:
+            untaken &&
+            Math.max(0, untakenCount - bundle.alerts.filter(isCounted).length),
+          noMaintainer: bundle.alerts.some((alert) => unattended.has(alert)),
+        }),
+      );
     },
   );
 }

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { chunk, groupBy, sumBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import type { Config } from '../../core/config';
@@ -121,10 +121,10 @@ function deliveriesOf<Sent extends Push>(
   return push.tokens.map((token, index) => {
     const mask = masks[index] ?? '';
     // A mask that fits two tokens must not cost the good one its alerts.
-    const isTelling = masks.indexOf(mask) === masks.lastIndexOf(mask);
+    const isUnique = masks.indexOf(mask) === masks.lastIndexOf(mask);
     const error =
       errors.get(token) ??
-      (isTelling ? errors.get(mask) : undefined) ??
+      (isUnique ? errors.get(mask) : undefined) ??
       errors.get(ALL_TOKENS);
     return error === undefined
       ? { push, token, outcome: 'accepted' }
@@ -156,9 +156,7 @@ function intoCalls<Sent extends Push>(pushes: Sent[]): Sent[][] {
   let call: Sent[] = [];
   let tokenCount = Infinity;
   for (const push of pushes) {
-    const step = MAX_TOKENS_PER_NOTIFICATION;
-    for (let start = 0; start < push.tokens.length; start += step) {
-      const tokens = push.tokens.slice(start, start + step);
+    for (const tokens of chunk(push.tokens, MAX_TOKENS_PER_NOTIFICATION)) {
       if (
         call.length === MAX_NOTIFICATIONS_PER_CALL ||
         tokenCount + tokens.length > MAX_TOKENS_PER_CALL

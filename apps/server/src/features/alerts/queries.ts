@@ -50,8 +50,12 @@ export const readPhones = (scope: Reader, where?: SQL) =>
 
 export type Phone = Awaited<ReturnType<typeof readPhones>>[number];
 
-/** For each asset, the ids of the nodes from its region down, and its own. */
-export async function readPlaceIds(scope: Reader, assetIds: Set<string>) {
+/** For the asset of each record, the ids of the nodes from its region down, and its own. */
+export async function readPlaceIds(
+  scope: Reader,
+  located: { assetId: string }[],
+) {
+  const assetIds = located.map(({ assetId }) => assetId);
   const [row] = await scope.rows<{ paths: string | null }>(sql`
     select json_agg(array_append(${assets.ancestorIds}, ${assets.id}))::text as paths
     from ${assetsWithIds(scope, assetIds)}`);

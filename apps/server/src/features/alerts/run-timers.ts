@@ -19,14 +19,13 @@ import { readPlannedWork } from '../planned-work/store';
 import { alarmIsSerious, alarmWasHeld, readPlaceIds } from './queries';
 import { timerJob } from './timer-job';
 import {
+  type Intervals,
   isDue,
   nextTimer,
   shortestTimerMs,
   type TimedAlarm,
   type TimerContext,
 } from './timers';
-
-type Intervals = Config['reminderMs'];
 
 const mayHaveTimer = and(
   alarmIsLive,
@@ -108,9 +107,7 @@ async function readTimers<Alarm extends TimedAlarm & { assetId: string }>(
 ) {
   const allWorks = await readPlannedWork(scope);
   const places =
-    allWorks.length > 0
-      ? await readPlaceIds(scope, new Set(candidates.map((a) => a.assetId)))
-      : undefined;
+    allWorks.length > 0 ? await readPlaceIds(scope, candidates) : undefined;
   const timers = candidates.flatMap((alarm) => {
     const placeIds = places?.get(alarm.assetId) ?? [];
     const works = allWorks.filter(({ nodeId }) => placeIds.includes(nodeId));

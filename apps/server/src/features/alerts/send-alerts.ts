@@ -10,7 +10,7 @@ import {
 import { worker } from '../../core/jobs/worker';
 import type { Scope } from '../../core/scope/scope';
 import { readPlannedWork } from '../planned-work/store';
-import { planPushes, type Situation } from './plan';
+import { planPushes, type RoundContext } from './plan';
 import { pushGatewayOf } from './push-gateway';
 import {
   isOnHold,
@@ -56,7 +56,7 @@ async function prepareRound(scope: Scope, due: PushBatch[], phones: Phone[]) {
   }
   const places = await readPlaceIds(
     scope,
-    new Set(due.flatMap(({ alerts }) => alerts.map(({ assetId }) => assetId))),
+    due.flatMap(({ alerts }) => alerts),
   );
   const placeIdsOf = (assetId: string) => places.get(assetId) ?? [];
   const batches = due.map((batch) => ({
@@ -92,7 +92,7 @@ async function alertPushes(
   scope: Scope,
   batches: PushBatch[],
   works: PlannedWork[],
-  known: Omit<Situation, 'roster' | 'untaken'>,
+  known: Omit<RoundContext, 'roster' | 'untaken'>,
 ): Promise<RoundPush[]> {
   const { now, phones } = known;
   const hasAlerts = batches.some(({ alerts }) => alerts.length > 0);
@@ -100,10 +100,7 @@ async function alertPushes(
 
   const roster = await readRoster(scope);
   const all = await readUntaken(scope);
-  const places = await readPlaceIds(
-    scope,
-    new Set(all?.map(({ assetId }) => assetId)),
-  );
+  const places = await readPlaceIds(scope, all ?? []);
   const placeIdsOf = (id: string) => places.get(id) ?? known.placeIdsOf(id);
   const untaken =
     all?.filter(

@@ -1,8 +1,12 @@
-import type { Alert, Message } from '@fault-tracker/contract';
+import {
+  addToGroup,
+  type Alert,
+  groupByValue,
+  type Message,
+} from '@fault-tracker/contract';
 import { groupBy, uniq } from 'es-toolkit';
 
 import { anyOf } from '../../core/database/columns';
-import { groupByValue } from '../../core/group-by-value';
 import type { Writer } from '../../core/scope/writer';
 import { pushTokens } from '../accounts/tables';
 import { type Receipt, recordReceipts } from './history';
@@ -17,14 +21,14 @@ const LONGEST_RETRY_MS = 8000;
 const ROUNDS_BEFORE_SAYING_SO = 3;
 
 /** Whom a push is for, and what it stands for. */
-interface Content {
+interface PushContent {
   phones: Phone[];
   covers: (Alert | Message)[];
 }
-export type RoundPush = Push & { content: Content };
+export type RoundPush = Push & { content: PushContent };
 
 /** What became of an alert or a message. Those that fared alike share one. */
-interface Fate {
+interface SendResult {
   owedTokens: string[];
   reachedUserIds: string[];
 }
@@ -44,15 +48,15 @@ export async function settleRound(
   deliveries: Delivery<RoundPush>[],
 ) {
   await dropDeadTokens(tx, deliveries);
-  const fateOf = fatesOf(deliveries);
+  const resultOf = resultsOf(deliveries);
   const receipts: Receipt[] = [];
 
   for (const batch of batches) {
     const { message, queuedAt, failedRounds } = batch;
-    if (message) retry(tx, batch, fateOf(message));
-    for (const [fate, alerts] of groupByValue(batch.alerts, fateOf)) {
-      retry(tx, { ...batch, alerts }, fate);
-      const { owedTokens, reachedUserIds: userIds } = fate;
+    if (message) retry(tx, batch, resultOf(message));
+    for (const [result, alerts] of groupByValue(batch.alerts, resultOf)) {
+      retry(tx, { ...batch, alerts }, result);
+      const { owedTokens, reachedUserIds: userIds } = result;
       const isTooEarly =
         owedTokens.length > 0 && failedRounds + 1 !== ROUNDS_BEFORE_SAYING_SO;
       if (userIds.length === 0 && isTooEarly) continue;
@@ -70,7 +74,7 @@ export async function settleRound(
 const isRecorded = ({ reason }: Alert) =>
   reason !== 'reminder' && reason !== 'lost' && reason !== 'joined';
 
-function retry(tx: Writer, batch: PushBatch, { owedTokens }: Fate) {
+function retry(tx: Writer, batch: PushBatch, { owedTokens }: SendResult) {
   if (owedTokens.length === 0) return;
   const { failedRounds } = batch;
   const stepMs = Math.min(FIRST_RETRY_MS * 2 ** failedRounds, LONGEST_RETRY_MS);
@@ -83,7 +87,7 @@ function retry(tx: Writer, batch: PushBatch, { owedTokens }: Fate) {
   );
 }
 
-function fatesOf(deliveries: Delivery<RoundPush>[]) {
+function resultsOf(deliveries: Delivery<RoundPush>[]) {
   const pushes = [...groupByValue(deliveries, ({ push }) => push.content)].map(
     ([{ phones, covers }, own]) => {
       const { accepted = [], failed = [] } = groupBy(own, (one) => one.outcome);
@@ -99,21 +103,19 @@ function fatesOf(deliveries: Delivery<RoundPush>[]) {
   );
   const indexesOf = new Map<Alert | Message, number[]>();
   for (const [index, { covers }] of pushes.entries()) {
-    for (const item of covers) {
-      if (!indexesOf.get(item)?.push(index)) indexesOf.set(item, [index]);
-    }
+    for (const item of covers) addToGroup(indexesOf, item, index);
   }
 
-  const fates = new Map<string, Fate>();
-  return (item: Alert | Message): Fate => {
+  const results = new Map<string, SendResult>();
+  return (item: Alert | Message): SendResult => {
     const indexes = indexesOf.get(item) ?? [];
     const key = indexes.join();
     const own = () => indexes.flatMap((index) => pushes[index] ?? []);
-    const fate = fates.get(key) ?? {
+    const result = results.get(key) ?? {
       owedTokens: own().flatMap((push) => push.owedTokens),
       reachedUserIds: uniq(own().flatMap((push) => push.reachedUserIds)),
     };
-    fates.set(key, fate);
-    return fate;
+    results.set(key, result);
+    return result;
   };
 }

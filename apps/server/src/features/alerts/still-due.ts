@@ -14,13 +14,13 @@ import type { PushBatch } from './queue';
 /** How long a push is tried when no untaken alarm depends on it. */
 const GIVE_UP_MS = millisecondsInHour;
 
-interface Present {
+interface CurrentState {
   state: AlarmState;
   notice: number;
   isOnHold: boolean;
 }
 
-function isStillDue(alert: Alert, alarm: Present, isRecent: boolean) {
+function isStillDue(alert: Alert, alarm: CurrentState, isRecent: boolean) {
   const { reason, notice, untakenSince } = alert;
   if (reason === 'still_failing') return isRecent;
   if (isPersonal(reason) || !untakenSince) {
@@ -53,7 +53,7 @@ export async function withoutOvertaken(scope: Scope, batches: PushBatch[]) {
           anyOf(id, ids),
         )
       : [];
-  const present = new Map(
+  const states = new Map(
     rows.map((row) => [row.id, { ...row, isOnHold: isOnHold(row, now) }]),
   );
 
@@ -61,7 +61,7 @@ export async function withoutOvertaken(scope: Scope, batches: PushBatch[]) {
     const age = now - Date.parse(batch.queuedAt);
     const isRecent = batch.failedRounds === 0 || age < GIVE_UP_MS;
     const alerts = batch.alerts.filter((alert) => {
-      const alarm = present.get(alert.alarmId);
+      const alarm = states.get(alert.alarmId);
       return (
         isFresh(batch, alert) || (alarm && isStillDue(alert, alarm, isRecent))
       );

@@ -25,7 +25,7 @@ const STILL_FAILING_MS = 15 * millisecondsInMinute;
 /** Instances' clocks may differ by this much. */
 const CLOCK_TOLERANCE_MS = millisecondsInMinute;
 
-type Intervals = Config['reminderMs'];
+export type Intervals = Config['reminderMs'];
 
 export type TimedAlarm = Pick<
   Alarm,

@@ -1,5 +1,6 @@
+import { addToGroup } from '@fault-tracker/contract';
 import type { Area } from '@fault-tracker/contract/admin';
-import { sumBy, uniqBy } from 'es-toolkit';
+import { difference, memoize, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Reader } from '../../core/scope/reader';
 import { readAssetCounts } from '../assets/rollup';
@@ -73,11 +74,9 @@ export class Moves {
   }
 
   #successors(nodeId: string, fits: (id: string) => boolean) {
-    const verdicts = new Map<string, boolean>();
-    const isFit = (id: string) =>
-      verdicts.get(id) ?? verdicts.set(id, fits(id)).get(id);
+    const isFit = memoize(fits);
     const found = this.leaving(nodeId).flatMap(({ from, to }) => {
-      const id = to.slice(from.indexOf(nodeId)).find(isFit);
+      const id = to.slice(from.indexOf(nodeId)).find((id) => isFit(id));
       return id ? { id, label: this.#labels.get(id) ?? id } : [];
     });
     return uniqBy(found, ({ id }) => id);
@@ -91,17 +90,8 @@ export class Moves {
     if (known) return known;
     const move = { from, to, assets: 0 };
     this.#byPaths.set(key, move);
-    const note = (
-      index: Map<string, Move[]>,
-      ids: string[],
-      others: string[],
-    ) => {
-      for (const id of ids.filter((id) => !others.includes(id))) {
-        if (!index.get(id)?.push(move)) index.set(id, [move]);
-      }
-    };
-    note(this.#leaving, from, to);
-    note(this.#arriving, to, from);
+    for (const id of difference(from, to)) addToGroup(this.#leaving, id, move);
+    for (const id of difference(to, from)) addToGroup(this.#arriving, id, move);
     return move;
   }
 }

@@ -28,7 +28,7 @@ async function* storedAssets(scope: Reader) {
 }
 
 /** The stored assets of one name. */
-class Namesakes {
+class SameNameAssets {
   readonly assets: Stored[] = [];
   readonly taken = new Set<Stored | undefined>();
   #index?: KDBush;
@@ -66,23 +66,23 @@ export async function matchRowsWithoutIds(scope: Reader, rows: DraftRow[]) {
   if (!rows.some(({ hasDerivedId }) => hasDerivedId)) return notes;
 
   const unmatched = new Map(rows.map((row) => [row.draft.id, row]));
-  const byName = new Map<string, Namesakes>();
+  const byName = new Map<string, SameNameAssets>();
   for await (const asset of storedAssets(scope)) {
     if (unmatched.delete(asset.id)) continue;
-    const namesakes = byName.get(asset.name) ?? new Namesakes();
-    namesakes.assets.push(asset);
-    byName.set(asset.name, namesakes);
+    const sameName = byName.get(asset.name) ?? new SameNameAssets();
+    sameName.assets.push(asset);
+    byName.set(asset.name, sameName);
   }
 
   let count = 0;
   for (const { row, draft, hasDerivedId } of unmatched.values()) {
     if (++count % 1000 === 0) await setImmediate();
-    const namesakes = byName.get(draft.name);
-    const near = hasDerivedId && namesakes?.nearest(draft);
-    if (!namesakes || !near) continue;
+    const sameName = byName.get(draft.name);
+    const near = hasDerivedId && sameName?.nearest(draft);
+    if (!sameName || !near) continue;
     const away = `${Math.ceil(near.metres)} m from the stored asset of that name (${near.asset.id})`;
-    if (near.metres <= SAME_ASSET_METRES && !namesakes.taken.has(near.asset)) {
-      namesakes.taken.add(near.asset);
+    if (near.metres <= SAME_ASSET_METRES && !sameName.taken.has(near.asset)) {
+      sameName.taken.add(near.asset);
       draft.id = near.asset.id;
       if (near.metres === 0) continue;
       notes.push({

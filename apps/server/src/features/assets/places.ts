@@ -2,23 +2,18 @@ import type { Area } from '@fault-tracker/contract/admin';
 
 import { anyOf } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
-import { readNames } from './search';
+import { type NamedNode, readNames } from './search';
 import { assets } from './tables';
 
-interface TreeNode {
-  id: string;
-  ancestorIds: string[];
-}
-
 /** Resolves to a function that names a path through these nodes' branches. */
-export async function readPathNames(scope: Reader, nodes: TreeNode[]) {
+export async function readPathNames(scope: Reader, nodes: NamedNode[]) {
   const names = await readNames(scope, nodes);
   return (path: string[]) => path.map((step) => names.get(step)).join(' › ');
 }
 
 export async function toAreas(
   scope: Reader,
-  nodes: (TreeNode & { retired: boolean })[],
+  nodes: (NamedNode & { retired: boolean })[],
 ): Promise<Area[]> {
   const nameOf = await readPathNames(scope, nodes);
   return nodes.map(({ id, ancestorIds, retired }) => ({

@@ -1,5 +1,6 @@
 import { searchTextOf } from '@fault-tracker/contract';
 import { and, type SQL, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 
 import type { Reader } from '../../core/scope/reader';
 import type { Scope } from '../../core/scope/scope';
@@ -9,7 +10,7 @@ import { assets, assetSearchTexts } from './tables';
 
 const BATCH_ROWS = 5000;
 
-interface NamedNode {
+export interface NamedNode {
   id: string;
   ancestorIds: string[];
 }
@@ -53,8 +54,7 @@ export async function addMissingSearchTexts(scope: Scope) {
     where ${scope.owns(assets)} and not exists (
       select from ${assetSearchTexts} where ${scope.owns(assetSearchTexts)}
         and ${assetSearchTexts.id} = ${assets.id})`);
-  for (let start = 0; start < missing.length; start += BATCH_ROWS) {
-    const batch = missing.slice(start, start + BATCH_ROWS);
+  for (const batch of chunk(missing, BATCH_ROWS)) {
     await scope.write((tx) => storeSearchTexts(tx, batch));
   }
 }

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { groupByValue } from '@fault-tracker/contract';
+
 import { iso } from '../../core/clock';
-import { groupByValue } from '../../core/group-by-value';
 import { together } from '../../core/scope/together';
 import type { Writer } from '../../core/scope/writer';
 import { commitAlarms } from '../alarms/commit-alarms';

@@ -2,14 +2,14 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 
 import type { Writer } from '../../core/scope/writer';
-import { tell } from '../alerts/tell';
+import { sendMessage } from '../alerts/send-message';
 import { feedAlerts } from './tables';
 
 /** Alerts managers at most once an hour about one cause, and says if it did. */
 export async function alertManagersHourly(
   tx: Writer,
   cause: string,
-  topic: Parameters<typeof tell>[2],
+  topic: Parameters<typeof sendMessage>[2],
 ) {
   const last = await tx.find(feedAlerts, eq(feedAlerts.cause, cause));
   const ago = last && Date.parse(tx.now) - Date.parse(last.alertedAt);
@@ -18,6 +18,6 @@ export async function alertManagersHourly(
   await tx.insertMany(feedAlerts, [{ cause, alertedAt: tx.now }], {
     onConflict: { key: ['orgId', 'cause'] },
   });
-  await tell(tx, { managers: true }, topic);
+  await sendMessage(tx, { managers: true }, topic);
   return true;
 }

@@ -7,7 +7,7 @@ import {
 } from '@fault-tracker/contract';
 import { and, eq } from 'drizzle-orm';
 
-import { newestFirst, toPage } from '../../core/paging';
+import { readNewestFirst } from '../../core/paging';
 import { ProblemError } from '../../core/problem';
 import type { Reader } from '../../core/scope/reader';
 import { toLogbookEntry } from './records';
@@ -20,28 +20,22 @@ export async function listEntries(
   reader: Actor,
   query: EntryQuery,
 ): Promise<Page<LogbookEntry>> {
-  const { assetId, alarmId, limit } = query;
+  const { assetId, alarmId } = query;
   const authorId = authorToList(reader, query);
-  const { where, order } = newestFirst(
-    entries.createdAt,
-    entries.id,
-    query.cursor,
-  );
+
   const conditions = and(
     eq(entries.deleted, false),
     assetId ? eq(entries.assetId, assetId) : undefined,
     alarmId ? eq(entries.alarmId, alarmId) : undefined,
     authorId ? eq(entries.authorId, authorId) : undefined,
-    where,
   );
-  const rows = await scope
-    .select(entries, conditions)
-    .orderBy(...order)
-    .limit(limit + 1);
-  return toPage(rows.map(toLogbookEntry), limit, (entry) => [
-    entry.createdAt,
-    entry.id,
-  ]);
+  const page = await readNewestFirst(
+    entries,
+    'createdAt',
+    query,
+    (afterCursor) => scope.select(entries, and(conditions, afterCursor)),
+  );
+  return { ...page, items: page.items.map(toLogbookEntry) };
 }
 
 /** Maintainers read their own entries, and those of any one asset or alarm. */

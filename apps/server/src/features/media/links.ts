@@ -1,10 +1,12 @@
 import { mediaUrlOf } from '@fault-tracker/contract';
+import { millisecondsInHour } from 'date-fns/constants';
 
+import { iso } from '../../core/clock';
 import { ProblemError } from '../../core/problem';
 import type { Services } from '../../core/services';
 
 /** Long enough to play a video, whose player keeps asking for ranges. */
-const LINK_LIFE_MS = 60 * 60 * 1000;
+const LINK_LIFE_MS = millisecondsInHour;
 const PURPOSE = 'media-link';
 
 export function signLink(
@@ -16,7 +18,7 @@ export function signLink(
   const signature = secrets.sign(PURPOSE, `${id}.${orgId}.${expires}`);
   return {
     url: `${mediaUrlOf(id)}?token=${orgId}.${expires}.${signature}`,
-    expiresAt: new Date(expires).toISOString(),
+    expiresAt: iso(expires),
   };
 }
 

@@ -25,10 +25,7 @@ export async function concludeWork(tx: Writer, work: PlannedWork) {
       gte(alarms.alertedAt, work.from),
     ),
   );
-  const places = await readPlaceIds(
-    tx,
-    new Set(cleared.map(({ assetId }) => assetId)),
-  );
+  const places = await readPlaceIds(tx, cleared);
   await updateAlarms(
     tx,
     cleared

@@ -26,13 +26,7 @@ export async function listAtRisk(scope: Reader, { cursor, limit }: PageQuery) {
         key && sql`(${failureProb7d}, ${assetId}) < (${key[0]}, ${key[1]})`,
       ),
     )
-    .innerJoin(
-      assets,
-      scope.owns(
-        assets,
-        and(eq(assets.id, assetId), eq(assets.retired, false)),
-      ),
-    )
+    .innerJoin(assets, and(eq(assets.id, assetId), eq(assets.retired, false)))
     .orderBy(desc(failureProb7d), desc(assetId))
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.failureProb7d, row.assetId]);

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { isSerious, SEVERITIES } from '@fault-tracker/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, count, eq, gte, lt, or } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 
 import { iso } from '../../core/clock';
 import { anyOf } from '../../core/database/columns';
@@ -59,14 +60,10 @@ export async function predictFailures(scope: Scope, signal?: AbortSignal) {
     assets,
     and(eq(assets.type, 'points'), eq(assets.retired, false)),
   );
-  for (let at = 0; at < machines.length; at += MACHINES_PER_PAGE) {
+  const ids = machines.map(({ id }) => id);
+  for (const page of chunk(ids, MACHINES_PER_PAGE)) {
     signal?.throwIfAborted();
-    const page = machines.slice(at, at + MACHINES_PER_PAGE);
-    await predictPage(
-      scope,
-      page.map(({ id }) => id),
-      now,
-    );
+    await predictPage(scope, page, now);
     await setImmediate();
   }
   await scope.write((tx) =>

@@ -5,7 +5,7 @@ import {
 } from '@fault-tracker/contract';
 import { and, count, eq, gte, lte, sql } from 'drizzle-orm';
 
-import { newestFirst, toPage } from '../../core/paging';
+import { readNewestFirst } from '../../core/paging';
 import type { Reader } from '../../core/scope/reader';
 import { pointsSamples } from '../feed/tables';
 
@@ -17,7 +17,7 @@ interface Span {
   to?: string | undefined;
 }
 
-const { id, at, direction, throwTimeMs, peakCurrentA } = pointsSamples;
+const { at, direction, throwTimeMs, peakCurrentA } = pointsSamples;
 
 const throwsOf = (assetId: string, { from, to }: Span) =>
   and(
@@ -26,18 +26,14 @@ const throwsOf = (assetId: string, { from, to }: Span) =>
     to ? lte(at, to) : undefined,
   );
 
-export async function listThrows(
+export const listThrows = (
   scope: Reader,
   assetId: string,
   query: Span & PageQuery,
-) {
-  const { where, order } = newestFirst(at, id, query.cursor);
-  const rows = await scope
-    .select(pointsSamples, and(throwsOf(assetId, query), where))
-    .orderBy(...order)
-    .limit(query.limit + 1);
-  return toPage(rows, query.limit, (row) => [row.at, row.id]);
-}
+) =>
+  readNewestFirst(pointsSamples, 'at', query, (afterCursor) =>
+    scope.select(pointsSamples, and(throwsOf(assetId, query), afterCursor)),
+  );
 
 /** Counts the throws, and thins them to the highest values of equal intervals. */
 export async function summariseThrows(

@@ -1,4 +1,5 @@
 import type { AppLanguage, LngLat, RoadRoute } from '@fault-tracker/contract';
+import { sumBy } from 'es-toolkit';
 import { getGreatCircleBearing } from 'geolib';
 import instructions from 'osrm-text-instructions';
 
@@ -15,14 +16,10 @@ const instructionOf = ({ road, bearing, ...turn }: Turn, language: string) =>
     maneuver: { ...turn, bearing_after: bearing },
   });
 
-function totalsOf(segments: Segment[]) {
-  const sum = (valueOf: (segment: Segment) => number) =>
-    Math.round(segments.reduce((total, next) => total + valueOf(next), 0));
-  return {
-    distanceM: sum((segment) => segment.lengthM),
-    durationS: sum(secondsOn),
-  };
-}
+const totalsOf = (segments: Segment[]) => ({
+  distanceM: Math.round(sumBy(segments, ({ lengthM }) => lengthM)),
+  durationS: Math.round(sumBy(segments, secondsOn)),
+});
 
 /** A drive as the API gives it. */
 export function describeDrive(

@@ -17,7 +17,7 @@ function loadRouter(file: string): Router {
   try {
     return createRouter(readFileSync(file, 'utf8'));
   } catch (error) {
-    const reason = error instanceof Error ? error.message : String(error);
+    const reason = (error as Error).message;
     throw new OperatorError(`ROADS_FILE ${file} cannot be used: ${reason}`);
   }
 }

@@ -1,5 +1,6 @@
 import { type LngLat, simplifyLine } from '@fault-tracker/contract';
 import { TRACK_LIMITS } from '@fault-tracker/contract/admin';
+import { round } from 'es-toolkit';
 
 import { ProblemError } from '../../core/problem';
 import { readLines } from './geojson';
@@ -9,7 +10,7 @@ const MAX_LINE_POINTS = 200;
 const TOLERANCES_M = [0.5, 2, 8, 32];
 
 /** Five decimals are about a metre. */
-const round = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
+const DECIMALS = 5;
 
 function piecesOf(line: LngLat[]): LngLat[][] {
   const pieces = [];
@@ -39,7 +40,7 @@ function compactLines(lines: LngLat[][]): LngLat[][] {
     const fitting = simplifyToFit(pieces, toleranceM);
     if (!fitting) continue;
     return fitting.map((piece) =>
-      piece.map(([lng, lat]) => [round(lng), round(lat)]),
+      piece.map(([lng, lat]) => [round(lng, DECIMALS), round(lat, DECIMALS)]),
     );
   }
   throw new ProblemError(

@@ -1,9 +1,9 @@
-import { isNull, ne } from 'drizzle-orm';
+import { isNull } from 'drizzle-orm';
 
 import { iso } from '../../core/clock';
 import type { Config } from '../../core/config';
 import type { Writer } from '../../core/scope/writer';
-import { alarms } from '../alarms/tables';
+import { alarmIsOpen, alarms } from '../alarms/tables';
 import { readConnection, systemIdOf } from './connection';
 import { unsentOrders } from './tables';
 
@@ -14,11 +14,7 @@ import { unsentOrders } from './tables';
 export async function markOrdersAsPossiblySent(tx: Writer, config: Config) {
   const connection = await readConnection(tx);
   if (!connection) return;
-  const open = await tx.selectFields(
-    { id: alarms.id },
-    alarms,
-    ne(alarms.state, 'closed'),
-  );
+  const open = await tx.selectFields({ id: alarms.id }, alarms, alarmIsOpen);
   await tx.insertMany(unsentOrders, open, { onConflict: 'skip' });
   await tx.update(unsentOrders, isNull(unsentOrders.sentTo), {
     sentTo: systemIdOf(connection.settings),

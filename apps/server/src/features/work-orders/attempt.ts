@@ -89,7 +89,7 @@ export async function attemptWorkOrder(
     system = connect(await readConnection(scope), context, signal);
     found = await system.search(order.reference);
   } catch (error) {
-    const failure = reported(context, id, error);
+    const failure = loggedFailure(context, id, error);
     return isHeld
       ? waitOutHold()
       : finish((tx) => recordFailure(tx, id, failure, backoffMs));
@@ -134,7 +134,7 @@ async function createOrder(
   try {
     remote = await system.create(order);
   } catch (error) {
-    const failure = reported(context, id, error);
+    const failure = loggedFailure(context, id, error);
     return finish(async (tx) => {
       if (UNANSWERED.includes(failure.code)) {
         const hold = holdFor(config.mmsSettleMs);
@@ -165,7 +165,7 @@ async function completeOrder(
   try {
     await system.complete?.(order, remote);
   } catch (error) {
-    const { code, detail } = reported(context, id, error);
+    const { code, detail } = loggedFailure(context, id, error);
     const failure = new WorkOrderFailure(
       'not_completed',
       `${remote.number}: ${detail || code}`,
@@ -178,7 +178,7 @@ async function completeOrder(
 }
 
 /** Logs a failed call. One that this server cut off itself is no failure. */
-function reported(
+function loggedFailure(
   { log, signal }: RunContext<string>,
   alarmId: string,
   error: unknown,

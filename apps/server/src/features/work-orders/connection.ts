@@ -15,7 +15,7 @@ import { sap } from './systems/sap';
 import { maintenanceSystems } from './tables';
 
 type Connection = Omit<typeof maintenanceSystems.$inferSelect, 'orgId'>;
-type Tools = Pick<Services, 'config' | 'secrets'>;
+type ConnectionServices = Pick<Services, 'config' | 'secrets'>;
 
 export const readConnection = (scope: Reader) => scope.find(maintenanceSystems);
 
@@ -35,7 +35,7 @@ export const systemIdOf = (settings: Connection['settings']) =>
 /** Checks an administrator's input, and fills in the stored secret. */
 export async function connectionFrom(
   scope: Reader,
-  { config, secrets }: Tools,
+  { config, secrets }: ConnectionServices,
   input: MmsInput,
 ): Promise<Connection | undefined> {
   if (input.type === 'none') return undefined;
@@ -70,10 +70,10 @@ function withoutSecret(input: Exclude<MmsInput, { type: 'none' }>) {
 
 export async function setMaintenanceSystem(
   tx: Writer,
-  tools: Tools,
+  services: ConnectionServices,
   input: MmsInput,
 ): Promise<MmsSettings> {
-  const connection = await connectionFrom(tx, tools, input);
+  const connection = await connectionFrom(tx, services, input);
   await tx.delete(maintenanceSystems, undefined);
   if (connection) await tx.insert(maintenanceSystems, connection);
   await tx.update(organisations, undefined, { mmsType: input.type });
@@ -83,7 +83,7 @@ export async function setMaintenanceSystem(
 /** Throws a {@link WorkOrderFailure} when there is nothing to connect to. */
 export function connect(
   connection: Connection | undefined,
-  { config, secrets }: Tools,
+  { config, secrets }: ConnectionServices,
   signal?: AbortSignal,
 ): MaintenanceSystem & { id: string } {
   if (!connection) throw new WorkOrderFailure('not_configured');

@@ -25,12 +25,9 @@ export const workOrdersFeature: Feature = {
     route(
       workOrdersApi.decide,
       async ({ commit, scope, user, params, body }) => {
-        const { workOrderId, ...times } = body;
+        const retry = { actorId: user.id, times: body };
         const alarm = await commit((tx) =>
-          decideWorkOrder(tx, params.id, workOrderId, {
-            actorId: user.id,
-            times,
-          }),
+          decideWorkOrder(tx, params.id, body.workOrderId, retry),
         );
         return afterFirstAttempt(scope, alarm);
       },

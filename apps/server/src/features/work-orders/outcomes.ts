@@ -10,7 +10,7 @@ import { iso } from '../../core/clock';
 import type { Writer } from '../../core/scope/writer';
 import { readStoredAlarm, updateAlarms } from '../alarms/store';
 import { withEvent } from '../alarms/stored-alarm';
-import { tell } from '../alerts/tell';
+import { sendMessage } from '../alerts/send-message';
 import { sendOrderJob } from './send-order-job';
 import { unsentOrders } from './tables';
 
@@ -119,11 +119,15 @@ export async function giveUp(
     )?.actorId;
     const userIds = closerId ? [closerId] : [];
     await (needsDecision(alarm)
-      ? tell(
+      ? sendMessage(
           tx,
           { userIds, managers: true },
           { kind: 'work_order_in_doubt', alarmId: id },
         )
-      : tell(tx, { userIds }, { kind: 'work_order_not_sent', alarmId: id }));
+      : sendMessage(
+          tx,
+          { userIds },
+          { kind: 'work_order_not_sent', alarmId: id },
+        ));
   }
 }

@@ -16,7 +16,7 @@ import { queueWorkOrders } from './send-order-job';
 import { recordSent } from './outcomes';
 import { unsentOrders } from './tables';
 
-interface Retry {
+interface RetryRequest {
   actorId: string;
   times: QueuedWriteTimes;
 }
@@ -29,7 +29,7 @@ const awaitsManualRetry = sql`${alarms.workOrderSync} = 'failed'
 export async function retryWorkOrder(
   tx: Writer,
   id: string,
-  retry: Retry,
+  retry: RetryRequest,
 ): Promise<Alarm> {
   const current = await readAlarm(tx, id);
   if (current.workOrderSync === 'none') {
@@ -57,7 +57,7 @@ export async function decideWorkOrder(
   tx: Writer,
   id: string,
   workOrderId: string | undefined,
-  retry: Retry,
+  retry: RetryRequest,
 ): Promise<Alarm> {
   const current = await readAlarm(tx, id);
   const mayDouble = !workOrderId && isOutdated(current, retry.times, tx.now);
@@ -77,7 +77,7 @@ export async function decideWorkOrder(
   return readAlarm(tx, id);
 }
 
-export async function retryAllWorkOrders(tx: Writer, retry: Retry) {
+export async function retryAllWorkOrders(tx: Writer, retry: RetryRequest) {
   const rows = await tx.selectFields(
     { id: alarms.id },
     alarms,
@@ -91,7 +91,7 @@ export async function retryAllWorkOrders(tx: Writer, retry: Retry) {
 async function startRound(
   tx: Writer,
   ids: string[],
-  { actorId, times }: Retry,
+  { actorId, times }: RetryRequest,
 ) {
   await queueWorkOrders(tx, ids);
   await updateAlarms(tx, ids, (alarm) =>

@@ -1,4 +1,5 @@
 import { IMPORT_LIMITS } from '@fault-tracker/contract/admin';
+import { sumBy } from 'es-toolkit';
 
 import { ProblemError } from '../../../core/problem';
 
@@ -30,7 +31,7 @@ export const LAST_ROW = 1_048_576;
 /** A row's cells as tidy text. */
 export function cellTextsOf(cells: unknown[], row: number): string[] {
   const texts = cells.map((cell) => String(cell ?? ''));
-  const length = texts.reduce((sum, text) => sum + text.length, 0);
+  const length = sumBy(texts, (text) => text.length);
   requireWithin('columns', texts.length, `Row ${row}`);
   requireWithin('rowCharacters', length, `Row ${row}`);
   return texts.map(

@@ -3,9 +3,16 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
-import { systemClock } from '../../core/clock';
-import { OrderBook, type StandInOrder } from './order-book';
-import { createStandIn, field, type StandInOptions } from './stand-in';
+import { systemClock } from '../../src/core/clock';
+import {
+  OrderBook,
+  type StandInOrder,
+} from '../../src/demo/stand-ins/order-book';
+import {
+  createStandIn,
+  field,
+  type StandInOptions,
+} from '../../src/demo/stand-ins/stand-in';
 
 const SERVICE = '/sap/opu/odata/sap/API_MAINTNOTIFICATION';
 const PATH = `${SERVICE}/MaintenanceNotification`;

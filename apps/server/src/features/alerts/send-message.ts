@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  type AppLanguage,
   isAvailable,
   isOffDuty,
   type Message,
@@ -17,7 +16,7 @@ import type { Writer } from '../../core/scope/writer';
 import { users } from '../accounts/tables';
 import { readStoredAlarm, updateAlarms } from '../alarms/store';
 import { assets } from '../assets/tables';
-import { MESSAGE_WORDING } from './message-wording';
+import { MESSAGE_WORDING, type Wording } from './message-wording';
 import { queuePushes } from './queue';
 import { readRoster } from './roster';
 import { messages } from './tables';
@@ -43,7 +42,7 @@ interface Addressees {
  * Tells people something, by push and in the open app. A topic about an alarm
  * raises that alarm's `notice`, so call this after storing the alarm.
  */
-export async function tell(tx: Writer, to: Addressees, topic: Topic) {
+export async function sendMessage(tx: Writer, to: Addressees, topic: Topic) {
   const actorId = 'actorId' in topic ? topic.actorId : null;
   const managerIds = to.managers ? await managersToTell(tx, actorId) : [];
   const userIds = [...new Set([...managerIds, ...(to.userIds ?? [])])];
@@ -54,6 +53,7 @@ export async function tell(tx: Writer, to: Addressees, topic: Topic) {
           notice: alarm.notice + 1,
         }))
       : [];
+  const textIn = await readFacts(tx, topic);
   const message: Message = {
     id: randomUUID(),
     sentAt: tx.now,
@@ -61,10 +61,13 @@ export async function tell(tx: Writer, to: Addressees, topic: Topic) {
     severity: alarm?.severity ?? 'critical',
     alarmId: alarm?.id ?? null,
     notice: alarm?.notice ?? 1,
-    texts: mapValues(await textsOf(tx, topic), ({ title, body }) => ({
-      title: cutText(title, MAX_TEXT_LENGTH),
-      body: cutText(body, MAX_TEXT_LENGTH),
-    })),
+    texts: mapValues(MESSAGE_WORDING, (wording) => {
+      const { title, body } = textIn(wording);
+      return {
+        title: cutText(title, MAX_TEXT_LENGTH),
+        body: cutText(body, MAX_TEXT_LENGTH),
+      };
+    }),
   };
 
   const oldest = subDays(tx.now, KEPT_DAYS).toISOString();
@@ -84,38 +87,28 @@ async function managersToTell(tx: Writer, actorId: string | null) {
     .map(({ id }) => id);
 }
 
-async function textsOf(
+/** Reads what a topic's words name, and gives its text in any language. */
+async function readFacts(
   tx: Writer,
   topic: Topic,
-): Promise<Record<AppLanguage, NotificationText>> {
+): Promise<(wording: Wording) => NotificationText> {
   switch (topic.kind) {
     case 'feed_silent': {
       const minutes = differenceInMinutes(tx.now, topic.since);
-      return mapValues(MESSAGE_WORDING, (wording) =>
-        wording.feed_silent({ ...topic, minutes }),
-      );
+      return (wording) => wording.feed_silent({ ...topic, minutes });
     }
     case 'raise_rejected':
-      return mapValues(MESSAGE_WORDING, (wording) =>
-        wording.raise_rejected(topic),
-      );
+      return (wording) => wording.raise_rejected(topic);
     case 'escalated': {
       const { assetName } = await readAlarmNames(tx, topic.alarmId);
       const actor = await tx.get(users, eq(users.id, topic.actorId), 'User');
-      return mapValues(MESSAGE_WORDING, (wording) =>
-        wording.escalated({
-          ...topic,
-          assetName,
-          actorName: actor.displayName,
-        }),
-      );
+      const facts = { ...topic, assetName, actorName: actor.displayName };
+      return (wording) => wording.escalated(facts);
     }
     case 'work_order_not_sent':
     case 'work_order_in_doubt': {
       const names = await readAlarmNames(tx, topic.alarmId);
-      return mapValues(MESSAGE_WORDING, (wording) =>
-        wording[topic.kind](names),
-      );
+      return (wording) => wording[topic.kind](names);
     }
   }
 }
