@@ -60,7 +60,7 @@ async function inviteMaintainer(page) {
 async function acceptInvite(phone, address) {
   await phone.goto(address);
   await field(phone, 'New password').fill(PASSWORD);
-  await field(phone, 'Repeat the password').fill(PASSWORD);
+  await field(phone, 'Repeat the new password').fill(PASSWORD);
   await expectAccessible(phone);
   await button(phone, 'Set password').click();
   await expect(link(phone, 'Open the phone app')).toHaveAttribute(

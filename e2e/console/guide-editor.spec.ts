@@ -1,3 +1,5 @@
+import { readFile, writeFile } from 'node:fs/promises';
+
 import { guidesApi } from '@fault-tracker/contract';
 import { adminGuidesApi } from '@fault-tracker/contract/admin';
 
@@ -64,7 +66,13 @@ test('a guide is checked, kept until saved, exported and imported', async ({
       .toMatchObject({ example: false, nodes: [{ unit: 'mV' }] });
   });
 
+  // The file replaces the guide, although its code is in other letter case.
+  const json = await readFile(exported, 'utf8');
+  await writeFile(exported, json.replace(faultCode, faultCode.toLowerCase()));
   await pickFile(page, 'Import JSON', exported);
+  await expect(
+    page.getByRole('alert', { name: 'These guides are replaced' }),
+  ).toContainText(faultCode);
   await button(page, 'Import').click();
   await expect(text(page, '0 new, 1 updated, 0 unchanged.')).toBeVisible();
   expect((await stored()).nodes).toMatchObject([{ unit: 'V' }]);

@@ -1,5 +1,11 @@
-import { settingsApi, userAdminApi } from '@fault-tracker/contract/admin';
+import {
+  assetAdminApi,
+  assetImportApi,
+  settingsApi,
+  userAdminApi,
+} from '@fault-tracker/contract/admin';
 
+import { formOf } from '../../apps/server/test/support/client';
 import { button, expect, expectAccessible } from '../support';
 import { apiAs, field, link, test } from './support';
 
@@ -57,4 +63,25 @@ test("a save from an older page keeps a colleague's changes", async ({
     .toContainEqual(
       expect.objectContaining({ displayName: 'Renamed', admin: false }),
     );
+});
+
+test('saving an asset keeps what an import has corrected meanwhile', async ({
+  page,
+  baseURL,
+  adminEmail,
+}) => {
+  const colleague = await apiAs(baseURL, adminEmail);
+  const importAt = (lat) =>
+    colleague.call(assetImportApi.run, {
+      form: formOf(Buffer.from(`id,name,lat,lng\nP1,Points 1,${lat},1`)),
+    });
+  await importAt(52);
+  await link(page, 'Assets').click();
+  await button(page, 'Edit').click();
+  await importAt(53);
+  await field(page, 'Name').fill('Renamed');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await colleague.call(assetAdminApi.search)).items)
+    .toMatchObject([{ name: 'Renamed', lat: 53 }]);
 });

@@ -64,13 +64,17 @@ const passwordChangeSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
-/** As a form has it, with the new password typed twice. */
-export const passwordChangeFormSchema = passwordChangeSchema
-  .extend({ repeated: z.string() })
+/** As a form has it, typed twice. */
+export const newPasswordFormSchema = z
+  .object({ newPassword: newPasswordSchema, repeated: z.string() })
   .refine(({ newPassword, repeated }) => newPassword === repeated, {
     path: ['repeated'],
     error: 'The two passwords differ',
   });
+
+export const passwordChangeFormSchema = newPasswordFormSchema.safeExtend({
+  currentPassword: credentialsSchema.shape.password,
+});
 
 /** The `reason` of a refused change whose `currentPassword` is wrong. */
 export const WRONG_PASSWORD = 'wrong_password';

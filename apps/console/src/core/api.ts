@@ -5,6 +5,7 @@ import {
   MAX_PAGE_SIZE,
   type Page,
   pathOf,
+  type Problem,
   problemSchema,
   type RequestOf,
   type ResponseOf,
@@ -19,11 +20,9 @@ const READ_TIMEOUT_MS = 15_000;
 export class ApiError extends Error {
   constructor(
     message: string,
-    readonly code: string,
+
     readonly status: number,
-    /** Someone else has saved a newer version. */
-    readonly isOvertaken = false,
-    readonly reason?: string,
+    readonly problem?: Problem,
   ) {
     super(message);
   }
@@ -32,18 +31,11 @@ export class ApiError extends Error {
 function toApiError(error: unknown): ApiError {
   const response = isAxiosError(error) ? error.response : undefined;
   const problem = problemSchema.safeParse(response?.data).data;
-  if (problem)
-    return new ApiError(
-      problem.detail,
-      problem.code,
-      problem.status,
-      !!problem.current,
-      problem.reason,
-    );
+  if (problem) return new ApiError(problem.detail, problem.status, problem);
   const message = response
     ? `The server answered with status ${response.status}.`
     : 'The server cannot be reached. Check the connection and try again.';
-  return new ApiError(message, 'unavailable', response?.status ?? 0);
+  return new ApiError(message, response?.status ?? 0);
 }
 
 interface Upload {

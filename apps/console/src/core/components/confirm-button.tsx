@@ -1,8 +1,9 @@
-import { Button, type ButtonProps, Text } from '@mantine/core';
+import { type ButtonProps, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 
 import { useWrite } from '../queries';
 import { FormDialog } from './form-dialog';
+import { RowButton } from './row-button';
 
 interface Props extends ButtonProps {
   label: string;
@@ -21,10 +22,8 @@ export function ConfirmButton(props: Props) {
   });
   return (
     <>
-      <Button
-        variant="subtle"
+      <RowButton
         color="red"
-        size="xs"
         {...button}
         onClick={() => {
           write.reset();
@@ -32,7 +31,7 @@ export function ConfirmButton(props: Props) {
         }}
       >
         {label}
-      </Button>
+      </RowButton>
       {asking && (
         <FormDialog
           destructive
@@ -40,10 +39,7 @@ export function ConfirmButton(props: Props) {
           submitLabel={label}
           write={write}
           onClose={close}
-          onSubmit={(event) => {
-            event.preventDefault();
-            write.mutate();
-          }}
+          onSubmit={() => write.mutate()}
         >
           <Text>{consequence}</Text>
         </FormDialog>

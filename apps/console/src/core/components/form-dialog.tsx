@@ -1,5 +1,5 @@
 import { Button, Group, Modal, Stack } from '@mantine/core';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { LeaveGuard } from './leave-guard';
 import { SaveFailure } from './save-failure';
@@ -11,7 +11,7 @@ interface Props {
   dirty?: boolean;
   destructive?: boolean;
   write: { isPending: boolean; error: Error | null };
-  onSubmit: ComponentProps<'form'>['onSubmit'];
+  onSubmit: () => void;
   onClose: () => void;
   onReplace?: () => void;
   children: ReactNode;
@@ -32,7 +32,13 @@ export function FormDialog(props: Props) {
       closeButtonProps={{ 'aria-label': 'Close', disabled: write.isPending }}
     >
       {dirty && <LeaveGuard when />}
-      <form noValidate onSubmit={props.onSubmit}>
+      <form
+        noValidate
+        onSubmit={(event) => {
+          event.preventDefault();
+          props.onSubmit();
+        }}
+      >
         <Stack>
           {props.children}
           <SaveFailure error={write.error} onReplace={props.onReplace} />

@@ -10,7 +10,7 @@ interface Props {
 
 /** Why a save failed. A colleague's newer version can be replaced on purpose. */
 export const SaveFailure = ({ error, onReplace }: Props) =>
-  onReplace && error instanceof ApiError && error.isOvertaken ? (
+  onReplace && error instanceof ApiError && error.problem?.current ? (
     <Alert color="orange" title={error.message}>
       <Button variant="default" onClick={onReplace}>
         Replace it with mine

@@ -18,20 +18,12 @@ import { FileImport } from './file-import';
 import { initialMapping, type Mapping } from './mapping';
 import { Steps } from './steps';
 
-async function inspectFile({
-  file,
-  encoding,
-}: {
-  file: File;
-  encoding: string;
-}) {
+async function inspectFile(source: { file: File; encoding: string }) {
+  const { file, encoding } = source;
   assertFits(file, IMPORT_LIMITS.bytes);
   const upload = { file, fields: { encoding } };
-  return {
-    file,
-    encoding,
-    inspection: await call(assetImportApi.inspect, { upload }),
-  };
+  const inspection = await call(assetImportApi.inspect, { upload });
+  return { ...source, inspection };
 }
 
 export function ImportPage() {

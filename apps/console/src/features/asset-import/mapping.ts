@@ -7,6 +7,7 @@ import {
   type ColumnMap,
   REQUIRED_ASSET_COLUMNS,
 } from '@fault-tracker/contract/admin';
+import { mapValues } from 'es-toolkit';
 
 export type Inspection = ResponseOf<typeof assetImportApi.inspect>;
 
@@ -15,9 +16,7 @@ export type Source = { header: string } | { constant: string };
 export type Mapping = Partial<Record<AssetColumn, Source>>;
 
 export const initialMapping = ({ columns }: Inspection): Mapping =>
-  Object.fromEntries(
-    Object.entries(columns).map(([column, header]) => [column, { header }]),
-  );
+  mapValues(columns, (header = '') => ({ header }));
 
 export const isRequired = (column: AssetColumn) =>
   REQUIRED_ASSET_COLUMNS.some((required) => required === column);

@@ -4,9 +4,11 @@ import {
   type PlacedAsset,
 } from '@fault-tracker/contract/admin';
 import { NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { pickBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { call } from '../../core/api';
+import { changedFields } from '../../core/changes';
 import { FormDialog } from '../../core/components/form-dialog';
 import { NumberField } from '../../core/components/number-field';
 import {
@@ -40,11 +42,15 @@ export function AssetDialog(props: {
   });
   const uploading = usePhotoIsUploading();
   const save = useWrite(
-    () =>
-      call(assetAdminApi.update, {
-        params: { id: asset.id },
-        body: formSchema.parse(form.values),
-      }),
+    () => {
+      // What was not edited is left out, as a colleague or an import may have changed it.
+      const edited = changedFields(form.getInitialValues(), form.values);
+      const body = pickBy(
+        formSchema.parse(form.values),
+        (_, field) => field in edited,
+      );
+      return call(assetAdminApi.update, { params: { id: asset.id }, body });
+    },
     { done: 'The asset is saved.', onSuccess: onClose, inlineError: true },
   );
 

@@ -17,6 +17,7 @@ import { ConfirmButton } from '../../core/components/confirm-button';
 import { DataTable, NameCell } from '../../core/components/data-table';
 import { Loaded } from '../../core/components/loaded';
 import { Page } from '../../core/components/page';
+import { RowButton } from '../../core/components/row-button';
 import { ASSET_TYPE_LABELS, optionsOf } from '../../core/format';
 import { usePages, useWrite } from '../../core/queries';
 import type { Tone } from '../../core/theme';
@@ -105,13 +106,7 @@ export function AssetsPage() {
             }}
             actions={(asset) => (
               <>
-                <Button
-                  variant="subtle"
-                  size="xs"
-                  onClick={() => setEditing(asset)}
-                >
-                  Edit
-                </Button>
+                <RowButton onClick={() => setEditing(asset)}>Edit</RowButton>
                 <ServiceButton asset={asset} />
               </>
             )}
@@ -132,14 +127,9 @@ function ServiceButton({ asset }: { asset: PlacedAsset }) {
     done: `${asset.name} is back in service.`,
   });
   return asset.retired ? (
-    <Button
-      variant="subtle"
-      size="xs"
-      loading={restore.isPending}
-      onClick={() => restore.mutate()}
-    >
+    <RowButton loading={restore.isPending} onClick={() => restore.mutate()}>
       Return to service
-    </Button>
+    </RowButton>
   ) : (
     <ConfirmButton
       label="Retire"

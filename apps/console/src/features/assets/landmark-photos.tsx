@@ -1,8 +1,9 @@
 import { MAX_LANDMARK_PHOTOS } from '@fault-tracker/contract/admin';
-import { Button, Group, Input, Stack } from '@mantine/core';
+import { Group, Input, Stack } from '@mantine/core';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { PickFileButton } from '../../core/components/pick-file-button';
+import { RowButton } from '../../core/components/row-button';
 import { StoredImage } from '../../core/components/stored-image';
 import { PHOTO_TYPES, uploadPhoto } from '../../core/files';
 
@@ -31,16 +32,14 @@ export function LandmarkPhotos({ urls, onChange }: Props) {
         {urls.map((url, index) => (
           <Stack key={url} gap={4}>
             <StoredImage url={url} alt={`Landmark ${index + 1}`} />
-            <Button
-              variant="subtle"
+            <RowButton
               color="red"
-              size="xs"
               onClick={() =>
                 onChange((now) => now.filter((kept) => kept !== url))
               }
             >
               Remove
-            </Button>
+            </RowButton>
           </Stack>
         ))}
         <PickFileButton

@@ -1,5 +1,6 @@
 import { assetAdminApi } from '@fault-tracker/contract/admin';
 import { Alert, List, Text } from '@mantine/core';
+import { sumBy } from 'es-toolkit';
 
 import { countOf } from '../../core/format';
 import { useCall } from '../../core/queries';
@@ -8,10 +9,7 @@ import { useCall } from '../../core/queries';
 export function UncoveredAssets() {
   const { data } = useCall(assetAdminApi.uncovered, {});
   if (!data?.assets) return null;
-  const others = data.areas.reduce(
-    (rest, area) => rest - area.assets,
-    data.assets,
-  );
+  const others = data.assets - sumBy(data.areas, (area) => area.assets);
   return (
     <Alert
       color="orange"

@@ -14,6 +14,7 @@ import { ConfirmButton } from '../../core/components/confirm-button';
 import { DataTable, NameCell } from '../../core/components/data-table';
 import { Loaded } from '../../core/components/loaded';
 import { Page } from '../../core/components/page';
+import { RowButton } from '../../core/components/row-button';
 import { ASSET_TYPE_LABELS, languageName, optionsOf } from '../../core/format';
 import { showFailure } from '../../core/notice';
 import { useAll } from '../../core/queries';
@@ -73,20 +74,8 @@ export function DocumentsPage() {
             }}
             actions={(row) => (
               <>
-                <Button
-                  variant="subtle"
-                  size="xs"
-                  onClick={() => open.mutate(row)}
-                >
-                  Open
-                </Button>
-                <Button
-                  variant="subtle"
-                  size="xs"
-                  onClick={() => setEditing(row)}
-                >
-                  Edit
-                </Button>
+                <RowButton onClick={() => open.mutate(row)}>Open</RowButton>
+                <RowButton onClick={() => setEditing(row)}>Edit</RowButton>
                 <ConfirmButton
                   label="Remove"
                   question={`Remove ${row.title}?`}

@@ -8,7 +8,7 @@ import {
   type ReadingRange,
   type TranslatedPart,
 } from '@fault-tracker/contract';
-import { isEqual, pickBy } from 'es-toolkit';
+import { isEqual, pickBy, uniq } from 'es-toolkit';
 
 /** The language of a guide's own texts; all others are translations. */
 export const BASE_LANGUAGE = 'en';
@@ -177,17 +177,13 @@ export const tidy = (guide: GuideDraft): GuideDraft => ({
   })),
 });
 
-export const translatedLanguages = (guide: GuideDraft) => [
-  ...new Set(
-    partsOf(guide).flatMap(({ translations }) => Object.keys(translations)),
-  ),
-];
+export const translatedLanguages = (guide: GuideDraft) =>
+  uniq(partsOf(guide).flatMap(({ translations }) => Object.keys(translations)));
 
 /** The languages in which one of these parts has an outdated translation. */
-export const outdatedLanguages = (parts: TranslatedPart[]) => [
-  ...new Set(
+export const outdatedLanguages = (parts: TranslatedPart[]) =>
+  uniq(
     parts.flatMap(({ translations }) =>
       Object.keys(pickBy(translations, ({ outdated }) => !!outdated)),
     ),
-  ),
-];
+  );

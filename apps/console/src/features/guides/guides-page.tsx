@@ -14,6 +14,7 @@ import { DataTable } from '../../core/components/data-table';
 import { Failure, Loaded } from '../../core/components/loaded';
 import { Page } from '../../core/components/page';
 import { PickFileButton } from '../../core/components/pick-file-button';
+import { RowButton, RowLink } from '../../core/components/row-button';
 import { languageName } from '../../core/format';
 import { useAll } from '../../core/queries';
 import { outdatedLanguages, translatedLanguages } from './editing';
@@ -121,29 +122,19 @@ function GuideTable({ guides }: { guides: StoredGuide[] }) {
         }}
         actions={(guide) => (
           <>
-            <Button
-              component={Link}
+            <RowLink
               to={`edit?${new URLSearchParams({ faultCode: guide.faultCode })}`}
-              variant="subtle"
-              size="xs"
             >
               Edit
-            </Button>
-            <Button
-              component={Link}
+            </RowLink>
+            <RowLink
               to={`edit?${new URLSearchParams({ copyOf: guide.faultCode })}`}
-              variant="subtle"
-              size="xs"
             >
               Duplicate
-            </Button>
-            <Button
-              variant="subtle"
-              size="xs"
-              onClick={() => exportGuides(guide.faultCode, [guide])}
-            >
+            </RowLink>
+            <RowButton onClick={() => exportGuides(guide.faultCode, [guide])}>
               Export
-            </Button>
+            </RowButton>
             <ConfirmButton
               label="Delete"
               question={`Delete the guide for ${guide.faultCode}?`}

@@ -1,3 +1,4 @@
+import { findByFaultCode } from '@fault-tracker/contract';
 import {
   adminGuidesApi,
   type GuideFile,
@@ -18,10 +19,9 @@ interface Props {
 }
 
 export function ImportDialog({ file, stored, onClose }: Props) {
-  const known = new Set(stored.map(({ guide }) => guide.faultCode));
-  const replaced = file.guides
-    .map(({ faultCode }) => faultCode)
-    .filter((faultCode) => known.has(faultCode));
+  const replaced = stored
+    .map(({ guide }) => guide.faultCode)
+    .filter((faultCode) => findByFaultCode(file.guides, faultCode));
   const write = useWrite(() => call(adminGuidesApi.import, { body: file }), {
     inlineError: true,
     onSuccess({ created, updated, unchanged }) {
@@ -35,10 +35,7 @@ export function ImportDialog({ file, stored, onClose }: Props) {
       submitLabel="Import"
       write={write}
       onClose={onClose}
-      onSubmit={(event) => {
-        event.preventDefault();
-        write.mutate();
-      }}
+      onSubmit={() => write.mutate()}
     >
       <Text>No mistake was found. Guides that are not in the file stay.</Text>
       {replaced.length > 0 && (

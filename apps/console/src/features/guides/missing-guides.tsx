@@ -2,12 +2,11 @@ import {
   adminGuidesApi,
   ALARMS_SEARCHED_FOR_CODES,
 } from '@fault-tracker/contract/admin';
-import { Button } from '@mantine/core';
-import { Link } from 'react-router';
 
 import { DataTable } from '../../core/components/data-table';
 import { Loaded } from '../../core/components/loaded';
 import { Section } from '../../core/components/page';
+import { RowLink } from '../../core/components/row-button';
 import { formatNumber } from '../../core/format';
 import { useCall } from '../../core/queries';
 
@@ -32,14 +31,9 @@ export function MissingGuides() {
               Alarms: (row) => formatNumber(row.alarms),
             }}
             actions={({ faultCode }) => (
-              <Button
-                component={Link}
-                to={`edit?${new URLSearchParams({ faultCode })}`}
-                variant="subtle"
-                size="xs"
-              >
+              <RowLink to={`edit?${new URLSearchParams({ faultCode })}`}>
                 Write a guide
-              </Button>
+              </RowLink>
             )}
           />
         )}

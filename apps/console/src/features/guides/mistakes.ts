@@ -1,4 +1,8 @@
-import { type GuideDraft, validGuideSchema } from '@fault-tracker/contract';
+import {
+  type GuideDraft,
+  joinParts,
+  validGuideSchema,
+} from '@fault-tracker/contract';
 
 import { languageName } from '../../core/format';
 import { BASE_LANGUAGE } from './editing';
@@ -46,14 +50,13 @@ export function mistakesIn(guide: GuideDraft): Mistake[] {
     const field = path
       .slice(part ? 2 : 0)
       .findLast((key) => typeof key === 'string');
-    const place = [
+    const place = joinParts(
+      ', ',
       part && guide[part.list][part.index]?.id,
       field && (FIELD_NAMES[field] ?? field),
       translated && languageName(language),
-    ];
-    const sentence = field
-      ? `${place.filter(Boolean).join(', ')}: ${message}`
-      : message;
+    );
+    const sentence = field ? `${place}: ${message}` : message;
     return { path: path.join('.'), message, sentence, part, language };
   });
 }

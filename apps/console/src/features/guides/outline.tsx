@@ -1,4 +1,4 @@
-import { GUIDE_LIMITS, type GuideDraft } from '@fault-tracker/contract';
+import { dotted, GUIDE_LIMITS, type GuideDraft } from '@fault-tracker/contract';
 import { Badge, Button, NavLink, Stack, Title } from '@mantine/core';
 
 import { KIND_LABELS, outdatedLanguages } from './editing';
@@ -22,13 +22,11 @@ export function Outline({ guide, mistakes, selected, onSelect, onAdd }: Props) {
         ({ id, kind, question, answers, translations }) => ({
           parts: [{ translations }, ...answers],
           label: question || 'New step',
-          description: [
+          description: dotted(
             id,
             KIND_LABELS[kind],
             id === guide.firstNodeId && 'First',
-          ]
-            .filter(Boolean)
-            .join(' · '),
+          ),
         }),
       ),
     },

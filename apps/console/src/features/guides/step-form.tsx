@@ -16,6 +16,7 @@ import {
 } from '@mantine/core';
 
 import { ConfirmButton } from '../../core/components/confirm-button';
+import { RowButton } from '../../core/components/row-button';
 import { optionsOf } from '../../core/format';
 import { AnswerForm } from './answer-form';
 import { KIND_LABELS, newAnswer, OPEN_RANGE, withKind } from './editing';
@@ -49,9 +50,9 @@ export function StepForm(props: Props) {
         </Title>
         {node.id !== guide.firstNodeId && (
           <>
-            <Button variant="subtle" size="xs" onClick={props.onMakeFirst}>
+            <RowButton onClick={props.onMakeFirst}>
               Make it the first step
-            </Button>
+            </RowButton>
             <ConfirmButton
               label="Remove step"
               question={`Remove ${node.id}?`}

@@ -3,10 +3,11 @@ import {
   mediaIdOf,
   type NodeDraft,
 } from '@fault-tracker/contract';
-import { Autocomplete, Button, Group, NativeSelect } from '@mantine/core';
+import { Autocomplete, Group, NativeSelect } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 
 import { PickFileButton } from '../../core/components/pick-file-button';
+import { RowButton } from '../../core/components/row-button';
 import { StoredImage } from '../../core/components/stored-image';
 import { PHOTO_TYPES, uploadPhoto } from '../../core/files';
 import { optionsOf } from '../../core/format';
@@ -38,14 +39,9 @@ export function StepMedia({
     return (
       <Group>
         <StoredImage url={mediaUrl} alt="The step's picture" />
-        <Button
-          variant="subtle"
-          color="red"
-          size="xs"
-          onClick={() => onChange({ mediaUrl: null })}
-        >
+        <RowButton color="red" onClick={() => onChange({ mediaUrl: null })}>
           Remove the picture
-        </Button>
+        </RowButton>
       </Group>
     );
   }

@@ -1,6 +1,5 @@
 import {
   accountsApi,
-  newPasswordSchema,
   passwordChangeFormSchema,
   WRONG_PASSWORD,
 } from '@fault-tracker/contract';
@@ -10,9 +9,10 @@ import { ApiError, call } from '../../core/api';
 import { FormDialog } from '../../core/components/form-dialog';
 import { useSchemaForm } from '../../core/forms';
 import { useWrite } from '../../core/queries';
+import { NewPasswordFields } from './new-password-fields';
 
 const isWrongPassword = (error: Error | null) =>
-  error instanceof ApiError && error.reason === WRONG_PASSWORD;
+  error instanceof ApiError && error.problem?.reason === WRONG_PASSWORD;
 
 export function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
   const form = useSchemaForm(passwordChangeFormSchema, {
@@ -53,17 +53,7 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
         autoComplete="current-password"
         {...form.getInputProps('currentPassword')}
       />
-      <PasswordInput
-        label="New password"
-        description={`At least ${newPasswordSchema.minLength} characters`}
-        autoComplete="new-password"
-        {...form.getInputProps('newPassword')}
-      />
-      <PasswordInput
-        label="Repeat the new password"
-        autoComplete="new-password"
-        {...form.getInputProps('repeated')}
-      />
+      <NewPasswordFields form={form} />
       <Text size="sm">
         You stay signed in here. Your other browsers and phones are signed out,
         and get no alerts until you sign in again.

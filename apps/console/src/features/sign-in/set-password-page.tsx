@@ -1,6 +1,6 @@
-import { newPasswordSchema } from '@fault-tracker/contract';
+import { newPasswordFormSchema } from '@fault-tracker/contract';
 import { passwordLinkApi } from '@fault-tracker/contract/admin';
-import { Alert, Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { Alert, Button, Stack, TextInput } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { Link, useLocation } from 'react-router';
 import * as z from 'zod';
@@ -10,13 +10,7 @@ import { Failure, Loaded } from '../../core/components/loaded';
 import { useSchemaForm } from '../../core/forms';
 import { useCall } from '../../core/queries';
 import { EntryPage } from './entry-page';
-
-const formSchema = z
-  .object({ password: newPasswordSchema, repeated: z.string() })
-  .refine(({ password, repeated }) => password === repeated, {
-    path: ['repeated'],
-    error: 'The two passwords differ',
-  });
+import { NewPasswordFields } from './new-password-fields';
 
 /** Opens the installed app's Sign-in with this server and user filled in. */
 const phoneAppLink = (email: string) =>
@@ -32,7 +26,8 @@ export function SetPasswordPage() {
   );
   return (
     <EntryPage title="Set your password" description={link.data?.organisation}>
-      {link.error instanceof ApiError && link.error.code === 'not_found' ? (
+      {link.error instanceof ApiError &&
+      link.error.problem?.code === 'not_found' ? (
         <Failure error={link.error} />
       ) : (
         <Loaded query={link}>
@@ -45,7 +40,10 @@ export function SetPasswordPage() {
 
 function PasswordForm(props: { token: string; email: string; admin: boolean }) {
   const { token, email, admin } = props;
-  const form = useSchemaForm(formSchema, { password: '', repeated: '' });
+  const form = useSchemaForm(newPasswordFormSchema, {
+    newPassword: '',
+    repeated: '',
+  });
   const redeem = useMutation({
     mutationFn: (password: string) =>
       call(passwordLinkApi.redeem, { body: { token, password } }),
@@ -74,7 +72,7 @@ function PasswordForm(props: { token: string; email: string; admin: boolean }) {
   return (
     <form
       noValidate
-      onSubmit={form.onSubmit(({ password }) => redeem.mutate(password))}
+      onSubmit={form.onSubmit(({ newPassword }) => redeem.mutate(newPassword))}
     >
       <Stack>
         <TextInput
@@ -83,17 +81,7 @@ function PasswordForm(props: { token: string; email: string; admin: boolean }) {
           value={email}
           readOnly
         />
-        <PasswordInput
-          label="New password"
-          description={`At least ${newPasswordSchema.minLength} characters`}
-          autoComplete="new-password"
-          {...form.getInputProps('password')}
-        />
-        <PasswordInput
-          label="Repeat the password"
-          autoComplete="new-password"
-          {...form.getInputProps('repeated')}
-        />
+        <NewPasswordFields form={form} />
         <Failure error={redeem.error} />
         <Button type="submit" size="md" loading={redeem.isPending}>
           Set password

@@ -3,10 +3,10 @@ import {
   type PasswordLink,
   userAdminApi,
 } from '@fault-tracker/contract/admin';
-import { Button } from '@mantine/core';
 
 import { call } from '../../core/api';
 import { ConfirmButton } from '../../core/components/confirm-button';
+import { RowButton } from '../../core/components/row-button';
 import { useWrite } from '../../core/queries';
 import { useSignedInUser } from '../../core/session';
 
@@ -33,21 +33,17 @@ export function UserActions({ user, onEdit, onLink }: Props) {
 
   if (!user.active) {
     return (
-      <Button
-        variant="subtle"
-        size="xs"
+      <RowButton
         loading={reactivate.isPending}
         onClick={() => reactivate.mutate()}
       >
         Reactivate
-      </Button>
+      </RowButton>
     );
   }
   return (
     <>
-      <Button variant="subtle" size="xs" onClick={() => onEdit(user)}>
-        Edit
-      </Button>
+      <RowButton onClick={() => onEdit(user)}>Edit</RowButton>
       <ConfirmButton
         color="blue"
         label={user.hasPassword ? 'Reset password' : 'New link'}
