@@ -1,3 +1,2 @@
-import Constants from 'expo-constants';
-
-export const APP_VERSION = Constants.expoConfig?.version ?? 'unknown';
+// A bundler keeps the app config in its cache, and with it an older version.
+export { version as APP_VERSION } from '../../package.json';
