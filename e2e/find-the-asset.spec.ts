@@ -27,6 +27,22 @@ test('check 10: with location denied, Navigate explains and offers the settings'
   await expect(page.getByText('Allow location in the browser.')).toBeVisible();
 });
 
+test("on a small phone, the map's first view has no pin under its controls", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page);
+  await openTab(page, 'Map');
+  const pins = button(page, /^\d+ assets: /);
+  await expect(text(page, /^\d{3} assets in view/)).toBeVisible();
+  const controls = await button(page, 'Show the whole network').boundingBox();
+  expect(await pins.count()).toBeGreaterThan(0);
+  for (const pin of await pins.all()) {
+    const { y, height } = await pin.boundingBox();
+    expect(y + height).toBeLessThanOrEqual(controls.y + 1);
+  }
+});
+
 test('from the map by road, off course and back, to the asset on foot', async ({
   page,
   context,

@@ -7,6 +7,8 @@ export const SEARCH_HEIGHT = sizes.search + 2 * spacing.gutter;
 export const HANDLE_HEIGHT = spacing.lg;
 
 const BANNER_HEIGHT = 2 * spacing.xxl;
+/** The map's two buttons, which stand above the sheet. */
+const CONTROLS_HEIGHT = 2 * sizes.touch + spacing.sm;
 const EDGE = spacing.xl;
 /** Shares of the screen; the last snap is all of it below the search. */
 const SNAPS = { low: 0.3, middle: 0.6, highestLow: 0.65 };
@@ -52,7 +54,10 @@ export function layOutPanels(screen: Screen): PanelLayout {
   }
   const top = SEARCH_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0) + spacing.gutter;
   // A map cannot fit anything into no room at all.
-  const bottom = Math.min(low + 2 * EDGE, height - top - sizes.touch);
+  const bottom = Math.min(
+    low + CONTROLS_HEIGHT + sizes.touch / 2,
+    height - top - sizes.touch,
+  );
   const inset = { top, right: EDGE, bottom: Math.round(bottom), left: EDGE };
   const covered = {
     top: (SEARCH_HEIGHT - spacing.gutter) / height,
