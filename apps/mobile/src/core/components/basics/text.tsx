@@ -8,8 +8,8 @@ import {
   fonts,
   HYPHENATION,
   makeStyles,
+  maxFontScaleOf,
   type TextVariant,
-  TIGHT_FONT_SCALE,
   type Tone,
   typography,
   useToneTexts,
@@ -38,11 +38,10 @@ export function Text({
   const styles = useStyles();
   const tones = useToneTexts();
   const plain = muted ? styles.muted : styles.plain;
-  const isLarge = variant === 'display' || variant === 'title';
   return (
     <NativeText
       android_hyphenationFrequency={HYPHENATION}
-      maxFontSizeMultiplier={isLarge ? TIGHT_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={maxFontScaleOf(typography[variant].fontSize)}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
       style={[

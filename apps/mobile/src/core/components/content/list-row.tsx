@@ -6,7 +6,13 @@ import {
   View,
 } from 'react-native';
 
-import { makeStyles, sizes, spacing, type Tone } from '@/core/theme';
+import {
+  HAS_ROOM_FOR_ICONS,
+  makeStyles,
+  sizes,
+  spacing,
+  type Tone,
+} from '@/core/theme';
 
 import { type Glyph, Icon, RoundIcon } from '../basics/icon';
 import { Press } from '../basics/press';
@@ -47,7 +53,8 @@ export function ListRow({
   const { width, fontScale } = useWindowDimensions();
   const room = badges ? width / fontScale : Infinity;
   const isCheckbox = access.role === 'checkbox';
-  const showsIcon = isCheckbox || room >= DROPS_ICON_BELOW;
+  const showsIcon =
+    isCheckbox || (HAS_ROOM_FOR_ICONS && room >= DROPS_ICON_BELOW);
   const isStacked = room < (isCheckbox ? DROPS_ICON_BELOW : STACKS_BELOW);
   const content = (
     <>

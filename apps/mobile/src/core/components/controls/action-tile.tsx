@@ -1,4 +1,4 @@
-import { makeStyles, radii, spacing } from '@/core/theme';
+import { CONTROL_FONT_SCALE, makeStyles, radii, spacing } from '@/core/theme';
 
 import { type Glyph, Icon } from '../basics/icon';
 import { Press } from '../basics/press';
@@ -11,7 +11,11 @@ export function ActionTile({ icon, label, onPress }: Action & { icon: Glyph }) {
   return (
     <Press onPress={() => onPress()} style={styles.tile}>
       <Icon icon={icon} tone="action" />
-      <Text variant="caption" centered>
+      <Text
+        variant="caption"
+        centered
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Press>

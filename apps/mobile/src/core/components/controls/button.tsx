@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import {
+  CONTROL_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -78,7 +79,7 @@ export function Button({
         variant={large ? 'heading' : 'body'}
         strong
         centered
-        maxFontSizeMultiplier={fill ? TIGHT_FONT_SCALE : undefined}
+        maxFontSizeMultiplier={fill ? TIGHT_FONT_SCALE : CONTROL_FONT_SCALE}
         style={[styles.label, { color }]}
       >
         {label}

@@ -2,6 +2,8 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
+import { TIGHT_FONT_SCALE } from '@/core/theme';
+
 import { Icon } from '../basics/icon';
 import { IconButton } from '../controls/icon-button';
 import { TextField, type TextFieldProps } from './text-field';
@@ -24,6 +26,7 @@ export function SearchField(props: SearchFieldProps) {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_SEARCH_LENGTH}
+      maxFontSizeMultiplier={TIGHT_FONT_SCALE}
       leading={<Icon icon={Search} tone="neutral" />}
       trailing={
         props.value !== '' && (

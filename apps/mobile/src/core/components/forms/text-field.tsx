@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import {
   fonts,
   makeStyles,
+  maxFontScaleOf,
   radii,
   sizes,
   spacing,
@@ -42,6 +43,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const { fontSize } = large ? typography.display : typography.body;
   const frame = useRef<View>(null);
   const onFrameLayout = useKeepInView(frame, isFocused);
   return (
@@ -61,6 +63,7 @@ export function TextField({
             aria-invalid={!!error}
             placeholderTextColor={colors.muted}
             keyboardAppearance={scheme}
+            maxFontSizeMultiplier={maxFontScaleOf(fontSize)}
             {...input}
             onFocus={(event) => {
               setFocused(true);

@@ -1,3 +1,4 @@
+import { CONTROL_FONT_SCALE } from '@/core/theme';
 import { useFormat } from '@/core/translations';
 
 import { Text } from '../basics/text';
@@ -35,7 +36,11 @@ export function TimeSheet({
           <ListRow
             title={time === null ? (emptyLabel ?? '') : format.when(time)}
             trailing={
-              <Text variant="detail" muted>
+              <Text
+                variant="detail"
+                muted
+                maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+              >
                 {time !== null && format.elapsed(time - since)}
               </Text>
             }

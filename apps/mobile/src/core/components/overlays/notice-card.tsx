@@ -6,7 +6,14 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { durations, makeStyles, radii, spacing } from '@/core/theme';
+import {
+  CONTROL_FONT_SCALE,
+  durations,
+  HAS_ROOM_FOR_ICONS,
+  makeStyles,
+  radii,
+  spacing,
+} from '@/core/theme';
 import { dotted } from '@/core/translations';
 
 import { RoundIcon } from '../basics/icon';
@@ -45,9 +52,11 @@ export function NoticeCard({ notice }: { notice: ShownNotice }) {
   return (
     <View role="alert" style={styles.card}>
       <Row gap="md">
-        <RoundIcon icon={ICONS[tone]} tone={tone} />
+        {HAS_ROOM_FOR_ICONS && <RoundIcon icon={ICONS[tone]} tone={tone} />}
         <Column fill>
-          <Text strong>{title}</Text>
+          <Text strong maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+            {title}
+          </Text>
         </Column>
         <IconButton
           plain
@@ -58,7 +67,12 @@ export function NoticeCard({ notice }: { notice: ShownNotice }) {
         />
       </Row>
       {!!message && (
-        <Text variant="detail" muted numberOfLines={MAX_MESSAGE_LINES}>
+        <Text
+          variant="detail"
+          muted
+          numberOfLines={MAX_MESSAGE_LINES}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        >
           {message}
         </Text>
       )}

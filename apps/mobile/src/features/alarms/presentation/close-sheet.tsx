@@ -20,6 +20,7 @@ import {
 } from '@/core/components';
 import { type OpenDraft, useDraft, useDraftForm } from '@/core/drafts';
 import { useAsset, useOrgConfig, useRefusedClose, useUser } from '@/core/sync';
+import { TIGHT_FONT_SCALE } from '@/core/theme';
 import { dotted, useFormat } from '@/core/translations';
 import { useServices } from '@/wiring';
 
@@ -122,7 +123,11 @@ function CloseForm({
         errors.resolutionCode ? (
           <FieldError message={t('close.codeInvalid')} />
         ) : (
-          <Text variant="caption" muted>
+          <Text
+            variant="caption"
+            muted
+            maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+          >
             {t(
               sendsWorkOrder ? 'workOrders:finalWithOrder' : 'workOrders:final',
             )}

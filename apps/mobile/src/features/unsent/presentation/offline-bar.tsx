@@ -8,7 +8,14 @@ import { View } from 'react-native';
 
 import { Icon, Press, Row, Text } from '@/core/components';
 import { isWaiting, useQueuedWrites, useUnreadableIds } from '@/core/sync';
-import { makeStyles, radii, sizes, spacing, useTheme } from '@/core/theme';
+import {
+  CONTROL_FONT_SCALE,
+  makeStyles,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '@/core/theme';
 
 import { useHasWaitedLong } from './use-has-waited-long';
 import { useStaleText } from './use-stale-text';
@@ -49,11 +56,20 @@ export function OfflineBar() {
       >
         <Icon icon={icon} size="sm" color={colors.onOffline} />
         <Row fill wrap style={styles.texts}>
-          <Text variant="caption" style={styles.text}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+            style={styles.text}
+          >
             {text}
           </Text>
           {counts.length > 0 && (
-            <Text variant="caption" strong style={styles.text}>
+            <Text
+              variant="caption"
+              strong
+              maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+              style={styles.text}
+            >
               {counts.join(' · ')}
             </Text>
           )}

@@ -21,6 +21,7 @@ import {
   Text,
 } from '@/core/components';
 import { useAlarmWrites, useOrgConfig, useUser } from '@/core/sync';
+import { HAS_ROOM_FOR_ICONS } from '@/core/theme';
 import { useFormat } from '@/core/translations';
 import { useAlarmCommand } from '@/features/alarms/presentation/use-alarm-command';
 
@@ -49,7 +50,7 @@ export function WorkOrderCard({ alarm }: { alarm: Alarm }) {
   return (
     <Card>
       <Row gap="md" aria-live="polite">
-        <RoundIcon {...LOOKS[state]} />
+        {HAS_ROOM_FOR_ICONS && <RoundIcon {...LOOKS[state]} />}
         <Column fill>
           <Text strong headingLevel={2}>
             {t('title')}

@@ -5,7 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Icon, Text } from '@/core/components';
-import { makeStyles, radii, sizes, spacing, useTheme } from '@/core/theme';
+import {
+  makeStyles,
+  radii,
+  sizes,
+  spacing,
+  TIGHT_FONT_SCALE,
+  useTheme,
+} from '@/core/theme';
 
 import { type QuestionProps, StepFrame } from './step-frame';
 import { StepMedia } from './step-media';
@@ -83,7 +90,11 @@ function SafetyNotice(props: {
     <View style={styles.notice}>
       <View style={styles.band}>
         <Icon icon={TriangleAlert} size="lg" color={colors.onHazard} />
-        <Text variant="subheading" style={styles.bandText}>
+        <Text
+          variant="subheading"
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+          style={styles.bandText}
+        >
           {t('safety.badge')}
         </Text>
       </View>
