@@ -53,12 +53,15 @@ export function ListRow({
   const { width, fontScale } = useWindowDimensions();
   const room = badges ? width / fontScale : Infinity;
   const isCheckbox = access.role === 'checkbox';
+  // Its icon is all that says so, and stays even where there is little room.
+  const canExpand = access['aria-expanded'] !== undefined;
   const showsIcon =
     isCheckbox || (HAS_ROOM_FOR_ICONS && room >= DROPS_ICON_BELOW);
   const isStacked = room < (isCheckbox ? DROPS_ICON_BELOW : STACKS_BELOW);
   const content = (
     <>
       {icon && showsIcon && <RoundIcon icon={icon} tone={tone} />}
+      {icon && !showsIcon && canExpand && <Icon icon={icon} />}
       <Column fill>
         <Text strong>{title}</Text>
         {!!subtitle && (
