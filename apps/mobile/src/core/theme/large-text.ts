@@ -21,7 +21,7 @@ export const maxFontScaleOf = (fontSize: number) =>
 /** The window's width, at the usual text size, that text and an icon need. */
 const ICON_ROOM = 240;
 
-/** Where text is very large, it takes the place of a round icon beside it. */
+/** Where text is very large, it takes the place of an icon beside it. */
 export const HAS_ROOM_FOR_ICONS =
   shortSide / PixelRatio.getFontScale() >= ICON_ROOM;
 

@@ -2,7 +2,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, type Tone, useTheme } from '@/core/theme';
+import {
+  HAS_ROOM_FOR_ICONS,
+  radii,
+  sizes,
+  spacing,
+  type Tone,
+  useTheme,
+} from '@/core/theme';
 
 import { type Glyph, Icon } from '../basics/icon';
 import { Press } from '../basics/press';
@@ -58,7 +65,7 @@ export function Banner({
         align="flex-start"
         {...(alert && { role: 'alert', 'aria-live': 'polite' })}
       >
-        <Icon icon={icon} tone={tone} />
+        {HAS_ROOM_FOR_ICONS && <Icon icon={icon} tone={tone} />}
         <Column fill>
           <Text variant="detail" numberOfLines={maxLines}>
             <Strong>{title}</Strong>
