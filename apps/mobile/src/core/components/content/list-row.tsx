@@ -37,6 +37,9 @@ export interface ListRowProps extends AccessibilityProps {
 /** Window widths, at the usual text size, below which a row with badges changes. */
 const DROPS_ICON_BELOW = 360;
 const STACKS_BELOW = 300;
+/** Badges take this share of the page, or what the longest word in one needs. */
+const BADGES_SHARE = 0.39;
+const WIDEST_BADGE = 130;
 
 export function ListRow({
   title,
@@ -52,16 +55,18 @@ export function ListRow({
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const room = badges ? width / fontScale : Infinity;
-  const isCheckbox = access.role === 'checkbox';
-  // Its icon is all that says so, and stays even where there is little room.
-  const canExpand = access['aria-expanded'] !== undefined;
+  // These icons show a state, so they stay even where there is little room.
+  const keepsIcon = access.role === 'checkbox' || 'aria-expanded' in access;
   const showsIcon =
-    isCheckbox || (HAS_ROOM_FOR_ICONS && room >= DROPS_ICON_BELOW);
-  const isStacked = room < (isCheckbox ? DROPS_ICON_BELOW : STACKS_BELOW);
+    keepsIcon || (HAS_ROOM_FOR_ICONS && room >= DROPS_ICON_BELOW);
+  const isStacked = room < (keepsIcon ? DROPS_ICON_BELOW : STACKS_BELOW);
+  const maxWidth = Math.max(
+    WIDEST_BADGE * fontScale,
+    BADGES_SHARE * Math.min(width, sizes.pageWidth),
+  );
   const content = (
     <>
       {icon && showsIcon && <RoundIcon icon={icon} tone={tone} />}
-      {icon && !showsIcon && canExpand && <Icon icon={icon} />}
       <Column fill>
         <Text strong>{title}</Text>
         {!!subtitle && (
@@ -73,7 +78,7 @@ export function ListRow({
         {isStacked && <Row wrap>{badges}</Row>}
       </Column>
       {!!badges && !isStacked && (
-        <Column gap="hair" align="flex-end" style={styles.badges}>
+        <Column gap="hair" align="flex-end" style={{ maxWidth }}>
           {badges}
         </Column>
       )}
@@ -117,7 +122,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  badges: { maxWidth: '42%' },
   fact: {
     minHeight: 0,
     flexWrap: 'wrap',
