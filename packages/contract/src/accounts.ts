@@ -79,6 +79,8 @@ export const passwordChangeFormSchema = newPasswordFormSchema.safeExtend({
 /** The `reason` of a refused change whose `currentPassword` is wrong. */
 export const WRONG_PASSWORD = 'wrong_password';
 
+export const ACCESS_TOKEN_SECONDS = 15 * 60;
+
 export const sessionSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),

@@ -30,6 +30,8 @@ export const syncPageSchema = z.object({
   /** Opaque; the next call passes it back. */
   cursor: z.string(),
   hasMore: z.boolean(),
+  /** Every current alarm has been sent, even if there is more of the rest. */
+  hasAllAlarms: z.boolean(),
   /** The cursor was not usable, as after a restore: the replica starts anew. */
   reset: z.boolean(),
   serverTime: z.string(),

@@ -25,7 +25,7 @@ export function createCore(ports: CorePorts, timing: Timing = DEFAULT_TIMING) {
     clock,
     photos,
   });
-  const transport = createTransport(timing, ports.httpAdapter);
+  const transport = createTransport(timing, ports);
   const session = createSessionService(ports, transport, write, accountData);
   const serverUrl = () => session.store.getState().serverUrl;
   let running:

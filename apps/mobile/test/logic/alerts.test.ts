@@ -5,7 +5,7 @@ import { createServices } from '@/wiring/services';
 
 import { fakeServer } from '../screens/support/fake-server';
 import { emptyDisk, memoryPorts } from '../support/memory-ports';
-import { anAlarm, aUser, minutesAgo } from '../support/records';
+import { aClosedAlarm, anAlarm, aUser, minutesAgo } from '../support/records';
 
 const newServer = () => fakeServer({ user: aUser({ areaIds: ['east-jn'] }) });
 
@@ -68,6 +68,25 @@ test('a tap that the system repeats after a restart opens nothing', async () => 
   expect(await second.alerts.takeTap()).toBeNull();
   second.script.tap(message, 'another tap');
   expect(await second.alerts.takeTap()).toBe('a1');
+});
+
+test('a first sync alerts of a new alarm before it ends, and not of its history', async () => {
+  const app = await startApp();
+  await app.session.signOut();
+  const answer = app.server.holdSync();
+  await app.signIn();
+  const [urgent, later, fresh] = [anAlarm(), anAlarm(), anAlarm()];
+  await answer({ hasMore: true, hasAllAlarms: false, alarms: [urgent] });
+  await answer({ hasMore: true, alarms: [later] });
+  await answer({ hasMore: true, alarms: [fresh], serverTime: minutesAgo(-1) });
+  expect(await app.shown()).toMatchObject([{ message: { alarmId: fresh.id } }]);
+
+  const { events } = fresh;
+  await answer({
+    alarms: [aClosedAlarm(1, { events })],
+    serverTime: minutesAgo(-2),
+  });
+  expect(await app.shown()).toHaveLength(1);
 });
 
 test('an open app alerts from its sync, and then ignores the push', async () => {

@@ -31,6 +31,7 @@ export type SyncParts = Partial<
     SyncPage,
     | 'cursor'
     | 'hasMore'
+    | 'hasAllAlarms'
     | 'reset'
     | 'serverTime'
     | 'feed'

@@ -6,6 +6,10 @@ export interface CallOptions {
   idempotencyKey?: string;
   /** The upload of a multipart call. */
   file?: Blob;
+  /** The answer may be too large for the usual time limit on a weak signal. */
+  isLarge?: boolean;
+  /** Gives what goes first. It is asked when the call is ready to go out. */
+  waitFor?: () => Promise<unknown> | undefined;
   signal?: AbortSignal;
 }
 

@@ -7,9 +7,11 @@ import {
   type RequestOf,
   type ResponseOf,
 } from '@fault-tracker/contract';
-import axios, { type AxiosAdapter } from 'axios';
+import axios from 'axios';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { fail, type Outcome } from '../failures';
+import type { CorePorts } from '../ports/types';
 import type { Timing } from '../timing';
 import type { CallOptions } from './api';
 import { connectionFailureOf } from './connection-failure';
@@ -21,6 +23,9 @@ interface RequestParts {
   body?: unknown;
 }
 
+/** How many times its usual limit a large call may be given. */
+const MAX_STRETCH = 8;
+
 /** One HTTP exchange, whose reply is checked against the contract. */
 export type Transport = <Call extends Endpoint>(
   serverUrl: string,
@@ -31,17 +36,24 @@ export type Transport = <Call extends Endpoint>(
 
 export function createTransport(
   timing: Timing,
-  adapter?: AxiosAdapter,
+  { httpAdapter, clock }: Pick<CorePorts, 'httpAdapter' | 'clock'>,
 ): Transport {
   const http = axios.create({
-    adapter,
+    adapter: httpAdapter,
     validateStatus: null,
     transitional: { clarifyTimeoutError: true },
   });
 
+  // A large call gets twice as long as its last took, so that a slow link
+  // finishes it instead of starting it again for ever.
+  const lastDurations = new Map<Endpoint, number>();
+
   return async (serverUrl, endpoint, request, options = {}) => {
     const { params, query, body } = request as RequestParts;
-    const { accessToken, idempotencyKey, file, signal } = options;
+    const { accessToken, idempotencyKey, file, isLarge, signal } = options;
+    const usual = file ? timing.upload : timing.request;
+    const needed = 2 * (lastDurations.get(endpoint) ?? 0);
+    const startedAt = clock.monotonicMs();
     try {
       const { status, data, headers } = await http.request<unknown>({
         method: endpoint.method,
@@ -54,13 +66,17 @@ export function createTransport(
           'Idempotency-Key': idempotencyKey,
           'Content-Type': contentTypeOf(file, body),
         },
-        timeout: file ? timing.upload : timing.request,
+        timeout: clamp(needed, usual, usual * MAX_STRETCH),
         signal,
       });
       const result = resultOfReply(endpoint, status, data);
       return withVersionChecked(result, data, headers[API_VERSION_HEADER]);
     } catch (error) {
       return fail(connectionFailureOf(error));
+    } finally {
+      if (file || isLarge) {
+        lastDurations.set(endpoint, clock.monotonicMs() - startedAt);
+      }
     }
   };
 }

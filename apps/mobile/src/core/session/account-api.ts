@@ -16,8 +16,9 @@ export function createAccountApi(
     const send = (accessToken: string) =>
       transport(serverUrl, endpoint, request, { ...options, accessToken });
 
-    const known = await tokens.current();
+    const known = await tokens.usable();
     if (known.isErr()) return err(known.error);
+    await options?.waitFor?.();
     const first = await send(known.value.accessToken);
     if (first.isOk() || first.error.kind !== 'sessionEnded') return first;
 

@@ -60,6 +60,8 @@ export function createSessionService(
 
   async function enter(account: Account, user: User, tokens: TokenKeeper) {
     active = { account, tokens };
+    // An expired token is renewed while the cache loads.
+    void tokens.usable();
     const opened = await data.open({
       account,
       user,

@@ -1,4 +1,4 @@
-import { accountsApi, type Session } from '@fault-tracker/contract';
+import { ACCESS_TOKEN_SECONDS, accountsApi } from '@fault-tracker/contract';
 import { err, ok } from 'neverthrow';
 import * as z from 'zod';
 
@@ -16,10 +16,12 @@ const format = {
     owner: z.string(),
     accessToken: z.string(),
     refreshToken: z.string(),
+    /** By the phone's own clock, so that its error does not matter. */
+    receivedAt: z.number().optional(),
   }),
 };
 
-type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
+type Tokens = Omit<z.infer<typeof format.schema>, 'owner'>;
 
 /** One account's tokens. Only the server's own refusal is `sessionEnded`. */
 export class TokenKeeper {
@@ -31,13 +33,22 @@ export class TokenKeeper {
 
   constructor(
     private readonly account: Account,
-    private readonly ports: Pick<CorePorts, 'secrets' | 'tabs'>,
+    private readonly ports: Pick<CorePorts, 'secrets' | 'tabs' | 'clock'>,
     private readonly transport: Transport,
   ) {}
 
   async current(): Outcome<Tokens> {
     if (this.tokens && this.unsaved) await this.keep(this.tokens);
     return this.tokens ? ok(this.tokens) : this.read();
+  }
+
+  /** Renews tokens that are known to have expired, which saves the round trip of a 401. */
+  async usable(): Outcome<Tokens> {
+    const known = await this.current();
+    if (known.isErr()) return known;
+    const { accessToken, receivedAt = Infinity } = known.value;
+    const age = this.ports.clock.wallMs() - receivedAt;
+    return age > ACCESS_TOKEN_SECONDS * 1000 ? this.renew(accessToken) : known;
   }
 
   /** Tokens newer than the refused one. All callers share one refresh. */
@@ -51,11 +62,15 @@ export class TokenKeeper {
     return this.refreshing;
   }
 
-  async keep({ accessToken, refreshToken }: Tokens) {
+  async keep({
+    accessToken,
+    refreshToken,
+    receivedAt = this.ports.clock.wallMs(),
+  }: Tokens) {
     if (this.closed) return;
-    this.tokens = { accessToken, refreshToken };
+    this.tokens = { accessToken, refreshToken, receivedAt };
     const owner = accountKey(this.account);
-    const text = encode(format, { owner, accessToken, refreshToken });
+    const text = encode(format, { owner, ...this.tokens });
     const saved = await attempt(
       () => this.ports.secrets.set(TOKENS_KEY, text),
       'keychainLocked',

@@ -55,6 +55,7 @@ export class AccountSync {
   private readonly saves: CacheSchedule;
   /** Fetched one by one to be shown, and so not to be pruned. */
   private readonly fetchedAlarms = new Set<string>();
+  private lastAlarmFetch?: Promise<unknown>;
   private projection: Projection;
   /** Set between `open` and `close`. */
   private listeners?: Unsubscribe[];
@@ -96,6 +97,7 @@ export class AccountSync {
       timing,
       cursor: () => this.replica.progress.cursor,
       isLive: () => this.live.isLive,
+      urgentRead: () => this.lastAlarmFetch,
       applyPage: (page) => this.applyPages(this.replica, [page]),
       replaceWith: (pages) =>
         this.applyPages(new Replica(this.replica.reference.user), pages),
@@ -221,7 +223,9 @@ export class AccountSync {
   }
 
   async fetchAlarm(id: string): Outcome<Alarm> {
-    const found = await this.link.read(alarmsApi.get, { params: { id } });
+    const fetching = this.link.read(alarmsApi.get, { params: { id } });
+    this.lastAlarmFetch = fetching;
+    const found = await fetching;
     if (found.isOk()) {
       this.fetchedAlarms.add(id);
       this.replica.applyReply({ alarm: found.value });
@@ -261,14 +265,14 @@ export class AccountSync {
   }
 
   private applyPages(replica: Replica, pages: SyncPage[]) {
-    const wasFilled = replica.progress.lastSyncAt !== null;
+    const { hasAllData } = this.view.getState();
     for (const page of pages) replica.applyPage(page);
     if (replica !== this.replica) this.projection = new Projection(replica);
     const serverTime = pages.at(-1)?.serverTime;
     if (serverTime) this.parts.clock.hearServerTime(serverTime);
     this.publish();
     // Until its first save, a restart without signal would show nothing.
-    if (!wasFilled && replica.progress.isComplete) void this.saves.now();
+    if (!hasAllData && replica.progress.isComplete) void this.saves.now();
     else this.saves.soon();
   }
 

@@ -5,15 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState } from '../components';
 import { useCore } from '../core-context';
 import { useFailureText } from '../failures/use-failure-text';
-import { useLastSyncAt, useSyncFailure } from './hooks/status';
+import { useHasAllData, useSyncFailure } from './hooks/status';
 
-/** Holds back content that would look like health while the replica is empty. */
-export function AfterFirstSync({ children }: { children: ReactNode }) {
+interface AfterFirstSyncProps {
+  /** Set when the part that has arrived is enough for this content. */
+  isEnough?: boolean;
+  children: ReactNode;
+}
+
+/** Holds back content that would mislead while the replica is incomplete. */
+export function AfterFirstSync({ isEnough, children }: AfterFirstSyncProps) {
   const { t } = useTranslation(['sync', 'common']);
   const { sync } = useCore();
   const failureText = useFailureText();
   const failure = useSyncFailure();
-  if (useLastSyncAt()) return children;
+  if (useHasAllData() || isEnough) return children;
   return failure ? (
     <ErrorState
       title={t('notLoaded')}

@@ -10,6 +10,8 @@ interface PullerParts {
   timing: Timing;
   cursor(): string | null;
   isLive(): boolean;
+  /** A read that the user is waiting for, which a page would hold up. */
+  urgentRead(): Promise<unknown> | undefined;
   applyPage(page: SyncPage): void;
   /** These pages are everything: the replica starts anew from them. */
   replaceWith(pages: SyncPage[]): void;
@@ -95,9 +97,11 @@ export class Puller {
       const cursor = this.freshStart
         ? (this.freshStart.at(-1)?.cursor ?? null)
         : this.parts.cursor();
-      const page = await link.call(syncApi.changes, {
-        query: { cursor: cursor ?? undefined },
-      });
+      const page = await link.call(
+        syncApi.changes,
+        { query: { cursor: cursor ?? undefined } },
+        { isLarge: true, waitFor: this.parts.urgentRead },
+      );
       if (page.isErr()) return err(page.error);
       if (this.stopped) return ok();
       this.take(page.value, cursor !== null);

@@ -14,7 +14,7 @@ const coordinates = [
   ],
 ];
 
-function storeFirstVersion() {
+function storeFirstVersion(hasAllData = true) {
   const { storage, disk } = memoryPorts();
   const geometry = { type: 'MultiLineString', coordinates };
   const call = vi.fn(async () => fail('offline'));
@@ -28,7 +28,7 @@ function storeFirstVersion() {
     session: { store },
   });
   const stop = tracks.keepCurrent();
-  view.setState({ connection: 'online', tracksVersion: 'v1' });
+  view.setState({ connection: 'online', tracksVersion: 'v1', hasAllData });
   return { tracks, stop, call, disk, store };
 }
 
@@ -37,6 +37,12 @@ test('without signal the stored lines are shown, even outdated ones', async () =
   expect(await tracks.load('v1')).toEqual(ok(coordinates));
   expect(call).toHaveBeenCalledTimes(1);
   expect(await tracks.load('v2')).toEqual(ok(coordinates));
+});
+
+test('the lines wait until the first sync is over', async () => {
+  const { tracks, call } = storeFirstVersion(false);
+  await tracks.load('');
+  expect(call).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import {
   accountsApi,
   ALARM_COMMAND_KINDS,
@@ -118,7 +120,7 @@ export function fakeServer(given = {}) {
   server.on(pushApi.registerToken, () => ({ ok: true }));
   server.on(alarmsApi.list, () => ({ items: [], nextCursor: null }));
   server.on(logbookApi.list, () => ({ items: [], nextCursor: null }));
-  server.on(syncApi.changes, () => ({
+  const syncPage = () => ({
     ...data,
     assets: data.assets.map(toAssetRow),
     messages: data.messages,
@@ -128,10 +130,12 @@ export function fakeServer(given = {}) {
     })),
     cursor: 'cursor',
     hasMore: false,
+    hasAllAlarms: true,
     reset: false,
     serverTime: new Date(server.now()).toISOString(),
     removed: { guides: [], logbook: [] },
-  }));
+  });
+  server.on(syncApi.changes, syncPage);
 
   for (const kind of ALARM_COMMAND_KINDS) {
     server.on(alarmsApi[kind], ({ params, body }) => {
@@ -145,5 +149,19 @@ export function fakeServer(given = {}) {
     });
   }
 
-  return server;
+  return Object.assign(server, {
+    /** Makes each sync wait. The result answers the next, with these fields changed. */
+    holdSync() {
+      const waiting = [];
+      server.on(
+        syncApi.changes,
+        () => new Promise((answer) => waiting.push(answer)),
+      );
+      return async (fields = {}) => {
+        while (waiting.length === 0) await setTimeout(1);
+        waiting.shift()({ ...syncPage(), ...fields });
+        await setTimeout(1);
+      };
+    },
+  });
 }

@@ -1,10 +1,10 @@
+import { ACCESS_TOKEN_SECONDS } from '@fault-tracker/contract';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 
 import type { Secrets } from '../../core/secrets';
 import type { Services } from '../../core/services';
 
-const LIFETIME_SECONDS = 15 * 60;
 const REMEMBERED_TOKENS = 5000;
 const PURPOSE = 'access-token';
 
@@ -15,7 +15,7 @@ export const issueAccessToken = (
 ) =>
   new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime(Math.floor(now / 1000) + LIFETIME_SECONDS)
+    .setExpirationTime(Math.floor(now / 1000) + ACCESS_TOKEN_SECONDS)
     .sign(secrets.keyFor(PURPOSE));
 
 interface Claims {
@@ -44,7 +44,7 @@ export function accessTokenReader({ secrets, clock }: Services) {
     const claims = verified.get(token) ?? (await verify(token));
     const secondsLeft = (claims?.exp ?? 0) - clock.now() / 1000;
     // One that a fast clock issued would otherwise outlive its lifetime.
-    return secondsLeft > 0 && secondsLeft < 2 * LIFETIME_SECONDS
+    return secondsLeft > 0 && secondsLeft < 2 * ACCESS_TOKEN_SECONDS
       ? claims?.sid
       : undefined;
   };

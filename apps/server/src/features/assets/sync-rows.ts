@@ -1,8 +1,9 @@
 import type { AssetRow } from '@fault-tracker/contract';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { anyOf, isoText } from '../../core/database/columns';
+import { isoText } from '../../core/database/columns';
 import type { Reader } from '../../core/scope/reader';
+import { assetsWithIds } from './look-up';
 import { withStatuses } from './records';
 import { assets, assetStatuses } from './tables';
 
@@ -44,9 +45,29 @@ export async function readChangedAssetRows(
   return { rows: page?.rows ?? [], revision: page?.revision ?? 0 };
 }
 
-export async function readAssetRows(scope: Reader, ids: Iterable<string>) {
-  const [found] = await scope.rows<{ rows: AssetRow[] | null }>(sql`
-    select json_agg(${ASSET_ROW}) as rows from (
-      select ${FIELDS} from ${withStatuses(scope, anyOf(assets.id, ids))}) as nodes`);
+async function asAssetRows(scope: Reader, nodes: SQL) {
+  const [found] = await scope.rows<{ rows: AssetRow[] | null }>(
+    sql`select json_agg(${ASSET_ROW} order by id) as rows from ${nodes} as nodes`,
+  );
   return found?.rows ?? [];
 }
+
+/** The next nodes by id. Both tables get the bound, so that neither is read from its start. */
+export function readAssetRowsAfter(scope: Reader, id: string, limit: number) {
+  const isNext = and(gt(assets.id, id), gt(assetStatuses.id, id));
+  return asAssetRows(
+    scope,
+    sql`(select ${FIELDS} from ${withStatuses(scope, isNext)}
+      order by ${assets.id} limit ${limit})`,
+  );
+}
+
+/** These nodes, and all above them. */
+export const readPlaceRows = (scope: Reader, ids: string[]) =>
+  asAssetRows(
+    scope,
+    sql`(select distinct unnest(ancestor_ids || id) as place
+        from ${assetsWithIds(scope, ids)}) as places,
+      lateral (select ${FIELDS}
+        from ${withStatuses(scope, sql`${assets.id} = place`)} offset 0)`,
+  );

@@ -16,8 +16,8 @@ const bookmark = (id: z.ZodType<string>) =>
 const cursorSchema = z.object({
   owner: z.string(),
   day: z.number(),
-  /** The phone has everything up to this revision. */
-  since: revisionSchema,
+  /** The phone has every change up to this revision. */
+  since: revisionSchema.min(1),
   /** Present while the changes since then are being fetched in pages. */
   round: z
     .object({
@@ -26,15 +26,18 @@ const cursorSchema = z.object({
       /** The last row sent of each stream that has more. */
       after: z.object({
         alarms: bookmark(z.guid()),
-        pastAlarms: bookmark(z.guid()),
         logbook: bookmark(z.guid()),
         assets: bookmark(text(1, 1000)),
       }),
     })
     .optional(),
+  /** Present during a first sync: its next stream, and the last id sent of that. */
+  backfill: z
+    .object({ stream: z.int().min(0), after: text(1, 1000).optional() })
+    .optional(),
 });
 
-export type Position = Pick<z.infer<typeof cursorSchema>, 'since' | 'round'>;
+export type Position = Omit<z.infer<typeof cursorSchema>, 'owner' | 'day'>;
 export type Bookmarks = NonNullable<Position['round']>['after'];
 export type Bookmark = [revision: number, id: string];
 

@@ -1,7 +1,7 @@
-import type { SyncPage } from '@fault-tracker/contract';
+import { isCurrent, type SyncPage } from '@fault-tracker/contract';
 import DataLoader from 'dataloader';
 import { getTableName } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { differenceBy, memoize } from 'es-toolkit';
 
 import { iso } from '../../core/clock';
 import type { SyncParts, SyncSource, SyncStream } from '../../core/feature';
@@ -9,8 +9,9 @@ import type { Runtime } from '../../core/runtime';
 import type { OrgTable, RowOf } from '../../core/scope/reader';
 import type { Scope } from '../../core/scope/scope';
 import { clocks } from '../../core/tables';
-import { readAssetRows } from '../assets/sync-rows';
+import { readPlaceRows } from '../assets/sync-rows';
 import { FEED_TABLES, readFeedHealth } from '../feed/health';
+import { BACKFILL, BACKFILL_ROWS } from './backfill';
 import { ReadCache } from './cache';
 import {
   cursorOf,
@@ -19,7 +20,7 @@ import {
   type Bookmarks,
   type Position,
 } from './cursor';
-import { PAGED_STREAMS, type PagedStream } from './streams';
+import { PAGED_STREAMS, type Records } from './streams';
 
 /** How old a shared page's `serverTime` may be. */
 const PAGE_AGE_MS = 250;
@@ -51,8 +52,17 @@ const dueStreamsOf = (pull: Pull) =>
   (Object.keys(PAGED_STREAMS) as StreamName[]).filter((name) =>
     pull.round
       ? pull.round.after[name]
-      : hasChanged(pull, PAGED_STREAMS[name].tables),
+      : pull.since > 0 && hasChanged(pull, PAGED_STREAMS[name].tables),
   );
+
+const backfillLeftAt = ({ backfill }: Pick<Position, 'backfill'>) =>
+  backfill ? BACKFILL.slice(backfill.stream) : [];
+
+const joined = (chunks: Partial<Records>[]): Records => ({
+  alarms: chunks.flatMap((chunk) => chunk.alarms ?? []),
+  entries: chunks.flatMap((chunk) => chunk.entries ?? []),
+  assets: chunks.flatMap((chunk) => chunk.assets ?? []),
+});
 
 /** Builds the answers of GET /sync, reading only the tables that changed. */
 export class PageReader {
@@ -88,8 +98,7 @@ export class PageReader {
       : undefined;
     const reset = Boolean(cursor) && !position;
     const pull = {
-      since: 0,
-      ...position,
+      ...(position ?? { since: 0, backfill: { stream: 0 } }),
       scope,
       userId,
       revisions,
@@ -106,6 +115,7 @@ export class PageReader {
     const isShared = [
       ...sources,
       ...streams.map((name) => PAGED_STREAMS[name]),
+      ...backfillLeftAt(pull),
     ].every(({ audience }) => audience === 'organisation');
     if (!isShared) return readPage();
     const period = Math.floor(nowMs / PAGE_AGE_MS);
@@ -142,7 +152,7 @@ export class PageReader {
       Object.assign(parts, await this.#readStream(pull, name, source, since));
     }
     const { removedGuides = [], guides = [], ...wholeParts } = parts;
-    const { after, entries, ...records } = await this.#readRecords(
+    const { after, backfill, entries, ...records } = await this.#readRecords(
       pull,
       streams,
     );
@@ -150,9 +160,12 @@ export class PageReader {
     const upTo = round?.upTo ?? revisions.revision;
     const isOver = Object.values(after).every((bookmark) => !bookmark);
     const next = isOver ? { since: upTo } : { since, round: { upTo, after } };
+    const hasAllChanges = isOver && upTo === revisions.revision;
+    const [unsent] = backfillLeftAt({ backfill });
     return {
-      cursor: cursorOf(owner, next, nowMs),
-      hasMore: !isOver || upTo < revisions.revision,
+      cursor: cursorOf(owner, { ...next, backfill }, nowMs),
+      hasMore: !hasAllChanges || !!unsent,
+      hasAllAlarms: hasAllChanges && unsent?.kind !== 'openAlarms',
       reset,
       serverTime: iso(nowMs),
       feed: await this.#readFeedHealth(pull),
@@ -179,26 +192,60 @@ export class PageReader {
   async #readRecords(pull: Pull, due: StreamName[]) {
     const { scope, since, round } = pull;
     const after: Bookmarks = {};
-    const next = async <Row>(name: StreamName, stream: PagedStream<Row>) => {
-      if (!due.includes(name)) return [];
+    const changes = [];
+    for (const name of due) {
       const start = { since, after: round?.after[name] };
-      const chunk = await this.#readStream(pull, name, stream, start);
+      const chunk = await this.#readStream(
+        pull,
+        name,
+        PAGED_STREAMS[name],
+        start,
+      );
       after[name] = chunk.last;
-      return chunk.rows;
-    };
-
-    const live = await next('alarms', PAGED_STREAMS.alarms);
-    const past =
-      since === 0 ? await next('pastAlarms', PAGED_STREAMS.pastAlarms) : [];
-    const entries = await next('logbook', PAGED_STREAMS.logbook);
-    let assetRows = await next('assets', PAGED_STREAMS.assets);
-
-    // So that a large network's first page can already say what and where.
-    if (since === 0 && !round && after.assets) {
-      const missing = new Set(live.map(({ assetId }) => assetId));
-      for (const [id] of assetRows) missing.delete(id);
-      assetRows = [...assetRows, ...(await readAssetRows(scope, missing))];
+      changes.push(chunk);
     }
-    return { after, entries, alarms: [...live, ...past], assets: assetRows };
+    const { chunks, backfill } = await this.#readBackfill(pull);
+    const records = joined([...chunks, ...changes]);
+
+    // Until the phone has the register, an open alarm brings its own place.
+    const open = backfill ? records.alarms.filter(isCurrent) : [];
+    if (open.length > 0) {
+      const ids = open.map(({ assetId }) => assetId);
+      const places = await readPlaceRows(scope, ids);
+      records.assets.push(
+        ...differenceBy(places, records.assets, ([id]) => id),
+      );
+    }
+    return { ...records, after, backfill };
+  }
+
+  /** Reads on, stream after stream, until the page is full. */
+  async #readBackfill(pull: Pull) {
+    const chunks: Partial<Records>[] = [];
+    let after = pull.backfill?.after;
+    let room = 1;
+    for (const source of backfillLeftAt(pull)) {
+      const stream = BACKFILL.indexOf(source);
+      const size = BACKFILL_ROWS[source.kind];
+      const count = Math.round(room * size);
+      // One row more tells whether the stream goes on.
+      const range = { after, limit: count + 1 };
+      const rows = await this.#readStream(
+        pull,
+        `backfill ${stream}`,
+        source,
+        range,
+      );
+      const sent = rows.slice(0, count);
+      chunks.push({ [source.part]: sent });
+      if (rows.length > count) {
+        const last = sent.at(-1);
+        after = Array.isArray(last) ? last[0] : last?.id;
+        return { chunks, backfill: { stream, after } };
+      }
+      after = undefined;
+      room = Math.max(0, room - sent.length / size);
+    }
+    return { chunks };
   }
 }

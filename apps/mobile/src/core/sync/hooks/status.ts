@@ -2,8 +2,14 @@ import type { QueuedWrite } from '../queue/queued-write';
 import { remediesIn } from '../view/selectors';
 import { useView, useViewList } from './use-view';
 
-/** Null until the first sync is complete. */
+/** Null until the first sync has brought every current alarm. */
 export const useLastSyncAt = () => useView(({ lastSyncAt }) => lastSyncAt);
+
+/** Until then, the current alarms are only the most urgent, and cannot be counted. */
+export const useHasAllAlarms = () => useView(({ lastSyncAt }) => !!lastSyncAt);
+
+/** Whether the first sync has also brought the assets, entries and closed alarms. */
+export const useHasAllData = () => useView(({ hasAllData }) => hasAllData);
 
 export const useIsOnline = () =>
   useView(({ connection }) => connection !== 'offline');

@@ -1,4 +1,8 @@
-import { MAX_BATCH_WRITES, mediaApi } from '@fault-tracker/contract';
+import {
+  accountsApi,
+  MAX_BATCH_WRITES,
+  mediaApi,
+} from '@fault-tracker/contract';
 import { err, ok } from 'neverthrow';
 
 import {
@@ -147,6 +151,9 @@ export class Sender {
     const photo = this.nextPhoto(write);
     if (!photo) return ok();
     const file = await photos.file(photo);
+    // A photo takes the open connection and fills a weak link. This opens a
+    // second one first, or the next close would have to queue twice.
+    void api.call(accountsApi.me, {});
     const uploaded = file.isOk()
       ? await api.call(
           mediaApi.upload,

@@ -23,6 +23,7 @@ const manifestSchema = z.object({
   progress: z.object({
     cursor: z.string().nullable(),
     isComplete: z.boolean(),
+    isBackfilling: z.boolean().default(false),
     lastSyncAt: z.string().nullable(),
     feed: feedHealthSchema.nullable(),
     apiVersion: z.number().default(1),

@@ -40,7 +40,9 @@ export interface Progress {
   cursor: string | null;
   /** No page was left to fetch at this cursor. */
   isComplete: boolean;
-  /** The server's time at the end of the last complete sync. */
+  /** The first sync has begun, and has not yet brought everything. */
+  isBackfilling: boolean;
+  /** The server's time when the replica last had every current alarm. */
   lastSyncAt: string | null;
   feed: FeedHealth | null;
   /** That of the app that read up to this cursor. */
@@ -71,6 +73,7 @@ export class Replica {
   progress: Progress = {
     cursor: null,
     isComplete: false,
+    isBackfilling: false,
     lastSyncAt: null,
     feed: null,
     apiVersion: API_VERSION,
@@ -103,11 +106,12 @@ export class Replica {
     this.removeEntries(page.removed.logbook);
     for (const entry of page.logbook) this.putEntry(entry);
 
-    const { feed, lastSyncAt } = this.progress;
+    const { cursor, feed, isBackfilling, lastSyncAt } = this.progress;
     this.progress = {
       cursor: page.cursor,
       isComplete: !page.hasMore,
-      lastSyncAt: page.hasMore ? lastSyncAt : page.serverTime,
+      isBackfilling: page.hasMore && (isBackfilling || cursor === null),
+      lastSyncAt: page.hasAllAlarms ? page.serverTime : lastSyncAt,
       feed: isSame(feed, page.feed) ? feed : page.feed,
       apiVersion: API_VERSION,
     };

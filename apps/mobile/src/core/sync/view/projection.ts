@@ -56,6 +56,7 @@ export class Projection {
       removedEntryIds: reference.removedEntryIds,
       feed: progress.feed,
       lastSyncAt: progress.lastSyncAt,
+      hasAllData: progress.lastSyncAt !== null && !progress.isBackfilling,
       writes,
     };
   }

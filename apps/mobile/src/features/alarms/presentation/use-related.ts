@@ -3,21 +3,22 @@
 
 import { useMemo } from 'react';
 
-import { useAssetLayout, useCurrentAlarms } from '@/core/sync';
+import { useAssetLayout, useCurrentAlarms, useHasAllAlarms } from '@/core/sync';
 
 import { relatedAlarmsIn } from '../domain/related';
 
 /** Finds the current alarms that were raised together with a given one. */
 export function useRelatedAlarms() {
   const alarms = useCurrentAlarms();
+  const hasAll = useHasAllAlarms();
   const layout = useAssetLayout();
   return useMemo(
     () =>
-      relatedAlarmsIn(alarms, (assetId) =>
+      relatedAlarmsIn(hasAll ? alarms : [], (assetId) =>
         layout.assets
           .ancestors(assetId)
           .find(({ level }) => level === 'section'),
       ),
-    [alarms, layout],
+    [alarms, hasAll, layout],
   );
 }

@@ -1,4 +1,8 @@
-import type { PushMessage, User } from '@fault-tracker/contract';
+import {
+  isCurrent,
+  type PushMessage,
+  type User,
+} from '@fault-tracker/contract';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { partition } from 'es-toolkit/array/partition';
 
@@ -16,15 +20,20 @@ import type { Replica } from '../domain/replica';
 import { alertsSince, stillRelevant } from '../domain/replica-news';
 import { createUnseenMark } from './unseen-mark';
 
-const snapshotOf = ({ alarms, messages, lastSyncAt }: View) => ({
+const snapshotOf = ({ alarms, messages, lastSyncAt, hasAllData }: View) => ({
   alarms: new Map(alarms.all().map((alarm) => [alarm.id, alarm])),
   messages,
   lastSyncAt,
+  hasAllData,
 });
 type Snapshot = ReturnType<typeof snapshotOf>;
 
 /** The snapshot as if nothing that was stored after a time had arrived. */
-const rewound = ({ alarms, messages }: Snapshot, to: string): Snapshot => ({
+const rewound = (
+  { alarms, messages, hasAllData }: Snapshot,
+  to: string,
+): Snapshot => ({
+  hasAllData,
   alarms: new Map(
     [...alarms].map(([id, alarm]) => [
       id,
@@ -92,6 +101,12 @@ export function watchReplica(
     isMissed: boolean,
   ) {
     const replica = replicaOf(now, user, clock.now());
+    // The closed alarms with which a first sync ends are history, not news.
+    if (!earlier.hasAllData) {
+      replica.alarms = replica.alarms.filter(
+        (alarm) => isCurrent(alarm) || earlier.alarms.has(alarm.id),
+      );
+    }
     const alerts = alertsSince(earlier.alarms, replica);
     const messages = differenceBy(
       now.messages,

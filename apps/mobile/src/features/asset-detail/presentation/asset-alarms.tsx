@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Section, Text } from '@/core/components';
 import { openTab } from '@/core/routing';
-import { useAsset, useCurrentAlarms } from '@/core/sync';
+import { useAsset, useCurrentAlarms, useHasAllAlarms } from '@/core/sync';
 import { AlarmRow } from '@/features/alarms/presentation/alarm-row';
 import { useHistory } from '@/features/alarms/presentation/use-history';
 
 const HISTORY_SHOWN = 3;
 
 export function ActiveAlarms({ assetId }: { assetId: string }) {
-  const { t } = useTranslation('assets');
+  const { t } = useTranslation(['assets', 'common']);
+  const hasAll = useHasAllAlarms();
   const alarms = useCurrentAlarms().filter((each) => each.assetId === assetId);
   const isRetired = useAsset(assetId)?.retired;
   return (
@@ -19,9 +20,9 @@ export function ActiveAlarms({ assetId }: { assetId: string }) {
       {alarms.map((alarm) => (
         <AlarmRow key={alarm.id} ofAsset alarm={alarm} />
       ))}
-      {alarms.length === 0 && (
+      {(!hasAll || alarms.length === 0) && (
         <Text variant="detail" muted>
-          {t('active.none')}
+          {t(hasAll ? 'active.none' : 'common:loading')}
         </Text>
       )}
       {!isRetired && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CutShortNote, EmptyState, List } from '@/core/components';
 import { useAssetSearch } from '@/core/sync';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
 import { AssetListRow } from './asset-list-row';
 
@@ -18,17 +19,21 @@ export function AssetMatches({ text, onPick }: AssetMatchesProps) {
   const searched = useDeferredValue(text);
   const { found, isCutShort } = useAssetSearch(searched);
   return (
-    <List
-      data={found}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <AssetListRow id={item.id} onPress={onPick} />}
-      ListFooterComponent={isCutShort ? <CutShortNote /> : null}
-      ListEmptyComponent={
-        <EmptyState
-          icon={Search}
-          title={t(searched ? 'picker.none' : 'picker.prompt')}
-        />
-      }
-    />
+    <AfterFirstSync>
+      <List
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <AssetListRow id={item.id} onPress={onPick} />
+        )}
+        ListFooterComponent={isCutShort ? <CutShortNote /> : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Search}
+            title={t(searched ? 'picker.none' : 'picker.prompt')}
+          />
+        }
+      />
+    </AfterFirstSync>
   );
 }

@@ -84,9 +84,9 @@ export function createGuidePictures(
       let isRunning = true;
       let seen: Guide[] | null = null;
       const unsubscribe = sync.view.subscribe(
-        ({ guides, connection, lastSyncAt }) => {
+        ({ guides, connection, hasAllData }) => {
           const latest =
-            connection === 'online' && lastSyncAt ? guides.all() : null;
+            connection === 'online' && hasAllData ? guides.all() : null;
           if (latest && !shallow(latest, seen)) {
             // A picture that is not kept is still shown online.
             inTurn(() => update(latest, () => isRunning)).catch(

@@ -22,7 +22,7 @@ export function createTrackRepository(sources: Sources): TrackRepository {
   const readStored = () => storage.get(KEYS.tracks).catch(() => null);
 
   async function download() {
-    const tracks = await api.call(tracksApi.get, {});
+    const tracks = await api.call(tracksApi.get, {}, { isLarge: true });
     if (tracks.isOk()) {
       // On a full disk the lines are shown all the same, and fetched again.
       const text = encode(FORMAT, tracks.value);
@@ -46,10 +46,11 @@ export function createTrackRepository(sources: Sources): TrackRepository {
     keepCurrent() {
       let checked: string | null = null;
       const unsubscribe = sync.view.subscribe(
-        ({ tracksVersion, connection }) => {
+        ({ tracksVersion, connection, hasAllData }) => {
           if (connection !== 'online') checked = null;
           if (connection !== 'online' || !tracksVersion) return;
-          if (tracksVersion === checked) return;
+          // On a weak signal the lines would hold up the first alarms.
+          if (!hasAllData || tracksVersion === checked) return;
           checked = tracksVersion;
           void inTurn(async () => {
             // Searching the text spares each start the parsing of a megabyte.

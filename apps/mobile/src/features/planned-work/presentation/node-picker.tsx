@@ -18,6 +18,7 @@ import {
   useAssetSearch,
   useChildrenLookup,
 } from '@/core/sync';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { dotted } from '@/core/translations';
 
 interface NodePickerProps {
@@ -81,7 +82,7 @@ function NodeSearch({ onPick }: { onPick: (nodeId: string) => void }) {
   );
   const { found: assets, isCutShort } = useAssetSearch(searched);
   return (
-    <>
+    <AfterFirstSync>
       <SearchField
         label={t('form.search')}
         value={text}
@@ -96,7 +97,7 @@ function NodeSearch({ onPick }: { onPick: (nodeId: string) => void }) {
           <EmptyState icon={Search} title={t('form.noMatch')} />
         }
       />
-    </>
+    </AfterFirstSync>
   );
 }
 

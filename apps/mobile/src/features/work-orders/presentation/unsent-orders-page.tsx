@@ -17,6 +17,7 @@ import {
   Text,
 } from '@/core/components';
 import { useAsset, useUser } from '@/core/sync';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { dotted, useFormat } from '@/core/translations';
 import { openAlarm } from '@/features/alarms/presentation/alarm-row';
 import { useAlarmCommand } from '@/features/alarms/presentation/use-alarm-command';
@@ -43,18 +44,20 @@ export function UnsentOrdersPage() {
         )
       }
     >
-      <List
-        data={alarms}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <UnsentOrderRow alarm={item} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon={ClipboardCheck}
-            title={t('list.empty')}
-            message={t('list.emptyMessage')}
-          />
-        }
-      />
+      <AfterFirstSync>
+        <List
+          data={alarms}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <UnsentOrderRow alarm={item} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={ClipboardCheck}
+              title={t('list.empty')}
+              message={t('list.emptyMessage')}
+            />
+          }
+        />
+      </AfterFirstSync>
     </Page>
   );
 }

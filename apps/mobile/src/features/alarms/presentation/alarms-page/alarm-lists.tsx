@@ -22,7 +22,7 @@ import {
   SegmentedControl,
   Shimmer,
 } from '@/core/components';
-import { useAssetCounts, useRefresh } from '@/core/sync';
+import { useAssetCounts, useHasAllData, useRefresh } from '@/core/sync';
 import { spacing } from '@/core/theme';
 import { useFormat } from '@/core/translations';
 import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
@@ -178,7 +178,7 @@ export function HistoricList({
 function AssetsLink({ status }: { status: AssetStatus }) {
   const { t } = useTranslation(['alarms', 'assets']);
   const count = useAssetCounts()[status];
-  if (count === 0) return null;
+  if (!useHasAllData() || count === 0) return null;
   return (
     <ListRow
       {...ASSET_STATUS_LOOKS[status]}

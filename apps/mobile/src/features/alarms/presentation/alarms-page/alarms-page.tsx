@@ -3,7 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page, SegmentedControl } from '@/core/components';
-import { useAssetLookup, useCurrentAlarms, useLastSyncAt } from '@/core/sync';
+import {
+  useAssetLookup,
+  useCurrentAlarms,
+  useHasAllAlarms,
+  useHasAllData,
+} from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { useFormat } from '@/core/translations';
 
@@ -34,7 +39,9 @@ export function AlarmsPage() {
     view === 'current' ? filterAlarms(inScope, filter, findAsset) : [];
   const selection = useSelection(alarms);
   const summary = useHistorySummary(filter);
-  const hasSynced = useLastSyncAt() !== null;
+  const hasAllAlarms = useHasAllAlarms();
+  const hasAllData = useHasAllData();
+  const isComplete = view === 'current' ? hasAllAlarms : hasAllData;
 
   function describeList() {
     if (view === 'historic') {
@@ -58,8 +65,8 @@ export function AlarmsPage() {
       tab
       scroll={false}
       title={t('common:tabs.alarms')}
-      subtitle={hasSynced ? describeList() : undefined}
-      loading={!hasSynced}
+      subtitle={isComplete ? describeList() : t('incomplete')}
+      loading={!isComplete}
       action={
         isSelecting ? (
           <StopSelecting selection={selection} />
@@ -81,7 +88,7 @@ export function AlarmsPage() {
         onChange={(view) => filtering.onChange({ view })}
       />
       <FilterBar {...filtering} />
-      <AfterFirstSync>
+      <AfterFirstSync isEnough={isComplete || alarms.length > 0}>
         {view === 'current' ? (
           <CurrentList {...filtering} alarms={alarms} selection={selection} />
         ) : (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Page, SearchField } from '@/core/components';
 import { useRouteParams } from '@/core/routing';
-import { useAssetCounts, usePrepareSearch } from '@/core/sync';
+import { useAssetCounts, useHasAllData, usePrepareSearch } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 
 import { AssetMatches } from '../asset-matches';
@@ -18,12 +18,13 @@ export function AssetsPage() {
   const { t } = useTranslation(['assets', 'common']);
   const status = assetStatusSchema.safeParse(useRouteParams().status).data;
   const count = Object.values(useAssetCounts()).reduce((a, b) => a + b);
+  const isCounted = useHasAllData() && count > 0;
   return (
     <Page
       tab
       scroll={false}
       title={t('common:tabs.assets')}
-      subtitle={count > 0 ? t('count', { count }) : undefined}
+      subtitle={isCounted ? t('count', { count }) : undefined}
     >
       <AfterFirstSync>
         {count === 0 ? (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, goBack, Page } from '@/core/components';
 import { type OpenDraft, useDraft } from '@/core/drafts';
 import { useRouteParams } from '@/core/routing';
-import { useLastSyncAt } from '@/core/sync';
+import { useHasAllData } from '@/core/sync';
 import { useServices } from '@/wiring';
 
 import {
@@ -31,7 +31,7 @@ interface EditorProps {
 
 function Editor({ target, draft }: EditorProps) {
   const { clock, sync } = useServices();
-  const hasSynced = useLastSyncAt() !== null;
+  const hasSynced = useHasAllData();
   const start = () =>
     draft.kept
       ? resumeEntry(draft.kept, clock.now())

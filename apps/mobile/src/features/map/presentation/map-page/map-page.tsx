@@ -2,7 +2,7 @@ import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/core/components';
-import { useHasAssets, useLastSyncAt } from '@/core/sync';
+import { useHasAssets, useHasAllData } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { NoAssets } from '@/features/assets/presentation/no-assets';
 
@@ -12,7 +12,7 @@ const NetworkMap = lazy(async () => ({
 
 export function MapPage() {
   const { t } = useTranslation();
-  const isSynced = useLastSyncAt() !== null;
+  const isSynced = useHasAllData();
   const hasAssets = useHasAssets();
   if (!isSynced || !hasAssets) {
     return (

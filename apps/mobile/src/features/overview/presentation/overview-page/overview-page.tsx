@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page } from '@/core/components';
 import {
+  useHasAllData,
   useHasAssets,
   useLastSyncAt,
   useRefresh,
@@ -20,7 +21,7 @@ import { UnsentOrdersBanner } from '@/features/work-orders/presentation/unsent-o
 
 import { RejectedEventsBanner, StillFailingBanner } from './banners';
 import { EquipmentBar } from './equipment-bar';
-import { NewestAlarms } from './newest-alarms';
+import { FirstAlarms, NewestAlarms } from './newest-alarms';
 import { UntakenBanner, YourAlarms } from './responsibilities';
 import { SeverityCounts } from './severity-counts';
 
@@ -31,12 +32,13 @@ export function OverviewPage() {
   const hasFailed = !!useSyncFailure();
   const refresh = useRefresh();
   const hasAssets = useHasAssets();
+  const hasAllData = useHasAllData();
   return (
     <Page
       tab
       title={t('common:tabs.overview')}
       subtitle={
-        lastSyncAt
+        lastSyncAt && hasAllData
           ? t('synced', { time: format.when(lastSyncAt) })
           : t(hasFailed ? 'notSynced' : 'firstSync')
       }
@@ -49,28 +51,34 @@ export function OverviewPage() {
           onPress={refresh.onRefresh}
         />
       }
-      loading={!(lastSyncAt || hasFailed) || refresh.refreshing}
+      loading={!(hasAllData || hasFailed) || refresh.refreshing}
       {...refresh}
     >
-      <AfterFirstSync>
-        <OpenFixes />
-        <UntakenBanner />
-        <SilentFeedBanner />
-        <NotificationBanner />
-        <NoMaintainerBanner />
-        <PlannedWorkBanners />
-        <RejectedEventsBanner />
-        <UnsentOrdersBanner />
-        {hasAssets ? (
+      <AfterFirstSync isEnough={hasAssets}>
+        {lastSyncAt ? (
           <>
-            <YourAlarms />
-            <SeverityCounts />
-            <EquipmentBar />
-            <StillFailingBanner />
-            <NewestAlarms />
+            <OpenFixes />
+            <UntakenBanner />
+            <SilentFeedBanner />
+            <NotificationBanner />
+            <NoMaintainerBanner />
+            <PlannedWorkBanners />
+            <RejectedEventsBanner />
+            {hasAllData && <UnsentOrdersBanner />}
+            {hasAssets ? (
+              <>
+                <YourAlarms />
+                <SeverityCounts />
+                {hasAllData && <EquipmentBar />}
+                {hasAllData && <StillFailingBanner />}
+                <NewestAlarms />
+              </>
+            ) : (
+              <NoAssets />
+            )}
           </>
         ) : (
-          <NoAssets />
+          <FirstAlarms />
         )}
       </AfterFirstSync>
     </Page>

@@ -1,0 +1,115 @@
+import { RECENTLY_CLOSED, SEVERITIES } from '@fault-tracker/contract';
+import { subDays } from 'date-fns/subDays';
+import { and, desc, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
+
+import type { SyncStream } from '../../core/feature';
+import type { Reader } from '../../core/scope/reader';
+import type { Scope } from '../../core/scope/scope';
+import {
+  alarmIsClosed,
+  alarmIsLive,
+  alarmIsOpen,
+  alarms,
+} from '../alarms/tables';
+import { ASSET_TABLES, readAssetRowsAfter } from '../assets/sync-rows';
+import { logbookEntries } from '../logbook/tables';
+import { unsentOrders } from '../work-orders/tables';
+import type { Records } from './streams';
+
+/** So many of one kind fill a page: about two seconds on a weak signal. */
+export const BACKFILL_ROWS = {
+  openAlarms: 500,
+  logbook: 500,
+  assets: 5000,
+  closedAlarms: 1000,
+};
+
+interface Range {
+  /** The id of the last row sent. */
+  after?: string;
+  limit: number;
+}
+
+type BackfillStream = SyncStream<Range, Records[keyof Records][number][]> & {
+  part: keyof Records;
+  kind: keyof typeof BACKFILL_ROWS;
+};
+
+/** Ids begin with the time. As text, they keep the planner from walking all of history. */
+async function newestFirst<Table extends typeof alarms | typeof logbookEntries>(
+  scope: Reader,
+  table: Table,
+  where: SQL | undefined,
+  { after, limit }: Range,
+) {
+  const id = sql`${table.id}::text`;
+  return scope
+    .select(table, and(where, after ? lt(id, after) : undefined))
+    .orderBy(desc(id))
+    .limit(limit);
+}
+
+/** Those closed lately, those still failing, and those whose work order is unsent. */
+function isKeptThoughClosed(scope: Scope) {
+  const cutoff = subDays(scope.now, RECENTLY_CLOSED.days).toISOString();
+  const idsWhere = (where: SQL | undefined) =>
+    sql`select id from ${alarms} where ${scope.owns(alarms, where)}`;
+  return sql`${alarmIsClosed} and ${alarms.id} = any(array(
+    (${idsWhere(and(alarmIsClosed, gt(alarms.closedAt, cutoff)))}
+      order by closed_at desc limit ${RECENTLY_CLOSED.count})
+    union ${idsWhere(alarmIsLive)}
+    union ${idsWhere(sql`work_order_sync = 'failed'`)}
+    union select id from ${unsentOrders} where ${scope.owns(unsentOrders)}))`;
+}
+
+/** The user's own entries, and those on open alarms. */
+function isKeptEntry(scope: Reader, userId: string) {
+  const { authorId, alarmId, deleted } = logbookEntries;
+  const onOpenAlarm = sql`${alarmId} = any(array(
+    select id from ${alarms} where ${scope.owns(alarms, alarmIsOpen)}))`;
+  return and(eq(deleted, false), or(eq(authorId, userId), onOpenAlarm));
+}
+
+/**
+ * What a first sync sends, the most urgent first. Every page also has the
+ * changes since the one before, so a row that moves meanwhile is not lost.
+ */
+export const BACKFILL: BackfillStream[] = [
+  ...SEVERITIES.map((severity): BackfillStream => ({
+    kind: 'openAlarms',
+    part: 'alarms',
+    audience: 'organisation',
+    tables: [alarms],
+    read: (scope, range) =>
+      newestFirst(
+        scope,
+        alarms,
+        and(alarmIsOpen, eq(alarms.severity, severity)),
+        range,
+      ),
+  })),
+  {
+    kind: 'logbook',
+    part: 'entries',
+    audience: 'user',
+    tables: [logbookEntries],
+    read: (scope, range, userId) =>
+      newestFirst(scope, logbookEntries, isKeptEntry(scope, userId), range),
+  },
+  {
+    kind: 'assets',
+    part: 'assets',
+    audience: 'organisation',
+    tables: ASSET_TABLES,
+    read: (scope, { after = '', limit }) =>
+      readAssetRowsAfter(scope, after, limit),
+  },
+  {
+    kind: 'closedAlarms',
+    part: 'alarms',
+    audience: 'organisation',
+    tables: [alarms],
+    read: (scope, range) =>
+      newestFirst(scope, alarms, isKeptThoughClosed(scope), range),
+  },
+];
