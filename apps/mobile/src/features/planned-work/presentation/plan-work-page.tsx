@@ -35,10 +35,9 @@ const schema = plannedWorkApi.create.body
 
 export function PlanWorkPage() {
   const { t } = useTranslation('plannedWork');
-  const { plannedWork, newId } = useServices();
+  const { plannedWork } = useServices();
   const showFailure = useFailureNotice(t('form.notSaved'));
-  // The same id for every try, so that a lost reply plans nothing twice.
-  const [id] = useState(() => newId());
+  const [save] = useState(() => plannedWork.createSaver());
   const [isSaved, setSaved] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
@@ -54,8 +53,8 @@ export function PlanWorkPage() {
   }, [isSaved]);
 
   const submit = handleSubmit(async ({ period: { from, until }, ...work }) => {
-    const body = { ...work, id, from: from ?? undefined, until };
-    setSaved(showFailure(await plannedWork.create(body)).isOk());
+    const body = { ...work, from: from ?? undefined, until };
+    setSaved(showFailure(await save(body)).isOk());
   });
 
   return (
