@@ -12,3 +12,6 @@ export function openTab(href: Href) {
   if (router.canDismiss()) router.dismissTo(href);
   else router.navigate(href);
 }
+
+export const alarmHref = (id: string) =>
+  ({ pathname: '/alarm/[id]', params: { id } }) as const;

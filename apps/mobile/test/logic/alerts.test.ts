@@ -208,6 +208,7 @@ test('a message for the user is shown once, by sync or by push', async () => {
     stored('other', []),
   ];
   await raise();
+  await expect.poll(() => script.shown).toHaveLength(1);
   script.receive({ messageId: 'own', severity: 'critical' });
   expect(await shown()).toMatchObject([
     { ...text, message: { messageId: 'own' } },

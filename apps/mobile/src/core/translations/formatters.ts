@@ -95,6 +95,4 @@ export function formattersFor(tag: string): Formatters {
   return (byLanguage[language] ??= createFormatters(language));
 }
 
-/** Joins the parts that are present with a middle dot. */
-export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
+export { dotted } from '@fault-tracker/contract';

@@ -1,7 +1,12 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles, sizes, spacing } from '@/core/theme';
+import { sizes, spacing } from '@/core/theme';
 
 import { NoticeCard } from './notice-card';
 import type { ShownNotice } from './overlay-store';
@@ -10,7 +15,6 @@ import type { ShownNotice } from './overlay-store';
 const MAX_SHARE_OF_SCREEN = 0.65;
 
 export function NoticeStack({ notices }: { notices: ShownNotice[] }) {
-  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
 
@@ -29,7 +33,7 @@ export function NoticeStack({ notices }: { notices: ShownNotice[] }) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
     left: 0,
@@ -39,4 +43,4 @@ const useStyles = makeStyles(() => ({
   },
   list: { width: '100%', maxWidth: sizes.pageWidth, flexGrow: 0 },
   content: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.lg },
-}));
+});

@@ -1,8 +1,8 @@
 import {
+  type Actor,
   type Alarm,
   isCurrent,
   refusalOf,
-  type User,
 } from '@fault-tracker/contract';
 
 import {
@@ -12,8 +12,6 @@ import {
 
 export type ActionName =
   'acknowledge' | 'take' | 'assign' | 'hold' | 'release' | 'fix' | 'close';
-
-type Actor = Pick<User, 'id' | 'role'>;
 
 interface FixState {
   hasGuide: boolean;

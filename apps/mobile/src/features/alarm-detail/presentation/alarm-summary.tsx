@@ -34,7 +34,7 @@ export function AlarmSummary({
         <AlarmMarks alarm={alarm} />
       </Row>
       {alarm.closedAt ? (
-        <Outcome alarm={alarm} closedAt={alarm.closedAt} />
+        <Resolution alarm={alarm} closedAt={alarm.closedAt} />
       ) : (
         <Column gap="xs">
           <Text headingLevel={2} variant="heading">
@@ -47,7 +47,7 @@ export function AlarmSummary({
   );
 }
 
-function Outcome({ alarm, closedAt }: { alarm: Alarm; closedAt: string }) {
+function Resolution({ alarm, closedAt }: { alarm: Alarm; closedAt: string }) {
   const { t } = useTranslation('alarms');
   const format = useFormat();
   return (

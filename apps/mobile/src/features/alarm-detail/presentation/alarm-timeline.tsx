@@ -1,4 +1,4 @@
-import type { Alarm } from '@fault-tracker/contract';
+import { type Alarm, joinParts } from '@fault-tracker/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -45,9 +45,7 @@ export function AlarmTimeline({ alarm }: { alarm: Alarm }) {
       ...look,
       key: String(index),
       at: event.at,
-      detail: [format.when(event.at), actor, note, doubt]
-        .filter(Boolean)
-        .join(', '),
+      detail: joinParts(', ', format.when(event.at), actor, note, doubt),
       extra: queuedTimes.includes(event.at) && <QueuedBadge />,
     };
   });

@@ -1,4 +1,4 @@
-import { type AlarmEvent, loserOf } from '@fault-tracker/contract';
+import { type AlarmEvent, joinParts, loserOf } from '@fault-tracker/contract';
 import type { TFunction } from 'i18next';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -37,9 +37,6 @@ interface Wording {
   /** The length of an entry's path now; the event has only its first. */
   stepsIn: (entryId: string) => number | undefined;
 }
-
-const listed = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(', ');
 
 export function describeEvent(
   event: AlarmEvent,
@@ -102,7 +99,8 @@ export function describeEvent(
         User,
         'action',
         t('event.assigned'),
-        listed(
+        joinParts(
+          ', ',
           t('event.assignee', { name: nameOf(event.assigneeId) }),
           takenFrom,
         ),
@@ -118,21 +116,25 @@ export function describeEvent(
               ? 'event.resumed'
               : 'event.taken',
         ),
-        listed(takenFrom, event.note),
+        joinParts(', ', takenFrom, event.note),
       );
     case 'released':
       return stop(
         UserX,
         'major',
         t(event.actorId ? 'event.released' : 'event.releasedByServer'),
-        listed(takenFrom, event.note),
+        joinParts(', ', takenFrom, event.note),
       );
     case 'held':
       return stop(
         Pause,
         'neutral',
         t('event.held'),
-        listed(t('event.until', { time: when(event.until) }), event.reason),
+        joinParts(
+          ', ',
+          t('event.until', { time: when(event.until) }),
+          event.reason,
+        ),
       );
     case 'logged': {
       if (event.guidedSteps === 0)

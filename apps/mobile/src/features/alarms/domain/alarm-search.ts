@@ -6,6 +6,8 @@ import {
   searchTextOf,
 } from '@fault-tracker/contract';
 
+export type FindAsset = (id: string) => Asset | undefined;
+
 /** Kept for as long as the record is, so that typing folds nothing twice. */
 const searchTexts = new WeakMap<Alarm | Asset, string>();
 
@@ -16,11 +18,7 @@ function textOf(record: Alarm | Asset, values: string[]) {
 }
 
 /** By the asset's name, id or place, the fault code, the reference or the work order. */
-export function isFoundBy(
-  words: string[],
-  alarm: Alarm,
-  findAsset: (id: string) => Asset | undefined,
-) {
+export function isFoundBy(words: string[], alarm: Alarm, findAsset: FindAsset) {
   let text = textOf(alarm, [alarm.faultCode, alarm.assetId]);
   let node = findAsset(alarm.assetId);
   while (node) {

@@ -5,7 +5,7 @@ import {
   isSameFaultCode,
   type Page,
 } from '@fault-tracker/contract';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import type { Outcome } from '@/core/failures';
 import { newestFirst } from '@/core/sync/replica/alarm-order';
@@ -17,7 +17,7 @@ export interface AlarmHistory {
 }
 
 export const REPEAT_WINDOW_DAYS = 30;
-const REPEAT_WINDOW = REPEAT_WINDOW_DAYS * 24 * 60 * 60_000;
+const REPEAT_WINDOW = REPEAT_WINDOW_DAYS * millisecondsInDay;
 
 const raised = (alarm: Alarm) => Date.parse(alarm.raisedAt);
 

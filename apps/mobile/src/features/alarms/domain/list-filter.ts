@@ -10,7 +10,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 
-import { isFoundBy } from './alarm-search';
+import { type FindAsset, isFoundBy } from './alarm-search';
 import { stillFailingFaults } from './still-failing';
 
 /** A value that makes no sense is dropped: these come from links. */
@@ -78,8 +78,6 @@ export function toHistoryFilter({
     to: to && endOfDay(parseISO(to)).toISOString(),
   };
 }
-
-type FindAsset = (id: string) => Asset | undefined;
 
 export function filterAlarms(
   alarms: readonly Alarm[],

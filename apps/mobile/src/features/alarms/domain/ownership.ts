@@ -1,4 +1,4 @@
-import { type Alarm, isCurrent, isHandover } from '@fault-tracker/contract';
+import { type Alarm, hasStarted, isCurrent } from '@fault-tracker/contract';
 
 export const isColleagues = ({ assigneeId }: Alarm, userId: string) =>
   assigneeId !== null && assigneeId !== userId;
@@ -12,12 +12,8 @@ export const canAcknowledge = (alarm: Alarm, userId: string) =>
   alarm.acknowledgedAt === null &&
   !isColleagues(alarm, userId);
 
-/** Whether the user has started on the alarm since it last changed hands. */
-const hasJoined = ({ events }: Alarm, userId: string) =>
-  events
-    .slice(events.findLastIndex(isHandover) + 1)
-    .some(({ kind, actorId }) => kind === 'started' && actorId === userId);
-
 /** A colleague has the alarm, and the user has not yet said how they will work. */
 export const mustAskAboutColleague = (alarm: Alarm, userId: string) =>
-  isCurrent(alarm) && isColleagues(alarm, userId) && !hasJoined(alarm, userId);
+  isCurrent(alarm) &&
+  isColleagues(alarm, userId) &&
+  !hasStarted(alarm.events, userId);

@@ -12,7 +12,7 @@ import {
   List,
   Page,
 } from '@/core/components';
-import { useRouteParams } from '@/core/routing';
+import { alarmHref, useRouteParams } from '@/core/routing';
 import { useAlarm } from '@/core/sync';
 
 import { AlarmRow } from './alarm-row';
@@ -25,7 +25,7 @@ export function RelatedPage() {
   const { id } = useRouteParams<{ id: string }>();
   const alarm = useAlarm(id);
   if (alarm) return <Related alarm={alarm} />;
-  return <Redirect href={{ pathname: '/alarm/[id]', params: { id } }} />;
+  return <Redirect href={alarmHref(id)} />;
 }
 
 function Related({ alarm }: { alarm: Alarm }) {

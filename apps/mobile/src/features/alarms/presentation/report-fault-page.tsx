@@ -13,7 +13,7 @@ import {
   useDraftForm,
   useDraftList,
 } from '@/core/drafts';
-import { useRouteParams } from '@/core/routing';
+import { alarmHref, useRouteParams } from '@/core/routing';
 import { useAsset } from '@/core/sync';
 import { AssetPicker } from '@/features/assets/presentation/asset-picker';
 import { useServices } from '@/wiring';
@@ -67,8 +67,7 @@ function ReportForm({ draft, assetId }: ReportFormProps) {
     },
     schema: formSchema,
     commandOf: (report) => ({ kind: 'report', ...report }),
-    onSubmitted: () =>
-      router.replace({ pathname: '/alarm/[id]', params: { id: draft.id } }),
+    onSubmitted: () => router.replace(alarmHref(draft.id)),
     failureTitle: t('detail.notSaved'),
   });
 

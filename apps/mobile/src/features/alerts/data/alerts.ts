@@ -18,7 +18,7 @@ import type {
 } from '../domain/push-channel';
 import { createPushTest } from './push-test';
 import { createRegistration } from './registration';
-import { createSeenLedger } from './seen-ledger';
+import { createSeenStore } from './seen-store';
 import { watchReplica } from './watch-replica';
 
 export interface AlertPorts {
@@ -26,7 +26,7 @@ export interface AlertPorts {
   notifier: Notifier;
 }
 
-const UNKNOWN = { loudness: null, registration: null, lastTest: null };
+const UNKNOWN = { soundSettings: null, registration: null, lastTest: null };
 
 export function createAlerts(
   core: Core,
@@ -40,11 +40,8 @@ export function createAlerts(
     tap: null,
     unshown: [],
   }));
-  const { isNew: isNewNotice, keepNew } = createSeenLedger(
-    userStore,
-    'notices',
-  );
-  const { isNew: isNewTap } = createSeenLedger(userStore, 'taps');
+  const { isNew: isNewNotice, keepNew } = createSeenStore(userStore, 'notices');
+  const { isNew: isNewTap } = createSeenStore(userStore, 'taps');
   const registration = createRegistration(core, push);
   const pushTest = createPushTest(core, push, store);
 
@@ -57,12 +54,12 @@ export function createAlerts(
       (permission === 'granted' && platform === 'ios');
     if (ask && mayAsk) permission = await notifier.requestPermission();
     if (permission !== 'granted' || !platform) {
-      return store.setState({ permission, loudness: null });
+      return store.setState({ permission, soundSettings: null });
     }
-    const loudness = await notifier.loudness();
-    store.setState({ permission, loudness });
+    const soundSettings = await notifier.soundSettings();
+    store.setState({ permission, soundSettings });
     await pushTest.lookOnScreen();
-    const outcome = await registration.ensure(platform, loudness);
+    const outcome = await registration.ensure(platform, soundSettings);
     if (session.account() === account)
       store.setState({ registration: outcome });
   }

@@ -12,7 +12,7 @@ import {
 
 import { i18n } from '@/core/translations';
 
-import type { Loudness, SettingsPage } from '../domain/push-channel';
+import type { SoundSettings, SettingsPage } from '../domain/push-channel';
 
 const CRITICAL_VIBRATION_MS = [0, 1000, 400, 1000, 400, 1000, 400, 1000];
 
@@ -48,7 +48,7 @@ const hasSound = (channel: NotificationChannel | null) =>
   !channel ||
   (channel.importance >= AndroidImportance.DEFAULT && channel.sound !== null);
 
-export async function channelLoudness(): Promise<Loudness> {
+export async function channelSoundSettings(): Promise<SoundSettings> {
   const [critical, other] = await createChannels();
   const bypass = critical?.bypassDnd ? 'on' : 'off';
   return {

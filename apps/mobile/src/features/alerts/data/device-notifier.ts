@@ -10,9 +10,9 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Loudness, Notifier } from '../domain/push-channel';
+import type { SoundSettings, Notifier } from '../domain/push-channel';
 import {
-  channelLoudness,
+  channelSoundSettings,
   createChannels,
   isChannelOff,
   openAndroidSettings,
@@ -29,7 +29,7 @@ function permissionOf(answer: Notifications.NotificationPermissionsStatus) {
   return answer.canAskAgain ? 'undetermined' : 'denied';
 }
 
-async function iosLoudness(): Promise<Loudness> {
+async function iosSoundSettings(): Promise<SoundSettings> {
   const { ios } = await Notifications.getPermissionsAsync();
   const bypass = ios?.allowsCriticalAlerts ? 'on' : 'off';
   return {
@@ -42,7 +42,7 @@ async function urgencyOf(severity: Severity) {
   const interruptionLevel = 'timeSensitive' as const;
   if (severity !== 'critical') return { interruptionLevel, sound: true };
   // The library can give a local critical alert only the system's sound.
-  return !isAndroid && (await iosLoudness()).bypass === 'on'
+  return !isAndroid && (await iosSoundSettings()).bypass === 'on'
     ? { interruptionLevel: 'critical' as const, sound: 'defaultCritical' }
     : { interruptionLevel, sound: CRITICAL_SOUND };
 }
@@ -63,7 +63,7 @@ export const notifier: Notifier = {
     });
     return permissionOf(answer);
   },
-  loudness: isAndroid ? channelLoudness : iosLoudness,
+  soundSettings: isAndroid ? channelSoundSettings : iosSoundSettings,
   async show({ title, body }, message) {
     const severity = pushSeverityOf(message);
     const channelId = alertChannelOf(severity);

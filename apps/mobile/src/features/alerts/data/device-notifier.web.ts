@@ -16,7 +16,7 @@ export const notifier: Notifier = {
   platform: null,
   permission,
   requestPermission: () => Notification.requestPermission().then(permission),
-  loudness: async () => ({ hasSound: true, bypass: 'unavailable' }),
+  soundSettings: async () => ({ hasSound: true, bypass: 'unavailable' }),
   async show({ title, body }, message) {
     // Open tabs share a tag, and so one notification for each piece of news.
     const tag = message && `${pushKeyOf(message)} ${message.notice}`;

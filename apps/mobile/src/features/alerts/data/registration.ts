@@ -3,7 +3,7 @@ import { pushApi } from '@fault-tracker/contract';
 import type { Core } from '@/core/create-core';
 
 import type { Registration } from '../domain/alerts';
-import type { Loudness, PushChannel } from '../domain/push-channel';
+import type { SoundSettings, PushChannel } from '../domain/push-channel';
 
 /** Gives the server this phone's token, unless it has it for this sign-in. */
 export function createRegistration(
@@ -16,7 +16,7 @@ export function createRegistration(
     forget: () => (lastSent = undefined),
     async ensure(
       platform: 'ios' | 'android',
-      { bypass }: Loudness,
+      { bypass }: SoundSettings,
     ): Promise<Registration> {
       const token = await push.register().catch(() => undefined);
       if (!token) return 'no_token';

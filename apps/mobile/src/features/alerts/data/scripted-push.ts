@@ -7,7 +7,7 @@ import type * as z from 'zod';
 
 import type {
   Announcement,
-  Loudness,
+  SoundSettings,
   Notifier,
   Permission,
   PushChannel,
@@ -27,7 +27,7 @@ export function createScriptedPush() {
     permission: 'granted' as Permission,
     /** What the user answers when asked for permission. */
     answer: 'granted' as Permission,
-    loudness: { hasSound: true, bypass: 'on' } as Loudness,
+    soundSettings: { hasSound: true, bypass: 'on' } as SoundSettings,
     shown: [] as (NotificationText & { message?: PushMessage })[],
     settingsOpened: 0,
     receive(
@@ -53,7 +53,7 @@ export function createScriptedPush() {
     platform: 'android',
     permission: async () => script.permission,
     requestPermission: async () => (script.permission = script.answer),
-    loudness: async () => script.loudness,
+    soundSettings: async () => script.soundSettings,
     show: async (text, message) => void script.shown.push({ ...text, message }),
     dismissAll: () => void script.shown.splice(0),
     openSettings: () => void (script.settingsOpened += 1),

@@ -5,7 +5,7 @@ import type { Outcome } from '@/core/failures';
 
 import type {
   Announcement,
-  Loudness,
+  SoundSettings,
   Notifier,
   Permission,
   Tap,
@@ -26,7 +26,7 @@ export interface AlertsState {
   /** Null until the system has been asked. */
   permission: Permission | null;
   /** These two are null until permission is granted and they are known. */
-  loudness: Loudness | null;
+  soundSettings: SoundSettings | null;
   registration: Registration | null;
   lastTest: LastTest | null;
   /** Waits here for a signed-in user and a router. */

@@ -33,7 +33,7 @@ export interface PushChannel {
 export type Permission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
 /** How the system's settings let an alert be heard. */
-export interface Loudness {
+export interface SoundSettings {
   /** False if the user has silenced the app, or one of its alarm channels. */
   hasSound: boolean;
   /** Whether a critical alarm passes Do Not Disturb; on iOS, also the mute switch. */
@@ -49,7 +49,7 @@ export interface Notifier {
   platform: 'ios' | 'android' | null;
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
-  loudness(): Promise<Loudness>;
+  soundSettings(): Promise<SoundSettings>;
   /** Rejects if the system would not show it. Without a message it is a test. */
   show(text: NotificationText, message?: PushMessage): Promise<void>;
   /** Takes this app's notifications off the screen, pushed ones included. */

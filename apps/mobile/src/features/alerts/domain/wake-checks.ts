@@ -4,9 +4,9 @@ import type { AlertsState } from './alerts';
 import type { Notifier } from './push-channel';
 
 /** After this long, a test that has not arrived counts as lost. */
-const TEST_PATIENCE_MS = 60_000;
+const TEST_TIMEOUT_MS = 60_000;
 
-export type Mend =
+export type Remedy =
   | 'askPermission'
   | 'appSettings'
   | 'channelSettings'
@@ -19,12 +19,18 @@ interface Meaning {
   /** A `failure` can cost a critical alarm; a `doubt` is worth knowing. */
   level: 'fine' | 'doubt' | 'failure';
   /** Without one, its text says whom to ask or what to do. */
-  mends?: readonly Mend[];
+  remedies?: readonly Remedy[];
 }
 
 const fine = { level: 'fine' } as const;
-const doubt = (...mends: Mend[]): Meaning => ({ level: 'doubt', mends });
-const failure = (...mends: Mend[]): Meaning => ({ level: 'failure', mends });
+const doubt = (...remedies: Remedy[]): Meaning => ({
+  level: 'doubt',
+  remedies,
+});
+const failure = (...remedies: Remedy[]): Meaning => ({
+  level: 'failure',
+  remedies,
+});
 
 const FINDINGS = {
   allowed: fine,
@@ -70,7 +76,7 @@ export interface WakeFacts extends Omit<AlertsState, 'tap' | 'unshown'> {
   now: number;
 }
 
-/** Each link between a critical alarm and the user's ear, in the order to mend them. */
+/** Each link between a critical alarm and the user's ear, in the order to fix them. */
 export function wakeChecks(facts: WakeFacts): WakeCheck[] {
   const findings = [
     ...permissionFindings(facts),
@@ -95,12 +101,12 @@ function permissionFindings({ permission, platform }: WakeFacts): Finding[] {
 
 function phoneFindings(facts: WakeFacts): Finding[] {
   const { permission, hasGateway } = facts;
-  if (hasGateway === false) return [...loudnessFindings(facts), 'noGateway'];
+  if (hasGateway === false) return [...soundFindings(facts), 'noGateway'];
   const gateway = hasGateway ? 'gateway' : 'gatewayUnknown';
   if (permission !== 'granted') return [gateway];
   return [
     registrationFinding(facts),
-    ...loudnessFindings(facts),
+    ...soundFindings(facts),
     gateway,
     testFinding(facts),
   ];
@@ -114,21 +120,24 @@ function registrationFinding({ registration, isOnline, user }: WakeFacts) {
   return registration === 'no_token' ? 'noToken' : 'notRegistered';
 }
 
-function loudnessFindings({ loudness, platform }: WakeFacts): Finding[] {
-  if (!loudness) return [];
+function soundFindings({ soundSettings, platform }: WakeFacts): Finding[] {
+  if (!soundSettings) return [];
   const isIos = platform === 'ios';
   const bypass = {
     on: isIos ? 'criticalAlertsOn' : 'bypassOn',
     off: isIos ? 'criticalAlertsOff' : 'bypassOff',
     unavailable: 'noBypass',
   } as const;
-  return [loudness.hasSound ? 'soundOn' : 'soundOff', bypass[loudness.bypass]];
+  return [
+    soundSettings.hasSound ? 'soundOn' : 'soundOff',
+    bypass[soundSettings.bypass],
+  ];
 }
 
 function testFinding({ lastTest, now }: WakeFacts) {
   if (!lastTest) return 'notTested';
   if (lastTest.hasArrived) return 'testArrived';
-  return now - lastTest.at < TEST_PATIENCE_MS ? 'testUnderWay' : 'testLost';
+  return now - lastTest.at < TEST_TIMEOUT_MS ? 'testUnderWay' : 'testLost';
 }
 
 function userFindings({ user, now }: WakeFacts): Finding[] {

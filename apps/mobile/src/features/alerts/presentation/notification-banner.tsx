@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/core/components';
 
-import { useMend } from './use-mend';
+import { useRemedyButton } from './use-remedy-button';
 import { useWakeChecks } from './use-wake-checks';
 
 /** Names the first thing that could cost the user a critical alarm. */
 export function NotificationBanner() {
   const { t } = useTranslation('alerts');
-  const actionOf = useMend();
+  const actionOf = useRemedyButton();
   const failure = useWakeChecks().find(({ level }) => level === 'failure');
   if (!failure) return null;
 

@@ -8,11 +8,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchRow, TimeSheet } from '@/core/components';
-import { useFailureNotice } from '@/core/failures/use-failure-notice';
-import { useIsOnline, useQueuedWrites, useUser } from '@/core/sync';
+import { useUser } from '@/core/sync';
 import { timeSlots } from '@/core/time/time-slots';
 import { dotted, useFormat, useNow } from '@/core/translations';
-import { useServices } from '@/wiring';
+
+import { useIsSettingQueued, useUpdateSettings } from './use-settings';
 
 const HOURLY_DAYS = 2;
 const MORNING_HOUR = 6;
@@ -30,22 +30,14 @@ function endsAfter(now: number) {
 export function OffDutySwitch() {
   const { t } = useTranslation('alerts');
   const format = useFormat();
-  const showFailure = useFailureNotice();
-  const { enqueue } = useServices();
+  const update = useUpdateSettings();
   const user = useUser();
   const now = useNow();
   const [isChoosing, setChoosing] = useState(false);
   const until = isOffDuty(user, now) ? user.offDutyUntil : null;
-  const isOnline = useIsOnline();
-  const isQueued = useQueuedWrites().some(
-    ({ command }) =>
-      command.kind === 'update_settings' && command.offDutyUntil !== undefined,
-  );
-
-  async function setEnd(end: number | null) {
-    const offDutyUntil = end === null ? null : new Date(end).toISOString();
-    showFailure(await enqueue({ kind: 'update_settings', offDutyUntil }));
-  }
+  const isQueued = useIsSettingQueued('offDutyUntil');
+  const setEnd = (end: number | null) =>
+    update({ offDutyUntil: end === null ? null : new Date(end).toISOString() });
 
   return (
     <>
@@ -55,10 +47,10 @@ export function OffDutySwitch() {
         title={t('offDuty.title')}
         subtitle={dotted(
           until && t('offDuty.until', { time: format.when(until) }),
-          isQueued && !isOnline ? t('choices.queued') : t('offDuty.effect'),
+          isQueued ? t('choices.queued') : t('offDuty.effect'),
         )}
         value={!!until}
-        onChange={(isOn) => (isOn ? setChoosing(true) : void setEnd(null))}
+        onChange={(isOn) => (isOn ? setChoosing(true) : setEnd(null))}
       />
       {isChoosing && (
         <TimeSheet
@@ -66,7 +58,7 @@ export function OffDutySwitch() {
           subtitle={t('offDuty.effect')}
           since={now}
           times={endsAfter(now)}
-          onPick={(end) => void setEnd(end)}
+          onPick={setEnd}
           onClose={() => setChoosing(false)}
         />
       )}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import {
   type Control,
   type FieldPath,
@@ -7,7 +6,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SearchField, SelectField, Sheet } from '@/core/components';
+import { SearchSelectField } from '@/core/components/forms/search-select-field';
 import { useAsset, usePrepareSearch } from '@/core/sync';
 
 import { AssetMatches } from './asset-matches';
@@ -22,49 +21,28 @@ export function AssetPicker<Values extends FieldValues, Output>(props: {
     fieldState: { invalid },
   } = useController(props);
   const { t } = useTranslation('assets');
-  const [isOpen, setOpen] = useState(false);
+  const onFocus = usePrepareSearch();
   const asset = useAsset(value ?? '');
   const place = usePlace(asset);
   return (
-    <>
-      <SelectField
-        label={t('picker.label')}
-        placeholder={t('picker.choose')}
-        value={asset?.name}
-        detail={place}
-        error={invalid ? t('picker.invalid') : undefined}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet
-        visible={isOpen}
-        scroll={false}
-        title={t('picker.choose')}
-        onClose={() => setOpen(false)}
-      >
-        <AssetSearch
+    <SearchSelectField
+      label={t('picker.label')}
+      placeholder={t('picker.choose')}
+      value={asset?.name}
+      detail={place}
+      error={invalid ? t('picker.invalid') : undefined}
+      title={t('picker.choose')}
+      search={{ label: t('picker.search'), autoFocus: true, onFocus }}
+    >
+      {(text, close) => (
+        <AssetMatches
+          text={text}
           onPick={(assetId) => {
-            setOpen(false);
+            close();
             onChange(assetId);
           }}
         />
-      </Sheet>
-    </>
-  );
-}
-
-function AssetSearch({ onPick }: { onPick: (assetId: string) => void }) {
-  const { t } = useTranslation('assets');
-  const [text, setText] = useState('');
-  return (
-    <>
-      <SearchField
-        autoFocus
-        label={t('picker.search')}
-        value={text}
-        onChangeText={setText}
-        onFocus={usePrepareSearch()}
-      />
-      <AssetMatches text={text} onPick={onPick} />
-    </>
+      )}
+    </SearchSelectField>
   );
 }

@@ -1,7 +1,7 @@
 import type { Position } from '@fault-tracker/contract';
 
 /** Where the device is. */
-export interface Fix extends Position {
+export interface LocationFix extends Position {
   /** The radius of uncertainty; null where the device gives none. */
   accuracyM: number | null;
 }
@@ -9,7 +9,8 @@ export interface Fix extends Position {
 const COARSE_M = 50;
 
 /** Whether it is too imprecise to say that the user has reached anything. */
-export const isCoarse = ({ accuracyM }: Fix) => (accuracyM ?? 0) > COARSE_M;
+export const isCoarse = ({ accuracyM }: LocationFix) =>
+  (accuracyM ?? 0) > COARSE_M;
 
 export type LocationState =
   | { status: 'searching' }
@@ -17,7 +18,7 @@ export type LocationState =
   | { status: 'denied' }
   /** Location is switched off, or the device cannot find itself. */
   | { status: 'unavailable' }
-  | { status: 'found'; fix: Fix };
+  | { status: 'found'; fix: LocationFix };
 
 export interface LocationPort {
   /**

@@ -4,12 +4,12 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/wiring';
 
-import type { Fix, LocationState } from '../domain/location';
+import type { LocationFix, LocationState } from '../domain/location';
 
 export interface Location {
   status: LocationState['status'];
   /** The last one, which outlives a loss of signal. */
-  fix: Fix | undefined;
+  fix: LocationFix | undefined;
   /** Asks for permission, and looks for the position anew. */
   request: (onChange?: (state: LocationState) => void) => void;
 }

@@ -6,9 +6,8 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/core/components';
-import { useFailureNotice } from '@/core/failures/use-failure-notice';
 import { useOrgConfig, useUser } from '@/core/sync';
-import { useServices } from '@/wiring';
+import { useUpdateSettings } from '@/features/alerts/presentation/use-settings';
 
 /** Each in its own language, so that its speakers can find it. */
 const NAMES: Record<AppLanguage, string> = {
@@ -19,8 +18,7 @@ const NAMES: Record<AppLanguage, string> = {
 
 export function LanguageChoice() {
   const { t } = useTranslation('more');
-  const { enqueue } = useServices();
-  const showFailure = useFailureNotice();
+  const update = useUpdateSettings();
   const current = appLanguageOf(useUser().language);
   const offered = (useOrgConfig()?.languages ?? APP_LANGUAGES).map(
     appLanguageOf,
@@ -32,9 +30,7 @@ export function LanguageChoice() {
         (value) => value === current || offered.includes(value),
       ).map((value) => ({ value, label: NAMES[value] }))}
       value={current}
-      onChange={async (language) =>
-        showFailure(await enqueue({ kind: 'update_settings', language }))
-      }
+      onChange={(language) => update({ language })}
     />
   );
 }

@@ -7,9 +7,12 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Failure, Outcome } from '@/core/failures';
 
-import { type Fix, isCoarse } from '@/features/location/domain/location';
+import {
+  type LocationFix,
+  isCoarse,
+} from '@/features/location/domain/location';
 import { followRoute, type Progress } from './progress';
-import { metresBetween } from '@/features/location/domain/sighting';
+import { metresBetween } from '@/features/location/domain/bearing';
 
 export type GuidanceState =
   | { status: 'routing' }
@@ -40,20 +43,20 @@ export function createGuidance(trip: Trip) {
   const store = createStore<GuidanceState>(() => ({ status: 'routing' }));
   let course: Course | undefined;
   let alongM = 0;
-  let fix: Fix | undefined;
+  let fix: LocationFix | undefined;
   let askedFrom: Position | undefined;
   let isAsking = false;
   let failure: Failure | undefined;
 
   const metresLeft = (from: Position) => metresBetween(from, trip.destination);
 
-  const hasArrived = (at: Fix) =>
+  const hasArrived = (at: LocationFix) =>
     trip.isAccessPoint && metresLeft(at) <= ARRIVAL_M && !isCoarse(at);
 
-  const hasMovedSinceAsking = (at: Fix) =>
+  const hasMovedSinceAsking = (at: LocationFix) =>
     !askedFrom || metresBetween(at, askedFrom) > OFF_COURSE_M;
 
-  function stateAt(at: Fix): GuidanceState {
+  function stateAt(at: LocationFix): GuidanceState {
     if (course) {
       const { route, place } = course;
       const progress = place(at, alongM);
@@ -78,7 +81,7 @@ export function createGuidance(trip: Trip) {
       : { status: 'noRoute', failure, isRetrying: isAsking };
   }
 
-  async function ask(from: Fix) {
+  async function ask(from: LocationFix) {
     isAsking = true;
     askedFrom = from;
     update();
@@ -105,7 +108,7 @@ export function createGuidance(trip: Trip) {
 
   return {
     store,
-    moveTo(next: Fix) {
+    moveTo(next: LocationFix) {
       fix = next;
       update();
     },

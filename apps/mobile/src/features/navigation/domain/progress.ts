@@ -8,7 +8,7 @@ import {
   toPosition,
 } from '@fault-tracker/contract';
 
-import { metresBetween } from '@/features/location/domain/sighting';
+import { metresBetween } from '@/features/location/domain/bearing';
 
 export interface Progress {
   /** How far along the route the driver is, and how far beside it. */

@@ -1,25 +1,14 @@
 import { type Asset, filterBySearch } from '@fault-tracker/contract';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  CutShortNote,
-  EmptyState,
-  List,
-  ListRow,
-  SearchField,
-  SelectField,
-  Sheet,
-} from '@/core/components';
-import {
-  useAsset,
-  useAssetAncestors,
-  useAssetSearch,
-  useChildrenLookup,
-} from '@/core/sync';
+import { CutShortNote, EmptyState, List, ListRow } from '@/core/components';
+import { SearchSelectField } from '@/core/components/forms/search-select-field';
+import { useAsset, useAssetSearch, useChildrenLookup } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { dotted } from '@/core/translations';
+import { useAreaOf } from '@/features/assets/presentation/use-place';
 
 interface NodePickerProps {
   value: string;
@@ -29,47 +18,47 @@ interface NodePickerProps {
 
 export function NodePicker({ value, error, onChange }: NodePickerProps) {
   const { t } = useTranslation('plannedWork');
-  const [isOpen, setOpen] = useState(false);
+
   const node = useAsset(value);
   return (
-    <>
-      <SelectField
-        label={t('form.place')}
-        placeholder={t('form.choosePlace')}
-        value={node?.name}
-        detail={useNodeDetail(node)}
-        error={error}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet
-        visible={isOpen}
-        scroll={false}
-        title={t('form.choosePlace')}
-        onClose={() => setOpen(false)}
-      >
-        <NodeSearch
+    <SearchSelectField
+      label={t('form.place')}
+      placeholder={t('form.choosePlace')}
+      value={node?.name}
+      detail={useNodeDetail(node)}
+      error={error}
+      title={t('form.choosePlace')}
+      search={{ label: t('form.search') }}
+    >
+      {(text, close) => (
+        <NodeMatches
+          text={text}
           onPick={(nodeId) => {
-            setOpen(false);
+            close();
             onChange(nodeId);
           }}
         />
-      </Sheet>
-    </>
+      )}
+    </SearchSelectField>
   );
 }
 
 function useNodeDetail(node: Asset | undefined) {
   const { t } = useTranslation();
-  const above = useAssetAncestors(node?.id ?? '').findLast(
-    ({ level }) => level !== 'group',
-  );
+  const above = useAreaOf(node?.id ?? '');
   return node && dotted(t(`assetLevel.${node.level}`), above?.name);
 }
 
 /** Sections come first, as the usual choice. A search also finds single assets. */
-function NodeSearch({ onPick }: { onPick: (nodeId: string) => void }) {
+function NodeMatches({
+  text,
+  onPick,
+}: {
+  text: string;
+  onPick: (nodeId: string) => void;
+}) {
   const { t } = useTranslation('plannedWork');
-  const [text, setText] = useState('');
+
   const searched = useDeferredValue(text);
   const childrenOf = useChildrenLookup();
   const regions = childrenOf(null);
@@ -83,11 +72,6 @@ function NodeSearch({ onPick }: { onPick: (nodeId: string) => void }) {
   const { found: assets, isCutShort } = useAssetSearch(searched);
   return (
     <AfterFirstSync>
-      <SearchField
-        label={t('form.search')}
-        value={text}
-        onChangeText={setText}
-      />
       <List
         data={[...places, ...assets]}
         keyExtractor={({ id }) => id}

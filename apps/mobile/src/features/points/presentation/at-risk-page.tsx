@@ -6,18 +6,16 @@ import { useTranslation } from 'react-i18next';
 import {
   ASSET_TYPE_ICONS,
   EmptyState,
-  ErrorState,
   List,
   ListRow,
   Page,
 } from '@/core/components';
-import { isUnreachable } from '@/core/failures';
-import { useFailureText } from '@/core/failures/use-failure-text';
 import { useAsset, useServerPages } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
 import { usePlace } from '@/features/assets/presentation/use-place';
 import { useServices } from '@/wiring';
 
+import { LoadFailure } from './load-failure';
 import { RiskBadge } from './risk-badge';
 
 function MachineRow({ assetId: id, failureProb7d }: PointsPrediction) {
@@ -40,8 +38,8 @@ function MachineRow({ assetId: id, failureProb7d }: PointsPrediction) {
 
 /** The points machines with a raised or high risk, highest first. */
 export function AtRiskPage() {
-  const { t } = useTranslation(['points', 'common']);
-  const failureText = useFailureText();
+  const { t } = useTranslation('points');
+
   const { points } = useServices();
   const { items, failure, isLoading, isFetching, loadMore, refetch } =
     useServerPages(['points-at-risk'], points.atRisk);
@@ -67,13 +65,7 @@ export function AtRiskPage() {
           )
         }
         ListFooterComponent={
-          failure && (
-            <ErrorState
-              title={t(isUnreachable(failure) ? 'common:onlineOnly' : 'failed')}
-              message={failureText(failure)}
-              onRetry={refetch}
-            />
-          )
+          failure && <LoadFailure failure={failure} onRetry={refetch} />
         }
       />
     </Page>

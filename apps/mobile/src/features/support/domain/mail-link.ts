@@ -1,3 +1,5 @@
+import { clipText } from '@fault-tracker/contract';
+
 /** Longer links are cut off or refused by some mail apps and browsers. */
 export const MAX_LINK_LENGTH = 2000;
 const MAX_SUBJECT_CHARACTERS = 80;
@@ -15,13 +17,6 @@ export const summaryText = ({ facts, stepsHeading, steps }: SupportSummary) =>
     '\n',
   );
 
-const clip = (text: string, length: number) => {
-  const characters = Array.from(text);
-  return characters.length > length
-    ? `${characters.slice(0, length).join('')}…`
-    : text;
-};
-
 const encode = (text: string) =>
   encodeURIComponent(text.replace(/\r\n?|\n/g, '\r\n'));
 
@@ -37,13 +32,13 @@ export function mailLinkOf(
   const to = encode(address.trim()).replace('%40', '@');
 
   const link = (omitted: number, lineLength: number) => {
-    const subject = clip(
+    const subject = clipText(
       summary.subject.replace(/\s+/g, ' '),
       Math.min(lineLength, MAX_SUBJECT_CHARACTERS),
     );
     const body = summaryText({
       ...summary,
-      facts: summary.facts.map((fact) => clip(fact, lineLength)),
+      facts: summary.facts.map((fact) => clipText(fact, lineLength)),
       steps: [
         ...(omitted > 0 ? [omissionNote(omitted)] : []),
         ...summary.steps.slice(omitted),

@@ -17,10 +17,9 @@ import {
   IconButton,
   Row,
   Section,
-  showNotice,
   Text,
 } from '@/core/components';
-import { useFailureText } from '@/core/failures/use-failure-text';
+import { useFailureNotice } from '@/core/failures/use-failure-notice';
 import { useOrgConfig } from '@/core/sync';
 import { useServices } from '@/wiring';
 
@@ -116,24 +115,14 @@ interface ChannelProps {
 function Channel({ channel, alarm, value, linkOf }: ChannelProps) {
   const { t } = useTranslation('support');
   const { enqueue } = useServices();
-  const failureText = useFailureText();
+  const showFailure = useFailureNotice(t('notNoted'));
   const copy = useCopy();
   const open = useOpenLink();
 
   const start = async () => {
     if (!(await open(channel, linkOf(), value)) || !alarm) return;
-    const noted = await enqueue({
-      kind: 'contact_support',
-      alarmId: alarm.id,
-      channel,
-    });
-    if (noted.isErr()) {
-      showNotice({
-        tone: 'critical',
-        title: t('notNoted'),
-        message: failureText(noted.error),
-      });
-    }
+    const alarmId = alarm.id;
+    showFailure(await enqueue({ kind: 'contact_support', alarmId, channel }));
   };
 
   return (

@@ -1,3 +1,4 @@
+import { joinParts } from '@fault-tracker/contract';
 import { useTranslation } from 'react-i18next';
 
 import { confirm } from '@/core/components';
@@ -12,13 +13,14 @@ export function useSignOut() {
   const isOnline = useIsOnline();
 
   return async () => {
-    const consequences = [
+    const message = joinParts(
+      ' ',
       count > 0 && t('signOut.unsent', { count }),
       t(isOnline ? 'signOut.alerts' : 'signOut.offline'),
-    ];
+    );
     const isSure = await confirm({
       title: t('signOut.title'),
-      message: consequences.filter(Boolean).join(' '),
+      message,
       confirmLabel: t('signOut.confirm'),
       destructive: count > 0 || !isOnline,
     });

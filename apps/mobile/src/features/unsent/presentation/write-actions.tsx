@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, confirm, Row } from '@/core/components';
 import { useFailureNotice } from '@/core/failures/use-failure-notice';
+import { alarmHref } from '@/core/routing';
 import { type QueuedWrite, typedTextOf, useRemedies } from '@/core/sync';
 import { useServices } from '@/wiring';
 
@@ -48,12 +49,7 @@ export function WriteActions({ write, isOnAlarm }: WriteProps) {
         <Button
           compact
           label={t('remedy.openAlarm')}
-          onPress={() =>
-            router.push({
-              pathname: '/alarm/[id]',
-              params: { id: alarmToOpen },
-            })
-          }
+          onPress={() => router.push(alarmHref(alarmToOpen))}
         />
       )}
       {needsOtherAsset && (

@@ -42,7 +42,7 @@ export const WriteCard = memo(function WriteCard({
         <Icon icon={refusal ? TriangleAlert : Clock} tone={tone} />
         <Column fill gap="xs">
           <Text strong>{refusal ? t('refusal.title', { name }) : name}</Text>
-          <Particulars write={write} />
+          <WriteDetails write={write} />
           {!!typed && (
             <Text
               variant="detail"
@@ -60,7 +60,7 @@ export const WriteCard = memo(function WriteCard({
   );
 });
 
-function Particulars({ write }: { write: QueuedWrite }) {
+function WriteDetails({ write }: { write: QueuedWrite }) {
   const { t } = useTranslation('sync');
   const format = useFormat();
   const { command } = write;

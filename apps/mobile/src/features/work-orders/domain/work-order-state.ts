@@ -1,7 +1,7 @@
 import {
+  type Actor,
   type Alarm,
   needsManualRetry,
-  type User,
 } from '@fault-tracker/contract';
 
 import { isWaiting, type QueuedWrite } from '@/core/sync/queue/queued-write';
@@ -39,10 +39,7 @@ export function workOrderStateOf(
 }
 
 /** The unsent orders that are a user's to see to: a manager's all, others' their own. */
-export const unsentOrdersOf = (
-  alarms: readonly Alarm[],
-  user: Pick<User, 'id' | 'role'>,
-) =>
+export const unsentOrdersOf = (alarms: readonly Alarm[], user: Actor) =>
   alarms.filter(
     (alarm) =>
       needsManualRetry(alarm) &&

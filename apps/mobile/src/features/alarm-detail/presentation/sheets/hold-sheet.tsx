@@ -1,4 +1,5 @@
 import { holdReasonSchema, MAX_HOLD_MS } from '@fault-tracker/contract';
+import { millisecondsInHour } from 'date-fns/constants';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
@@ -14,7 +15,6 @@ import { useServices } from '@/wiring';
 import type { HoldDraft } from '../../domain/drafts';
 import type { AlarmSheetProps } from './props';
 
-const HOUR = 3_600_000;
 const HOURS = [1, 4, 8, 12, 24, 3 * 24, 7 * 24];
 const DEFAULT_HOURS = 4;
 /** The phone's idea of the server's time may be a little ahead. */
@@ -40,7 +40,7 @@ function HoldForm({
   const [{ id: alarmId, updatedAt }] = useState(alarm);
   const endAfter = (hours: number) =>
     new Date(
-      now + Math.min(hours * HOUR, MAX_HOLD_MS - CLOCK_MARGIN_MS),
+      now + Math.min(hours * millisecondsInHour, MAX_HOLD_MS - CLOCK_MARGIN_MS),
     ).toISOString();
   const form = useDraftForm({
     draft,
@@ -94,7 +94,7 @@ function HoldForm({
             hint={t('hold.ends', { time: format.when(endAfter(field.value)) })}
             options={HOURS.map((value) => ({
               value,
-              label: format.age(value * HOUR),
+              label: format.age(value * millisecondsInHour),
             }))}
             value={field.value}
             onChange={field.onChange}

@@ -1,11 +1,10 @@
-import type { NotificationSettings } from '@fault-tracker/contract';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 
 import { Section, SEVERITY_LOOKS, SwitchRow, Text } from '@/core/components';
-import { useFailureNotice } from '@/core/failures/use-failure-notice';
-import { useIsOnline, useQueuedWrites, useUser } from '@/core/sync';
-import { useServices } from '@/wiring';
+import { useUser } from '@/core/sync';
+
+import { useIsSettingQueued, useUpdateSettings } from '../use-settings';
 
 const CHOICES = [
   { name: 'critical', look: SEVERITY_LOOKS.critical },
@@ -15,22 +14,9 @@ const CHOICES = [
 
 export function AlertChoices() {
   const { t } = useTranslation('alerts');
-  const showFailure = useFailureNotice();
-  const { enqueue } = useServices();
   const { notifications } = useUser();
-  const isOnline = useIsOnline();
-  const isQueued = useQueuedWrites().some(
-    ({ command }) =>
-      command.kind === 'update_settings' && command.notifications,
-  );
-
-  async function choose(change: Partial<NotificationSettings>) {
-    const stored = await enqueue({
-      kind: 'update_settings',
-      notifications: { ...notifications, ...change },
-    });
-    showFailure(stored);
-  }
+  const update = useUpdateSettings();
+  const isQueued = useIsSettingQueued('notifications');
 
   return (
     <>
@@ -42,11 +28,13 @@ export function AlertChoices() {
             title={t(`choices.${name}`)}
             subtitle={t(`choices.${name}Hint`)}
             value={notifications[name]}
-            onChange={(value) => void choose({ [name]: value })}
+            onChange={(value) =>
+              update({ notifications: { ...notifications, [name]: value } })
+            }
           />
         ))}
       </Section>
-      {isQueued && !isOnline && (
+      {isQueued && (
         <Text variant="detail" muted>
           {t('choices.queued')}
         </Text>

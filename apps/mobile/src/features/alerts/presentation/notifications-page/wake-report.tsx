@@ -13,7 +13,7 @@ import { useServices } from '@/wiring';
 
 import { type WakeCheck, wakeVerdict } from '../../domain/wake-checks';
 import { useAlertsState } from '../use-alerts-state';
-import { useMend } from '../use-mend';
+import { useRemedyButton } from '../use-remedy-button';
 import { useWakeChecks } from '../use-wake-checks';
 
 const LOOKS = {
@@ -23,7 +23,7 @@ const LOOKS = {
 } as const;
 const WORST_FIRST = ['failure', 'doubt', 'fine'] as const;
 
-/** Answers "Will this phone wake me?", and offers the mend for each failure. */
+/** Answers "Will this phone wake me?", and offers the remedy for each failure. */
 export function WakeReport() {
   const { t } = useTranslation('alerts');
   const { platform } = useServices().alerts;
@@ -48,10 +48,10 @@ export function WakeReport() {
   );
 }
 
-function CheckRow({ finding, level, mends = [] }: WakeCheck) {
+function CheckRow({ finding, level, remedies = [] }: WakeCheck) {
   const { t } = useTranslation('alerts');
   const format = useFormat();
-  const actionOf = useMend();
+  const actionOf = useRemedyButton();
   const { offDutyUntil } = useUser();
   const testedAt = useAlertsState(({ lastTest }) => lastTest?.at);
   const at = finding === 'offDuty' ? offDutyUntil : testedAt;
@@ -63,14 +63,14 @@ function CheckRow({ finding, level, mends = [] }: WakeCheck) {
       title={t(`wake.${finding}.title`)}
       subtitle={t(`wake.${finding}.hint`, { time: at ? format.when(at) : '' })}
     >
-      {mends.length > 0 && (
+      {remedies.length > 0 && (
         <Column gap="sm" style={{ marginTop: spacing.sm }}>
-          {mends.map((mend) => (
+          {remedies.map((remedy) => (
             <Button
-              key={mend}
+              key={remedy}
               compact
               variant="secondary"
-              {...actionOf(mend)}
+              {...actionOf(remedy)}
             />
           ))}
         </Column>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, confirm, Row } from '@/core/components';
+import { alarmHref } from '@/core/routing';
 import { CloseSheet } from '@/features/alarms/presentation/close-sheet';
 import { SupportContact } from '@/features/support/presentation/support-contact';
 
@@ -12,8 +13,7 @@ import { useFixResolution, useStepsTried } from '../use-fix';
 import { ManagersNote } from './managers-note';
 import { StepFrame, type Walk } from './step-frame';
 
-const backToAlarm = (id: string) =>
-  router.dismissTo({ pathname: '/alarm/[id]', params: { id } });
+const backToAlarm = (id: string) => router.dismissTo(alarmHref(id));
 
 export function FixedStep({
   walk,

@@ -3,6 +3,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { alarmHref } from '@/core/routing';
 import { useUser } from '@/core/sync';
 import { mustAskAboutColleague } from '@/features/alarms/domain/ownership';
 import { useServices } from '@/wiring';
@@ -44,7 +45,7 @@ export function useFixOnScreen(
       if (!canBegin) return;
       // A link has skipped Alarm Detail, which asks about the colleague.
       if (latest.current.mustAsk) {
-        router.dismissTo({ pathname: '/alarm/[id]', params: { id: alarmId } });
+        router.dismissTo(alarmHref(alarmId));
         return;
       }
       const begin = () => {

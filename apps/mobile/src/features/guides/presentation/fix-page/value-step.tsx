@@ -2,6 +2,7 @@ import {
   answerIndexFor,
   expectedRangeOf,
   isAmbiguousReading,
+  joinParts,
   parseReading,
   placeInRange,
   type ReadingRange,
@@ -61,7 +62,7 @@ export function ValueStep({ walk, node }: QuestionProps) {
     <StepFrame
       walk={walk}
       heading={node.question}
-      detail={[expectation, !isTyping && node.detail].filter(Boolean).join(' ')}
+      detail={joinParts(' ', expectation, !isTyping && node.detail)}
       isTyping={isTyping}
       pathBelow={!!node.mediaUrl}
       buttons={<Button label={t('value.next')} onPress={submit} />}
@@ -121,7 +122,8 @@ function useExpectation(range: ReadingRange | null, unit: string) {
   if (min !== null && max !== null && minIncluded && maxIncluded) {
     return t('expected.between', { min: figure(min), max: figure(max), unit });
   }
-  const ends = [
+  const ends = joinParts(
+    ', ',
     min !== null &&
       t(minIncluded ? 'expected.atLeast' : 'expected.above', {
         value: figure(min),
@@ -132,6 +134,6 @@ function useExpectation(range: ReadingRange | null, unit: string) {
         value: figure(max),
         unit,
       }),
-  ].filter(Boolean);
-  return ends.length > 0 ? t('expected.ends', { ends: ends.join(', ') }) : null;
+  );
+  return ends ? t('expected.ends', { ends }) : null;
 }

@@ -18,10 +18,7 @@ export function DeleteButton({ entry }: { entry: LogbookEntry }) {
       confirmLabel: t('remove.confirm'),
       destructive: true,
     });
-    if (!isSure) return;
-    const removed = await logbook.remove(entry);
-    noticeFailure(removed);
-    if (removed.isOk()) goBack();
+    if (isSure && noticeFailure(await logbook.remove(entry)).isOk()) goBack();
   }
 
   return (

@@ -1,16 +1,9 @@
 import { filterBySearch } from '@fault-tracker/contract';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Icon,
-  List,
-  ListRow,
-  SearchField,
-  SelectField,
-  Sheet,
-} from '@/core/components';
+import { Icon, List, ListRow } from '@/core/components';
+import { SearchSelectField } from '@/core/components/forms/search-select-field';
 import { useColleagues, useUser } from '@/core/sync';
 
 interface AuthorChoiceProps {
@@ -24,8 +17,6 @@ export function AuthorChoice({ value, onChange }: AuthorChoiceProps) {
   const { t } = useTranslation('logbook');
   const user = useUser();
   const colleagues = useColleagues();
-  const [isOpen, setOpen] = useState(false);
-  const [search, setSearch] = useState('');
 
   const authors = [
     { id: undefined, displayName: t('list.all') },
@@ -34,26 +25,16 @@ export function AuthorChoice({ value, onChange }: AuthorChoiceProps) {
   ];
 
   return (
-    <>
-      <SelectField
-        label={t('list.author')}
-        placeholder={t('entry.colleague')}
-        value={authors.find(({ id }) => id === value)?.displayName}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet
-        visible={isOpen}
-        scroll={false}
-        title={t('list.author')}
-        onClose={() => setOpen(false)}
-      >
-        <SearchField
-          label={t('list.searchAuthor')}
-          value={search}
-          onChangeText={setSearch}
-        />
+    <SearchSelectField
+      label={t('list.author')}
+      placeholder={t('entry.colleague')}
+      value={authors.find(({ id }) => id === value)?.displayName}
+      title={t('list.author')}
+      search={{ label: t('list.searchAuthor') }}
+    >
+      {(text, close) => (
         <List
-          data={filterBySearch(authors, search, ({ displayName }) => [
+          data={filterBySearch(authors, text, ({ displayName }) => [
             displayName,
           ])}
           keyExtractor={({ id }) => id ?? ''}
@@ -64,13 +45,13 @@ export function AuthorChoice({ value, onChange }: AuthorChoiceProps) {
                 item.id === value && <Icon icon={Check} tone="action" />
               }
               onPress={() => {
-                setOpen(false);
+                close();
                 onChange(item.id);
               }}
             />
           )}
         />
-      </Sheet>
-    </>
+      )}
+    </SearchSelectField>
   );
 }

@@ -11,7 +11,7 @@ import {
   navigateTo,
   openAsset,
 } from '@/features/assets/presentation/open-asset';
-import { metresBetween } from '@/features/location/domain/sighting';
+import { metresBetween } from '@/features/location/domain/bearing';
 
 const useAlarmsOf = ({ id }: Asset) =>
   useCurrentAlarms().filter((alarm) => alarm.assetId === id);

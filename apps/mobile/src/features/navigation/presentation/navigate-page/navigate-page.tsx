@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Fact, Page } from '@/core/components';
 import { AssetRoute } from '@/features/assets/presentation/asset-route';
-import { canSight } from '@/features/location/domain/sighting';
+import { isPreciseEnough } from '@/features/location/domain/bearing';
 import { useLocation } from '@/features/location/presentation/use-location';
 
 import { placesToShow } from '../../domain/places-to-show';
@@ -32,7 +32,7 @@ function Navigate({ asset }: { asset: Asset }) {
   const { fix } = location;
   const { state, destination, retry } = useGuidance(asset, fix);
   const { status } = state;
-  const isGuiding = !!fix && canSight(fix, destination);
+  const isGuiding = !!fix && isPreciseEnough(fix, destination);
   const isAsking =
     status === 'routing' ||
     status === 'rerouting' ||

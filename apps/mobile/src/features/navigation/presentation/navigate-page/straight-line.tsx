@@ -8,7 +8,7 @@ import { type Failure, isUnreachable } from '@/core/failures';
 import { useFormat } from '@/core/translations';
 
 import type { GuidanceState } from '../../domain/guidance';
-import { sight } from '@/features/location/domain/sighting';
+import { distanceAndBearing } from '@/features/location/domain/bearing';
 import { useBearingText } from '../use-bearing-text';
 
 /** Asking again from the same place would get the same answer. */
@@ -46,7 +46,7 @@ export function StraightLine(props: StraightLineProps) {
   const { t } = useTranslation('navigation');
   const format = useFormat();
   const bearingText = useBearingText();
-  const sighting = sight(props.fix, props.destination);
+  const direction = distanceAndBearing(props.fix, props.destination);
   return (
     <>
       {props.state.status === 'noRoute' ? (
@@ -65,8 +65,8 @@ export function StraightLine(props: StraightLineProps) {
           <Text variant="detail" muted>
             {t('navigate.straightLine', { goal: props.goal })}
           </Text>
-          <Text variant="title">{format.distance(sighting.distanceM)}</Text>
-          <Text>{bearingText(sighting)}</Text>
+          <Text variant="title">{format.distance(direction.distanceM)}</Text>
+          <Text>{bearingText(direction)}</Text>
         </Column>
         <Text variant="detail" muted>
           {t('notARoute')}

@@ -7,9 +7,9 @@ import { useIsOnline } from '@/core/sync';
 import { useServices } from '@/wiring';
 
 import { createGuidance } from '../../domain/guidance';
-import type { Fix } from '@/features/location/domain/location';
+import type { LocationFix } from '@/features/location/domain/location';
 
-export function useGuidance(asset: Asset, fix: Fix | undefined) {
+export function useGuidance(asset: Asset, fix: LocationFix | undefined) {
   const { routes } = useServices();
   const { language } = useTranslation().i18n;
   const isOnline = useIsOnline();

@@ -8,23 +8,29 @@ import { Card, Column, Text } from '@/core/components';
 import { makeStyles, radii, sizes, spacing, useTheme } from '@/core/theme';
 import { useFormat } from '@/core/translations';
 
-import type { Fix } from '@/features/location/domain/location';
-import { sight } from '@/features/location/domain/sighting';
+import type { LocationFix } from '@/features/location/domain/location';
+import { distanceAndBearing } from '@/features/location/domain/bearing';
 import { useBearingText } from '../use-bearing-text';
 
 /** No receiver is trusted to be better than this. */
 const BEST_ACCURACY_M = 3;
 
-export function BearingCard({ fix, target }: { fix: Fix; target: Position }) {
+export function BearingCard({
+  fix,
+  target,
+}: {
+  fix: LocationFix;
+  target: Position;
+}) {
   const { t } = useTranslation('navigation');
   const format = useFormat();
   const bearingText = useBearingText();
   const styles = useStyles();
   const color = useTheme().tones.action.text;
-  const sighting = sight(fix, target);
+  const direction = distanceAndBearing(fix, target);
   // Inside the circle of uncertainty, the arrow could point anywhere.
   const isTooClose =
-    sighting.distanceM <= Math.max(fix.accuracyM ?? 0, BEST_ACCURACY_M);
+    direction.distanceM <= Math.max(fix.accuracyM ?? 0, BEST_ACCURACY_M);
 
   return (
     <Card>
@@ -41,14 +47,16 @@ export function BearingCard({ fix, target }: { fix: Fix; target: Position }) {
           {isTooClose ? (
             <MapPin size={sizes.disc.lg} color={color} />
           ) : (
-            <View style={{ transform: [{ rotate: `${sighting.bearing}deg` }] }}>
+            <View
+              style={{ transform: [{ rotate: `${direction.bearing}deg` }] }}
+            >
               <ArrowUp size={sizes.disc.lg + spacing.lg} color={color} />
             </View>
           )}
         </View>
-        <Text variant="display">{format.distance(sighting.distanceM)}</Text>
+        <Text variant="display">{format.distance(direction.distanceM)}</Text>
         <Text strong centered>
-          {isTooClose ? t('trackside.tooClose') : bearingText(sighting)}
+          {isTooClose ? t('trackside.tooClose') : bearingText(direction)}
         </Text>
         <Text variant="detail" muted centered>
           {fix.accuracyM === null

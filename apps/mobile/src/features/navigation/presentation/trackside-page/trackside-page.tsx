@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Column, Fact, Page } from '@/core/components';
 import { useFormat } from '@/core/translations';
 import { AssetRoute } from '@/features/assets/presentation/asset-route';
-import { canSight } from '@/features/location/domain/sighting';
+import { isPreciseEnough } from '@/features/location/domain/bearing';
 import { useLocation } from '@/features/location/presentation/use-location';
 
 import { LocationNotice } from '../location-notice';
@@ -19,7 +19,7 @@ function Trackside({ asset }: { asset: Asset }) {
   return (
     <Page title={t('trackside.title')} subtitle={asset.name}>
       <LocationNotice {...location} />
-      {location.fix && canSight(location.fix, asset) && (
+      {location.fix && isPreciseEnough(location.fix, asset) && (
         <>
           <BearingCard fix={location.fix} target={asset} />
           <Banner

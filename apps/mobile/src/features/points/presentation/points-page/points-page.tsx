@@ -2,18 +2,12 @@ import type { Asset } from '@fault-tracker/contract';
 import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BelowFold,
-  ErrorState,
-  Page,
-  SegmentedControl,
-} from '@/core/components';
-import { isUnreachable } from '@/core/failures';
-import { useFailureText } from '@/core/failures/use-failure-text';
+import { BelowFold, Page, SegmentedControl } from '@/core/components';
 import { useServerQuery } from '@/core/sync';
 import { AssetRoute } from '@/features/assets/presentation/asset-route';
 import { useServices } from '@/wiring';
 
+import { LoadFailure } from '../load-failure';
 import { Figures } from './figures';
 import { Prediction } from './prediction';
 
@@ -23,7 +17,7 @@ const PERIOD_DAYS = [7, 30, 90, 365];
 
 function PointsAnalysis({ asset }: { asset: Asset }) {
   const { t } = useTranslation(['points', 'common']);
-  const failureText = useFailureText();
+
   const { points } = useServices();
   const [days, setDays] = useState(30);
   const { data, failure, isFetching, refetch } = useServerQuery(
@@ -58,13 +52,7 @@ function PointsAnalysis({ asset }: { asset: Asset }) {
           <Throws analysis={data} />
         </BelowFold>
       </Suspense>
-      {failure && !data && (
-        <ErrorState
-          title={t(isUnreachable(failure) ? 'common:onlineOnly' : 'failed')}
-          message={failureText(failure)}
-          onRetry={refetch}
-        />
-      )}
+      {failure && !data && <LoadFailure failure={failure} onRetry={refetch} />}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { sight } from '@/features/location/domain/sighting';
+import { distanceAndBearing } from '@/features/location/domain/bearing';
 
 import { at } from '../../support/routes';
 
@@ -12,7 +12,7 @@ test.each([
   [-10, 100, 354, 'n'],
   [-0.1, 100, 0, 'n'],
 ])('%d m east and %d m north is %d°, %s', (east, north, bearing, point) => {
-  expect(sight(at(0, 0), at(east, north))).toEqual({
+  expect(distanceAndBearing(at(0, 0), at(east, north))).toEqual({
     bearing,
     compassPoint: point,
     distanceM: expect.closeTo(Math.hypot(east, north), 0),

@@ -1,12 +1,12 @@
 import type { Position } from '@fault-tracker/contract';
 import { getDistance, getGreatCircleBearing } from 'geolib';
 
-import { type Fix, isCoarse } from './location';
+import { type LocationFix, isCoarse } from './location';
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 /** A place as the crow flies, which says nothing of a safe way to it. */
-export interface Sighting {
+export interface DistanceAndBearing {
   distanceM: number;
   /** Whole degrees, clockwise from true north. */
   bearing: number;
@@ -16,7 +16,10 @@ export interface Sighting {
 export const metresBetween = (from: Position, to: Position) =>
   getDistance(from, to, 0.1);
 
-export function sight(from: Position, to: Position): Sighting {
+export function distanceAndBearing(
+  from: Position,
+  to: Position,
+): DistanceAndBearing {
   const bearing = Math.round(getGreatCircleBearing(from, to)) % 360;
   return {
     distanceM: metresBetween(from, to),
@@ -26,5 +29,5 @@ export function sight(from: Position, to: Position): Sighting {
 }
 
 /** Whether the fix is good enough to give a distance and direction to a place. */
-export const canSight = (from: Fix, to: Position) =>
+export const isPreciseEnough = (from: LocationFix, to: Position) =>
   !isCoarse(from) || metresBetween(from, to) > 2 * (from.accuracyM ?? 0);

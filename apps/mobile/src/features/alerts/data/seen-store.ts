@@ -6,7 +6,7 @@ import { createInTurn } from '@/core/storage/in-turn';
 const KEPT = 1000;
 
 /** Remembers the highest number seen under each id, across restarts. */
-export function createSeenLedger(userStore: UserStore, key: string) {
+export function createSeenStore(userStore: UserStore, key: string) {
   const stored = userStore.collection({
     name: 'seen-alerts',
     version: 1,
