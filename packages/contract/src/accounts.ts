@@ -9,7 +9,7 @@ import {
 } from './common';
 import type { Endpoint } from './endpoint';
 
-export const ROLES = ['maintainer', 'manager'] as const;
+const ROLES = ['maintainer', 'manager'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 

@@ -15,7 +15,7 @@ export const ASSET_LEVELS = [
   'group',
   'asset',
 ] as const;
-export const assetLevelSchema = z.enum(ASSET_LEVELS);
+const assetLevelSchema = z.enum(ASSET_LEVELS);
 export type AssetLevel = z.infer<typeof assetLevelSchema>;
 
 export const ASSET_TYPES = [

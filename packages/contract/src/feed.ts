@@ -14,7 +14,7 @@ import { throwDirectionSchema } from './points';
 
 export const MAX_FEED_BATCH = 1000;
 /** More than Alertmanager can write into the largest body. */
-export const MAX_WEBHOOK_ALERTS = 50_000;
+const MAX_WEBHOOK_ALERTS = 50_000;
 
 /** Raised for an asset that is reported failed with no fault to explain it. */
 export const EQUIPMENT_FAILED_CODE = 'EQUIPMENT_FAILED';
@@ -51,7 +51,7 @@ export const feedEventSchema = z.discriminatedUnion('kind', [
 ]);
 export type FeedEvent = z.infer<typeof feedEventSchema>;
 
-export const feedResultSchema = z.object({
+const feedResultSchema = z.object({
   accepted: z.number(),
   duplicates: z.number(),
   rejected: z.array(

@@ -22,7 +22,7 @@ export const MAX_ENTRY_PHOTOS = 5;
 const EDIT_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 /** What a line of a guided path stands for. */
-export const PATH_LINE_KINDS = [
+const PATH_LINE_KINDS = [
   'safety',
   'refused',
   'answer',

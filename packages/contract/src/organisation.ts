@@ -13,11 +13,11 @@ export const DEFAULT_RESOLUTION_CODES = [
   'NO_FAULT_FOUND',
 ] as const;
 
-export const mmsTypeSchema = z.enum(['none', 'adapterA', 'adapterB']);
+const mmsTypeSchema = z.enum(['none', 'adapterA', 'adapterB']);
 export type MmsType = z.infer<typeof mmsTypeSchema>;
 
 /** A further number to call, such as the signaller's. */
-export const contactSchema = z.object({ label: z.string(), phone: z.string() });
+const contactSchema = z.object({ label: z.string(), phone: z.string() });
 export type Contact = z.infer<typeof contactSchema>;
 
 export const orgConfigSchema = z.object({

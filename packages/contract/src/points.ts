@@ -13,7 +13,7 @@ export const THROW_DIRECTIONS = ['normal', 'reverse'] as const;
 export const throwDirectionSchema = z.enum(THROW_DIRECTIONS);
 export type ThrowDirection = z.infer<typeof throwDirectionSchema>;
 
-export const pointsSampleSchema = z.object({
+const pointsSampleSchema = z.object({
   id: z.string(),
   assetId: z.string(),
   at: z.string(),
@@ -31,7 +31,7 @@ export const PREDICTION_DRIVERS = [
 ] as const;
 export type PredictionDriver = (typeof PREDICTION_DRIVERS)[number];
 
-export const pointsPredictionSchema = z.object({
+const pointsPredictionSchema = z.object({
   assetId: z.string(),
   computedAt: z.string(),
   failureProb7d: z.number(),
@@ -40,7 +40,7 @@ export const pointsPredictionSchema = z.object({
 });
 export type PointsPrediction = z.infer<typeof pointsPredictionSchema>;
 
-export type RiskBand = 'high' | 'raised' | 'low';
+type RiskBand = 'high' | 'raised' | 'low';
 
 /** The probability from which a machine counts as at risk. */
 export const RAISED_RISK = 0.3;
@@ -50,7 +50,7 @@ export function riskBandOf(failureProb7d: number): RiskBand {
   return failureProb7d >= RAISED_RISK ? 'raised' : 'low';
 }
 
-export const pointsAnalysisSchema = z.object({
+const pointsAnalysisSchema = z.object({
   from: z.string(),
   to: z.string(),
   kpis: kpisSchema,

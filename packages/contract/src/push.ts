@@ -46,7 +46,7 @@ export const pushSeverityOf = (message: PushMessage | null | undefined) =>
 /** How the app knows a pushed test, also among the notifications on screen. */
 export const TEST_PUSH_TAG = 'test-notification';
 
-export const testOutcomeSchema = z.enum([
+const testOutcomeSchema = z.enum([
   'sent',
   'no_gateway',
   'no_phone',

@@ -18,7 +18,7 @@ const positionTextSchema = z
   })
   .pipe(positionSchema);
 
-export const maneuverSchema = z.enum([
+const maneuverSchema = z.enum([
   /** The way to the first mapped road: a straight line, not a route. */
   'unmapped',
   'depart',
@@ -33,7 +33,7 @@ export const maneuverSchema = z.enum([
 ]);
 export type Maneuver = z.infer<typeof maneuverSchema>;
 
-export const routeStepSchema = z.object({
+const routeStepSchema = z.object({
   maneuver: maneuverSchema,
   instruction: z.string(),
   /** The point of the route's geometry at which the step begins. */

@@ -26,7 +26,7 @@ export const LIVE_PATH = '/live';
 // Too many to check field by field on a phone.
 const assetRowsSchema = z.array(z.unknown()) as z.ZodType<AssetRow[]>;
 
-export const syncPageSchema = z.object({
+const syncPageSchema = z.object({
   /** Opaque; the next call passes it back. */
   cursor: z.string(),
   hasMore: z.boolean(),

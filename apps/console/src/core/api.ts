@@ -142,7 +142,7 @@ export async function call<Call extends Endpoint>(
   }
 }
 
-export type ItemOf<Call extends Endpoint> =
+type ItemOf<Call extends Endpoint> =
   ResponseOf<Call> extends Page<infer Item> ? Item : never;
 
 export const callPage = <Call extends Endpoint>(

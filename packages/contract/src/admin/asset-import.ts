@@ -68,7 +68,7 @@ const areaChangeSchema = z.object({
 });
 export type AreaChange = z.infer<typeof areaChangeSchema>;
 
-export const importResultSchema = z.object({
+const importResultSchema = z.object({
   created: z.number(),
   updated: z.number(),
   unchanged: z.number(),

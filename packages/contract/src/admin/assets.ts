@@ -16,7 +16,7 @@ import { areaSchema } from './users';
 
 export const MAX_LANDMARK_PHOTOS = 10;
 
-export const placedAssetSchema = assetSchema.extend({
+const placedAssetSchema = assetSchema.extend({
   /** The names of the nodes above it, from the region down. */
   place: z.string(),
 });

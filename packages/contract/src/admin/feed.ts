@@ -10,7 +10,7 @@ import {
 import type { Endpoint } from '../endpoint';
 import { feedHealthSchema } from '../feed';
 
-export const feedKeySchema = z.object({
+const feedKeySchema = z.object({
   id: z.string(),
   name: z.string(),
   createdAt: z.string(),
@@ -27,7 +27,7 @@ export type FeedKeyState = z.infer<typeof feedKeyStateSchema>;
 
 export const newFeedKeySchema = z.object({ name: text(1, 100) });
 
-export const rejectedEventSchema = z.object({
+const rejectedEventSchema = z.object({
   id: z.string(),
   receivedAt: z.string(),
   code: z.string(),

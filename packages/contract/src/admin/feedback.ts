@@ -4,7 +4,7 @@ import { pageOf, pageQuerySchema } from '../common';
 import type { Endpoint } from '../endpoint';
 import { FEEDBACK_TYPES, feedbackSchema } from '../feedback';
 
-export const receivedFeedbackSchema = feedbackSchema.extend({
+const receivedFeedbackSchema = feedbackSchema.extend({
   userName: z.string(),
   userEmail: z.string(),
 });

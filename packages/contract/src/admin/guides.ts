@@ -9,7 +9,7 @@ import { validGuideSchema } from '../guides/validate';
 export const GUIDE_FILE_FORMAT = 1;
 export const GUIDE_FILE_LIMITS = { guides: 1000, bytes: 20 * 1024 * 1024 };
 
-export const storedGuideSchema = z.object({
+const storedGuideSchema = z.object({
   guide: guideDraftSchema,
   version: z.number(),
   /** What was recorded for each action; see `successRateOf`. */
@@ -41,7 +41,7 @@ export type GuideFile = z.output<typeof guideFileSchema>;
 /** Fault codes without a guide are looked for in this many of the newest alarms. */
 export const ALARMS_SEARCHED_FOR_CODES = 20_000;
 
-export const missingGuideSchema = z.object({
+const missingGuideSchema = z.object({
   faultCode: z.string(),
   alarms: z.number(),
   /** Of one of those alarms. */

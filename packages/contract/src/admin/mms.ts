@@ -78,7 +78,7 @@ export const orderDefaultsOf = (
   ORDER_SCHEMAS[type].parse({});
 
 /** The maintenance system as it is read back: without its secret. */
-export const mmsSettingsSchema = z.discriminatedUnion('type', [
+const mmsSettingsSchema = z.discriminatedUnion('type', [
   noneSchema,
   maximoSchema,
   sapSchema,

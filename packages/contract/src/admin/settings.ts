@@ -43,7 +43,7 @@ export const orgSettingsSchema = z.object({
 export type OrgSettings = z.infer<typeof orgSettingsSchema>;
 
 /** Which steps from an empty organisation to its first alert are done. */
-export const setupSchema = z.object({
+const setupSchema = z.object({
   assets: z.boolean(),
   maintainerWithArea: z.boolean(),
   guide: z.boolean(),

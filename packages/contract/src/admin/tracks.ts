@@ -5,7 +5,7 @@ import type { Endpoint } from '../endpoint';
 /** `points` counts after simplifying, and keeps a phone's copy under 2 MB. */
 export const TRACK_LIMITS = { bytes: 20 * 1024 * 1024, points: 75_000 };
 
-export const trackSummarySchema = z.object({
+const trackSummarySchema = z.object({
   lines: z.number(),
   points: z.number(),
   /** Null while there are no track lines. */

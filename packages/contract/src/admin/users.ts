@@ -19,13 +19,13 @@ import type { Endpoint } from '../endpoint';
 import { changesOf } from './changes';
 
 export const PASSWORD_LINK_HOURS = { invite: 7 * 24, reset: 24 } as const;
-export const MAX_AREAS = 500;
+const MAX_AREAS = 500;
 
 /** A node of the asset tree, named with the nodes above it. */
 export const areaSchema = z.object({ id: z.string(), label: z.string() });
 export type Area = z.infer<typeof areaSchema>;
 
-export const managedUserSchema = userSchema
+const managedUserSchema = userSchema
   .pick({
     id: true,
     email: true,
@@ -57,7 +57,7 @@ export const userProfileSchema = z.object({
 export type UserProfile = z.infer<typeof userProfileSchema>;
 
 /** The server keeps only the token's hash, so it is shown this once. */
-export const passwordLinkSchema = z.object({
+const passwordLinkSchema = z.object({
   user: managedUserSchema,
   token: z.string(),
   expiresAt: z.string(),

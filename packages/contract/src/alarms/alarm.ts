@@ -20,7 +20,7 @@ export const ALARM_STATES = [
   'cleared',
   'closed',
 ] as const;
-export const alarmStateSchema = z.enum(ALARM_STATES);
+const alarmStateSchema = z.enum(ALARM_STATES);
 export type AlarmState = z.infer<typeof alarmStateSchema>;
 
 export const supportChannelSchema = z.enum(['call', 'email']);

@@ -39,7 +39,7 @@ export type AlarmFilter = z.infer<typeof alarmFilterSchema>;
 
 export const MAX_SUMMARISED_ALARMS = 10_000;
 
-export const alarmSummarySchema = z.object({
+const alarmSummarySchema = z.object({
   count: z.number(),
   /** From raise to close; null when none of them is closed. */
   mttrHours: z.number().nullable(),

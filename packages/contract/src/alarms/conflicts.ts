@@ -5,7 +5,7 @@ import { assigneeAfter, isHandover } from './handovers';
  * What others did to an alarm after the version that a writer saw. The
  * writer's own events are never among it.
  */
-export interface UnseenChanges {
+interface UnseenChanges {
   last(...kinds: AlarmEvent['kind'][]): AlarmEvent | undefined;
   /** The alarm's latest change of hands, if the writer did not know of it. */
   handover: AlarmEvent | undefined;

@@ -55,7 +55,7 @@ export function holdOf(alarm: Pick<Alarm, 'events'>, nowMs: number) {
 
 /** The groups of current alarms, in the order in which they are listed. */
 const STANDINGS = ['untaken', 'taken', 'waiting', 'cleared'] as const;
-export type Standing = (typeof STANDINGS)[number];
+type Standing = (typeof STANDINGS)[number];
 
 export interface StandingContext {
   nowMs: number;

@@ -7,7 +7,7 @@ type Addressing = Pick<
   'reason' | 'severity' | 'actorId' | 'assigneeId' | 'loserId'
 >;
 
-export interface Recipients {
+interface Recipients {
   people: RosterEntry[];
   /** The alarm needs a maintainer and none can be reached. Managers are told. */
   noMaintainer: boolean;

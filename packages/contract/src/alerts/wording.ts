@@ -16,7 +16,7 @@ export interface AlertSubject {
 export const MAX_COUNTED_UNTAKEN = 500;
 
 /** What a notification says besides its subject. */
-export interface AlertContext {
+interface AlertContext {
   now: number;
   actorName: string | undefined;
   /**

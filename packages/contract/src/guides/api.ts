@@ -12,7 +12,7 @@ import { guidePartIdSchema, guideSchema } from './guide';
 export const guideParamsSchema = z.object({ faultCode: faultCodeSchema });
 
 /** Whether an action worked. Only the last for an alarm and action counts. */
-export const actionOutcomeSchema = z.object({
+const actionOutcomeSchema = z.object({
   id: uuidSchema,
   alarmId: uuidSchema,
   actionId: guidePartIdSchema,

@@ -18,7 +18,7 @@ export const GUIDE_LIMITS = {
   characters: 250_000,
 } as const;
 
-export const NODE_KINDS = ['choice', 'value', 'safety'] as const;
+const NODE_KINDS = ['choice', 'value', 'safety'] as const;
 export type NodeKind = (typeof NODE_KINDS)[number];
 
 export const guidePartIdSchema = text(1, 64);
@@ -44,7 +44,7 @@ const guideMediaUrlSchema = text(1, 2000).refine(
 );
 
 /** The readings that choose an answer. A null end is open. */
-export const readingRangeSchema = z.object({
+const readingRangeSchema = z.object({
   min: optional(z.number()),
   max: optional(z.number()),
   minIncluded: z.boolean().default(true),

@@ -8,7 +8,7 @@ import {
 } from './guide';
 import { findRangeFault, type RangeFault } from './readings';
 
-export interface GuideMistake {
+interface GuideMistake {
   code:
     | RangeFault['code']
     | 'cycle'

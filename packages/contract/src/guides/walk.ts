@@ -23,7 +23,7 @@ export type FixMove =
   /** The confirmations before it no longer hold. */
   | { kind: 'break' };
 
-export type FixPosition =
+type FixPosition =
   | { kind: 'step'; node: KnowledgeNode }
   | { kind: 'confirm'; node: KnowledgeNode }
   | { kind: 'action'; action: CorrectiveAction }

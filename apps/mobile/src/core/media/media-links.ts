@@ -5,7 +5,7 @@ import { fail, type Outcome } from '../failures';
 import type { Api } from '../http';
 import { isLocalPhoto, type PhotoStore } from './photo-store';
 
-export interface MediaLinks {
+interface MediaLinks {
   /** An address that an image view, a player or the browser can open. */
   resolve(photoOrUrl: string): Outcome<string>;
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { err, ok, type Result } from 'neverthrow';
 import * as z from 'zod';
 
@@ -10,7 +11,7 @@ import { decode, encode } from '../storage/versioned';
 const LOCAL = 'local:';
 
 /** A photo outlives its upload by this long, so that it still shows offline. */
-const KEEP_UNUSED_MS = 2 * 24 * 60 * 60 * 1000;
+const KEEP_UNUSED_MS = 2 * millisecondsInDay;
 
 const uploadFormat = { version: 1, schema: z.string() };
 

@@ -3,14 +3,14 @@ import { err } from 'neverthrow';
 import { endsSession, fail, type Failure } from '../failures';
 import type { Api } from '../http';
 import type { Transport } from '../http/transport';
-import type { TokenKeeper } from './token-keeper';
+import type { TokenStore } from './token-store';
 
 /** Calls as one user: a 401 is answered by one refresh and one more try. */
 export function createAccountApi(
   serverUrl: string,
   transport: Transport,
-  tokens: TokenKeeper,
-  onTurnedAway: (reason: Failure) => void,
+  tokens: TokenStore,
+  onSessionEnded: (reason: Failure) => void,
 ): Api {
   const call: Api['call'] = async (endpoint, request, options) => {
     const send = (accessToken: string) =>
@@ -34,7 +34,7 @@ export function createAccountApi(
     async call(endpoint, request, options) {
       const result = await call(endpoint, request, options);
       if (result.isErr() && endsSession(result.error)) {
-        onTurnedAway(result.error);
+        onSessionEnded(result.error);
       }
       return result;
     },

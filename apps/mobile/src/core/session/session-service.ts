@@ -18,8 +18,8 @@ import { decode, encode } from '../storage/versioned';
 import { createAccountApi } from './account-api';
 import { normaliseServerUrl } from './server-url';
 import { createSessionStore } from './session-store';
-import { createSignOutNotices } from './sign-out-notices';
-import { TokenKeeper } from './token-keeper';
+import { createPendingSignOuts } from './pending-sign-outs';
+import { TokenStore } from './token-store';
 
 // Kept outside the keychain, so that a locked one cannot stop a start.
 const format = {
@@ -49,16 +49,16 @@ export function createSessionService(
   data: AccountData,
 ) {
   const store = createSessionStore(ports.defaultServerUrl);
-  const notices = createSignOutNotices(ports.secrets, transport);
+  const signOuts = createPendingSignOuts(ports.secrets, transport);
   const inTurn = createInTurn();
   const hooks: SignedInHook[] = [];
   let hookStops: (Unsubscribe | undefined)[] = [];
-  let active: { account: Account; tokens: TokenKeeper } | null = null;
+  let active: { account: Account; tokens: TokenStore } | null = null;
 
   const showSignedOut = (reason: Failure | null) =>
     store.setState({ session: { status: 'signedOut', reason } });
 
-  async function enter(account: Account, user: User, tokens: TokenKeeper) {
+  async function enter(account: Account, user: User, tokens: TokenStore) {
     active = { account, tokens };
     // An expired token is renewed while the cache loads.
     void tokens.usable();
@@ -99,14 +99,14 @@ export function createSessionService(
     const { serverUrl } = account;
     const last = await tokens.current();
     if (last.isOk()) {
-      await notices.add({ serverUrl, refreshToken: last.value.refreshToken });
+      await signOuts.add({ serverUrl, refreshToken: last.value.refreshToken });
     }
     await write(KEYS.session, encode(format, { serverUrl, user: null }));
     await tokens.erase();
     showSignedOut(reason);
     await leave({ forget: true });
     ports.tabs.announce('session');
-    void notices.deliver();
+    void signOuts.deliver();
   }
 
   /** Becomes what the store says, at the start or after another tab's change. */
@@ -124,7 +124,7 @@ export function createSessionService(
     }
     store.setState({ serverUrl });
     if (!account) return showSignedOut(null);
-    await enter(account, user, new TokenKeeper(account, ports, transport));
+    await enter(account, user, new TokenStore(account, ports, transport));
   }
 
   return {
@@ -154,7 +154,7 @@ export function createSessionService(
       return inTurn(async () => {
         await end(null);
         const account = { serverUrl, userId: user.id };
-        const tokens = new TokenKeeper(account, ports, transport);
+        const tokens = new TokenStore(account, ports, transport);
         await tokens.keep(session.value);
         const text = encode(format, { serverUrl, user });
         const stored = await write(KEYS.session, text);
@@ -168,7 +168,7 @@ export function createSessionService(
     signOut: () => inTurn(() => end(null)),
 
     start() {
-      const deliver = () => void notices.deliver();
+      const deliver = () => void signOuts.deliver();
       const stops = [
         ports.connectivity.onChange((connected) => connected && deliver()),
         ports.foreground.onChange((isActive) => isActive && deliver()),

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Failure } from '../failures';
 
-export type SessionState =
+type SessionState =
   | { status: 'starting' }
   /** With a reason, it was not the user's choice. */
   | { status: 'signedOut'; reason: Failure | null }

@@ -1,6 +1,6 @@
 import { limitAsync } from 'es-toolkit/promise/limitAsync';
 
-export type InTurn = <Value>(work: () => Promise<Value>) => Promise<Value>;
+type InTurn = <Value>(work: () => Promise<Value>) => Promise<Value>;
 
 /** Runs pieces of work one after another, in the order they were given. */
 export const createInTurn = () =>

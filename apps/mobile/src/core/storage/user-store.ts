@@ -8,7 +8,7 @@ import { decode, encode, type Format } from './versioned';
 /** Android cannot read back a value over 2 MB, and a character takes 3 bytes. */
 export const MAX_VALUE_LENGTH = 500_000;
 
-export interface Collection<Value> {
+interface Collection<Value> {
   read(key: string): Promise<Value | undefined>;
   write(key: string, value: Value): Outcome<void>;
   remove(key: string): Outcome<void>;

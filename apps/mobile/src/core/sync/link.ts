@@ -12,22 +12,24 @@ export class Link implements Api {
   constructor(
     private readonly api: Api,
     private readonly onChange: (connection: Connection) => void,
-    private readonly onDoubt: () => void,
+    private readonly onReadFailed: () => void,
   ) {}
 
   /** For the sync's own calls. When one gets no answer, the phone is offline. */
-  readonly call: Api['call'] = this.caller(() => this.become('offline'));
+  readonly call: Api['call'] = this.createCall(() =>
+    this.setConnection('offline'),
+  );
 
   /**
    * For a screen's read, which may fail while everything else works. It only
    * has the sync check: going offline and back would repeat it without a pause.
    */
-  readonly read: Api['call'] = this.caller(() => this.onDoubt());
+  readonly read: Api['call'] = this.createCall(() => this.onReadFailed());
 
   /** The system says that the network went, or that there is a new one. */
   hint(connected: boolean) {
-    if (connected) this.abandonCalls();
-    else this.become('offline');
+    if (connected) this.abortCalls();
+    else this.setConnection('offline');
   }
 
   close() {
@@ -35,7 +37,7 @@ export class Link implements Api {
     this.calls.abort();
   }
 
-  private caller(onUnreachable: () => void): Api['call'] {
+  private createCall(onUnreachable: () => void): Api['call'] {
     return async (endpoint, request, options) => {
       if (this.closed) return fail('sessionEnded');
       const { signal } = this.calls;
@@ -45,7 +47,7 @@ export class Link implements Api {
       });
       if (signal.aborted) return result;
       if (result.isOk() || result.error.code || needsUpdate(result.error)) {
-        this.become('online');
+        this.setConnection('online');
       } else if (isUnreachable(result.error) && !endpoint.multipart) {
         // A photo can fail on a signal that still carries everything else.
         onUnreachable();
@@ -55,12 +57,12 @@ export class Link implements Api {
   }
 
   /** Calls made on the last network would hang until their time is up. */
-  private abandonCalls() {
+  private abortCalls() {
     this.calls.abort();
     this.calls = new AbortController();
   }
 
-  private become(connection: Connection) {
+  private setConnection(connection: Connection) {
     if (connection === this.connection) return;
     this.connection = connection;
     this.onChange(connection);

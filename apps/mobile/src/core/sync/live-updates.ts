@@ -11,7 +11,7 @@ export class LiveUpdates {
 
   private socket?: { close?: Unsubscribe };
   private failures = 0;
-  private rest?: ReturnType<typeof setTimeout>;
+  private reconnectTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly signedIn: SignedIn,
@@ -23,7 +23,7 @@ export class LiveUpdates {
 
   /** Call after a sync, when the access token is known to be good. */
   async connect() {
-    if (this.socket || this.rest) return;
+    if (this.socket || this.reconnectTimer) return;
     const socket: { close?: Unsubscribe } = {};
     this.socket = socket;
     const token = await this.signedIn.accessToken();
@@ -47,17 +47,17 @@ export class LiveUpdates {
     this.socket?.close?.();
     this.socket = undefined;
     this.isLive = false;
-    clearTimeout(this.rest);
-    this.rest = undefined;
+    clearTimeout(this.reconnectTimer);
+    this.reconnectTimer = undefined;
   }
 
   private lost() {
     const wasLive = this.isLive;
     this.disconnect();
     this.failures += 1;
-    this.rest = setTimeout(
+    this.reconnectTimer = setTimeout(
       () => {
-        this.rest = undefined;
+        this.reconnectTimer = undefined;
         if (wasLive) this.onNews();
       },
       backoff(this.timing, this.failures),

@@ -2,7 +2,7 @@
 export type Tone =
   'critical' | 'major' | 'minor' | 'success' | 'action' | 'neutral';
 
-export interface ToneColors {
+interface ToneColors {
   /** Text and icons, on the ground, a block or `tint`. */
   text: string;
   /** A quiet background. */

@@ -86,7 +86,7 @@ function createFormatters(language: AppLanguage) {
   };
 }
 
-export type Formatters = ReturnType<typeof createFormatters>;
+type Formatters = ReturnType<typeof createFormatters>;
 
 const byLanguage: Partial<Record<AppLanguage, Formatters>> = {};
 

@@ -5,7 +5,7 @@ import {
   type PgQueryResultHKT,
 } from 'drizzle-orm/pg-core';
 
-export type Orm = PgDatabase<PgQueryResultHKT>;
+type Orm = PgDatabase<PgQueryResultHKT>;
 
 /** The database, or one transaction on it; alike on both drivers. */
 export interface Connection {

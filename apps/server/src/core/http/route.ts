@@ -37,7 +37,7 @@ type AccessContext<Call extends Endpoint> = Call['access'] extends 'public'
   : ScopedContext<ResponseOf<Call>> &
       (Call['access'] extends 'feed' ? { feed: FeedCaller } : { user: Caller });
 
-export type RouteContext<Call extends Endpoint> = Services &
+type RouteContext<Call extends Endpoint> = Services &
   ParsedRequestOf<Call> &
   AccessContext<Call> &
   (Call extends { multipart: true } ? { upload: Upload } : unknown) & {

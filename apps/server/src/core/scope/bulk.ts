@@ -3,7 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 /** Rows as a value for each column: one for each cell would pass the limit of 65,535. */
-export interface Recordset {
+interface Recordset {
   /** The fields that any of the rows has. */
   fields: string[];
   /** A FROM item named `given`. */

@@ -18,7 +18,7 @@ import { readStoredAlarm } from './store';
 import { type StoredAlarm, toAlarm, withCommand } from './stored-alarm';
 
 /** A write's times; without `updatedAt` it counts as made on the newest. */
-export type AlarmWrite = QueuedWriteTimes & { updatedAt?: string };
+type AlarmWrite = QueuedWriteTimes & { updatedAt?: string };
 
 /**
  * When a queued action was done: not before the raise or the actor's last one.

@@ -23,7 +23,7 @@ export interface RoundContext {
 }
 
 /** One notification for phones that share a language and a push format. */
-export interface PlannedPush {
+interface PlannedPush {
   phones: [Phone, ...Phone[]];
   bundle: Bundle;
   /** Every waiting alert of the bundle's alarms, also the earlier ones. */

@@ -26,7 +26,7 @@ const KEPT_DAYS = 1;
 /** A push may weigh 4 KB, and a lock screen shows less than this. */
 const MAX_TEXT_LENGTH = 300;
 
-export type Topic =
+type Topic =
   | { kind: 'feed_silent'; keyName: string; since: string }
   | { kind: 'raise_rejected'; assetId: string | null; detail: string }
   | { kind: 'escalated'; alarmId: string; actorId: string; summary: string }

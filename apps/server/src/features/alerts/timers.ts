@@ -40,7 +40,7 @@ export interface TimerContext {
 }
 
 /** An event that time alone adds to a history, and that alerts. */
-export interface Timer {
+interface Timer {
   dueAt: number;
   event: AlarmEventDetail;
 }

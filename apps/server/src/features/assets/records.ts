@@ -8,7 +8,7 @@ import type { Reader, RowOf } from '../../core/scope/reader';
 import { assets, assetStatuses } from './tables';
 
 /** A node's register data with its live status. */
-export type TreeNode = RowOf<typeof assets> &
+type TreeNode = RowOf<typeof assets> &
   Pick<Asset, 'status' | 'statusUpdatedAt'>;
 
 /** The FROM and WHERE clauses of a query on nodes with their statuses. */

@@ -4,7 +4,7 @@ import type { NewRow, Writer } from '../../core/scope/writer';
 import { storeSearchTexts } from './search';
 import { assets, assetStatuses } from './tables';
 
-export type NewNode = NewRow<typeof assets> & { status?: AssetStatus };
+type NewNode = NewRow<typeof assets> & { status?: AssetStatus };
 
 /** Adds those of some nodes that are new, each with its status and search text. */
 export async function addNodes(tx: Writer, nodes: NewNode[]) {

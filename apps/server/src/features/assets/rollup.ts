@@ -8,7 +8,7 @@ import { together } from '../../core/scope/together';
 import type { Writer } from '../../core/scope/writer';
 import { assets, assetStatuses } from './tables';
 
-export interface StatusChange {
+interface StatusChange {
   before: Placement & { id: string };
   after: Placement;
 }

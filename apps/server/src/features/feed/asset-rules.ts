@@ -10,7 +10,7 @@ import {
   type Monitoring,
   statusOf,
 } from '../assets/condition';
-import { AssetDraft } from './asset-draft';
+import { AssetFaults } from './asset-faults';
 import type { ConditionEvent, RaiseEvent } from './event-times';
 import { applyClear } from './fault-rules';
 import { type GoodNews, judgeBadNews } from './overruling';
@@ -33,7 +33,7 @@ export function applyAssetEvents<Asset extends AssetCondition>(
   events: readonly ConditionEvent[],
   now: number,
 ): { asset: Asset; alarms: AlarmChange[] } {
-  const draft = new AssetDraft(
+  const faults = new AssetFaults(
     asset.id,
     alarms
       .filter(({ source }) => source === 'feed')
@@ -43,10 +43,10 @@ export function applyAssetEvents<Asset extends AssetCondition>(
   const clears = events.filter((event) => event.kind === 'clear');
   for (const event of events) {
     if (event.kind === 'clear') {
-      draft.change(event.faultCode, (own) => applyClear(own, event, now));
+      faults.change(event.faultCode, (own) => applyClear(own, event, now));
     } else if (event.kind === 'raise') {
       applyRaiseEvent(
-        draft,
+        faults,
         event,
         storedClearsOf(asset.monitoring, event.faultCode),
         clears.filter(({ faultCode }) =>
@@ -56,7 +56,7 @@ export function applyAssetEvents<Asset extends AssetCondition>(
     }
   }
   const reported = applyStatuses(
-    draft,
+    faults,
     asset.monitoring?.reported,
     events.filter((event) => event.kind === 'status'),
     asset.retired,
@@ -71,7 +71,7 @@ export function applyAssetEvents<Asset extends AssetCondition>(
       ...(asset.monitoring?.clears ?? []),
     ]),
   };
-  const after = draft.alarms;
+  const after = faults.alarms;
   const manual = alarms.filter(({ source }) => source === 'manual');
   const status = statusOf(monitoring, [...manual, ...after]);
   return {
@@ -86,13 +86,16 @@ export function applyAssetEvents<Asset extends AssetCondition>(
 }
 
 function applyRaiseEvent(
-  draft: AssetDraft,
+  faults: AssetFaults,
   event: RaiseEvent,
   stored: GoodNews[],
   inBatch: GoodNews[],
 ) {
-  const { now } = draft;
-  if (event.duplicate && draft.alarmsOf(event.faultCode).some(isStillFailing)) {
+  const { now } = faults;
+  if (
+    event.duplicate &&
+    faults.alarmsOf(event.faultCode).some(isStillFailing)
+  ) {
     return;
   }
   const { isContradicted, endedAt, ...verdict } = judgeBadNews(
@@ -103,7 +106,7 @@ function applyRaiseEvent(
     now,
   );
   // Otherwise the batch's own clear ends the fault when its turn comes.
-  draft.raise({ ...event, ...verdict, ...(isContradicted && { endedAt }) });
+  faults.raise({ ...event, ...verdict, ...(isContradicted && { endedAt }) });
 }
 
 type Clear = Monitoring['clears'][number];

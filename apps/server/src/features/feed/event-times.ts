@@ -25,7 +25,7 @@ type Timed<Event> = Event extends FeedEvent
   : never;
 
 /** A feed event with its times in milliseconds. */
-export type TimedEvent = Timed<IncomingEvent>;
+type TimedEvent = Timed<IncomingEvent>;
 export type ConditionEvent = Exclude<TimedEvent, { kind: 'throw' }>;
 export type RaiseEvent = Extract<TimedEvent, { kind: 'raise' }>;
 export type StatusEvent = Extract<TimedEvent, { kind: 'status' }>;

@@ -10,7 +10,7 @@ import {
 import { liesInSpell } from '../alarms/spells';
 import type { StoredAlarm } from '../alarms/stored-alarm';
 import type { ReportedStatus } from '../assets/condition';
-import type { AssetDraft } from './asset-draft';
+import type { AssetFaults } from './asset-faults';
 import type { StatusEvent } from './event-times';
 import { ended } from './fault-rules';
 import { judgeBadNews, type Verdict } from './overruling';
@@ -27,12 +27,12 @@ const isWorse = (status: AssetStatus, other: AssetStatus) =>
  * the status that stands.
  */
 export function applyStatuses(
-  draft: AssetDraft,
+  faults: AssetFaults,
   stored: ReportedStatus | undefined,
   events: readonly StatusEvent[],
   retired: boolean,
 ): ReportedStatus | undefined {
-  const { now } = draft;
+  const { now } = faults;
   let reported = stored;
   let failure: Verdict | undefined;
 
@@ -52,7 +52,7 @@ export function applyStatuses(
     );
     if (status === 'failed' && verdict.endedAt !== undefined) {
       // A failure that was already reported is ended by the better status.
-      if (isWorsening) recordPastFailure(draft, statedAt, verdict);
+      if (isWorsening) recordPastFailure(faults, statedAt, verdict);
       continue;
     }
     if (isOlder && !verdict.doubtfulTime) continue;
@@ -67,7 +67,7 @@ export function applyStatuses(
     if (status === 'failed') {
       failure = isStillFailed ? (failure ?? verdict) : verdict;
     } else if (last?.status === 'failed') {
-      draft.change(EQUIPMENT_FAILED_CODE, (own) =>
+      faults.change(EQUIPMENT_FAILED_CODE, (own) =>
         own.map((alarm) =>
           isStillFailing(alarm) ? ended(alarm, event.at, now) : alarm,
         ),
@@ -75,11 +75,11 @@ export function applyStatuses(
     }
   }
   return reported?.status === 'failed' && !retired
-    ? explained(draft, reported, failure)
+    ? explained(faults, reported, failure)
     : reported;
 }
 
-const equipmentFailure = ({ assetId }: AssetDraft) =>
+const equipmentFailure = ({ assetId }: AssetFaults) =>
   ({
     assetId,
     faultCode: EQUIPMENT_FAILED_CODE,
@@ -88,14 +88,18 @@ const equipmentFailure = ({ assetId }: AssetDraft) =>
   }) as const;
 
 /** A failure that is over needs no alarm if a serious fault covered it. */
-function recordPastFailure(draft: AssetDraft, statedAt: number, when: Verdict) {
+function recordPastFailure(
+  faults: AssetFaults,
+  statedAt: number,
+  when: Verdict,
+) {
   const covers = ({ severity, signals, closedAt }: StoredAlarm) =>
     isSerious(severity) &&
     (closedAt === null || when.at <= Date.parse(closedAt)) &&
     (liesInSpell(signals, when.at) ||
       liesInSpell(signals, when.at + STATUS_LEAD_MS));
-  if (draft.alarms.some(covers)) return;
-  draft.raise({ ...equipmentFailure(draft), ...when, statedAt });
+  if (faults.alarms.some(covers)) return;
+  faults.raise({ ...equipmentFailure(faults), ...when, statedAt });
 }
 
 /**
@@ -103,12 +107,12 @@ function recordPastFailure(draft: AssetDraft, statedAt: number, when: Verdict) {
  * A closed alarm does so only if it was open while the failure was reported.
  */
 function explained(
-  draft: AssetDraft,
+  faults: AssetFaults,
   reported: ReportedStatus,
   failure: Verdict | undefined,
 ): ReportedStatus {
   const explaining = () =>
-    draft.alarms.filter(
+    faults.alarms.filter(
       (alarm) =>
         isStillFailing(alarm) &&
         isSerious(alarm.severity) &&
@@ -116,14 +120,14 @@ function explained(
     );
   if (explaining().length === 0) {
     // Without a new status, the failure is left over from a fault's clear.
-    const clears = draft.alarms
+    const clears = faults.alarms
       .filter(({ id }) => reported.explainedBy?.includes(id))
       .map(({ clearedAt }) => Date.parse(clearedAt ?? '') || 0);
     const at = Math.max(failure?.at ?? reported.at, ...clears);
-    draft.raise({
-      ...equipmentFailure(draft),
+    faults.raise({
+      ...equipmentFailure(faults),
       ...failure,
-      at: Math.min(at, draft.now),
+      at: Math.min(at, faults.now),
       statedAt: reported.at,
       isUnexplained: true,
     });

@@ -12,7 +12,7 @@ import { buildRoadGraph } from './road-graph';
 import { createSearch } from './search';
 import { createSnapper } from './snapping';
 
-export type RouteOutcome =
+type RouteOutcome =
   | { kind: 'found'; route: RoadRoute }
   | { kind: 'no_road_nearby'; end: 'from' | 'to' }
   | { kind: 'no_route' };

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 
 import { RECENTLY_CLOSED, text } from '@fault-tracker/contract';
+import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod';
 
 import type { Config } from '../../core/config';
 import { encodeCursor, readCursor } from '../../core/paging';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const dayOf = (ms: number) => Math.floor(ms / DAY_MS);
+const dayOf = (ms: number) => Math.floor(ms / millisecondsInDay);
 
 const revisionSchema = z.int().min(0);
 const bookmark = (id: z.ZodType<string>) =>

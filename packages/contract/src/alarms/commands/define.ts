@@ -38,7 +38,7 @@ export interface CommandRule<Fields> {
   apply(alarm: Alarm, fields: Fields, context: CommandContext): Alarm;
 }
 
-export interface CommandDefinition<
+interface CommandDefinition<
   Shape extends z.ZodRawShape = z.ZodRawShape,
 > extends CommandRule<z.output<z.ZodObject<Shape>>> {
   /** Its call is `POST /alarms/:id/<path>`. */

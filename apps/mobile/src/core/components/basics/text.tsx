@@ -15,7 +15,7 @@ import {
   useToneTexts,
 } from '@/core/theme';
 
-export interface TextProps extends NativeProps {
+interface TextProps extends NativeProps {
   variant?: TextVariant;
   tone?: Tone | undefined;
   muted?: boolean;

@@ -3,7 +3,7 @@ import { makeStyles, radii, sizes, type Tone } from '@/core/theme';
 import { type Glyph, Icon } from '../basics/icon';
 import { Press } from '../basics/press';
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: Glyph;
   /** What screen readers say. */
   label: string;

@@ -1,3 +1,4 @@
+import { joinParts } from '@fault-tracker/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 
 import { makeStyles, radii, sizes, spacing } from '@/core/theme';
@@ -24,7 +25,7 @@ export function SelectField({
   ...frame
 }: SelectFieldProps) {
   const styles = useStyles();
-  const text = [value ?? placeholder, detail].filter(Boolean).join(' ');
+  const text = joinParts(' ', value ?? placeholder, detail);
   return (
     <FieldFrame {...frame}>
       <Press

@@ -9,17 +9,12 @@ export const useAlarm = (id: string) => useView(({ alarms }) => alarms.get(id));
 export function useAlarmLookup(id: string) {
   const { sync } = useCore();
   const alarm = useAlarm(id);
-  const { failure, isFetching, refetch } = useServerQuery(
+  const { failure, refetch } = useServerQuery(
     ['alarm', id],
     () => sync.fetchAlarm(id),
     { enabled: !alarm, staleTime: 0 },
   );
-  return {
-    alarm,
-    failure: alarm ? null : failure,
-    isLoading: !alarm && (isFetching || !failure),
-    refetch,
-  };
+  return { alarm, failure: alarm ? null : failure, refetch };
 }
 
 /** Worst first, then newest first. */

@@ -69,10 +69,10 @@ const LINK_FRESH_MS = 60_000;
 /** Turns a stored address or a queued photo into something that can be shown. */
 export function useMediaUri(photoOrUrl: string | null | undefined) {
   const { media } = useCore();
-  const { data, failure, isLoading } = useServerQuery(
+  const { data, failure } = useServerQuery(
     ['media', photoOrUrl],
     () => media.resolve(photoOrUrl ?? ''),
     { enabled: Boolean(photoOrUrl), staleTime: LINK_FRESH_MS },
   );
-  return { uri: data, failure: data ? null : failure, isLoading };
+  return { uri: data, failure: data ? null : failure };
 }

@@ -5,6 +5,7 @@ import {
   type AlarmCommandKind,
   FEEDBACK_TYPES,
   fixRecordSchema,
+  joinParts,
   logbookEntrySchema,
   notificationSettingsSchema,
   type SeenVersion,
@@ -122,7 +123,7 @@ export function asEntry(
     kind: 'create_entry',
     assetId,
     alarmId: command.alarmId,
-    text: [heading, typedTextOf(command)].filter(Boolean).join('\n'),
+    text: joinParts('\n', heading, typedTextOf(command)),
     guidedPath: close?.guidedPath,
   };
 }

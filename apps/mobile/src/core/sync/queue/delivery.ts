@@ -5,32 +5,32 @@ import type { Api } from '../../http';
 import { resultOfReply } from '../../http/replies';
 import type { WriteRequest } from './requests';
 
-export type Parcel = WriteRequest & { idempotencyKey: string };
+export type OutgoingWrite = WriteRequest & { idempotencyKey: string };
 
 /** Sends writes in one call. The result gives the server's answer to each. */
 export function deliver(
   api: Api,
-  parcels: Parcel[],
-): (parcel: Parcel) => Outcome<unknown> {
-  if (parcels.length < 2) {
+  outgoing: OutgoingWrite[],
+): (one: OutgoingWrite) => Outcome<unknown> {
+  if (outgoing.length < 2) {
     return ({ endpoint, request, idempotencyKey }) =>
       api.call(endpoint, request as never, { idempotencyKey });
   }
-  const writes = parcels.map(({ endpoint, request, idempotencyKey }) => ({
+  const writes = outgoing.map(({ endpoint, request, idempotencyKey }) => ({
     call: callNameOf(endpoint),
     idempotencyKey,
     ...request,
   }));
   const sending = api.call(batchApi.send, { body: { writes } });
 
-  return async (parcel) => {
+  return async (one) => {
     const sent = await sending;
     // A refusal of the whole, as for its size, refuses none of its writes.
     if (sent.isErr())
       return isTemporary(sent.error) ? sent : fail('serverError');
-    const answer = sent.value.answers[parcels.indexOf(parcel)];
+    const answer = sent.value.answers[outgoing.indexOf(one)];
     return answer
-      ? resultOfReply(parcel.endpoint, answer.status, answer.body)
+      ? resultOfReply(one.endpoint, answer.status, answer.body)
       : fail('unexpectedReply');
   };
 }

@@ -1,6 +1,7 @@
 import {
   type Actor,
   type Alarm,
+  joinParts,
   type LogbookEntry,
   type OrgConfig,
   refusalOf,
@@ -26,7 +27,7 @@ export type Remedy =
   | { kind: 'acknowledgeAndClose'; command: QueuedAlarmCommand<'close'> }
   | { kind: 'saveInLogbook'; command: QueuedAlarmCommand; assetId: string };
 
-export interface RemedyContext {
+interface RemedyContext {
   actor: Actor;
   orgConfig: OrgConfig | null;
   /** The records that the write is about, as they stand now. */
@@ -112,7 +113,7 @@ function otherRemedies(
   }
   if (command.kind === 'report' && refusal.reason === RETIRED_ASSET) {
     const { assetId, faultCode, description } = command;
-    const text = [faultCode, description].filter(Boolean).join('\n');
+    const text = joinParts('\n', faultCode, description);
     return [saveAsEntry({ assetId, text }), { kind: 'retry', command }];
   }
   // Its alarm was a report that was discarded or moved, or was lost in a restore.

@@ -34,7 +34,7 @@ type Slot = keyof typeof SLOTS;
 interface Setback {
   failure: Failure;
   count: number;
-  /** Set while the write rests before its next try. */
+  /** Set while the write waits for its next try. */
   timer?: ReturnType<typeof setTimeout>;
 }
 
@@ -83,9 +83,9 @@ export class Sender {
     }
   }
 
-  /** Ends every rest, as when the network is back or the user asks. */
+  /** Ends every wait for a retry, as when the network is back or the user asks. */
   hurry() {
-    this.endRests();
+    this.cancelRetryWaits();
     this.wake();
   }
 
@@ -96,10 +96,10 @@ export class Sender {
 
   stop() {
     this.stopped = true;
-    this.endRests();
+    this.cancelRetryWaits();
   }
 
-  private endRests() {
+  private cancelRetryWaits() {
     for (const setback of this.setbacks.values()) {
       clearTimeout(setback.timer);
       setback.timer = undefined;
@@ -140,7 +140,7 @@ export class Sender {
 
     ids.forEach((id, place) => {
       const done = results[place];
-      if (done?.isErr()) this.rest(id, done.error);
+      if (done?.isErr()) this.scheduleRetry(id, done.error);
       else if (this.setbacks.delete(id)) this.reportSetbacks();
     });
     this.wake();
@@ -173,21 +173,21 @@ export class Sender {
 
   private async send(ids: string[]) {
     const { api, settlement } = this.parts;
-    const seals = await Promise.all(ids.map((id) => this.seal(id)));
-    const parcels = seals.map((sealed) =>
-      sealed.map((write) => write && this.parcelOf(write)),
+    const marked = await Promise.all(ids.map((id) => this.markAttempted(id)));
+    const outgoing = marked.map((attempted) =>
+      attempted.map((write) => write && this.prepare(write)),
     );
     const answerTo = deliver(
       api,
-      parcels.flatMap((parcel) => parcel.unwrapOr(null) ?? []),
+      outgoing.flatMap((one) => one.unwrapOr(null) ?? []),
     );
 
     return Promise.all(
-      parcels.map(async (parcel): Outcome<void> => {
-        if (parcel.isErr()) return err(parcel.error);
-        if (!parcel.value) return ok();
-        const { write, toReply } = parcel.value;
-        const answer = await answerTo(parcel.value);
+      outgoing.map(async (one): Outcome<void> => {
+        if (one.isErr()) return err(one.error);
+        if (!one.value) return ok();
+        const { write, toReply } = one.value;
+        const answer = await answerTo(one.value);
         if (this.stopped) return ok();
         if (answer.isOk())
           return settlement.accept(write, toReply(answer.value));
@@ -198,7 +198,7 @@ export class Sender {
     );
   }
 
-  private parcelOf(write: QueuedWrite) {
+  private prepare(write: QueuedWrite) {
     const { clock, photos } = this.parts;
     const request = requestOf(
       write,
@@ -209,20 +209,20 @@ export class Sender {
   }
 
   /** Records that the write is going out, after which no edit merges into it. */
-  private seal(id: string): Outcome<QueuedWrite | null> {
+  private markAttempted(id: string): Outcome<QueuedWrite | null> {
     const { store } = this.parts;
     return store.transact(async () => {
       const write = await store.reread(id);
       if (!write || write.refusal || this.nextPhoto(write)) return ok(null);
       if (write.attempted) return ok(write);
-      const sealed = { ...write, attempted: true };
-      const stored = await store.put(sealed);
+      const attempted = { ...write, attempted: true };
+      const stored = await store.put(attempted);
       // Only entries merge, so a full disk need not hold up anything else.
-      return entryIdOf(write) ? stored.map(() => sealed) : ok(sealed);
+      return entryIdOf(write) ? stored.map(() => attempted) : ok(attempted);
     });
   }
 
-  private rest(id: string, failure: Failure) {
+  private scheduleRetry(id: string, failure: Failure) {
     const { timing } = this.parts;
     const count = (this.setbacks.get(id)?.count ?? 0) + 1;
     const setback: Setback = { failure, count };

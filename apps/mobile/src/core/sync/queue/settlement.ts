@@ -64,7 +64,7 @@ export class Settlement {
 
   /** The next change to an entry builds on the version that this write made. */
   private async passVersionOn(write: QueuedWrite, entry: LogbookEntry) {
-    const next = this.followerOf(write);
+    const next = this.nextWriteOnEntry(write);
     // A repeated write may be answered with what another device has made since.
     const isOwnVersion =
       'text' in write.command && write.command.text.trim() === entry.text;
@@ -79,7 +79,7 @@ export class Settlement {
     refused: QueuedWrite,
     creation: CommandOf<'create_entry'>,
   ) {
-    const next = this.followerOf(refused);
+    const next = this.nextWriteOnEntry(refused);
     if (next?.command.kind === 'delete_entry') {
       return this.store.remove([refused.id, next.id]);
     }
@@ -89,7 +89,7 @@ export class Settlement {
     return merged.isErr() ? merged : this.store.remove([next.id]);
   }
 
-  private followerOf(write: QueuedWrite) {
+  private nextWriteOnEntry(write: QueuedWrite) {
     return this.store.writes.find(
       (other) =>
         other.position > write.position &&
@@ -104,7 +104,7 @@ export class Settlement {
     command: CommandOf<'close'>,
     alarm: Alarm,
   ) {
-    const id = siblingId(close.id);
+    const id = derivedId(close.id);
     if (this.store.has(id)) return ok();
     return this.store.put({
       ...close,
@@ -118,7 +118,7 @@ export class Settlement {
 }
 
 /** Another UUID that is always the same for this one, however often it is asked. */
-const siblingId = (id: string) =>
+const derivedId = (id: string) =>
   id.slice(0, -1) + (15 - Number.parseInt(id.slice(-1), 16)).toString(16);
 
 /** A conflict carries the record as the server has it. */

@@ -4,10 +4,9 @@ import {
   isStillFailing,
   RECENTLY_CLOSED,
 } from '@fault-tracker/contract';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Replica } from './replica';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Older entries of the user's own are read from the server. */
 const MAX_OWN_ENTRIES = 2000;
@@ -26,7 +25,7 @@ export function prune(
   now: number,
   inUse: ReadonlySet<string | null>,
 ) {
-  const oldest = now - RECENTLY_CLOSED.days * DAY_MS;
+  const oldest = now - RECENTLY_CLOSED.days * millisecondsInDay;
   alarms
     .all()
     .filter((alarm) => !isCurrent(alarm))

@@ -96,9 +96,15 @@ export class Replica {
 
   applyPage(page: SyncPage) {
     const { user, orgConfig, colleagues, documents, tracksVersion } = page;
-    this.refer({ user, orgConfig, colleagues, documents, tracksVersion });
+    this.updateReference({
+      user,
+      orgConfig,
+      colleagues,
+      documents,
+      tracksVersion,
+    });
     const { plannedWork, roster, messages } = page;
-    this.refer({ plannedWork, roster, messages });
+    this.updateReference({ plannedWork, roster, messages });
     for (const row of page.assets) this.assets.put(readAssetRowTolerantly(row));
     for (const alarm of page.alarms) putIfNewer(this.alarms, alarm);
     for (const faultCode of page.removed.guides) this.guides.remove(faultCode);
@@ -125,7 +131,7 @@ export class Replica {
       // A repeated answer is old, and must not undo a change of role.
       const { language, notifications, offDutyUntil } = user;
       const settings = { language, notifications, offDutyUntil };
-      this.refer({ user: { ...this.reference.user, ...settings } });
+      this.updateReference({ user: { ...this.reference.user, ...settings } });
     }
   }
 
@@ -138,11 +144,13 @@ export class Replica {
     if (ids.length === 0) return;
     for (const id of ids) this.logbook.remove(id);
     const all = new Set([...this.reference.removedEntryIds, ...ids]);
-    this.refer({ removedEntryIds: [...all].slice(-REMEMBERED_REMOVALS) });
+    this.updateReference({
+      removedEntryIds: [...all].slice(-REMEMBERED_REMOVALS),
+    });
   }
 
   /** Takes the parts that are given and differ; the rest keep their identity. */
-  private refer(parts: Partial<Reference>) {
+  private updateReference(parts: Partial<Reference>) {
     const changed = Object.entries(parts).filter(
       ([name, value]) =>
         value !== undefined &&

@@ -1,3 +1,4 @@
+import { addToGroup } from '@fault-tracker/contract';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { QueuedWrite } from '../queue/queued-write';
@@ -53,7 +54,7 @@ export class Layered<Row extends { id: string }> {
     const groups = new Map<string, QueuedWrite[]>();
     for (const write of writes) {
       for (const id of targetsOf(write)) {
-        if (id !== null) groups.set(id, [...(groups.get(id) ?? []), write]);
+        if (id !== null) addToGroup(groups, id, write);
       }
     }
 

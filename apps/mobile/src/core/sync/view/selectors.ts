@@ -72,7 +72,7 @@ export const entriesMatching = ({ assetId, alarmId, authorId }: EntryFilter) =>
   );
 
 /** How a record with these writes is marked in a list. */
-export type QueueMark = 'queued' | 'refused' | null;
+type QueueMark = 'queued' | 'refused' | null;
 
 export function markOf(writes: readonly QueuedWrite[]): QueueMark {
   if (writes.length === 0) return null;

@@ -67,7 +67,7 @@ const FINDINGS = {
 type Finding = keyof typeof FINDINGS;
 export type WakeCheck = Meaning & { finding: Finding };
 
-export interface WakeFacts extends Omit<AlertsState, 'tap' | 'unshown'> {
+interface WakeFacts extends Omit<AlertsState, 'tap' | 'unshown'> {
   platform: Notifier['platform'];
   /** Undefined until the server has answered. */
   hasGateway: boolean | undefined;

@@ -8,7 +8,7 @@ import { createInTurn } from '@/core/storage/in-turn';
 import type { FixRepository } from '../domain/fix';
 import type { PictureFiles } from '../domain/picture-files';
 
-export const MAX_KEPT_BYTES = 100 * 1024 * 1024;
+const MAX_KEPT_BYTES = 100 * 1024 * 1024;
 
 /** A picture that is too large to keep has no file name. */
 const keptSchema = z.object({ name: z.string().nullable(), bytes: z.number() });

@@ -29,7 +29,7 @@ export interface Fix {
   escalations: number;
 }
 
-export interface LoggedRecord {
+interface LoggedRecord {
   guidedPath: string[];
   guidedFix?: GuidedFix | undefined;
   /** The headline that release 0.1.0 wrote as the entry's text. */

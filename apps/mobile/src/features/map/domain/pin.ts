@@ -5,7 +5,7 @@ import {
   type Position,
 } from '@fault-tracker/contract';
 
-export interface AssetLookup {
+interface AssetLookup {
   get(id: string): Asset | undefined;
   /** Far cheaper than `get`, for a pass over a whole network. */
   statusOf(id: string): AssetStatus | undefined;

@@ -11,13 +11,13 @@ import {
 /** What a map draws of the track at once. */
 export const DRAWN_TRACK_LIMITS = { lines: 300, points: 6000 };
 
-export interface TrackLine {
+interface TrackLine {
   /** Its place in the organisation's track lines. */
   id: number;
   points: LngLat[];
 }
 
-export interface BoxedLine extends TrackLine {
+interface BoxedLine extends TrackLine {
   bounds: Bounds;
 }
 

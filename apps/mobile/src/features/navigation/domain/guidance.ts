@@ -22,7 +22,7 @@ export type GuidanceState =
   | { status: 'noRoute'; failure: Failure; isRetrying: boolean }
   | { status: 'arrived' };
 
-export interface Trip {
+interface Trip {
   destination: Position;
   /** Otherwise it is the asset itself, which nobody drives up to. */
   isAccessPoint: boolean;

@@ -16,11 +16,15 @@ import { UPKEEP_INTERVAL_MS, vacuumAndCheckpoint } from './upkeep';
 /** The database stops if it cannot add 16 MB to its log. */
 const MIN_FREE_BYTES = 50 * 2 ** 20;
 
-/** Upkeep runs in `chores`, where other work can keep it waiting. */
-function databaseOf(thread: Thread, chores: PQueue, log: Logger): Database {
+/** Upkeep runs in `upkeepQueue`, where other work can keep it waiting. */
+function databaseOf(
+  thread: Thread,
+  upkeepQueue: PQueue,
+  log: Logger,
+): Database {
   const connection = singleConnectionOf(thread);
   const timer = setInterval(() => {
-    chores
+    upkeepQueue
       .add(() => vacuumAndCheckpoint(connection.background))
       .catch((err: unknown) => log.error({ err }, 'Database upkeep failed'));
   }, UPKEEP_INTERVAL_MS).unref();
@@ -32,7 +36,7 @@ function databaseOf(thread: Thread, chores: PQueue, log: Logger): Database {
     checkSpace: async () => undefined,
     async close() {
       clearInterval(timer);
-      await chores.onIdle();
+      await upkeepQueue.onIdle();
       await connection.close();
     },
   };
@@ -53,14 +57,14 @@ export async function openEmbeddedDatabase(
     unlock();
     throw error;
   });
-  const chores = new PQueue({ concurrency: 1 });
-  const database = databaseOf(thread, chores, log);
+  const upkeepQueue = new PQueue({ concurrency: 1 });
+  const database = databaseOf(thread, upkeepQueue, log);
 
   return {
     ...database,
     // A long read would hold the only connection, so another thread reads a copy.
     async snapshot(read, scratch) {
-      await chores.add(() => copyCluster(database, folder, scratch));
+      await upkeepQueue.add(() => copyCluster(database, folder, scratch));
       const copy = singleConnectionOf(await startThread({ copy: scratch }));
       try {
         return await copy.transaction(read);

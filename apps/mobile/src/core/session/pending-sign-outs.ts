@@ -12,32 +12,32 @@ const KEY = 'sign-outs';
 /** As many as fit in one keychain value. */
 const MAX_WAITING = 5;
 
-const noticeSchema = z.object({
+const signOutSchema = z.object({
   serverUrl: z.string(),
   refreshToken: z.string(),
 });
-type Notice = z.infer<typeof noticeSchema>;
+type SignOut = z.infer<typeof signOutSchema>;
 
-const format = { version: 1, schema: z.array(noticeSchema) };
+const format = { version: 1, schema: z.array(signOutSchema) };
 
 /**
  * Tells the server of a sign-out, later if need be: until it hears, it keeps
  * pushing that user's alerts to this phone.
  */
-export function createSignOutNotices(
+export function createPendingSignOuts(
   secrets: SecretStore,
   transport: Transport,
 ) {
   const inTurn = createInTurn();
   const read = async () => decode(format, await secrets.get(KEY)) ?? [];
-  const change = (edit: (waiting: Notice[]) => Notice[]) =>
+  const change = (edit: (waiting: SignOut[]) => SignOut[]) =>
     inTurn(async () =>
       secrets.set(KEY, encode(format, edit(await read()))),
     ).catch(() => undefined);
 
   return {
-    add: (notice: Notice) =>
-      change((waiting) => [...waiting, notice].slice(-MAX_WAITING)),
+    add: (signOut: SignOut) =>
+      change((waiting) => [...waiting, signOut].slice(-MAX_WAITING)),
 
     async deliver() {
       for (const { serverUrl, refreshToken } of await read().catch(() => [])) {
@@ -46,7 +46,7 @@ export function createSignOutNotices(
         });
         if (told.isErr() && isTemporary(told.error)) continue;
         await change((waiting) =>
-          waiting.filter((notice) => notice.refreshToken !== refreshToken),
+          waiting.filter((signOut) => signOut.refreshToken !== refreshToken),
         );
       }
     },

@@ -24,7 +24,7 @@ const format = {
 type Tokens = Omit<z.infer<typeof format.schema>, 'owner'>;
 
 /** One account's tokens. Only the server's own refusal is `sessionEnded`. */
-export class TokenKeeper {
+export class TokenStore {
   private tokens?: Tokens;
   /** The keychain refused the newest tokens, so its own are out of date. */
   private unsaved = false;

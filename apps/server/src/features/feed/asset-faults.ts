@@ -5,7 +5,7 @@ import type { Raise } from './alarm-steps';
 import { applyRaise } from './fault-rules';
 
 /** One asset's feed alarms, by fault, while a batch is being applied. */
-export class AssetDraft {
+export class AssetFaults {
   readonly #faults = new Map<string, StoredAlarm[]>();
 
   constructor(
