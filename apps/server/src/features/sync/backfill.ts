@@ -14,6 +14,7 @@ import {
 import { ASSET_TABLES, readAssetRowsAfter } from '../assets/sync-rows';
 import { logbookEntries } from '../logbook/tables';
 import { unsentOrders } from '../work-orders/tables';
+import type { Position } from './cursor';
 import type { Records } from './streams';
 
 /** So many of one kind fill a page: about two seconds on a weak signal. */
@@ -30,7 +31,9 @@ interface Range {
   limit: number;
 }
 
-type BackfillStream = SyncStream<Range, Records[keyof Records][number][]> & {
+type Row = Records[keyof Records][number];
+
+type BackfillStream = SyncStream<Range, Row[]> & {
   part: keyof Records;
   kind: keyof typeof BACKFILL_ROWS;
 };
@@ -74,7 +77,7 @@ function isKeptEntry(scope: Reader, userId: string) {
  * What a first sync sends, the most urgent first. Every page also has the
  * changes since the one before, so a row that moves meanwhile is not lost.
  */
-export const BACKFILL: BackfillStream[] = [
+const STREAMS: BackfillStream[] = [
   ...SEVERITIES.map((severity): BackfillStream => ({
     kind: 'openAlarms',
     part: 'alarms',
@@ -113,3 +116,34 @@ export const BACKFILL: BackfillStream[] = [
       newestFirst(scope, alarms, isKeptThoughClosed(scope), range),
   },
 ];
+
+export const streamsLeftOf = (backfill: Position['backfill']) =>
+  backfill ? STREAMS.slice(backfill.stream) : [];
+
+/** Reads on, stream after stream, until a page is full. */
+export async function readBackfill(
+  start: Position['backfill'],
+  read: (name: string, source: BackfillStream, range: Range) => Promise<Row[]>,
+) {
+  const chunks: Partial<Records>[] = [];
+  let after = start?.after;
+  let room = 1;
+  for (const source of streamsLeftOf(start)) {
+    const stream = STREAMS.indexOf(source);
+    const size = BACKFILL_ROWS[source.kind];
+    const count = Math.round(room * size);
+    // One row more tells whether the stream goes on.
+    const range = { after, limit: count + 1 };
+    const rows = await read(`backfill ${stream}`, source, range);
+    const sent = rows.slice(0, count);
+    chunks.push({ [source.part]: sent });
+    if (rows.length > count) {
+      const last = sent.at(-1);
+      after = Array.isArray(last) ? last[0] : last?.id;
+      return { chunks, backfill: { stream, after } };
+    }
+    after = undefined;
+    room = Math.max(0, room - sent.length / size);
+  }
+  return { chunks };
+}

@@ -11,7 +11,7 @@ import type { Scope } from '../../core/scope/scope';
 import { clocks } from '../../core/tables';
 import { readPlaceRows } from '../assets/sync-rows';
 import { FEED_TABLES, readFeedHealth } from '../feed/health';
-import { BACKFILL, BACKFILL_ROWS } from './backfill';
+import { readBackfill, streamsLeftOf } from './backfill';
 import { ReadCache } from './cache';
 import {
   cursorOf,
@@ -54,9 +54,6 @@ const dueStreamsOf = (pull: Pull) =>
       ? pull.round.after[name]
       : pull.since > 0 && hasChanged(pull, PAGED_STREAMS[name].tables),
   );
-
-const backfillLeftAt = ({ backfill }: Pick<Position, 'backfill'>) =>
-  backfill ? BACKFILL.slice(backfill.stream) : [];
 
 const joined = (chunks: Partial<Records>[]): Records => ({
   alarms: chunks.flatMap((chunk) => chunk.alarms ?? []),
@@ -115,7 +112,7 @@ export class PageReader {
     const isShared = [
       ...sources,
       ...streams.map((name) => PAGED_STREAMS[name]),
-      ...backfillLeftAt(pull),
+      ...streamsLeftOf(pull.backfill),
     ].every(({ audience }) => audience === 'organisation');
     if (!isShared) return readPage();
     const period = Math.floor(nowMs / PAGE_AGE_MS);
@@ -161,7 +158,7 @@ export class PageReader {
     const isOver = Object.values(after).every((bookmark) => !bookmark);
     const next = isOver ? { since: upTo } : { since, round: { upTo, after } };
     const hasAllChanges = isOver && upTo === revisions.revision;
-    const [unsent] = backfillLeftAt({ backfill });
+    const [unsent] = streamsLeftOf(backfill);
     return {
       cursor: cursorOf(owner, { ...next, backfill }, nowMs),
       hasMore: !hasAllChanges || !!unsent,
@@ -204,7 +201,9 @@ export class PageReader {
       after[name] = chunk.last;
       changes.push(chunk);
     }
-    const { chunks, backfill } = await this.#readBackfill(pull);
+    const { chunks, backfill } = await readBackfill(pull.backfill, (...read) =>
+      this.#readStream(pull, ...read),
+    );
     const records = joined([...chunks, ...changes]);
 
     // Until the phone has the register, an open alarm brings its own place.
@@ -217,35 +216,5 @@ export class PageReader {
       );
     }
     return { ...records, after, backfill };
-  }
-
-  /** Reads on, stream after stream, until the page is full. */
-  async #readBackfill(pull: Pull) {
-    const chunks: Partial<Records>[] = [];
-    let after = pull.backfill?.after;
-    let room = 1;
-    for (const source of backfillLeftAt(pull)) {
-      const stream = BACKFILL.indexOf(source);
-      const size = BACKFILL_ROWS[source.kind];
-      const count = Math.round(room * size);
-      // One row more tells whether the stream goes on.
-      const range = { after, limit: count + 1 };
-      const rows = await this.#readStream(
-        pull,
-        `backfill ${stream}`,
-        source,
-        range,
-      );
-      const sent = rows.slice(0, count);
-      chunks.push({ [source.part]: sent });
-      if (rows.length > count) {
-        const last = sent.at(-1);
-        after = Array.isArray(last) ? last[0] : last?.id;
-        return { chunks, backfill: { stream, after } };
-      }
-      after = undefined;
-      room = Math.max(0, room - sent.length / size);
-    }
-    return { chunks };
   }
 }
