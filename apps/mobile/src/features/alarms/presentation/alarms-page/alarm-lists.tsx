@@ -22,7 +22,13 @@ import {
   SegmentedControl,
   Shimmer,
 } from '@/core/components';
-import { useAssetCounts, useHasAllData, useRefresh } from '@/core/sync';
+import {
+  useAssetCounts,
+  useHasAllAlarms,
+  useHasAllData,
+  useRefresh,
+} from '@/core/sync';
+import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { spacing } from '@/core/theme';
 import { useFormat } from '@/core/translations';
 import { SilentFeedBanner } from '@/features/assets/presentation/silent-feed-banner';
@@ -55,6 +61,7 @@ export function CurrentList({
 }: CurrentListProps) {
   const { t } = useTranslation('alarms');
   const relatedTo = useRelatedAlarms();
+  const hasAllAlarms = useHasAllAlarms();
   const { scope = 'all' } = filter;
   const { ids, toggle } = selection;
   return (
@@ -96,11 +103,13 @@ export function CurrentList({
         </>
       }
       ListEmptyComponent={
-        isNarrowed(filter) ? (
-          <NoMatch onChange={onChange} />
-        ) : (
-          <NoneIn scope={scope} />
-        )
+        <AfterFirstSync isEnough={hasAllAlarms}>
+          {isNarrowed(filter) ? (
+            <NoMatch onChange={onChange} />
+          ) : (
+            <NoneIn scope={scope} />
+          )}
+        </AfterFirstSync>
       }
     />
   );

@@ -88,7 +88,9 @@ export function AlarmsPage() {
         onChange={(view) => filtering.onChange({ view })}
       />
       <FilterBar {...filtering} />
-      <AfterFirstSync isEnough={isComplete || alarms.length > 0}>
+      <AfterFirstSync
+        isEnough={isComplete || (view === 'current' && total > 0)}
+      >
         {view === 'current' ? (
           <CurrentList {...filtering} alarms={alarms} selection={selection} />
         ) : (
