@@ -1,6 +1,8 @@
-import { existsSync } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 
 import { create } from 'tar';
 
@@ -85,19 +87,15 @@ export async function writeBackup(
     }
 
     const archive = staged('archive');
-    await create(
-      {
-        file: archive,
-        cwd: staging,
-        follow: true,
-        portable: true,
-        strict: true,
-        gzip: { level: 1 },
-        mode: 0o600,
-      },
-      Object.values(ENTRIES),
+    // Not tar's own gzip, which would hold up requests while it packs.
+    await pipeline(
+      create(
+        { cwd: staging, follow: true, portable: true, strict: true },
+        Object.values(ENTRIES),
+      ),
+      createGzip({ level: 1 }),
+      createWriteStream(archive, { mode: 0o600, flush: true }),
     );
-    await flushToDisk(archive);
     await fs.rename(archive, file);
     syncToDisk(path.dirname(file));
     return manifest;

@@ -1,17 +1,27 @@
+import { createReadStream, createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
 import { assertDiskRoom } from '../../disk';
 import { hasCode } from '../../errors';
 import type { Connection } from '../database';
 
 const WAL = 'pg_wal';
+const PIECE_BYTES = 4 * 2 ** 20;
+
+/** Flushes each piece, or commits would wait while the disk takes gigabytes at once. */
+const copyFile = (from: string, to: string) =>
+  pipeline(
+    createReadStream(from, { highWaterMark: PIECE_BYTES }),
+    createWriteStream(to, { flags: 'as' }),
+  );
 
 async function copyFolder(from: string, to: string) {
   await fs.mkdir(to, { recursive: true, mode: 0o700 });
   for (const entry of await fs.readdir(from, { withFileTypes: true })) {
     if (entry.name === WAL) continue;
-    const copy = entry.isDirectory() ? copyFolder : fs.copyFile;
+    const copy = entry.isDirectory() ? copyFolder : copyFile;
     await copy(path.join(from, entry.name), path.join(to, entry.name)).catch(
       (error: unknown) => {
         // A temporary file may be gone by now.
