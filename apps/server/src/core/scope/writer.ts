@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
-import type { Connection } from '../database/database';
+import { compile, type Connection } from '../database/database';
 import type { Job, JobChange, JobOptions } from '../jobs/job';
 import {
   commaList,
@@ -154,6 +154,11 @@ export class Writer extends Reader {
   execute<Row>(table: OrgTable, statement: SQL): Promise<Row[]> {
     this.#wrote(table);
     return this.run(statement);
+  }
+
+  /** Call it after filling a table, or queries are slow until the database notices. */
+  async analyze(table: OrgTable): Promise<void> {
+    await this.connection.query(compile(sql`analyze ${table}`).sql);
   }
 
   /** Queues a job, which exists only if this transaction commits. */

@@ -54,9 +54,11 @@ export async function addMissingSearchTexts(scope: Scope) {
     where ${scope.owns(assets)} and not exists (
       select from ${assetSearchTexts} where ${scope.owns(assetSearchTexts)}
         and ${assetSearchTexts.id} = ${assets.id})`);
+  if (missing.length === 0) return;
   for (const batch of chunk(missing, BATCH_ROWS)) {
     await scope.write((tx) => storeSearchTexts(tx, batch));
   }
+  await scope.write((tx) => tx.analyze(assetSearchTexts));
 }
 
 /** A word has only letters and digits, so it holds no wildcard. */
