@@ -44,6 +44,25 @@ test('phones that sync at once all get what is common', async () => {
   expect(pages.map(({ alarms }) => alarms.length)).toEqual([20, 20]);
 });
 
+test.each(['br', 'gzip', 'identity'])(
+  'a large page that phones share comes whole as %s',
+  async (encoding) => {
+    const { scope, maintainer } = await newOrganisation();
+    await addAssets(scope);
+    const { cursor } = await replicaOf(maintainer).sync();
+    await addAlarms(scope, Array(400).fill({}));
+
+    const ask = (accepted) =>
+      maintainer.send(syncApi.changes, {
+        query: { cursor },
+        headers: { 'accept-encoding': accepted },
+      });
+    const [, { headers, body }] = await Promise.all([ask('br'), ask(encoding)]);
+    expect(headers.get('content-encoding') ?? 'identity').toBe(encoding);
+    expect(body.alarms).toHaveLength(400);
+  },
+);
+
 test("they do not get each other's entries", async () => {
   const { pages } = await pagesAfter(({ maintainer }) =>
     maintainer.call(logbookApi.create, {
