@@ -1,5 +1,5 @@
 import { mediaUrlOf } from '@fault-tracker/contract';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
 
