@@ -89,16 +89,18 @@ test('what the server could never accept is not queued', async () => {
   expect(phone.view.writes).toEqual([]);
 });
 
+const MISTAKEN_REPORT = {
+  kind: 'report',
+  assetId: 'P1',
+  severity: 'minor',
+  description: 'Reported by mistake',
+};
+
 test('an entry on a report that was discarded can be saved by itself', async () => {
   const railway = await newRailway();
   const phone = await newPhone(railway);
   phone.goOffline();
-  const alarmId = await phone.enqueue({
-    kind: 'report',
-    assetId: 'P1',
-    severity: 'minor',
-    description: 'Reported by mistake',
-  });
+  const alarmId = await phone.enqueue(MISTAKEN_REPORT);
   const entryId = await phone.log('Still worth keeping', { alarmId });
   await phone.core.sync.discard(alarmId);
   phone.goOnline();
@@ -113,12 +115,7 @@ test('an entry on a report that was discarded can be saved by itself', async () 
 test('a discarded report takes its escalation and its results with it', async () => {
   const phone = await newPhone(await newRailway());
   phone.goOffline();
-  const alarmId = await phone.enqueue({
-    kind: 'report',
-    assetId: 'P1',
-    severity: 'minor',
-    description: 'Reported by mistake',
-  });
+  const alarmId = await phone.enqueue(MISTAKEN_REPORT);
   await phone.enqueue({ kind: 'escalate', alarmId, steps: [] });
   const result = { faultCode: 'A', actionId: 'rod', fixed: false };
   await phone.enqueue({ kind: 'guide_outcome', alarmId, ...result });
