@@ -95,7 +95,7 @@ export class AccountSync {
     this.puller = new Puller({
       link: this.link,
       timing,
-      cursor: () => this.replica.progress.cursor,
+      cursor: () => this.nextCursor(),
       isLive: () => this.live.isLive,
       urgentRead: () => this.lastAlarmFetch,
       applyPage: (page) => this.applyPages(this.replica, [page]),
@@ -141,6 +141,8 @@ export class AccountSync {
     );
     this.sender.wake();
     void this.syncNow();
+    const { rows } = replica.assets;
+    void rows.readGradually().then(() => rows.isDamaged && this.puller.soon());
     photos.sweep().catch(() => undefined);
     return ok();
   }
@@ -232,6 +234,14 @@ export class AccountSync {
       this.publish();
     }
     return found;
+  }
+
+  /** Cached assets are read late, and only then can their damage show. */
+  private nextCursor() {
+    if (!this.replica.assets.rows.isDamaged)
+      return this.replica.progress.cursor;
+    this.puller.startAnew();
+    return null;
   }
 
   private resume() {

@@ -6,7 +6,7 @@ import {
 } from '@fault-tracker/contract';
 
 import { AssetSearch } from './asset-search';
-import { Table } from './table';
+import { LazyTable } from './lazy-table';
 
 /** Where a piece of equipment is. */
 type Place = Pick<Asset, 'id' | 'lat' | 'lng'>;
@@ -34,7 +34,7 @@ const byName = (a: Asset, b: Asset) => collator.compare(a.name, b.name);
  * takes a pass over all of it is worked out only when asked for, and kept.
  */
 export class AssetIndex {
-  readonly rows = new Table(idOf, CHUNK_SIZE);
+  readonly rows = new LazyTable(idOf, CHUNK_SIZE);
   /** Rises when an asset is added, moved, renamed or retired, across indexes. */
   layoutVersion = ++lastLayoutVersion;
 
@@ -46,6 +46,15 @@ export class AssetIndex {
   private tally?: AssetCounts;
 
   constructor(private readonly orgId: string) {}
+
+  /** Takes saved chunks without reading them; the counts would need them all. */
+  restore(chunks: string[], idsByChunk: string[], counts: AssetCounts) {
+    if (!chunks.every((text) => text.endsWith(']]'))) {
+      throw new Error('A chunk is cut short');
+    }
+    this.rows.restoreTexts(chunks, idsByChunk);
+    this.tally = counts;
+  }
 
   get(id: string): Asset | undefined {
     const row = this.rows.get(id);

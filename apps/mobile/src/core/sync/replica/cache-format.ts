@@ -1,4 +1,4 @@
-import { feedHealthSchema } from '@fault-tracker/contract';
+import { assetStatusSchema, feedHealthSchema } from '@fault-tracker/contract';
 import * as z from 'zod';
 
 import { KEYS } from '../../storage/keys';
@@ -30,6 +30,14 @@ const manifestSchema = z.object({
   }),
   reference: chunkKeysSchema,
   tables: z.record(z.enum(TABLE_NAMES), z.array(chunkKeysSchema)),
+  /** Without it, a start reads every asset before the first screen. */
+  assetDirectory: z
+    .object({
+      counts: z.record(assetStatusSchema, z.number()),
+      /** The ids in each chunk of assets. */
+      ids: chunkKeysSchema,
+    })
+    .optional(),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
@@ -39,7 +47,8 @@ export const MANIFEST_FORMAT = { version: 1, schema: manifestSchema };
 export const tableOf = (replica: Replica, name: TableName) =>
   (name === 'assets' ? replica.assets.rows : replica[name]) as Table<unknown>;
 
-export const keysIn = ({ reference, tables }: Manifest) => [
+export const keysIn = ({ reference, tables, assetDirectory }: Manifest) => [
+  ...(assetDirectory?.ids ?? []),
   ...reference,
   ...Object.values(tables).flat(2),
 ];

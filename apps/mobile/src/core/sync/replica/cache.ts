@@ -23,6 +23,20 @@ const RESERVE_LENGTH = 256 * 1024;
 /** A tab leaves the cache to another that has saved it this recently. */
 const OTHER_TAB_LEASE_MS = 60_000;
 
+interface Saved {
+  manifest: Manifest;
+  of: Replica;
+  reference: Reference;
+  layoutVersion: number;
+}
+
+const savedAs = (manifest: Manifest, replica: Replica): Saved => ({
+  manifest,
+  of: replica,
+  reference: replica.reference,
+  layoutVersion: replica.assets.layoutVersion,
+});
+
 /**
  * The replica on disk. Changed chunks go under new keys and the manifest, which
  * holds the cursor, goes last: a save cut short leaves the one before intact.
@@ -31,7 +45,7 @@ export class ReplicaCache {
   private readonly owner: string;
   private readonly inTurn = createInTurn();
   /** What is on disk, as long as nothing else has touched it. */
-  private saved?: { manifest: Manifest; of: Replica; reference: Reference };
+  private saved?: Saved;
   private lastSeenStamp?: string;
 
   constructor(
@@ -83,8 +97,17 @@ export class ReplicaCache {
     const parse = (parts: ChunkKeys): unknown => JSON.parse(join(parts));
 
     // A missing or broken part makes these throw.
+    const { tables, assetDirectory } = manifest;
+    if (assetDirectory) {
+      replica.assets.restore(
+        tables.assets.map(join),
+        parse(assetDirectory.ids) as string[],
+        assetDirectory.counts,
+      );
+    }
     for (const name of TABLE_NAMES) {
-      for (const parts of manifest.tables[name]) {
+      if (name === 'assets' && assetDirectory) continue;
+      for (const parts of tables[name]) {
         tableOf(replica, name).restoreChunk(parse(parts) as unknown[]);
       }
     }
@@ -93,7 +116,7 @@ export class ReplicaCache {
     // A part that the stored copy lacks stays empty until the server sends it.
     replica.reference = { ...replica.reference, ...reference };
     replica.progress = manifest.progress;
-    this.saved = { manifest, of: replica, reference: replica.reference };
+    this.saved = savedAs(manifest, replica);
     return replica;
   }
 
@@ -106,10 +129,12 @@ export class ReplicaCache {
     }
     const isIntact =
       this.saved?.of === replica && this.saved.manifest.stamp === onDisk?.stamp;
-    const { reference } = replica;
     const { manifest, values, undo } = this.snapshot(replica, isIntact);
+    const saved = savedAs(manifest, replica);
 
     try {
+      // Saved with a gap, it would look whole at the next start.
+      if (replica.assets.rows.isDamaged) throw new Error('Assets are missing');
       const keys = await storage.keys();
       if (!keys.includes(KEYS.reserve)) {
         await storage.set(KEYS.reserve, ' '.repeat(RESERVE_LENGTH));
@@ -121,7 +146,7 @@ export class ReplicaCache {
       await this.keepOnly(onDisk ? [MANIFEST_KEY, ...keysIn(onDisk)] : []);
       throw error;
     }
-    this.saved = { manifest, of: replica, reference };
+    this.saved = saved;
     this.lastSeenStamp = manifest.stamp;
 
     const wanted = [MANIFEST_KEY, ...keysIn(manifest)];
@@ -157,6 +182,11 @@ export class ReplicaCache {
       return [name, chunks];
     });
 
+    const { assets } = replica;
+    const keptIds =
+      before?.layoutVersion === assets.layoutVersion
+        ? before.manifest.assetDirectory?.ids
+        : undefined;
     const manifest: Manifest = {
       owner: this.owner,
       stamp,
@@ -167,6 +197,10 @@ export class ReplicaCache {
           ? before.manifest.reference
           : add(replica.reference),
       tables: Object.fromEntries(tables) as Manifest['tables'],
+      assetDirectory: {
+        counts: assets.counts(),
+        ids: keptIds ?? add(assets.rows.idsByChunk()),
+      },
     };
     return { manifest, values, undo: () => undos.forEach((undo) => undo()) };
   }

@@ -14,7 +14,7 @@ export class Table<Row> {
   private firstFree = 0;
 
   constructor(
-    private readonly idOf: (row: Row) => string,
+    protected readonly idOf: (row: Row) => string,
     private readonly chunkSize: number,
   ) {}
 
@@ -55,13 +55,14 @@ export class Table<Row> {
     return this.slots.slice(start, start + this.chunkSize).filter(isTaken);
   }
 
-  /** Adds the next chunk as it was saved. */
-  restoreChunk(rows: Row[]) {
+  /** Puts back a chunk as it was saved: the next one, unless told which. */
+  restoreChunk(rows: Row[], index = this.chunkCount) {
     if (rows.length > this.chunkSize) throw new Error('The chunk is too long');
     for (let at = 0; at < this.chunkSize; at++) {
       const row = rows[at];
-      if (row) this.slotOf.set(this.idOf(row), this.slots.length);
-      this.slots.push(row);
+      const slot = index * this.chunkSize + at;
+      if (row) this.slotOf.set(this.idOf(row), slot);
+      this.slots[slot] = row;
     }
     this.version += 1;
   }
