@@ -45,6 +45,8 @@ export const durations = {
   enter: 250,
   /** Two taps closer than this may be one bounce of a gloved thumb. */
   doubleTap: 400,
+  /** The unit of the waits after which tabs are built in the background. */
+  buildTab: 250,
   shimmer: 1200,
   notice: 6000,
 } as const;

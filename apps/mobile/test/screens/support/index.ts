@@ -19,7 +19,11 @@ import { fakeServer } from './fake-server';
 export * from '../../support/records';
 export * from './fake-server';
 
-beforeEach(() => void jest.replaceProperty(durations, 'doubleTap', 0));
+beforeEach(() => {
+  jest.replaceProperty(durations, 'doubleTap', 0);
+  // No tab is built in the background, at some moment outside `act`.
+  jest.replaceProperty(durations, 'buildTab', 1_000_000);
+});
 
 afterEach(async () => {
   await cleanupAsync();

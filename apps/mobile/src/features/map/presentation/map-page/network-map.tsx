@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -34,6 +35,10 @@ export function NetworkMap() {
   const layout = layOutPanels({ ...screen, headHeight });
   const { covered } = layOutPanels({ ...screen, headHeight: titleHeight });
 
+  // The tab is built ahead, but the map would fetch tiles that nobody sees.
+  const [wasVisited, setVisited] = useState(false);
+  if (useIsFocused() && !wasVisited) setVisited(true);
+
   const [viewport, setViewport] = useState<Viewport>();
   const { user, locate } = useUserPosition();
   const camera = useCamera(user);
@@ -58,16 +63,18 @@ export function NetworkMap() {
         setHeight(nativeEvent.layout.height || height)
       }
     >
-      <MapCanvas
-        label={t('tabs.map')}
-        focus={camera.focus}
-        inset={layout.inset}
-        onViewportChange={setViewport}
-      >
-        {viewport && <TrackLayer viewport={viewport} />}
-        <Pins pins={pins} chosen={asset} onOpen={camera.openPin} />
-        {user && <UserMarker {...user} />}
-      </MapCanvas>
+      {wasVisited && (
+        <MapCanvas
+          label={t('tabs.map')}
+          focus={camera.focus}
+          inset={layout.inset}
+          onViewportChange={setViewport}
+        >
+          {viewport && <TrackLayer viewport={viewport} />}
+          <Pins pins={pins} chosen={asset} onOpen={camera.openPin} />
+          {user && <UserMarker {...user} />}
+        </MapCanvas>
+      )}
       <Panels
         layout={layout}
         subject={asset?.id ?? (stack ? keyOf(stack) : '')}

@@ -3,13 +3,21 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, Text, TitleBlock } from '@/core/components';
+import {
+  BelowFold,
+  Button,
+  IconButton,
+  Text,
+  TitleBlock,
+} from '@/core/components';
 import { useAssetLayout } from '@/core/sync';
 
 import { type Pin, worstAssetsOf } from '../../domain/pin';
 import { AssetRow } from './asset-row';
 import { useStatusSummary } from './use-status-summary';
 
+/** While the sheet is at its lowest. */
+const ROWS_IN_SIGHT = 3;
 const FIRST_ROWS = 12;
 const FURTHER_ROWS = 50;
 
@@ -53,11 +61,13 @@ export function PinsList({ pins, isOnePlace, onChoose }: PinsListProps) {
   const [rows, setRows] = useState(FIRST_ROWS);
   const assets = worstAssetsOf(pins, useAssetLayout().assets, rows);
   const hidden = sizeOf(pins) - assets.length;
+  const rowOf = (asset: Asset) => (
+    <AssetRow key={asset.id} asset={asset} onPress={onChoose} />
+  );
   return (
     <>
-      {assets.map((asset) => (
-        <AssetRow key={asset.id} asset={asset} onPress={onChoose} />
-      ))}
+      {assets.slice(0, ROWS_IN_SIGHT).map(rowOf)}
+      <BelowFold>{assets.slice(ROWS_IN_SIGHT).map(rowOf)}</BelowFold>
       {hidden > 0 && isOnePlace && (
         <Button
           compact
