@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 
 import { useSession } from '@/core/session';
+import { FormatProvider } from '@/core/translations';
 import { ServicesProvider } from '@/wiring';
 
 import { AppFrame } from './app-frame';
@@ -15,7 +16,9 @@ import { useOfflineStart } from './use-offline-start';
 export function RootLayout() {
   return (
     <ServicesProvider>
-      <Screens />
+      <FormatProvider>
+        <Screens />
+      </FormatProvider>
     </ServicesProvider>
   );
 }

@@ -1,40 +1,53 @@
-export * from './basics/double-tap-guard';
-export * from './basics/icon';
-export * from './basics/looks';
-export * from './basics/press';
-export * from './basics/stacks';
-export * from './basics/text';
-export * from './content/badge';
-export * from './content/card';
-export * from './content/cut-short-note';
-export * from './content/empty-state';
-export * from './content/list-row';
-export * from './content/section';
-export * from './content/shimmer';
-export * from './content/timeline';
-export * from './content/video-player';
-export * from './controls/action-tile';
-export * from './controls/button';
-export * from './controls/choices';
-export * from './controls/icon-button';
-export * from './controls/switch-row';
-export * from './forms/field-frame';
+// By name, since `export *` would run every module when the app starts.
+export { DoubleTapGuard } from './basics/double-tap-guard';
+export { type Glyph, Icon, RoundIcon } from './basics/icon';
+export {
+  ALARM_STATE_LOOKS,
+  ASSET_STATUS_LOOKS,
+  ASSET_TYPE_ICONS,
+  type Look,
+  SEVERITY_LOOKS,
+} from './basics/looks';
+export { Press } from './basics/press';
+export { Column, Row } from './basics/stacks';
+export { Strong, Text } from './basics/text';
+export {
+  AlarmStateBadge,
+  AssetStatusBadge,
+  Badge,
+  QueuedBadge,
+  SeverityBadge,
+} from './content/badge';
+export { Banner, Card } from './content/card';
+export { CutShortNote } from './content/cut-short-note';
+export { EmptyState, ErrorState } from './content/empty-state';
+export { Fact, ListRow } from './content/list-row';
+export { Section } from './content/section';
+export { Shimmer } from './content/shimmer';
+export { Timeline, type TimelineStop } from './content/timeline';
+export { VideoPlayer } from './content/video-player';
+export { ActionTile } from './controls/action-tile';
+export { type Action, Button, type ButtonProps } from './controls/button';
+export { Chip, ChoiceChips, SegmentedControl } from './controls/choices';
+export { IconButton } from './controls/icon-button';
+export { SwitchRow } from './controls/switch-row';
+export { FieldError, FieldFrame } from './forms/field-frame';
 export { FormScrollView } from './forms/form-scroll-view';
-export * from './forms/form-text-field';
-export * from './forms/search-field';
-export * from './forms/select-field';
-export * from './forms/text-field';
-export * from './forms/time-sheet';
-export * from './forms/use-discard-guard';
-export * from './layout/below-fold';
-export * from './layout/body';
-export * from './layout/frosted-panel';
-export * from './layout/page';
-export * from './layout/tiles';
-export * from './layout/title-block';
-export * from './overlays/open-in-browser';
-export * from './overlays/overlay-host';
-export * from './overlays/sheet';
+export { FormTextField } from './forms/form-text-field';
+export { SearchField } from './forms/search-field';
+export { SelectField } from './forms/select-field';
+export { TextField } from './forms/text-field';
+export { TimeSheet } from './forms/time-sheet';
+export { confirmDiscard, useDiscardGuard } from './forms/use-discard-guard';
+export { BelowFold } from './layout/below-fold';
+export { List } from './layout/body';
+export { FrostedPanel } from './layout/frosted-panel';
+export { goBack, Page } from './layout/page';
+export { Tiles } from './layout/tiles';
+export { TitleBlock, TitleHoldContext } from './layout/title-block';
+export { openInBrowser } from './overlays/open-in-browser';
+export { OverlayHost } from './overlays/overlay-host';
+export { Sheet } from './overlays/sheet';
 export {
   confirm,
   dismissNotice,

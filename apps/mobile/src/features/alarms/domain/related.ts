@@ -15,19 +15,18 @@ export function relatedAlarmsIn(
   alarms: readonly Alarm[],
   findSection: FindSection,
 ) {
-  const bySection = new Map<Asset['id'] | undefined, Alarm[]>();
-  for (const alarm of alarms) {
-    const id = findSection(alarm.assetId)?.id;
-    if (!bySection.has(id)) bySection.set(id, []);
-    bySection.get(id)?.push(alarm);
-  }
   return (alarm: Alarm) => {
     const section = findSection(alarm.assetId);
-    const raisedAt = Date.parse(alarm.raisedAt);
-    const related = ((section && bySection.get(section.id)) ?? [])
+    // Times compare as text, and are far cheaper to check than sections.
+    const timeAt = (offsetMs: number) =>
+      new Date(Date.parse(alarm.raisedAt) + offsetMs).toISOString();
+    const [from, to] = [timeAt(-RELATED_WITHIN_MS), timeAt(RELATED_WITHIN_MS)];
+    const related = (section ? alarms : [])
       .filter(
-        (other) =>
-          Math.abs(Date.parse(other.raisedAt) - raisedAt) <= RELATED_WITHIN_MS,
+        ({ raisedAt, assetId }) =>
+          raisedAt >= from &&
+          raisedAt <= to &&
+          findSection(assetId)?.id === section?.id,
       )
       .sort((a, b) => newestFirst(b, a));
     const otherCount = related.filter(({ id }) => id !== alarm.id).length;

@@ -61,6 +61,8 @@ export const AlarmRow = memo(function AlarmRow({
   )?.name;
   const where =
     !ofAsset && (count ? t('related.short', { count, place }) : place);
+  const context = useStandingContext();
+  const standing = standingOf(alarm, context);
   const when = format.when(alarm.raisedAt);
   const { tone } = SEVERITY_LOOKS[alarm.severity];
   return (
@@ -77,7 +79,16 @@ export const AlarmRow = memo(function AlarmRow({
       badges={
         <>
           <AlarmStateBadge state={alarm.state} />
-          <Responsible alarm={alarm} />
+          {alarm.assigneeId && <Assignee id={alarm.assigneeId} />}
+          {standing === 'untaken' && (
+            <Text variant="caption" tone="critical" style={styles.wait}>
+              {t('row.untaken', {
+                age: format.age(
+                  context.nowMs - Date.parse(untakenSince(alarm)),
+                ),
+              })}
+            </Text>
+          )}
         </>
       }
       onPress={() => (onToggle ?? openAlarm)(alarm.id)}
@@ -99,42 +110,21 @@ export const AlarmRow = memo(function AlarmRow({
         {!isCurrent(alarm) && isStillFailing(alarm) && (
           <Badge tone="major" label={t('stillFailing')} />
         )}
-        <WaitingMarks alarm={alarm} />
+        <WaitingMarks alarm={alarm} context={context} />
         <AlarmMarks alarm={alarm} />
       </Row>
     </ListRow>
   );
 });
 
-/** Who has the alarm, and how long it has waited if nobody has answered. */
-function Responsible({ alarm }: { alarm: Alarm }) {
+function Assignee({ id }: { id: string }) {
   const { t } = useTranslation('alarms');
-  const format = useFormat();
-  const user = useUser();
   const nameOf = usePersonName();
-  const context = useStandingContext();
-  const { assigneeId } = alarm;
-  const isMine = assigneeId === user.id;
+  const isMine = id === useUser().id;
   return (
-    <>
-      {assigneeId && (
-        <Text
-          variant="caption"
-          muted={!isMine}
-          strong={isMine}
-          numberOfLines={1}
-        >
-          {isMine ? t('row.yours') : nameOf(assigneeId)}
-        </Text>
-      )}
-      {standingOf(alarm, context) === 'untaken' && (
-        <Text variant="caption" tone="critical" style={styles.wait}>
-          {t('row.untaken', {
-            age: format.age(context.nowMs - Date.parse(untakenSince(alarm))),
-          })}
-        </Text>
-      )}
-    </>
+    <Text variant="caption" muted={!isMine} strong={isMine} numberOfLines={1}>
+      {isMine ? t('row.yours') : nameOf(id)}
+    </Text>
   );
 }
 

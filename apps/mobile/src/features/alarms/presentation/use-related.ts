@@ -1,6 +1,7 @@
 // The compiler would depend on `layout.assets`, which changes in place.
 'use no memo';
 
+import { memoize } from 'es-toolkit/function/memoize';
 import { useMemo } from 'react';
 
 import { useAssetLayout, useCurrentAlarms, useHasAllAlarms } from '@/core/sync';
@@ -12,13 +13,17 @@ export function useRelatedAlarms() {
   const alarms = useCurrentAlarms();
   const hasAll = useHasAllAlarms();
   const layout = useAssetLayout();
-  return useMemo(
+  const findSection = useMemo(
     () =>
-      relatedAlarmsIn(hasAll ? alarms : [], (assetId) =>
+      memoize((assetId: string) =>
         layout.assets
           .ancestors(assetId)
           .find(({ level }) => level === 'section'),
       ),
-    [alarms, hasAll, layout],
+    [layout],
+  );
+  return useMemo(
+    () => relatedAlarmsIn(hasAll ? alarms : [], findSection),
+    [alarms, hasAll, findSection],
   );
 }

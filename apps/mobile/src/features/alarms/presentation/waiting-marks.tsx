@@ -1,16 +1,25 @@
-import { type Alarm, holdOf, isCurrent } from '@fault-tracker/contract';
+import {
+  type Alarm,
+  holdOf,
+  isCurrent,
+  type StandingContext,
+} from '@fault-tracker/contract';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/core/components';
 
-import { useStandingContext } from './use-standing';
-
 /** Badges for a row that say why an alarm is silent. */
-export function WaitingMarks({ alarm }: { alarm: Alarm }) {
+export function WaitingMarks({
+  alarm,
+  context,
+}: {
+  alarm: Alarm;
+  context: StandingContext;
+}) {
   const { t } = useTranslation('alarms');
-  const { nowMs, isUnderPlannedWork } = useStandingContext();
+  const { nowMs, isUnderPlannedWork } = context;
   if (!isCurrent(alarm)) return null;
   return (
     <>

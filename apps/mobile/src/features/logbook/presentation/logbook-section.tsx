@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Row, Section, Text } from '@/core/components';
@@ -20,7 +21,8 @@ interface LogbookSectionProps {
 export function LogbookSection({ assetId, alarmId }: LogbookSectionProps) {
   const { t } = useTranslation('logbook');
   const filter = alarmId ? { alarmId } : { assetId };
-  const { entries, failure, isLoading } = useEntries(filter);
+  // The end of its page, so a new entry is drawn just after the rest.
+  const { entries, failure, isLoading } = useDeferredValue(useEntries(filter));
 
   return (
     <Section title={t('title')}>

@@ -3,6 +3,8 @@ import {
   ASSET_STATUSES,
   ASSET_TYPES,
 } from '@fault-tracker/contract';
+import { delay } from 'es-toolkit/promise/delay';
+import { startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -15,20 +17,37 @@ import {
 import { DateField } from '@/core/components/forms/date-field';
 import { useAsset, useAssetAncestors, useAssetChildren } from '@/core/sync';
 
-import { NO_FILTER } from '../../domain/list-filter';
+import { type ListFilter, NO_FILTER } from '../../domain/list-filter';
 import { useSeverityChoices } from '../use-severity-choices';
 import type { FilterProps } from './use-list-filter';
 
+/** A choice shows at once, and the list behind the sheet follows it. */
+function useChoiceFirst({ filter, onChange }: FilterProps): FilterProps {
+  const [shown, show] = useOptimistic(filter, (before, change: ListFilter) => ({
+    ...before,
+    ...change,
+  }));
+  return {
+    filter: shown,
+    onChange: (change) =>
+      startTransition(async () => {
+        show(change);
+        await delay(0);
+        onChange(change);
+      }),
+  };
+}
+
 export function FilterSheet({
-  filter,
-  onChange,
   onClose,
+  ...list
 }: FilterProps & { onClose: () => void }) {
+  const { filter, onChange } = useChoiceFirst(list);
   const { t } = useTranslation(['alarms', 'common']);
   const severities = useSeverityChoices();
   const all = { value: undefined, label: t('filter.all') };
   function clear() {
-    onChange(NO_FILTER);
+    list.onChange(NO_FILTER);
     onClose();
   }
   return (

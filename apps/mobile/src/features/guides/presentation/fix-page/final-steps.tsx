@@ -1,7 +1,7 @@
 import type { CorrectiveAction } from '@fault-tracker/contract';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, confirm, Row } from '@/core/components';
@@ -27,10 +27,14 @@ export function FixedStep({
   const resolution = useFixResolution(alarm.id);
   const isOpen = alarm.state !== 'closed';
   const [isClosing, setClosing] = useState(isOpen);
+  const [isCovered, setCovered] = useState(isOpen);
+  // What lies behind the sheet must not hold up the close.
+  const walkBehind = useDeferredValue(walk);
   return (
     <>
       <StepFrame
-        walk={walk}
+        walk={walkBehind}
+        isCovered={isCovered}
         pathBelow
         badge={
           <Row>
@@ -51,7 +55,10 @@ export function FixedStep({
         <CloseSheet
           alarm={alarm}
           initial={resolution}
-          onCancel={() => setClosing(false)}
+          onCancel={() => {
+            setClosing(false);
+            setCovered(false);
+          }}
           onClosed={() => {
             setClosing(false);
             backToAlarm(alarm.id);

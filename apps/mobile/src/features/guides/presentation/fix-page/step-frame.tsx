@@ -60,6 +60,8 @@ interface StepFrameProps {
   pathBelow?: boolean;
   /** The keyboard has the room of the path and of the second row of buttons. */
   isTyping?: boolean;
+  /** A sheet lies over all but the heading, so the rest is not built. */
+  isCovered?: boolean;
   /** The answers, within reach of the thumb. */
   buttons?: ReactNode;
   /** Beside "Previous step", in place of Escalate; null for nothing. */
@@ -78,6 +80,7 @@ export function StepFrame({
   headingBlock,
   onPrevious,
   isTyping,
+  isCovered,
   pathBelow,
   buttons,
   wayOut,
@@ -105,21 +108,23 @@ export function StepFrame({
         subtitle={dotted(asset?.name, t('step', { number }))}
         action={<SupportButton alarmId={alarm.id} />}
         footer={
-          <>
-            {buttons}
-            {!isTyping && (
-              <Row align="stretch">
-                <Button
-                  fill
-                  variant="secondary"
-                  label={t('previous')}
-                  disabled={!canStepBack(fix.moves)}
-                  onPress={onPrevious ?? walk.back}
-                />
-                {exit && <Button fill variant="secondary" {...exit} />}
-              </Row>
-            )}
-          </>
+          !isCovered && (
+            <>
+              {buttons}
+              {!isTyping && (
+                <Row align="stretch">
+                  <Button
+                    fill
+                    variant="secondary"
+                    label={t('previous')}
+                    disabled={!canStepBack(fix.moves)}
+                    onPress={onPrevious ?? walk.back}
+                  />
+                  {exit && <Button fill variant="secondary" {...exit} />}
+                </Row>
+              )}
+            </>
+          )
         }
       >
         {alarm.state === 'closed' && (
@@ -143,9 +148,9 @@ export function StepFrame({
           </Column>
         )}
         {children}
-        {!isTyping && <StepTools alarm={alarm} step={heading} />}
-        {guide.example && <ExampleMark />}
-        {pathBelow && (
+        {!isTyping && !isCovered && <StepTools alarm={alarm} step={heading} />}
+        {guide.example && !isCovered && <ExampleMark />}
+        {pathBelow && !isCovered && (
           <BelowFold>
             <PathTimeline stops={stops} />
           </BelowFold>
