@@ -9,6 +9,8 @@ import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
+import { durations } from '@/core/theme';
+
 import { fakeLocation } from '../support/fake-location';
 import { at, routeThrough } from '../support/routes';
 import {
@@ -58,6 +60,18 @@ function railway(points = {}, data = {}) {
 }
 
 describe('Map', () => {
+  test('its panels are built ahead, but the map waits for the first visit', async () => {
+    const hidden = { includeHiddenElements: true };
+    jest.replaceProperty(durations, 'buildTab', 0);
+    await openApp('/', { server: railway() });
+
+    await screen.findByLabelText('Show the whole network', hidden);
+    expect(screen.queryByTestId('native-map', hidden)).toBeNull();
+
+    await tap('Map', 'tab');
+    expect(screen.getByTestId('native-map')).toBeOnTheScreen();
+  });
+
   test('a live failure recolours its pin, whose card shows the alarm', async () => {
     const { server, sync } = await openApp('/map', { server: railway() });
     await showMap();
