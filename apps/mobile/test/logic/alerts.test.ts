@@ -89,6 +89,23 @@ test('a first sync alerts of a new alarm before it ends, and not of its history'
   expect(await app.shown()).toHaveLength(1);
 });
 
+test('while the replica is fetched anew, the old one stays and shows new alarms', async () => {
+  const app = await startApp();
+  const [old, fresh] = [anAlarm(), anAlarm()];
+  await app.raise(old);
+  const answer = app.server.holdSync();
+  void app.sync.syncNow();
+  await answer({ reset: true, hasMore: true, alarms: [fresh] });
+  await expect
+    .poll(() => app.sync.view.getState().alarms.all())
+    .toEqual([old, fresh]);
+
+  await answer({ alarms: [], serverTime: minutesAgo(-1) });
+  expect(await app.shown()).toMatchObject(
+    [old, fresh].map(({ id }) => ({ message: { alarmId: id } })),
+  );
+});
+
 test('an open app alerts from its sync, and then ignores the push', async () => {
   const server = newServer();
   server.data.alarms.push(anAlarm({ description: 'From before the start' }));

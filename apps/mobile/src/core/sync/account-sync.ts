@@ -99,6 +99,7 @@ export class AccountSync {
       isLive: () => this.live.isLive,
       urgentRead: () => this.lastAlarmFetch,
       applyPage: (page) => this.applyPages(this.replica, [page]),
+      showAlarms: (alarms) => this.showAlarms(alarms),
       replaceWith: (pages) =>
         this.applyPages(new Replica(this.replica.reference.user), pages),
       onFinished: (failure) => this.pullFinished(failure),
@@ -230,8 +231,7 @@ export class AccountSync {
     const found = await fetching;
     if (found.isOk()) {
       this.fetchedAlarms.add(id);
-      this.replica.applyReply({ alarm: found.value });
-      this.publish();
+      this.showAlarms([found.value]);
     }
     return found;
   }
@@ -242,6 +242,11 @@ export class AccountSync {
       return this.replica.progress.cursor;
     this.puller.startAnew();
     return null;
+  }
+
+  private showAlarms(alarms: Alarm[]) {
+    for (const alarm of alarms) this.replica.applyReply({ alarm });
+    this.publish();
   }
 
   private resume() {

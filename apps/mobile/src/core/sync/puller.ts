@@ -1,4 +1,9 @@
-import { accountsApi, syncApi, type SyncPage } from '@fault-tracker/contract';
+import {
+  accountsApi,
+  type Alarm,
+  syncApi,
+  type SyncPage,
+} from '@fault-tracker/contract';
 import { err, ok } from 'neverthrow';
 
 import type { Failure, Outcome } from '../failures';
@@ -13,6 +18,8 @@ interface PullerParts {
   /** A read that the user is waiting for, which a page would hold up. */
   urgentRead(): Promise<unknown> | undefined;
   applyPage(page: SyncPage): void;
+  /** Shows a fresh start's alarms at once, since on a weak signal it takes long. */
+  showAlarms(alarms: Alarm[]): void;
   /** These pages are everything: the replica starts anew from them. */
   replaceWith(pages: SyncPage[]): void;
   onFinished(failure: Failure | null): void;
@@ -113,7 +120,7 @@ export class Puller {
     if (page.reset && hadCursor) this.freshStart = [];
     if (!this.freshStart) return this.parts.applyPage(page);
     this.freshStart.push(page);
-    if (page.hasMore) return;
+    if (page.hasMore) return this.parts.showAlarms(page.alarms);
     this.parts.replaceWith(this.freshStart);
     this.freshStart = undefined;
   }
