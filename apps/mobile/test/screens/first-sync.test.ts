@@ -30,7 +30,13 @@ test('a first sync shows alarms at once, and counts only what it knows', async (
   await screen.findByRole('button', { name: '1 Critical' });
   expect(screen.queryByText(/^(Equipment|Synced)/)).toBeNull();
 
+  await tap(/Points 214A/);
+  await screen.findByText('Loading');
+  expect(screen.queryByText(/No guide/)).toBeNull();
+
   await act(() => answer());
+  await screen.findByText(/No guide/);
+  await tap('Back');
   await screen.findByText('Equipment');
   expect(screen.getByText(/^Synced/)).toBeVisible();
 });

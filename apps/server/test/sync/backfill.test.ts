@@ -1,16 +1,18 @@
+import { adminGuidesApi } from '@fault-tracker/contract/admin';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { updateAlarms } from '../../src/features/alarms/store';
 import { BACKFILL_ROWS } from '../../src/features/sync/backfill';
+import { fuseGuide } from '../guides/fuse-guide';
 import { newRailway } from '../support/railway';
 import { addAlarms, addAssets, replicaOf } from './support';
 
 /** A railway whose first sync takes many pages, with five alarms on P1. */
 async function setUp() {
   const sizes = { ...BACKFILL_ROWS };
-  Object.assign(BACKFILL_ROWS, { openAlarms: 2, assets: 4 });
+  Object.assign(BACKFILL_ROWS, { openAlarms: 2, guides: 2, assets: 4 });
   onTestFinished(() => void Object.assign(BACKFILL_ROWS, sizes));
-  const { scope, maintainer } = await newRailway();
+  const { scope, admin, maintainer } = await newRailway();
   await addAssets(scope, 12);
   const alarms = await addAlarms(
     scope,
@@ -24,7 +26,7 @@ async function setUp() {
     scope.write((tx) =>
       updateAlarms(tx, [id], (alarm) => ({ ...alarm, ...fields })),
     );
-  return { scope, alarms, change, replica: replicaOf(maintainer) };
+  return { scope, admin, alarms, change, replica: replicaOf(maintainer) };
 }
 
 test('the worst alarms come first, with their places, and the register last', async () => {
@@ -48,6 +50,19 @@ test('the worst alarms come first, with their places, and the register last', as
     [['minor', 'minor'], false, true],
     [['info'], true, true],
   ]);
+});
+
+test('guides follow the alarms, in pages', async () => {
+  const { admin, replica } = await setUp();
+  const guides = ['A', 'B', 'C', 'D'].map(fuseGuide);
+  await admin.call(adminGuidesApi.import, { body: { format: 1, guides } });
+
+  const sent = [];
+  while (sent.length < 5) {
+    const page = await replica.page();
+    sent.push(page.guides.map(({ faultCode }) => faultCode).join());
+  }
+  expect(sent).toEqual(['', '', 'A', 'B,C', 'D']);
 });
 
 test('an alarm that worsens past the pages already sent is not missed', async () => {

@@ -50,16 +50,27 @@ export async function getGuide(scope: Reader, faultCode: string) {
   return stored;
 }
 
-export async function listGuides(scope: Reader, { cursor, limit }: PageQuery) {
-  const after = decodeCursor(cursor, faultCodeSchema) ?? '';
+export async function readGuidesAfter(
+  scope: Reader,
+  after: string,
+  limit: number,
+) {
   const rows = await scope
     .select(guides, and(isNotNull(guides.draft), gt(guides.faultCode, after)))
     .orderBy(guides.faultCode)
-    .limit(limit + 1);
-  return toPage(unlessDeleted(rows), limit, ({ guide }) => guide.faultCode);
+    .limit(limit);
+  return unlessDeleted(rows);
+}
+
+export async function listGuides(scope: Reader, { cursor, limit }: PageQuery) {
+  const after = decodeCursor(cursor, faultCodeSchema) ?? '';
+  const stored = await readGuidesAfter(scope, after, limit + 1);
+  return toPage(stored, limit, ({ guide }) => guide.faultCode);
 }
 
 export async function readGuideChanges(scope: Reader, since: number) {
+  // A first sync gets its guides in pages, after the alarms.
+  if (since === 0) return {};
   const rows = await scope.select(guides, gt(guides.revision, since));
   return {
     guides: unlessDeleted(rows).map(published),

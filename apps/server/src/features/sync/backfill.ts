@@ -12,6 +12,8 @@ import {
   alarms,
 } from '../alarms/tables';
 import { ASSET_TABLES, readAssetRowsAfter } from '../assets/sync-rows';
+import { published, readGuidesAfter } from '../guides/read-guides';
+import { guides } from '../guides/tables';
 import { logbookEntries } from '../logbook/tables';
 import { unsentOrders } from '../work-orders/tables';
 import type { Position } from './cursor';
@@ -20,6 +22,7 @@ import type { Records } from './streams';
 /** So many of one kind fill a page: about two seconds on a weak signal. */
 export const BACKFILL_ROWS = {
   openAlarms: 500,
+  guides: 50,
   logbook: 500,
   assets: 5000,
   closedAlarms: 1000,
@@ -92,6 +95,14 @@ const STREAMS: BackfillStream[] = [
       ),
   })),
   {
+    kind: 'guides',
+    part: 'guides',
+    audience: 'organisation',
+    tables: [guides],
+    read: async (scope, { after = '', limit }) =>
+      (await readGuidesAfter(scope, after, limit)).map(published),
+  },
+  {
     kind: 'logbook',
     part: 'entries',
     audience: 'user',
@@ -117,6 +128,11 @@ const STREAMS: BackfillStream[] = [
   },
 ];
 
+function idOf(row: Row) {
+  if (Array.isArray(row)) return row[0];
+  return 'nodes' in row ? row.faultCode : row.id;
+}
+
 export const streamsLeftOf = (backfill: Position['backfill']) =>
   backfill ? STREAMS.slice(backfill.stream) : [];
 
@@ -139,8 +155,7 @@ export async function readBackfill(
     chunks.push({ [source.part]: sent });
     if (rows.length > count) {
       const last = sent.at(-1);
-      after = Array.isArray(last) ? last[0] : last?.id;
-      return { chunks, backfill: { stream, after } };
+      return { chunks, backfill: { stream, after: last && idOf(last) } };
     }
     after = undefined;
     room = Math.max(0, room - sent.length / size);

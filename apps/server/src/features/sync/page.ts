@@ -59,6 +59,7 @@ const joined = (chunks: Partial<Records>[]): Records => ({
   alarms: chunks.flatMap((chunk) => chunk.alarms ?? []),
   entries: chunks.flatMap((chunk) => chunk.entries ?? []),
   assets: chunks.flatMap((chunk) => chunk.assets ?? []),
+  guides: chunks.flatMap((chunk) => chunk.guides ?? []),
 });
 
 /** Builds the answers of GET /sync, reading only the tables that changed. */
@@ -168,7 +169,7 @@ export class PageReader {
       feed: await this.#readFeedHealth(pull),
       ...wholeParts,
       ...records,
-      guides,
+      guides: [...records.guides, ...guides],
       logbook: entries.filter((entry) => !entry.deleted),
       removed: {
         guides: removedGuides,

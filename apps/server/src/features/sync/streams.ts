@@ -1,4 +1,4 @@
-import type { AssetRow } from '@fault-tracker/contract';
+import type { AssetRow, Guide } from '@fault-tracker/contract';
 import { and, eq, gt, isNotNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { SyncStream } from '../../core/feature';
@@ -16,6 +16,7 @@ export interface Records {
   alarms: RowOf<typeof alarms>[];
   entries: RowOf<typeof logbookEntries>[];
   assets: AssetRow[];
+  guides: Guide[];
 }
 
 /**

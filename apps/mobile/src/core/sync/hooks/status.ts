@@ -8,7 +8,7 @@ export const useLastSyncAt = () => useView(({ lastSyncAt }) => lastSyncAt);
 /** Until then, the current alarms are only the most urgent, and cannot be counted. */
 export const useHasAllAlarms = () => useView(({ lastSyncAt }) => !!lastSyncAt);
 
-/** Whether the first sync has also brought the assets, entries and closed alarms. */
+/** Whether the first sync has also brought the guides, entries, assets and closed alarms. */
 export const useHasAllData = () => useView(({ hasAllData }) => hasAllData);
 
 export const useIsOnline = () =>

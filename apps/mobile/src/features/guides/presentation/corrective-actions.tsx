@@ -10,7 +10,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Section } from '@/core/components';
-import { useAsset, useGuide, useHasAllAlarms } from '@/core/sync';
+import { useAsset, useGuide, useHasAllData } from '@/core/sync';
 import { openDocuments } from '@/features/documents/presentation/open-documents';
 import { openSupport } from '@/features/support/presentation/support-button';
 import { useServices } from '@/wiring';
@@ -64,15 +64,19 @@ export function CorrectiveActions({ alarm, onStart }: CorrectiveActionsProps) {
 export function NoGuide({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation(['guides', 'common']);
   const assetType = useAsset(alarm.assetId)?.type;
-  // A tapped alarm may be here before the first sync has brought the guides.
-  if (!useHasAllAlarms()) return null;
+  // A first sync brings the guides after the alarms.
+  const isKnown = useHasAllData();
   return (
     <Section title={t('actions')}>
-      <ListRow
-        icon={BookX}
-        title={t('noGuide.title', { faultCode: alarm.faultCode })}
-        subtitle={t('noGuide.message')}
-      />
+      {isKnown ? (
+        <ListRow
+          icon={BookX}
+          title={t('noGuide.title', { faultCode: alarm.faultCode })}
+          subtitle={t('noGuide.message')}
+        />
+      ) : (
+        <ListRow title={t('common:loading')} />
+      )}
       <ListRow
         icon={Headset}
         tone="action"

@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, confirm } from '@/core/components';
-import { useGuide, useHasAllAlarms } from '@/core/sync';
+import { useGuide, useHasAllData } from '@/core/sync';
 import { useServices } from '@/wiring';
 
 import type { Fix } from '../../domain/fix';
@@ -15,7 +15,7 @@ export function GuideChanged({ alarm, fix }: { alarm: Alarm; fix: Fix }) {
   const { fixes } = useServices();
   const check = useSaveCheck();
   const latest = useGuide(alarm.faultCode);
-  const hasSynced = useHasAllAlarms();
+  const hasSynced = useHasAllData();
   if (!hasSynced || latest?.version === fix.guide.version) return null;
 
   const isFixed = positionOf(fix.guide, fix.moves).kind === 'fixed';
