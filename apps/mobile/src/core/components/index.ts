@@ -35,6 +35,7 @@ export { FieldError, FieldFrame } from './forms/field-frame';
 export { FormScrollView } from './forms/form-scroll-view';
 export { FormTextField } from './forms/form-text-field';
 export { SearchField } from './forms/search-field';
+export { SearchSelectField } from './forms/search-select-field';
 export { SelectField } from './forms/select-field';
 export { TextField } from './forms/text-field';
 export { TimeSheet } from './forms/time-sheet';

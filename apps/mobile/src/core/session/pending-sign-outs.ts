@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { isTemporary } from '../failures';
 import type { Transport } from '../http/transport';
 import type { SecretStore } from '../ports/types';
-import { createInTurn } from '../storage/in-turn';
+import { createSerialQueue } from '../storage/serial-queue';
 import { decode, encode } from '../storage/versioned';
 
 const KEY = 'sign-outs';
@@ -28,10 +28,10 @@ export function createPendingSignOuts(
   secrets: SecretStore,
   transport: Transport,
 ) {
-  const inTurn = createInTurn();
+  const serially = createSerialQueue();
   const read = async () => decode(format, await secrets.get(KEY)) ?? [];
   const change = (edit: (waiting: SignOut[]) => SignOut[]) =>
-    inTurn(async () =>
+    serially(async () =>
       secrets.set(KEY, encode(format, edit(await read()))),
     ).catch(() => undefined);
 

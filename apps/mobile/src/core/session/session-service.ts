@@ -11,7 +11,7 @@ import { fail, type Failure, type Outcome } from '../failures';
 import type { Api } from '../http';
 import type { Transport } from '../http/transport';
 import type { CorePorts, Unsubscribe } from '../ports/types';
-import { createInTurn } from '../storage/in-turn';
+import { createSerialQueue } from '../storage/serial-queue';
 import { type Account, accountKey, KEYS } from '../storage/keys';
 import type { PriorityWriter } from '../storage/priority-writer';
 import { decode, encode } from '../storage/versioned';
@@ -50,7 +50,7 @@ export function createSessionService(
 ) {
   const store = createSessionStore(ports.defaultServerUrl);
   const signOuts = createPendingSignOuts(ports.secrets, transport);
-  const inTurn = createInTurn();
+  const serially = createSerialQueue();
   const hooks: SignedInHook[] = [];
   let hookStops: (Unsubscribe | undefined)[] = [];
   let active: { account: Account; tokens: TokenStore } | null = null;
@@ -66,7 +66,7 @@ export function createSessionService(
       account,
       user,
       api: createAccountApi(account.serverUrl, transport, tokens, (reason) => {
-        void inTurn(async () => {
+        void serially(async () => {
           if (active?.tokens === tokens) await end(reason);
         });
       }),
@@ -151,7 +151,7 @@ export function createSessionService(
       const { user } = session.value;
       if (!user.contractActive) return fail('licenceInactive');
 
-      return inTurn(async () => {
+      return serially(async () => {
         await end(null);
         const account = { serverUrl, userId: user.id };
         const tokens = new TokenStore(account, ports, transport);
@@ -165,21 +165,23 @@ export function createSessionService(
     },
 
     /** Clears the replica. Unsent work stays, for this user on this server. */
-    signOut: () => inTurn(() => end(null)),
+    signOut: () => serially(() => end(null)),
 
     start() {
       const deliver = () => void signOuts.deliver();
       const stops = [
         ports.connectivity.onChange((connected) => connected && deliver()),
         ports.foreground.onChange((isActive) => isActive && deliver()),
-        ports.tabs.onNews((news) => news === 'session' && void inTurn(resume)),
+        ports.tabs.onNews(
+          (news) => news === 'session' && void serially(resume),
+        ),
       ];
       deliver();
       return {
-        ready: inTurn(resume),
+        ready: serially(resume),
         stop() {
           for (const stop of stops) stop();
-          return inTurn(async () => {
+          return serially(async () => {
             await leave({ forget: false });
             store.setState({ session: { status: 'starting' } });
           });

@@ -1,6 +1,6 @@
 import { attempt, fail, type Outcome } from '../failures';
 import type { KeyValueStore } from '../ports/types';
-import { createInTurn } from './in-turn';
+import { createSerialQueue } from './serial-queue';
 import { type Account, accountKey, KEYS, keysUnder } from './keys';
 import type { PriorityWriter } from './priority-writer';
 import { decode, encode, type Format } from './versioned';
@@ -27,7 +27,7 @@ export function createUserStore(
   write: PriorityWriter,
   currentAccount: () => Account | null,
 ): UserStore {
-  const inTurn = createInTurn();
+  const serially = createSerialQueue();
 
   return {
     collection(format) {
@@ -38,7 +38,7 @@ export function createUserStore(
         const account = currentAccount();
         if (!account) return Promise.resolve(signedOut);
         const prefix = `${KEYS.user}${accountKey(account)}${format.name}/`;
-        return inTurn(() => work(prefix));
+        return serially(() => work(prefix));
       }
 
       return {

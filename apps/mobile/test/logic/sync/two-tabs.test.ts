@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { fates } from './support/network';
 import { createPhone, newPhone, newRailway } from './support/phone';
 import { actionsOn, textsOn } from './support/server';
-import { createInTurn } from '@/core/storage/in-turn';
+import { createSerialQueue } from '@/core/storage/serial-queue';
 
 /** Locks and a broadcast channel, as a browser shares them between its tabs. */
 function browser() {
@@ -13,7 +13,7 @@ function browser() {
     const self = {};
     return {
       tabs: {
-        exclusive: (name, work) => (locks[name] ??= createInTurn())(work),
+        exclusive: (name, work) => (locks[name] ??= createSerialQueue())(work),
         announce(news) {
           for (const [listener, tab] of listeners) {
             if (tab !== self) setImmediate(listener, news);

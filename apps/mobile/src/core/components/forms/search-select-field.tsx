@@ -40,7 +40,7 @@ function SearchSheet({
 }: SearchSheetProps & { onClose: () => void }) {
   const [text, setText] = useState('');
   return (
-    <Sheet visible scroll={false} {...sheet}>
+    <Sheet scroll={false} {...sheet}>
       <SearchField {...search} value={text} onChangeText={setText} />
       {children(text, sheet.onClose)}
     </Sheet>

@@ -28,7 +28,7 @@ export function TimeSheet({
 }: TimeSheetProps) {
   const format = useFormat();
   return (
-    <Sheet visible scroll={false} {...sheet}>
+    <Sheet scroll={false} {...sheet}>
       <List
         data={emptyLabel ? [null, ...times] : times}
         keyExtractor={String}

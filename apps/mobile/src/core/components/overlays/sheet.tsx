@@ -29,7 +29,6 @@ import { Body } from '../layout/body';
 import { OverlayHost } from './overlay-host';
 
 interface SheetProps {
-  visible: boolean;
   title: string;
   subtitle?: string | undefined;
   onClose: () => void;
@@ -48,8 +47,8 @@ const rise = animation({
   animationTimingFunction: 'ease-out',
 });
 
+/** Open for as long as it is rendered. */
 export function Sheet({
-  visible,
   title,
   subtitle,
   onClose,
@@ -62,7 +61,7 @@ export function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   // A modal would also cover the alarm that a tapped notification opens.
   const isInFront = useIsFocused();
-  if (!visible || !isInFront) return null;
+  if (!isInFront) return null;
   return (
     <Modal
       transparent

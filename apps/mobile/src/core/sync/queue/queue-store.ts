@@ -2,7 +2,7 @@ import { ok } from 'neverthrow';
 
 import { attempt, type Outcome } from '../../failures';
 import type { CorePorts } from '../../ports/types';
-import { createInTurn } from '../../storage/in-turn';
+import { createSerialQueue } from '../../storage/serial-queue';
 import { type Account, accountKey, KEYS, keysUnder } from '../../storage/keys';
 import type { PriorityWriter } from '../../storage/priority-writer';
 import { decode, encode } from '../../storage/versioned';
@@ -25,7 +25,7 @@ export class QueueStore {
   private readonly texts = new WeakMap<QueuedWrite, string>();
   /** Accepted by the server, but kept on disk until the cache shows that. */
   private readonly settled = new Set<string>();
-  private readonly inTurn = createInTurn();
+  private readonly serially = createSerialQueue();
   private readonly prefix: string;
 
   constructor(
@@ -39,7 +39,7 @@ export class QueueStore {
 
   /** Runs reads and changes with no other change, of any tab, in between. */
   transact<Value>(work: () => Promise<Value>): Promise<Value> {
-    return this.inTurn(() => this.ports.tabs.exclusive(KEYS.queue, work));
+    return this.serially(() => this.ports.tabs.exclusive(KEYS.queue, work));
   }
 
   get(id: string) {

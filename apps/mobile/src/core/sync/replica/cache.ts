@@ -2,7 +2,7 @@ import type { User } from '@fault-tracker/contract';
 
 import { attempt, type Outcome } from '../../failures';
 import type { CorePorts } from '../../ports/types';
-import { createInTurn } from '../../storage/in-turn';
+import { createSerialQueue } from '../../storage/serial-queue';
 import { type Account, accountKey, KEYS, keysUnder } from '../../storage/keys';
 import { decode, encode } from '../../storage/versioned';
 import {
@@ -43,7 +43,7 @@ const savedAs = (manifest: Manifest, replica: Replica): Saved => ({
  */
 export class ReplicaCache {
   private readonly owner: string;
-  private readonly inTurn = createInTurn();
+  private readonly serially = createSerialQueue();
   /** What is on disk, as long as nothing else has touched it. */
   private saved?: Saved;
   private lastSeenStamp?: string;
@@ -74,7 +74,7 @@ export class ReplicaCache {
   }
 
   private exclusively<Value>(work: () => Promise<Value>) {
-    return this.inTurn(() => this.ports.tabs.exclusive(KEYS.cache, work));
+    return this.serially(() => this.ports.tabs.exclusive(KEYS.cache, work));
   }
 
   private async readManifest() {

@@ -63,7 +63,6 @@ function ClearSheet({ alarm, onDone }: { alarm: Alarm; onDone: () => void }) {
 
   return (
     <Sheet
-      visible
       title={t('clear.action')}
       subtitle={alarm.faultCode}
       onClose={cancel}

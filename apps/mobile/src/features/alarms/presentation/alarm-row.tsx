@@ -22,17 +22,18 @@ import {
   Strong,
   Text,
 } from '@/core/components';
-import { useAsset, useAssetAncestors, useUser } from '@/core/sync';
+import { alarmHref } from '@/core/routing';
+import { useAsset, useUser } from '@/core/sync';
 import { spacing } from '@/core/theme';
 import { dotted, useFormat } from '@/core/translations';
+import { useAreaOf } from '@/features/assets/presentation/use-place';
 
 import { AlarmMarks } from './alarm-marks';
 import { usePersonName } from './use-person-name';
 import { useStandingContext } from './use-standing';
 import { WaitingMarks } from './waiting-marks';
 
-export const openAlarm = (id: string) =>
-  router.push({ pathname: '/alarm/[id]', params: { id } });
+export const openAlarm = (id: string) => router.push(alarmHref(id));
 
 interface AlarmRowProps {
   alarm: Alarm;
@@ -56,9 +57,7 @@ export const AlarmRow = memo(function AlarmRow({
   const { t } = useTranslation(['alarms', 'common']);
   const format = useFormat();
   const asset = useAsset(alarm.assetId);
-  const place = useAssetAncestors(alarm.assetId).findLast(
-    ({ level }) => level !== 'group',
-  )?.name;
+  const place = useAreaOf(alarm.assetId)?.name;
   const where =
     !ofAsset && (count ? t('related.short', { count, place }) : place);
   const context = useStandingContext();

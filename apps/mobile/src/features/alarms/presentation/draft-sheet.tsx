@@ -30,7 +30,6 @@ export function DraftSheet({
   }
   return (
     <Sheet
-      visible
       title={action.label}
       subtitle={subtitle}
       onClose={cancel}

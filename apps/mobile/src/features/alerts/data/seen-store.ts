@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { UserStore } from '@/core/storage';
-import { createInTurn } from '@/core/storage/in-turn';
+import { createSerialQueue } from '@/core/storage/serial-queue';
 
 const KEPT = 1000;
 
@@ -12,14 +12,14 @@ export function createSeenStore(userStore: UserStore, key: string) {
     version: 1,
     schema: z.array(z.tuple([z.string(), z.number()])),
   });
-  const inTurn = createInTurn();
+  const serially = createSerialQueue();
 
   /** Notes the items, and returns those whose number is higher than any before. */
   const keepNew = <Item>(
     items: Item[],
     entryOf: (item: Item) => [id: string, number: number],
   ) =>
-    inTurn(async () => {
+    serially(async () => {
       const seen = new Map(await stored.read(key));
       const fresh = items.filter((item) => {
         const [id, number] = entryOf(item);

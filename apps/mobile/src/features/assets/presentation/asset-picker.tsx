@@ -6,7 +6,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SearchSelectField } from '@/core/components/forms/search-select-field';
+import { SearchSelectField } from '@/core/components';
 import { useAsset, usePrepareSearch } from '@/core/sync';
 
 import { AssetMatches } from './asset-matches';

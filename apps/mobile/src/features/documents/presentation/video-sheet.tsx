@@ -19,7 +19,7 @@ export function VideoSheet({ title, uri, onClose }: VideoSheetProps) {
   const { t } = useTranslation('documents');
   const [failedUri, setFailedUri] = useState<string>();
   return (
-    <Sheet visible title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       {failedUri === uri ? (
         // A link may lead to a page that holds the video, not to the file.
         <EmptyState

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Core } from '@/core/create-core';
-import { createInTurn } from '@/core/storage/in-turn';
+import { createSerialQueue } from '@/core/storage/serial-queue';
 
 import type { FixRepository } from '../domain/fix';
 import type { PictureFiles } from '../domain/picture-files';
@@ -34,7 +34,7 @@ export function createGuidePictures(
     version: 1,
     schema: keptSchema,
   });
-  const inTurn = createInTurn();
+  const serially = createSerialQueue();
 
   /** Deletes what no guide shows any more, and returns what remains. */
   async function prune(wanted: Map<string, string>) {
@@ -89,7 +89,7 @@ export function createGuidePictures(
             connection === 'online' && hasAllData ? guides.all() : null;
           if (latest && !shallow(latest, seen)) {
             // A picture that is not kept is still shown online.
-            inTurn(() => update(latest, () => isRunning)).catch(
+            serially(() => update(latest, () => isRunning)).catch(
               () => undefined,
             );
           }

@@ -9,7 +9,7 @@ import { err, ok } from 'neverthrow';
 import { createStore } from 'zustand/vanilla';
 
 import type { Outcome } from '@/core/failures';
-import { createInTurn } from '@/core/storage/in-turn';
+import { createSerialQueue } from '@/core/storage/serial-queue';
 
 import { advanced, type Fix, type FixRepository, resumed } from './fix';
 import { stepsTriedOn } from './fix-path';
@@ -40,7 +40,7 @@ export class GuidedFixes {
   readonly store = createStore<FixesState>(() => ({ status: 'loading' }));
   readonly #services: FixServices;
   readonly #onScreen = new Set<string>();
-  readonly #inTurn = createInTurn();
+  readonly #serially = createSerialQueue();
 
   constructor(services: FixServices) {
     this.#services = services;
@@ -49,16 +49,18 @@ export class GuidedFixes {
   /** Loads the signed-in user's fixes, and ends each when its alarm closes. */
   run(): () => void {
     let isRunning = true;
-    void this.#inTurn(() => this.#services.repository.readAll()).then((all) => {
-      if (!isRunning) return;
-      const fixes = new Map(all.map((fix) => [fix.alarmId, fix]));
-      this.store.setState({ status: 'ready', fixes }, true);
-      // The app may have been killed between storing a fix and reporting it.
-      for (const alarmId of fixes.keys()) {
-        void this.#inTurn(() => this.#settle(alarmId));
-      }
-      this.#endClosed();
-    });
+    void this.#serially(() => this.#services.repository.readAll()).then(
+      (all) => {
+        if (!isRunning) return;
+        const fixes = new Map(all.map((fix) => [fix.alarmId, fix]));
+        this.store.setState({ status: 'ready', fixes }, true);
+        // The app may have been killed between storing a fix and reporting it.
+        for (const alarmId of fixes.keys()) {
+          void this.#serially(() => this.#settle(alarmId));
+        }
+        this.#endClosed();
+      },
+    );
     const unsubscribe = this.#services.sync.view.subscribe(() =>
       this.#endClosed(),
     );
@@ -127,7 +129,7 @@ export class GuidedFixes {
       this.#onScreen.delete(alarmId);
       return this.#isClosed(alarmId)
         ? this.end(alarmId)
-        : this.#inTurn(() => this.#settle(alarmId, { isLeaving: true }));
+        : this.#serially(() => this.#settle(alarmId, { isLeaving: true }));
     };
   }
 
@@ -140,7 +142,7 @@ export class GuidedFixes {
 
   /** Logs the path and forgets the fix. */
   end(alarmId: string): Outcome<void> {
-    return this.#inTurn(async () => {
+    return this.#serially(async () => {
       if (!this.#find(alarmId)) return ok();
       const settled = await this.#settle(alarmId, { isLeaving: true });
       if (settled.isErr()) return settled;
@@ -174,7 +176,7 @@ export class GuidedFixes {
     const { alarmId } = fix;
     const isNew = !this.#find(alarmId);
     this.#edit((fixes) => fixes.set(alarmId, fix));
-    return this.#inTurn(async () => {
+    return this.#serially(async () => {
       if (!this.#find(alarmId)) return ok();
       const started = await reportStart(this.#services, alarmId, { isNew });
       const settled = await this.#settle(alarmId);

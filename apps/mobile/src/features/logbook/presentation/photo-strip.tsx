@@ -86,7 +86,6 @@ function Viewer({ photos, viewed, onView }: ViewerProps) {
   );
   return (
     <Sheet
-      visible
       scroll={false}
       title={title}
       footer={footer}

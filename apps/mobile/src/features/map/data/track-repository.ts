@@ -4,7 +4,7 @@ import { ok } from 'neverthrow';
 import type { Core } from '@/core/create-core';
 import { attempt } from '@/core/failures';
 import type { KeyValueStore } from '@/core/ports/types';
-import { createInTurn } from '@/core/storage/in-turn';
+import { createSerialQueue } from '@/core/storage/serial-queue';
 import { KEYS } from '@/core/storage/keys';
 import { decode, encode } from '@/core/storage/versioned';
 
@@ -18,7 +18,7 @@ interface Sources extends Pick<Core, 'api' | 'sync' | 'session'> {
 
 export function createTrackRepository(sources: Sources): TrackRepository {
   const { api, sync, session, storage } = sources;
-  const inTurn = createInTurn();
+  const serially = createSerialQueue();
   const readStored = () => storage.get(KEYS.tracks).catch(() => null);
 
   async function download() {
@@ -33,7 +33,7 @@ export function createTrackRepository(sources: Sources): TrackRepository {
 
   return {
     load: (version) =>
-      inTurn(async () => {
+      serially(async () => {
         if (!version) return ok([]);
         const stored = decode(FORMAT, await readStored());
         const tracks =
@@ -52,7 +52,7 @@ export function createTrackRepository(sources: Sources): TrackRepository {
           // On a weak signal the lines would hold up the first alarms.
           if (!hasAllData || tracksVersion === checked) return;
           checked = tracksVersion;
-          void inTurn(async () => {
+          void serially(async () => {
             // Searching the text spares each start the parsing of a megabyte.
             const isStored = (await readStored())?.includes(tracksVersion);
             if (!isStored) await download();
@@ -62,7 +62,7 @@ export function createTrackRepository(sources: Sources): TrackRepository {
       return () => {
         unsubscribe();
         if (session.store.getState().session.status !== 'signedOut') return;
-        void inTurn(() =>
+        void serially(() =>
           attempt(() => storage.remove([KEYS.tracks]), 'storageFull'),
         );
       };

@@ -3,8 +3,13 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CutShortNote, EmptyState, List, ListRow } from '@/core/components';
-import { SearchSelectField } from '@/core/components/forms/search-select-field';
+import {
+  CutShortNote,
+  EmptyState,
+  List,
+  ListRow,
+  SearchSelectField,
+} from '@/core/components';
 import { useAsset, useAssetSearch, useChildrenLookup } from '@/core/sync';
 import { AfterFirstSync } from '@/core/sync/after-first-sync';
 import { dotted } from '@/core/translations';

@@ -1,6 +1,6 @@
 import type { Core } from '@/core/create-core';
 import type { CorePorts } from '@/core/ports/types';
-import { createInTurn } from '@/core/storage/in-turn';
+import { createSerialQueue } from '@/core/storage/serial-queue';
 import { KEYS, keysUnder } from '@/core/storage/keys';
 import { isWaiting } from '@/core/sync/queue/queued-write';
 
@@ -17,10 +17,10 @@ export function createBackgroundSending(
   { session, start, sync }: Core,
   { background, foreground, storage }: Ports,
 ) {
-  const inTurn = createInTurn();
+  const serially = createSerialQueue();
   // The work is safe in the queue, whatever the system refuses.
   const askSystem = (call: () => Promise<void>) =>
-    inTurn(call).catch(() => undefined);
+    serially(call).catch(() => undefined);
 
   /**
    * The reminder is scheduled at once, since the app may be suspended at any

@@ -46,7 +46,6 @@ export function DecisionSheet({ alarm, onClose }: DecisionSheetProps) {
 
   return (
     <Sheet
-      visible
       title={t('decision.title')}
       onClose={cancel}
       footer={

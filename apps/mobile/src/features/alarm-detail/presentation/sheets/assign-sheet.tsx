@@ -48,7 +48,7 @@ export function AssignSheet({ alarm, onClose }: AlarmSheetProps) {
   }
 
   return (
-    <Sheet visible scroll={false} title={t('assign.title')} onClose={onClose}>
+    <Sheet scroll={false} title={t('assign.title')} onClose={onClose}>
       {isColleagues(alarm, user.id) && (
         <Banner
           tone="major"

@@ -36,7 +36,6 @@ export function ColleagueSheet({
 
   return (
     <Sheet
-      visible
       title={t('colleague.title', { name })}
       onClose={onClose}
       footer={

@@ -52,7 +52,6 @@ export function FilterSheet({
   }
   return (
     <Sheet
-      visible
       title={t('filter.title')}
       onClose={onClose}
       footer={

@@ -40,7 +40,7 @@ function ActionFrame({
       buttons={
         <Button icon={Check} label={t('fixed')} onPress={report(true)} />
       }
-      wayOut={{ label: t('notFixed'), onPress: report(false) }}
+      secondaryAction={{ label: t('notFixed'), onPress: report(false) }}
     >
       {children}
       <Button

@@ -49,7 +49,7 @@ export function FixedStep({
             onPress={() => (isOpen ? setClosing(true) : backToAlarm(alarm.id))}
           />
         }
-        wayOut={null}
+        secondaryAction={null}
       />
       {isClosing && (
         <CloseSheet
@@ -87,7 +87,7 @@ export function EscalationStep({ walk }: { walk: Walk }) {
       pathBelow
       heading={t('escalation.title')}
       detail={t('escalation.message')}
-      wayOut={{ label: t('end.button'), onPress: () => void end() }}
+      secondaryAction={{ label: t('end.button'), onPress: () => void end() }}
     >
       <ManagersNote alarmId={walk.alarm.id} />
       <SupportContact alarm={walk.alarm} steps={steps} />

@@ -67,7 +67,7 @@ export function SafetyStep({
         </View>
       }
       onPrevious={onDecline}
-      wayOut={{
+      secondaryAction={{
         variant: 'danger',
         label: t(onDecline ? 'safety.no' : 'safety.noEscalate'),
         onPress: onDecline ?? (() => walk.advance({ kind: 'refuse', nodeId })),

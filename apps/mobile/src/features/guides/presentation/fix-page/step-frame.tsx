@@ -65,7 +65,7 @@ interface StepFrameProps {
   /** The answers, within reach of the thumb. */
   buttons?: ReactNode;
   /** Beside "Previous step", in place of Escalate; null for nothing. */
-  wayOut?: ButtonProps | null;
+  secondaryAction?: ButtonProps | null;
   /** In place of taking back the last answer. */
   onPrevious?: (() => void) | undefined;
   children?: ReactNode;
@@ -83,7 +83,7 @@ export function StepFrame({
   isCovered,
   pathBelow,
   buttons,
-  wayOut,
+  secondaryAction,
   children,
 }: StepFrameProps) {
   const { alarm, fix, guide } = walk;
@@ -100,7 +100,7 @@ export function StepFrame({
     label: t('escalate'),
     onPress: () => walk.advance({ kind: 'escalate' }),
   };
-  const exit = wayOut === undefined ? escalate : wayOut;
+  const exit = secondaryAction === undefined ? escalate : secondaryAction;
   return (
     <DoubleTapGuard style={styles.frame}>
       <Page

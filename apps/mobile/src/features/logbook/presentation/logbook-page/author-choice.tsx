@@ -2,8 +2,7 @@ import { filterBySearch } from '@fault-tracker/contract';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, List, ListRow } from '@/core/components';
-import { SearchSelectField } from '@/core/components/forms/search-select-field';
+import { Icon, List, ListRow, SearchSelectField } from '@/core/components';
 import { useColleagues, useUser } from '@/core/sync';
 
 interface AuthorChoiceProps {

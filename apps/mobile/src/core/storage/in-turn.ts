@@ -1,7 +1,0 @@
-import { limitAsync } from 'es-toolkit/promise/limitAsync';
-
-type InTurn = <Value>(work: () => Promise<Value>) => Promise<Value>;
-
-/** Runs pieces of work one after another, in the order they were given. */
-export const createInTurn = () =>
-  limitAsync((work: () => Promise<unknown>) => work(), 1) as InTurn;
