@@ -20,8 +20,8 @@ export type Work<Result> = (connection: Connection) => Promise<Result>;
  * How long a write of each priority can give way to others. A person waits
  * for an urgent write, and nobody for one in the background.
  */
-export const PATIENCE_MS = { urgent: 0, normal: 2000, background: 60_000 };
-export type Priority = keyof typeof PATIENCE_MS;
+export const MAX_WAIT_MS = { urgent: 0, normal: 2000, background: 60_000 };
+export type Priority = keyof typeof MAX_WAIT_MS;
 
 export interface Database extends Connection {
   /** Embedded means that no other process has it open. */

@@ -7,7 +7,7 @@ import { KeyedQueue } from '../keyed-queue';
 import type { Logger } from '../log';
 import {
   dialect,
-  PATIENCE_MS,
+  MAX_WAIT_MS,
   RolledBackError,
   VALUE_PARSERS,
   type Connection,
@@ -109,7 +109,7 @@ export async function openPostgres(
       writes.add(
         orgId,
         () => transaction(work, WRITE_TIMEOUT_MS),
-        -PATIENCE_MS[priority],
+        -MAX_WAIT_MS[priority],
       ),
     snapshot: (read) =>
       transaction(async (tx) => {
