@@ -51,7 +51,7 @@ export class LazyTable<Row> extends Table<Row> {
 
   override get(id: string) {
     const known = super.get(id);
-    if (known || this.unread.size === 0) return known;
+    if (known || !id || this.unread.size === 0) return known;
     const wanted = listOf([id]);
     for (const [index, { ids }] of this.unread) {
       if (!ids.includes(wanted)) continue;

@@ -28,5 +28,7 @@ export function useAlarmsIn(scope: Scope) {
     untaken: (alarm: Alarm) => standingOf(alarm, context) === 'untaken',
     all: () => true,
   }[scope];
-  return sortCurrentAlarms(alarms.filter(isInScope), context);
+  const inScope = alarms.filter(isInScope);
+  // Alarms of one standing are in order already.
+  return scope === 'untaken' ? inScope : sortCurrentAlarms(inScope, context);
 }

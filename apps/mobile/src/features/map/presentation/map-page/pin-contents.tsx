@@ -17,7 +17,7 @@ import { AssetRow } from './asset-row';
 import { useStatusSummary } from './use-status-summary';
 
 /** While the sheet is at its lowest. */
-const ROWS_IN_SIGHT = 3;
+const ROWS_IN_SIGHT = 2;
 const FIRST_ROWS = 12;
 const FURTHER_ROWS = 50;
 
