@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { accountKey } from '@/core/storage/keys';
 import { useOrigin } from '@/features/feedback/presentation/use-open-feedback';
@@ -9,6 +9,7 @@ import {
   minutesAgo,
   openApp,
   pickAsset,
+  press,
   restartApp,
   tap,
   type,
@@ -162,8 +163,10 @@ test('a queue record that cannot be read is pointed out until it is discarded', 
   await screen.findByText(/1 change cannot be read/);
   expect(screen.queryByText('Everything is sent')).toBeNull();
   await tap('Discard');
-  await screen.findByText('Discard this unsent work?');
-  await tap('Discard');
+  const question = within(
+    await screen.findByLabelText('Discard this unsent work?'),
+  );
+  await press(question.getByRole('button', { name: 'Discard' }));
   await screen.findByText('Everything is sent');
   expect(values.has(key)).toBe(false);
 });
