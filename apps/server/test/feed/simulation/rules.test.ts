@@ -12,10 +12,11 @@ test(
   async () => {
     const system = inMemorySystem(20);
     const options = { seed, events, serverClockJumps: 0.01 };
-    const { stuck, ...counts } = await simulate(system, options);
+    const { stuck, lookalikes, ...counts } = await simulate(system, options);
     if (process.env.FEED_SIMULATION_EVENTS) {
       console.log({
         ...counts,
+        lookalikes,
         pushes: system.pushes,
         reminders: system.watch.reminders,
       });

@@ -34,6 +34,7 @@ export async function simulate(system, { seed, events, serverClockJumps }) {
     closes: 0,
     checks: 0,
     masked: 0,
+    lookalikes: 0,
   };
   let counter = 0;
   const nextId = () => String(counter++);
@@ -41,6 +42,7 @@ export async function simulate(system, { seed, events, serverClockJumps }) {
   const auditors = new Map(system.assetIds.map((id) => [id, auditor(counts)]));
   const inTransit = new Map();
   const delivered = new WeakSet();
+  const contents = new Set();
   let [time, clockError] = [system.now(), 0];
 
   async function deliver(reports) {
@@ -51,6 +53,13 @@ export async function simulate(system, { seed, events, serverClockJumps }) {
     for (const report of reports) {
       if (delivered.has(report)) continue;
       delivered.add(report);
+      // Ids that restart and a slow clock can repeat an old event exactly.
+      const content = JSON.stringify(report.event);
+      if (contents.has(content)) {
+        counts.lookalikes += 1;
+        continue;
+      }
+      contents.add(content);
       const { assetId } = report.event;
       byAsset.set(assetId, [...(byAsset.get(assetId) ?? []), report]);
     }
