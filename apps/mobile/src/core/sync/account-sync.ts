@@ -90,7 +90,7 @@ export class AccountSync {
         ports.describeLostClose,
       ),
       isOffline: () => this.link.connection === 'offline',
-      onSetbacks: (setbacks) => this.show({ setbacks }),
+      onSendFailures: (sendFailures) => this.show({ sendFailures }),
     });
     this.puller = new Puller({
       link: this.link,
@@ -161,8 +161,8 @@ export class AccountSync {
 
   async syncNow(): Outcome<void> {
     this.show({ isSyncing: true });
-    this.sender.hurry();
-    const result = await this.puller.hurry();
+    this.sender.retryNow();
+    const result = await this.puller.pullNow();
     this.show({ isSyncing: false });
     return result;
   }
@@ -175,7 +175,7 @@ export class AccountSync {
     ) {
       await this.link.call(accountsApi.me, {});
     }
-    this.sender.hurry();
+    this.sender.retryNow();
     await this.sender.idle();
     this.publish();
     if (this.listeners) await this.saves.now();
@@ -195,7 +195,7 @@ export class AccountSync {
   async retry(id: string, kind?: Remedy['kind']): Outcome<void> {
     const write = this.store.get(id);
     const remedies = write ? remediesIn(this.view.getState(), write) : [];
-    return this.revive(
+    return this.requeue(
       id,
       remedies.find((one) => !kind || one.kind === kind),
     );
@@ -203,7 +203,7 @@ export class AccountSync {
 
   moveReport(id: string, assetId: string): Outcome<void> {
     const report = this.store.get(id)?.command;
-    return this.revive(
+    return this.requeue(
       id,
       report?.kind === 'report'
         ? { kind: 'retry', command: { ...report, assetId } }
@@ -211,11 +211,11 @@ export class AccountSync {
     );
   }
 
-  private async revive(id: string, remedy?: Remedy): Outcome<void> {
-    const revived = remedy ? await this.queue.revive(id, remedy) : ok();
+  private async requeue(id: string, remedy?: Remedy): Outcome<void> {
+    const requeued = remedy ? await this.queue.requeue(id, remedy) : ok();
     this.publish();
     void this.syncNow();
-    return revived;
+    return requeued;
   }
 
   async discard(id: string): Outcome<void> {

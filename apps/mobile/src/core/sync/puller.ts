@@ -49,7 +49,7 @@ export class Puller {
   }
 
   /** As `pull`, and with the short waits of a first failure again. */
-  hurry(): Outcome<void> {
+  pullNow(): Outcome<void> {
     this.failures = 0;
     return this.pull();
   }

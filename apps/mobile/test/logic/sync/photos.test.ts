@@ -56,7 +56,7 @@ test('a failed upload keeps its entry queued, and no photo is sent twice', async
   phone.network.on(/media/, fates.pass, 2);
   const mend = phone.network.on(/media/, fates.drop);
   const id = await phone.log('Three photos', { photos });
-  await expect.poll(() => phone.view.setbacks.has(id)).toBe(true);
+  await expect.poll(() => phone.view.sendFailures.has(id)).toBe(true);
   expect(await textsOn(railway)).toEqual([]);
   expect(phone.view.connection).toBe('online');
 

@@ -49,7 +49,7 @@ test('a write that keeps failing holds up only its own record', async () => {
   await phone.act('close', stuck);
   await phone.act('acknowledge', other);
   await expect
-    .poll(() => phone.view.setbacks.get(id)?.kind)
+    .poll(() => phone.view.sendFailures.get(id)?.kind)
     .toBe('serverError');
   await expect.poll(() => phone.waiting.length).toBe(2);
   expect(await actionsOn(railway, other)).toEqual(['acknowledged']);

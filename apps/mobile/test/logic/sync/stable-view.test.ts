@@ -13,7 +13,7 @@ test('an update leaves every other record and list as the same object', async ()
   const phone = await newPhone(railway);
   phone.network.on(/acknowledge/, fates.problem(503, 'unavailable'));
   await phone.act('acknowledge', other);
-  await expect.poll(() => phone.view.setbacks.size).toBe(1);
+  await expect.poll(() => phone.view.sendFailures.size).toBe(1);
   const read = ({ alarms, assets, user, colleagues, orgConfig }) => [
     alarms.get(other.id),
     alarms.writesOn(other.id),

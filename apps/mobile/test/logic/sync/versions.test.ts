@@ -74,7 +74,7 @@ test.each([
   const { railway, alarm, phone } = await setUp();
   const update = phone.network.on(/./, fate);
   const id = await phone.act('take', alarm);
-  await expect.poll(() => phone.view.setbacks.get(id)?.kind).toBe(kind);
+  await expect.poll(() => phone.view.sendFailures.get(id)?.kind).toBe(kind);
   expect((await phone.core.sync.syncNow()).error.kind).toBe(kind);
   expect(phone.view.connection).toBe('online');
   expect(phone.session.status).toBe('signedIn');

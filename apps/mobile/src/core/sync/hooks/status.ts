@@ -24,8 +24,8 @@ export const useQueuedWrites = () => useView(({ writes }) => writes);
 export const useUnreadableIds = () => useView((view) => view.unreadableIds);
 
 /** Why a waiting write failed last. */
-export const useSetback = (writeId: string) =>
-  useView(({ setbacks }) => setbacks.get(writeId));
+export const useSendFailure = (writeId: string) =>
+  useView(({ sendFailures }) => sendFailures.get(writeId));
 
 /** What `sync.retry` can do for this write, the most fitting first. */
 export const useRemedies = (write: QueuedWrite) =>

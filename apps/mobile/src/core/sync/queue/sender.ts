@@ -31,7 +31,7 @@ import type { Settlement } from './settlement';
 const SLOTS = { alarm: 4, other: 4, upload: 1 };
 type Slot = keyof typeof SLOTS;
 
-interface Setback {
+interface SendFailure {
   failure: Failure;
   count: number;
   /** Set while the write waits for its next try. */
@@ -47,7 +47,7 @@ interface SenderParts {
   timing: Timing;
   isOffline(): boolean;
   /** Told why each write that is still waiting failed last. */
-  onSetbacks(setbacks: ReadonlyMap<string, Failure>): void;
+  onSendFailures(sendFailures: ReadonlyMap<string, Failure>): void;
 }
 
 /** Moves each ready write on by one step at a time: a photo, or the write. */
@@ -55,7 +55,7 @@ export class Sender {
   private readonly running = new Set<string>();
   private readonly calls = new Set<Promise<void>>();
   private readonly free = { ...SLOTS };
-  private readonly setbacks = new Map<string, Setback>();
+  private readonly sendFailures = new Map<string, SendFailure>();
   private stopped = false;
 
   constructor(private readonly parts: SenderParts) {}
@@ -69,7 +69,7 @@ export class Sender {
   wake() {
     if (this.stopped || this.parts.isOffline()) return;
     const ready = readyWrites(this.parts.store.writes).filter(
-      ({ id }) => !this.running.has(id) && !this.setbacks.get(id)?.timer,
+      ({ id }) => !this.running.has(id) && !this.sendFailures.get(id)?.timer,
     );
     for (const slot of Object.keys(SLOTS) as Slot[]) {
       const waiting = ready.filter((write) => this.slotOf(write) === slot);
@@ -84,7 +84,7 @@ export class Sender {
   }
 
   /** Ends every wait for a retry, as when the network is back or the user asks. */
-  hurry() {
+  retryNow() {
     this.cancelRetryWaits();
     this.wake();
   }
@@ -100,9 +100,9 @@ export class Sender {
   }
 
   private cancelRetryWaits() {
-    for (const setback of this.setbacks.values()) {
-      clearTimeout(setback.timer);
-      setback.timer = undefined;
+    for (const sendFailure of this.sendFailures.values()) {
+      clearTimeout(sendFailure.timer);
+      sendFailure.timer = undefined;
     }
   }
 
@@ -123,7 +123,7 @@ export class Sender {
     if (slot === 'upload') return 1;
     const share = Math.ceil(waiting.length / this.free[slot]);
     const group = waiting.slice(0, Math.min(share, MAX_BATCH_WRITES));
-    const failed = group.findIndex(({ id }) => this.setbacks.has(id));
+    const failed = group.findIndex(({ id }) => this.sendFailures.has(id));
     return failed === -1 ? group.length : Math.max(1, failed);
   }
 
@@ -141,7 +141,7 @@ export class Sender {
     ids.forEach((id, place) => {
       const done = results[place];
       if (done?.isErr()) this.scheduleRetry(id, done.error);
-      else if (this.setbacks.delete(id)) this.reportSetbacks();
+      else if (this.sendFailures.delete(id)) this.reportSendFailures();
     });
     this.wake();
   }
@@ -224,22 +224,22 @@ export class Sender {
 
   private scheduleRetry(id: string, failure: Failure) {
     const { timing } = this.parts;
-    const count = (this.setbacks.get(id)?.count ?? 0) + 1;
-    const setback: Setback = { failure, count };
-    setback.timer = setTimeout(
+    const count = (this.sendFailures.get(id)?.count ?? 0) + 1;
+    const sendFailure: SendFailure = { failure, count };
+    sendFailure.timer = setTimeout(
       () => {
-        setback.timer = undefined;
+        sendFailure.timer = undefined;
         this.wake();
       },
       backoff(timing, count, isUnreachable(failure) ? timing.probe : undefined),
     );
-    this.setbacks.set(id, setback);
-    this.reportSetbacks();
+    this.sendFailures.set(id, sendFailure);
+    this.reportSendFailures();
   }
 
-  private reportSetbacks() {
-    this.parts.onSetbacks(
-      new Map([...this.setbacks].map(([id, { failure }]) => [id, failure])),
+  private reportSendFailures() {
+    this.parts.onSendFailures(
+      new Map([...this.sendFailures].map(([id, { failure }]) => [id, failure])),
     );
   }
 }

@@ -64,7 +64,7 @@ export class WriteQueue {
    * Puts a refused write back in the queue, with the time at which it was first
    * done. The server does not remember a refusal, so the id can stay.
    */
-  revive(id: string, remedy: Remedy): Outcome<void> {
+  requeue(id: string, remedy: Remedy): Outcome<void> {
     return this.store.transact(async () => {
       const refused = await this.store.reread(id);
       if (!refused || isWaiting(refused)) return ok();

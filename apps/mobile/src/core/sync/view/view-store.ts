@@ -19,7 +19,7 @@ export interface View extends Omit<Projected, 'user'> {
   /** The cache could not be written, so a restart would show older data. */
   isCacheBehind: boolean;
   /** Why a waiting write failed last, by its id. */
-  setbacks: ReadonlyMap<string, Failure>;
+  sendFailures: ReadonlyMap<string, Failure>;
   /** The queue's records that this version can neither show nor send. */
   unreadableIds: readonly string[];
 }
@@ -48,7 +48,7 @@ export const signedOutView = (): View => ({
   isSyncing: false,
   syncFailure: null,
   isCacheBehind: false,
-  setbacks: new Map(),
+  sendFailures: new Map(),
   unreadableIds: [],
 });
 

@@ -14,7 +14,7 @@ import {
   useAsset,
   useColleague,
   useIsOnline,
-  useSetback,
+  useSendFailure,
 } from '@/core/sync';
 import { dotted, useFormat } from '@/core/translations';
 
@@ -87,11 +87,13 @@ function Reason({ write }: { write: QueuedWrite }) {
   const { t } = useTranslation('sync');
   const failureText = useFailureText();
   const refusalText = useRefusalText(write);
-  const setback = useSetback(write.id);
+  const sendFailure = useSendFailure(write.id);
   const isOnline = useIsOnline();
 
   if (!write.refusal) {
-    const whileOnline = setback ? failureText(setback) : t('unsent.sending');
+    const whileOnline = sendFailure
+      ? failureText(sendFailure)
+      : t('unsent.sending');
     return (
       <Text variant="detail" muted>
         {isOnline ? whileOnline : t('unsent.waitingForSignal')}

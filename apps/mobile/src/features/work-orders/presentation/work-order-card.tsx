@@ -94,7 +94,7 @@ function NextStep({ alarm }: { alarm: Alarm }) {
 function Progress({ alarm, state }: { alarm: Alarm; state: WorkOrderState }) {
   const { t } = useTranslation('workOrders');
   if (state === 'retrying' || state === 'notSent') {
-    return <Setback alarm={alarm} />;
+    return <SendFailure alarm={alarm} />;
   }
   if (state !== 'sent') {
     return (
@@ -113,7 +113,7 @@ function Progress({ alarm, state }: { alarm: Alarm; state: WorkOrderState }) {
   );
 }
 
-function Setback({ alarm }: { alarm: Alarm }) {
+function SendFailure({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation('workOrders');
   const format = useFormat();
   const { code, detail } = parseWorkOrderError(alarm.workOrderError ?? '');
