@@ -35,6 +35,12 @@ const test = base.extend({
 const rowOf = (page, asset) =>
   page.getByRole('button', { name: asset.name }).filter({ visible: true });
 const choice = (page, name) => page.getByRole('radio', { name, exact: true });
+/** A list reuses its rows, so the first in the page need not be at the top. */
+const topTextOf = (rows) =>
+  rows.evaluateAll((all) => {
+    const top = (row) => row.getBoundingClientRect().top;
+    return all.sort((a, b) => top(a) - top(b))[0]?.textContent;
+  });
 const kindsOf = ({ events }) => events.map(({ kind }) => kind);
 
 test('an unanswered alarm is taken, held and released, and the day shift closes it', async ({
@@ -97,8 +103,8 @@ test('an unanswered alarm is taken, held and released, and the day shift closes 
     await button(dayShift, /untaken alarm/).click();
     await expect(choice(dayShift, 'Untaken')).toBeChecked();
     const rows = button(dayShift, /Raised/).filter({ visible: true });
-    await expect(rows.first()).toContainText(fault.asset.name);
-    await rows.first().click();
+    await expect.poll(() => topTextOf(rows)).toContain(fault.asset.name);
+    await rowOf(dayShift, fault.asset).click();
     await expect(
       text(dayShift, /^Demo Colleague, .*: New lock is at the depot$/),
     ).toBeInViewport();
@@ -144,7 +150,9 @@ test('a power failure with nine alarms is closed in eight taps, and makes nine w
   await tap(rowOf(phone, faults.at(-1).asset));
   await tap(button(phone, '8 more at Stonegate'));
   await tap(button(phone, 'Select all'));
-  await expect(phone.getByRole('checkbox').first()).toContainText(feeder.name);
+  await expect
+    .poll(() => topTextOf(phone.getByRole('checkbox')))
+    .toContain(feeder.name);
   await expectAccessible(phone);
   await tap(button(phone, 'Acknowledge 9'));
   await tap(button(phone, 'Close 9'));
