@@ -3,7 +3,6 @@ import { passwordLinkApi } from '@fault-tracker/contract/admin';
 import { Alert, Button, Stack, TextInput } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { Link, useLocation } from 'react-router';
-import * as z from 'zod';
 
 import { ApiError, call } from '../../core/api';
 import { Failure, Loaded } from '../../core/components/loaded';

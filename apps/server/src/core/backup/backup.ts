@@ -10,7 +10,7 @@ import { iso } from '../clock';
 import { mediaDirOf } from '../config';
 import type { Connection } from '../database/database';
 import { appliedMigrations, MIGRATIONS_TABLE } from '../database/migrations';
-import { flushToDisk, syncToDisk } from '../disk';
+import { syncToDisk } from '../disk';
 import { OperatorError } from '../errors';
 import type { Runtime } from '../runtime';
 import { loadSecretKey } from '../secret-key';
