@@ -1,6 +1,7 @@
 import {
   assetAdminApi,
   assetImportApi,
+  mmsApi,
   settingsApi,
   userAdminApi,
 } from '@fault-tracker/contract/admin';
@@ -84,4 +85,31 @@ test('saving an asset keeps what an import has corrected meanwhile', async ({
   await expect
     .poll(async () => (await colleague.call(assetAdminApi.search)).items)
     .toMatchObject([{ name: 'Renamed', lat: 53 }]);
+});
+
+test("the maintenance system's form warns of a colleague's change", async ({
+  page,
+  baseURL,
+  adminEmail,
+}) => {
+  const colleague = await apiAs(baseURL, adminEmail);
+  const stored = () => colleague.call(mmsApi.get);
+  await link(page, 'Maintenance system').click();
+  await field(page, 'System').selectOption('IBM Maximo');
+  await field(page, 'Address').fill('https://maximo.test/maximo');
+  for (const siteId of ['NORTH', 'SOUTH']) {
+    await field(page, 'API key').fill('key');
+    await field(page, 'Site ID').fill(siteId);
+    await button(page, 'Save').click();
+    await expect(field(page, 'API key')).toBeEmpty();
+    expect(await stored()).toMatchObject({ siteId });
+  }
+
+  const body = { ...(await stored()), workType: 'EM' };
+  await colleague.call(mmsApi.set, { body });
+  await field(page, 'Site ID').fill('WEST');
+  await button(page, 'Save').click();
+  await expect(page.getByText('workType is now "EM"')).toBeVisible();
+  await button(page, 'Replace it with mine').click();
+  await expect.poll(stored).toMatchObject({ siteId: 'WEST', workType: 'CM' });
 });

@@ -17,7 +17,10 @@ export const test = base.extend({
     // eslint-disable-next-line no-empty-pattern
     async ({}, use) => {
       const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'fault-tracker-'));
-      const { url, stop } = await startServer(['serve'], { DATA_DIR });
+      const { url, stop } = await startServer(['serve'], {
+        DATA_DIR,
+        MMS_ALLOWED_HOSTS: 'maximo.test',
+      });
       await use({ url, DATA_DIR });
       await stop();
       await rm(DATA_DIR, { recursive: true });

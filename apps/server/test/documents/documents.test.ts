@@ -116,6 +116,24 @@ test('adding, changing and removing reach phones; the file goes too', async () =
   expect(existsSync(file)).toBe(false);
 });
 
+test("a save from an older page does not undo a colleague's", async () => {
+  const { admin } = await newOrganisation();
+  const { body: expected } = await upload(admin, PDF);
+  const save = (changes) =>
+    admin.send(documentAdminApi.update, {
+      params: { id: expected.id },
+      body: { ...details, ...changes, expected },
+    });
+  expect((await save({ title: 'Handbook' })).body).toEqual({
+    ...expected,
+    title: 'Handbook',
+  });
+  expect((await save({ assetType: 'power' })).body).toMatchObject({
+    status: 409,
+    current: { title: 'Handbook' },
+  });
+});
+
 test('a removed video stays for the guide that shows it', async () => {
   const { admin } = await newOrganisation();
   const { id, url } = (await upload(admin, '\0\0\0\x18ftypisom')).body;

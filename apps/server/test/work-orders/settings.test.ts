@@ -40,6 +40,26 @@ describe.each(SYSTEMS)('$name', ({ start }) => {
     }
   });
 
+  test("a save from an older page does not undo a colleague's", async () => {
+    const { admin } = await setUp();
+    const expected = await admin.call(mmsApi.get);
+    const save = (changes) =>
+      admin.send(mmsApi.set, { body: { ...expected, ...changes, expected } });
+    expect((await save({ sendAsCompleted: false })).status).toBe(200);
+    expect((await save({ sendAsCompleted: false })).status).toBe(200);
+
+    for (const changes of [{ assetsAs: 'location' }, { type: 'none' }]) {
+      expect((await save(changes)).body).toMatchObject({
+        status: 409,
+        current: { sendAsCompleted: false },
+      });
+    }
+    expect(await admin.call(mmsApi.get)).toEqual({
+      ...expected,
+      sendAsCompleted: false,
+    });
+  });
+
   test('a connection test says what it could not prove, and finds an ignored filter', async () => {
     const { check, visible, system } = await setUp();
     system.orders.push({ number: '7', reference: 'OTHER', fields: {} });

@@ -1,11 +1,14 @@
 import * as z from 'zod';
 
-const expectedSchema = z.record(z.string(), z.unknown());
-
 /**
- * A change of some fields. `expected` holds the values that the editor began
- * with: if someone has changed one of them since, the answer is a conflict.
+ * `expected` holds the values that the editor began with: if someone has
+ * changed one of them since, the answer is a conflict.
  */
+export const expectedSchema = z.object({
+  expected: z.record(z.string(), z.unknown()).optional(),
+});
+
+/** A change of some fields. */
 export const changesOf = <Shape extends z.ZodRawShape>(
   fields: z.ZodObject<Shape>,
-) => fields.partial().extend({ expected: expectedSchema.optional() }).strict();
+) => fields.partial().extend(expectedSchema.shape).strict();

@@ -4,6 +4,7 @@ import { assetTypeSchema } from '../assets';
 import { doneSchema, languageSchema, text, uuidParamsSchema } from '../common';
 import { documentKindSchema, equipmentDocumentSchema } from '../documents';
 import type { Endpoint } from '../endpoint';
+import { expectedSchema } from './changes';
 
 export const MAX_DOCUMENT_BYTES = 100 * 1024 * 1024;
 
@@ -50,7 +51,7 @@ export const documentAdminApi = {
     summary: "Change a document's title, asset type or language",
     access: 'admin',
     params: uuidParamsSchema,
-    body: documentDetailsSchema,
+    body: documentDetailsSchema.extend(expectedSchema.shape),
     response: equipmentDocumentSchema,
   },
   remove: {

@@ -4,6 +4,7 @@ import { severitySchema } from '../alarms/alarm';
 import { text } from '../common';
 import type { Endpoint } from '../endpoint';
 import { workOrderErrorCodeSchema } from '../work-orders';
+import { expectedSchema } from './changes';
 
 const baseUrlSchema = text(1, 500)
   .regex(
@@ -116,7 +117,7 @@ export const mmsApi = {
     path: '/admin/mms',
     summary: 'Choose the maintenance system',
     access: 'admin',
-    body: mmsInputSchema,
+    body: mmsInputSchema.and(expectedSchema),
     response: mmsSettingsSchema,
   },
   test: {

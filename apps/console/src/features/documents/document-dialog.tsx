@@ -60,11 +60,15 @@ export function DocumentDialog({ existing, onClose }: Props) {
     ...existing,
   });
 
-  async function send({ file, kind, url, title, assetType, language }: Values) {
+  async function send(expected: EquipmentDocument | undefined) {
+    const { file, kind, url, title, assetType, language } = form.getValues();
     const details = { title, assetType, language };
     if (existing) {
       const params = { id: existing.id };
-      return call(documentAdminApi.update, { params, body: details });
+      return call(documentAdminApi.update, {
+        params,
+        body: { ...details, expected },
+      });
     }
     if (mode === 'upload' && file) {
       assertFits(file, MAX_DOCUMENT_BYTES);
@@ -81,7 +85,8 @@ export function DocumentDialog({ existing, onClose }: Props) {
       submitLabel="Save"
       dirty={form.isDirty()}
       write={save}
-      onSubmit={form.onSubmit((values) => save.mutate(values))}
+      onSubmit={form.onSubmit(() => save.mutate(existing))}
+      onReplace={() => save.mutate(undefined)}
       onClose={onClose}
     >
       {!existing && (

@@ -12,11 +12,13 @@ import {
   type TextInputProps,
 } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { call } from '../../core/api';
 import { LeaveGuard } from '../../core/components/leave-guard';
 import { Failure, Loaded } from '../../core/components/loaded';
 import { Page } from '../../core/components/page';
+import { SaveFailure } from '../../core/components/save-failure';
 import { optionsOf } from '../../core/format';
 import { useSchemaForm } from '../../core/forms';
 import { useCall, useWrite } from '../../core/queries';
@@ -46,18 +48,25 @@ export function MaintenanceSystemPage() {
 function ConnectionForm({ stored }: { stored: MmsSettings }) {
   const form = useSchemaForm(formSchema, valuesOf(stored));
   const { type, baseUrl } = form.values;
-  const request = () => ({ body: formSchema.parse(form.values) });
+  // `stored` may be fetched again, while the form keeps what it began with.
+  const [initial, setInitial] = useState(stored);
+  const input = () => formSchema.parse(form.values);
   const test = useMutation({
-    mutationFn: (_tested: object) => call(mmsApi.test, request()),
+    mutationFn: (_tested: object) => call(mmsApi.test, { body: input() }),
   });
-  const save = useWrite(() => call(mmsApi.set, request()), {
-    done: 'The maintenance system is saved.',
-    inlineError: true,
-    onSuccess(saved) {
-      form.setValues(valuesOf(saved));
-      form.resetDirty(valuesOf(saved));
+  const save = useWrite(
+    (expected: MmsSettings | undefined) =>
+      call(mmsApi.set, { body: { ...input(), expected } }),
+    {
+      done: 'The maintenance system is saved.',
+      inlineError: true,
+      onSuccess(saved) {
+        setInitial(saved);
+        form.setValues(valuesOf(saved));
+        form.resetDirty(valuesOf(saved));
+      },
     },
-  });
+  );
   const keepsSecret =
     stored.type !== 'none' &&
     stored.type === type &&
@@ -68,7 +77,7 @@ function ConnectionForm({ stored }: { stored: MmsSettings }) {
   };
 
   return (
-    <form noValidate onSubmit={form.onSubmit(() => save.mutate())}>
+    <form noValidate onSubmit={form.onSubmit(() => save.mutate(initial))}>
       <LeaveGuard when={form.isDirty()} />
       <Stack maw={640}>
         <NativeSelect
@@ -140,7 +149,10 @@ function ConnectionForm({ stored }: { stored: MmsSettings }) {
             )}
           </>
         )}
-        <Failure error={save.error} />
+        <SaveFailure
+          error={save.error}
+          onReplace={() => form.onSubmit(() => save.mutate(undefined))()}
+        />
         <Group gap="xs">
           <Button type="submit" loading={save.isPending}>
             Save

@@ -1,6 +1,7 @@
 import { settingsApi, type Setup } from '@fault-tracker/contract/admin';
 import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 
+import { requireExpectedValues } from '../../core/expected-values';
 import { route } from '../../core/http/route';
 import type { OrgTable, Reader } from '../../core/scope/reader';
 import { users } from '../accounts/tables';
@@ -9,7 +10,6 @@ import { assets } from '../assets/tables';
 import { guides } from '../guides/tables';
 import { readOrgConfig } from '../organisations/organisations';
 import { feedKeys, organisations } from '../organisations/tables';
-import { requireExpectedValues } from './expected-values';
 import { canSignIn } from './users';
 
 async function readSetup(scope: Reader): Promise<Setup> {

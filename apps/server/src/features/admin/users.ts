@@ -7,6 +7,7 @@ import {
 } from '@fault-tracker/contract/admin';
 import { and, count, eq, gt, isNotNull, type SQL, sql } from 'drizzle-orm';
 
+import { requireExpectedValues } from '../../core/expected-values';
 import { route } from '../../core/http/route';
 import { decodeCursor, toPage } from '../../core/paging';
 import { invalidField, notFound, ProblemError } from '../../core/problem';
@@ -26,7 +27,6 @@ import { releaseAbandonedAlarms } from '../alarms/release-abandoned';
 import { alarmIsOpen, alarms } from '../alarms/tables';
 import { readAreas } from '../assets/places';
 import { organisations } from '../organisations/tables';
-import { requireExpectedValues } from './expected-values';
 
 const hasPassword = isNotNull(users.passwordHash);
 

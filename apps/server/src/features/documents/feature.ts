@@ -6,10 +6,10 @@ import {
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 
+import { requireExpectedValues } from '../../core/expected-values';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { decodeCursor, toPage } from '../../core/paging';
-import { notFound } from '../../core/problem';
 import { addDocumentFile, listDocuments, removeDocument } from './store';
 import { documents } from './tables';
 
@@ -38,13 +38,12 @@ export const documentsFeature: Feature = {
     ),
     route(documentAdminApi.update, ({ commit, params, body }) =>
       commit(async (tx) => {
-        const [changed] = await tx.update(
-          documents,
-          eq(documents.id, params.id),
-          body,
-        );
-        if (!changed) throw notFound('Document');
-        return changed;
+        const { expected, ...details } = body;
+        const hasId = eq(documents.id, params.id);
+        const before = await tx.get(documents, hasId, 'Document');
+        requireExpectedValues(before, details, expected);
+        await tx.update(documents, hasId, details);
+        return { ...before, ...details };
       }),
     ),
     route(documentAdminApi.remove, ({ config, commit, params }) =>

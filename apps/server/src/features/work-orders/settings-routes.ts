@@ -1,6 +1,7 @@
 import type { WorkOrderErrorCode } from '@fault-tracker/contract';
 import { mmsApi, type MmsInput } from '@fault-tracker/contract/admin';
 
+import { requireExpectedRecord } from '../../core/expected-values';
 import { route } from '../../core/http/route';
 import {
   connect,
@@ -46,7 +47,11 @@ export const settingsRoutes = [
   route(mmsApi.get, ({ scope }) => readSettings(scope)),
 
   route(mmsApi.set, (context) =>
-    context.commit((tx) => setMaintenanceSystem(tx, context, context.body)),
+    context.commit(async (tx) => {
+      const { expected, ...input } = context.body;
+      requireExpectedRecord(await readSettings(tx), input, expected);
+      return setMaintenanceSystem(tx, context, input);
+    }),
   ),
 
   route(mmsApi.allowedHosts, ({ config }) => ({

@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { ProblemError } from '../../core/problem';
+import { mapValues } from 'es-toolkit';
+
+import { ProblemError } from './problem';
 
 type Values = Record<string, unknown>;
 
@@ -21,7 +23,7 @@ export function requireExpectedValues(
   );
   if (overtaken.length === 0) return;
   const lines = overtaken.map(
-    (field) => `${field} is now ${JSON.stringify(current[field])}`,
+    (field) => `${field} is now ${JSON.stringify(current[field] ?? null)}`,
   );
   throw new ProblemError(
     'conflict',
@@ -31,5 +33,20 @@ export function requireExpectedValues(
         overtaken.map((field) => [field, current[field]]),
       ),
     },
+  );
+}
+
+/** The same for a record that is replaced whole, where a field can also be absent. */
+export function requireExpectedRecord(
+  current: Values,
+  replacement: Values,
+  expected?: Values,
+) {
+  if (!expected) return;
+  const absent = mapValues(current, () => undefined);
+  requireExpectedValues(
+    current,
+    { ...absent, ...replacement },
+    { ...absent, ...expected },
   );
 }
