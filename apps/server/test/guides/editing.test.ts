@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { guidesApi, syncApi, translateGuide } from '@fault-tracker/contract';
+import {
+  guidesApi,
+  mediaUrlOf,
+  syncApi,
+  translateGuide,
+} from '@fault-tracker/contract';
 import { adminGuidesApi } from '@fault-tracker/contract/admin';
 import { expect, test } from 'vitest';
 
@@ -110,6 +115,24 @@ test('what is listed imports again unchanged, and a bad file changes nothing', a
     created: 0,
     updated: 1,
     unchanged: 2,
+  });
+});
+
+test('a long file is counted whole, and refused whole for its last picture', async () => {
+  const { admin } = await newOrganisation();
+  const importing = (guides) =>
+    admin.send(adminGuidesApi.import, { body: { format: 1, guides } });
+  const guides = Array.from({ length: 60 }, (_, at) => fuseGuide(`CODE-${at}`));
+  const last = fuseGuide('LAST');
+  last.nodes[0].mediaUrl = mediaUrlOf(randomUUID());
+
+  expect((await importing([...guides, last])).body.detail).toMatch(
+    /was not uploaded/,
+  );
+  expect((await importing(guides)).body).toEqual({
+    created: 60,
+    updated: 0,
+    unchanged: 0,
   });
 });
 

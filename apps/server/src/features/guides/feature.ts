@@ -15,7 +15,7 @@ import {
   readGuideChanges,
 } from './read-guides';
 import { guides } from './tables';
-import { deleteGuide, saveGuide, storeGuides } from './write-guides';
+import { deleteGuide, importGuides, saveGuide } from './write-guides';
 
 export const guidesFeature: Feature = {
   routes: [
@@ -41,7 +41,7 @@ export const guidesFeature: Feature = {
     ),
     route(
       adminGuidesApi.import,
-      ({ commit, body }) => commit((tx) => storeGuides(tx, body.guides)),
+      ({ scope, body }) => importGuides(scope, body.guides),
       { maxBytes: GUIDE_FILE_LIMITS.bytes },
     ),
   ],

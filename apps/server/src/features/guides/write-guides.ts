@@ -7,20 +7,42 @@ import {
   mediaIdOf,
 } from '@fault-tracker/contract';
 import { eq } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 
 import { ProblemError } from '../../core/problem';
+import type { Scope } from '../../core/scope/scope';
 import type { Writer } from '../../core/scope/writer';
 import { attachMedia } from '../media/store';
 import { dropOutcomesOfRemovedActions } from './outcomes';
 import { findGuide, getGuide, selectGuides } from './read-guides';
 import { guides } from './tables';
 
-/** Creates or replaces valid guides. One that is unchanged keeps its version. */
-export async function storeGuides(tx: Writer, drafts: GuideDraft[]) {
+/** Few enough that an alarm does not wait long for a transaction. */
+const GUIDES_PER_WRITE = 25;
+
+async function attachGuideMedia(tx: Writer, drafts: GuideDraft[]) {
   const storedMedia = drafts
     .flatMap(({ nodes }) => nodes.flatMap(({ mediaUrl }) => mediaUrl ?? []))
     .filter(mediaIdOf);
   await attachMedia(tx, 'mediaUrl', storedMedia);
+}
+
+/** Stores a file's guides a few at a time, once none of them can be refused. */
+export async function importGuides(scope: Scope, drafts: GuideDraft[]) {
+  await scope.write((tx) => attachGuideMedia(tx, drafts));
+  const total = { created: 0, updated: 0, unchanged: 0 };
+  for (const some of chunk(drafts, GUIDES_PER_WRITE)) {
+    const counts = await scope.write((tx) => storeGuides(tx, some));
+    total.created += counts.created;
+    total.updated += counts.updated;
+    total.unchanged += counts.unchanged;
+  }
+  return total;
+}
+
+/** Creates or replaces valid guides. One that is unchanged keeps its version. */
+export async function storeGuides(tx: Writer, drafts: GuideDraft[]) {
+  await attachGuideMedia(tx, drafts);
 
   const faultCodes = drafts.map(({ faultCode }) => faultCode);
   const rows = await selectGuides(tx, faultCodes);
