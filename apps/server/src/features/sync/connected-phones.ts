@@ -16,7 +16,7 @@ export const REFUSED = 1008;
 // Each signal costs a sync. Many phones at once would only queue for it.
 const PHONES_AT_ONCE = 100;
 const MIN_GAP_MS = 20;
-const GAP_PER_PHONE_MS = 0.6;
+const GAP_PER_PHONE_MS = 0.5;
 
 const pause = (ms: number) => setTimeout(ms, undefined, { ref: false });
 
