@@ -32,7 +32,7 @@ export async function importGuides(scope: Scope, drafts: GuideDraft[]) {
   await scope.write((tx) => attachGuideMedia(tx, drafts));
   const total = { created: 0, updated: 0, unchanged: 0 };
   for (const some of chunk(drafts, GUIDES_PER_WRITE)) {
-    const counts = await scope.write((tx) => storeGuides(tx, some));
+    const counts = await scope.write((tx) => upsertGuides(tx, some));
     total.created += counts.created;
     total.updated += counts.updated;
     total.unchanged += counts.unchanged;
@@ -40,10 +40,14 @@ export async function importGuides(scope: Scope, drafts: GuideDraft[]) {
   return total;
 }
 
-/** Creates or replaces valid guides. One that is unchanged keeps its version. */
+/** Stores guides, and keeps their pictures, in one transaction. */
 export async function storeGuides(tx: Writer, drafts: GuideDraft[]) {
   await attachGuideMedia(tx, drafts);
+  await upsertGuides(tx, drafts);
+}
 
+/** Creates or replaces valid guides. One that is unchanged keeps its version. */
+async function upsertGuides(tx: Writer, drafts: GuideDraft[]) {
   const faultCodes = drafts.map(({ faultCode }) => faultCode);
   const rows = await selectGuides(tx, faultCodes);
   const current = rows.filter(({ draft }) => draft);
