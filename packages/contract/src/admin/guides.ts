@@ -89,7 +89,7 @@ export const adminGuidesApi = {
   import: {
     method: 'POST',
     path: '/admin/guides/import',
-    summary: 'Create or replace several guides: all of them, or none',
+    summary: 'Create or replace several guides, or none if one is refused',
     access: 'admin',
     body: guideFileSchema,
     response: z.object({
